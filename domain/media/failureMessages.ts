@@ -1,0 +1,11 @@
+export const mediaFailureMessages = {
+	"file-empty": "This file is empty.",
+	"file-missing": "This file is no longer on this device. Please add it again.",
+	"photo-unreadable": "This photo can't be opened. Try a JPEG or PNG copy.",
+	"photo-too-large": "Photos can be up to 20 MB.",
+	"document-too-large": "Documents can be up to 20 MB.",
+	"video-too-large": "Videos can be up to 300 MB.",
+	"video-too-long": "Videos can be up to 5 minutes long.",
+	"audio-too-large": "Recordings can be up to 300 MB.",
+	"audio-too-long": "Recordings can be up to 60 minutes long.",
+}

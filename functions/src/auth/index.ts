@@ -1,0 +1,1 @@
+export { createUserProfile } from "./createUserProfile"

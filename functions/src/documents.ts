@@ -1,0 +1,51 @@
+import { chunk } from "es-toolkit"
+import { GrpcStatus, type DocumentData, type DocumentReference, type Query } from "firebase-admin/firestore"
+import { z } from "zod"
+import { parseDocument } from "../../domain/documents"
+import { AppError } from "../../domain/failures"
+import { firestore } from "./admin"
+
+const DELETE_BATCH_SIZE = 400
+
+export async function findDocument<Data>(
+	schema: z.ZodType<Data>,
+	reference: DocumentReference,
+): Promise<Data | null> {
+	const snapshot = await reference.get()
+	return snapshot.exists ? parseDocument(schema, snapshot) : null
+}
+
+/** Rejects with reason "not-found" when the document does not exist. */
+export async function readDocument<Data>(
+	schema: z.ZodType<Data>,
+	reference: DocumentReference,
+): Promise<Data> {
+	const data = await findDocument(schema, reference)
+	if (data === null) throw new AppError("not-found", `document ${reference.path} does not exist`)
+	return data
+}
+
+export function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
+	return z.object({ code: z.literal(status) }).safeParse(error).success
+}
+
+/** Resolves with whether this call created the document. */
+export async function createIfAbsent(reference: DocumentReference, data: DocumentData): Promise<boolean> {
+	try {
+		await reference.create(data)
+		return true
+	} catch (error) {
+		if (hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) return false
+		throw error
+	}
+}
+
+/** Deletes the matching documents, but not their subcollections. */
+export async function deleteMatchingDocuments(query: Query): Promise<void> {
+	const snapshot = await query.select().get()
+	for (const documents of chunk(snapshot.docs, DELETE_BATCH_SIZE)) {
+		const batch = firestore.batch()
+		for (const document of documents) batch.delete(document.ref)
+		await batch.commit()
+	}
+}

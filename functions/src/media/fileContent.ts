@@ -1,0 +1,77 @@
+import { range } from "es-toolkit"
+import { FieldValue } from "firebase-admin/firestore"
+import { createHash } from "node:crypto"
+import { z } from "zod"
+import { AppError } from "../../../domain/failures"
+import type { Attachment } from "../../../domain/media/attachment"
+import {
+	CHUNK_SIZE_BYTES,
+	countChunks,
+	getItemPath,
+	mediaFileSchema,
+	type MediaFile,
+	type MediaItem,
+} from "../../../domain/media/mediaFile"
+import { readDocument } from "../documents"
+import { mediaFiles } from "./mediaFiles"
+
+type FileDescription = Pick<MediaFile, "id" | "ownerId" | "name" | "mime"> & { item: MediaItem }
+
+export async function readFileChunk(fileId: string, index: number): Promise<Buffer> {
+	const chunkRef = mediaFiles.doc(fileId).collection("chunks").doc(String(index))
+	return Buffer.from((await readDocument(z.object({ data: z.string() }), chunkRef)).data, "base64")
+}
+
+export async function readFileContent(file: MediaFile): Promise<Buffer> {
+	return Buffer.concat(
+		await Promise.all(range(countChunks(file.sizeBytes)).map((index) => readFileChunk(file.id, index))),
+	)
+}
+
+export async function writeMediaFile(
+	{ id, item, ownerId, name, mime }: FileDescription,
+	content: Buffer,
+): Promise<void> {
+	const fileRef = mediaFiles.doc(id)
+	await fileRef.set({
+		...item,
+		ownerId,
+		name,
+		mime,
+		sizeBytes: content.length,
+		isComplete: false,
+		createdAt: FieldValue.serverTimestamp(),
+	})
+	for (const index of range(countChunks(content.length))) {
+		const data = content.subarray(index * CHUNK_SIZE_BYTES, (index + 1) * CHUNK_SIZE_BYTES).toString("base64")
+		await fileRef.collection("chunks").doc(String(index)).set({ data })
+	}
+	await fileRef.update({ isComplete: true })
+}
+
+async function copyMediaFile(fileId: string, source: MediaItem, destination: MediaItem): Promise<string> {
+	const file = await readDocument(mediaFileSchema, mediaFiles.doc(fileId))
+	if (getItemPath(file) !== getItemPath(source)) {
+		throw new AppError("permission-denied", `file ${fileId} does not belong to ${getItemPath(source)}`)
+	}
+	// The derived ID makes a repeated copy overwrite the first.
+	const id = createHash("sha256")
+		.update(`${fileId}/${getItemPath(destination)}`)
+		.digest("hex")
+	await writeMediaFile({ ...file, id, item: destination }, await readFileContent(file))
+	return id
+}
+
+/** Gives `destination` its own copy of an attachment of `source`. */
+export async function copyAttachment(
+	attachment: Attachment,
+	source: MediaItem,
+	destination: MediaItem,
+): Promise<Attachment> {
+	const { fileId, thumbnailFileId } = attachment
+	return {
+		...attachment,
+		fileId: await copyMediaFile(fileId, source, destination),
+		thumbnailFileId: thumbnailFileId && (await copyMediaFile(thumbnailFileId, source, destination)),
+	}
+}

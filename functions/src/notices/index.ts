@@ -1,0 +1,2 @@
+export { handleNoticeReadWritten } from "./handleNoticeReadWritten"
+export { handleNoticeWritten } from "./handleNoticeWritten"
