@@ -1,0 +1,3 @@
+import type { DeviceAudio } from "../audio"
+
+export const browserAudio: DeviceAudio = {}

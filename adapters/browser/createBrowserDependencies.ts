@@ -1,0 +1,35 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+import type { AppDependencies, Backend } from "../dependencies"
+import { createCampaignAdSlot } from "../firestore/adSlot"
+import { FirestoreMediaStore } from "../firestore/mediaStore"
+import { createMediaPicker } from "../universal/mediaPicker"
+import { resizePhoto } from "../universal/resizePhoto"
+import { BrowserDateTimeInput } from "./BrowserDateTimeInput"
+import { browserConnectivity } from "./connectivity"
+import { browserAudio } from "./audio"
+import { BrowserHtmlView } from "./BrowserHtmlView"
+import { createBrowserCallTransport } from "./callTransport"
+import { browserDeviceFiles } from "./deviceFiles"
+import { browserPermissions } from "./permissions"
+import { browserSharing } from "./sharing"
+
+export function createBrowserDependencies(backend: Backend): Omit<AppDependencies, "oauthClient"> {
+	const mediaStore = new FirestoreMediaStore(backend, browserDeviceFiles)
+	return {
+		...backend,
+		storage: AsyncStorage,
+		connectivity: browserConnectivity,
+		permissions: browserPermissions,
+		deviceFiles: browserDeviceFiles,
+		mediaPicker: createMediaPicker(browserDeviceFiles, 1),
+		// A browser has no video transcoder, so the PC uploads a video as it is.
+		mediaProcessor: { resizePhoto, compressVideo: async (video) => video },
+		sharing: browserSharing,
+		DateTimeInput: BrowserDateTimeInput,
+		HtmlView: BrowserHtmlView,
+		audio: browserAudio,
+		mediaStore,
+		callTransport: createBrowserCallTransport(backend),
+		adSlot: createCampaignAdSlot(backend, mediaStore),
+	}
+}

@@ -1,0 +1,27 @@
+import type { LocalFile } from "../domain/media/localFile"
+
+/** The system may clear "downloads" when space is low. "uploads" holds unsent files and is kept. */
+export type StorageArea = "downloads" | "uploads"
+
+export interface FileKey {
+	area: StorageArea
+	id: string
+}
+
+export interface FileWriter {
+	append: (bytes: Uint8Array) => void
+	/** Makes the file visible to `findFile`, so that an interrupted write leaves no partial file. */
+	commit: () => Promise<LocalFile>
+}
+
+/** The app's private files on this device. */
+export interface DeviceFiles {
+	readBytes: (uri: string, offset: number, length: number) => Promise<Uint8Array>
+	getSizeBytes: (uri: string) => Promise<number>
+	findFile: (key: FileKey) => Promise<LocalFile | null>
+	createWriter: (key: FileKey, description: Pick<LocalFile, "name" | "mime">) => FileWriter
+	/** Takes over a temporary file; `source.uri` is invalid afterwards. */
+	moveFile: (key: FileKey, source: Omit<LocalFile, "sizeBytes">) => Promise<LocalFile>
+	deleteFile: (key: FileKey) => Promise<void>
+	clearArea: (area: StorageArea) => Promise<void>
+}

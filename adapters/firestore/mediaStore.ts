@@ -1,0 +1,132 @@
+import { fromByteArray, toByteArray } from "base64-js"
+import { chunk, range } from "es-toolkit"
+import {
+	collection,
+	doc,
+	getCount,
+	getDoc,
+	serverTimestamp,
+	setDoc,
+	updateDoc,
+	type DocumentReference,
+} from "firebase/firestore/lite"
+import { httpsCallable } from "firebase/functions"
+import { z } from "zod"
+import { parseDocument } from "../../domain/documents"
+import { AppError } from "../../domain/failures"
+import { CHUNK_SIZE_BYTES, countChunks, mediaFileSchema } from "../../domain/media/mediaFile"
+import { applyRequestTimeout } from "../../helpers/timeout"
+import type { FirebaseClients } from "../../lib/firebase"
+import type { DeviceFiles } from "../deviceFiles"
+import type { MediaStore, MediaUpload, ProgressHandler } from "../mediaStore"
+
+/** Chunks in flight, and in memory, for one file. */
+const WINDOW_SIZE = 2
+
+const chunkSchema = z.object({ data: z.string() })
+
+/**
+ * Stores a file as base64 chunks in Firestore. `Bytes` fields are not used: the SDK's React Native build
+ * decodes them with String.fromCharCode.apply, which overflows the stack on large values.
+ */
+export class FirestoreMediaStore implements MediaStore {
+	private readonly pendingDownloads = new Map<string, Promise<string>>()
+
+	constructor(
+		private readonly firebase: FirebaseClients,
+		private readonly deviceFiles: DeviceFiles,
+	) {}
+
+	async upload(file: MediaUpload, onProgress: ProgressHandler): Promise<void> {
+		const firstIndex = await applyRequestTimeout(this.prepareUpload(file))
+		if (firstIndex !== null) {
+			const chunkCount = countChunks(file.sizeBytes)
+			let uploadedCount = firstIndex
+			for (const indexes of chunk(range(firstIndex, chunkCount), WINDOW_SIZE)) {
+				onProgress(uploadedCount / chunkCount)
+				await Promise.all(indexes.map((index) => this.uploadChunk(file, index)))
+				uploadedCount += indexes.length
+			}
+			await applyRequestTimeout(updateDoc(this.getFileRef(file.id), { isComplete: true }))
+		}
+		onProgress(1)
+	}
+
+	getUrl(id: string): Promise<string> {
+		const download =
+			this.pendingDownloads.get(id) ?? this.downloadFile(id).finally(() => this.pendingDownloads.delete(id))
+		this.pendingDownloads.set(id, download)
+		return download
+	}
+
+	async remove(id: string): Promise<void> {
+		await applyRequestTimeout(httpsCallable(this.firebase.functions, "removeMediaFile")({ fileId: id }))
+		await this.deviceFiles.deleteFile({ area: "downloads", id })
+	}
+
+	private getFileRef(id: string): DocumentReference {
+		return doc(this.firebase.restFirestore, "mediaFiles", id)
+	}
+
+	/** Creates the file document if absent. Returns the first chunk index to send, or null when complete. */
+	private async prepareUpload({ id, item, name, mime, sizeBytes }: MediaUpload): Promise<number | null> {
+		const fileRef = this.getFileRef(id)
+		const snapshot = await getDoc(fileRef)
+		if (!snapshot.exists()) {
+			const ownerId = this.firebase.auth.currentUser?.uid
+			await setDoc(fileRef, {
+				...item,
+				ownerId,
+				name,
+				mime,
+				sizeBytes,
+				isComplete: false,
+				createdAt: serverTimestamp(),
+			})
+			return 0
+		}
+		if (parseDocument(mediaFileSchema, snapshot).isComplete) return null
+		// A window starts only after the previous one is stored, so only the last window can have gaps.
+		const storedCount = (await getCount(collection(fileRef, "chunks"))).data().count
+		return storedCount - (storedCount % WINDOW_SIZE)
+	}
+
+	private async uploadChunk(file: MediaUpload, index: number): Promise<void> {
+		const offset = index * CHUNK_SIZE_BYTES
+		const bytes = await this.deviceFiles.readBytes(
+			file.uri,
+			offset,
+			Math.min(CHUNK_SIZE_BYTES, file.sizeBytes - offset),
+		)
+		await applyRequestTimeout(
+			setDoc(doc(this.getFileRef(file.id), "chunks", String(index)), { data: fromByteArray(bytes) }),
+		)
+	}
+
+	private async downloadChunk(id: string, index: number): Promise<Uint8Array> {
+		const snapshot = await applyRequestTimeout(getDoc(doc(this.getFileRef(id), "chunks", String(index))))
+		if (!snapshot.exists()) throw new AppError("not-found", `chunk ${index} of file ${id} is missing`)
+		return toByteArray(parseDocument(chunkSchema, snapshot).data)
+	}
+
+	private async downloadFile(id: string): Promise<string> {
+		const cachedFile = await this.deviceFiles.findFile({ area: "downloads", id })
+		if (cachedFile) return cachedFile.uri
+
+		// Thumbnails and most photos have one chunk, so they arrive in one round trip.
+		const [snapshot, firstChunk] = await Promise.all([
+			applyRequestTimeout(getDoc(this.getFileRef(id))),
+			this.downloadChunk(id, 0),
+		])
+		const file = parseDocument(mediaFileSchema, snapshot)
+		if (!file.isComplete) throw new AppError("not-found", `file ${id} is incomplete`)
+
+		const writer = this.deviceFiles.createWriter({ area: "downloads", id }, file)
+		writer.append(firstChunk)
+		for (const indexes of chunk(range(1, countChunks(file.sizeBytes)), WINDOW_SIZE)) {
+			const chunks = await Promise.all(indexes.map((index) => this.downloadChunk(id, index)))
+			for (const bytes of chunks) writer.append(bytes)
+		}
+		return (await writer.commit()).uri
+	}
+}

@@ -1,0 +1,3 @@
+export interface HtmlViewProps {
+	html: string
+}

@@ -1,0 +1,34 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+import type { AppDependencies, Backend } from "../dependencies"
+import { createCampaignAdSlot } from "../firestore/adSlot"
+import { FirestoreMediaStore } from "../firestore/mediaStore"
+import { createMediaPicker } from "../universal/mediaPicker"
+import { createPhoneConnectivity } from "./connectivity"
+import { phoneAudio } from "./audio"
+import { PhoneHtmlView } from "./PhoneHtmlView"
+import { createPhoneCallTransport } from "./callTransport"
+import { phoneDeviceFiles } from "./deviceFiles"
+import { phoneMediaProcessor } from "./mediaProcessor"
+import { phonePermissions } from "./permissions"
+import { PhoneDateTimeInput } from "./PhoneDateTimeInput"
+import { phoneSharing } from "./sharing"
+
+export function createPhoneDependencies(backend: Backend): Omit<AppDependencies, "oauthClient"> {
+	const mediaStore = new FirestoreMediaStore(backend, phoneDeviceFiles)
+	return {
+		...backend,
+		storage: AsyncStorage,
+		connectivity: createPhoneConnectivity(),
+		permissions: phonePermissions,
+		deviceFiles: phoneDeviceFiles,
+		mediaPicker: createMediaPicker(phoneDeviceFiles, 1000),
+		mediaProcessor: phoneMediaProcessor,
+		sharing: phoneSharing,
+		DateTimeInput: PhoneDateTimeInput,
+		HtmlView: PhoneHtmlView,
+		audio: phoneAudio,
+		mediaStore,
+		callTransport: createPhoneCallTransport(backend),
+		adSlot: createCampaignAdSlot(backend, mediaStore),
+	}
+}

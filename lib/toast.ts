@@ -1,0 +1,35 @@
+import Toast from "react-native-toast-message"
+import { getFailureMessage, toFailure } from "../domain/failures"
+import { logError } from "../helpers/logError"
+
+export interface ToastAction {
+	label: string
+	onPress: () => void
+}
+
+const DURATION_MS = 4000
+const DURATION_WITH_ACTION_MS = 8000
+
+function showTypedToast(type: "success" | "error", message: string, action?: ToastAction): void {
+	Toast.show({
+		type,
+		text1: message,
+		props: { action },
+		visibilityTime: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+	})
+}
+
+export function showToast(message: string, action?: ToastAction): void {
+	showTypedToast("success", message, action)
+}
+
+export function showErrorToast(message: string, action?: ToastAction): void {
+	showTypedToast("error", message, action)
+}
+
+/** Shows the user-facing text for a caught error. */
+export function showFailureToast(error: unknown): void {
+	const failure = toFailure(error)
+	if (failure.reason === "unknown") logError(error)
+	showErrorToast(getFailureMessage(failure))
+}

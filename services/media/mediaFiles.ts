@@ -1,0 +1,29 @@
+import type { Attachment } from "../../domain/media/attachment"
+import { createId } from "../../lib/createId"
+import type { ServiceContext } from "../context"
+
+/** The URI of a local copy: the staged file while it is unsent, otherwise the download. */
+export async function getMediaUri(
+	{ deviceFiles, mediaStore }: ServiceContext,
+	fileId: string,
+): Promise<string> {
+	const stagedFile = await deviceFiles.findFile({ area: "uploads", id: fileId })
+	return stagedFile?.uri ?? mediaStore.getUrl(fileId)
+}
+
+export async function openAttachment(
+	context: ServiceContext,
+	{ fileId, name, mime }: Attachment,
+): Promise<void> {
+	await context.sharing.openFile({ uri: await getMediaUri(context, fileId), name, mime })
+}
+
+/** Saves generated text, such as a CSV export, as UTF-8 and hands it to the share sheet or the downloads. */
+export async function shareTextFile(
+	{ deviceFiles, sharing }: ServiceContext,
+	{ name, mime, text }: { name: string; mime: string; text: string },
+): Promise<void> {
+	const writer = deviceFiles.createWriter({ area: "downloads", id: createId() }, { name, mime })
+	writer.append(new TextEncoder().encode(text))
+	await sharing.shareFile({ ...(await writer.commit()), mime })
+}

@@ -1,0 +1,188 @@
+import { compact, invariant, uniq } from "es-toolkit"
+import { isTransientFailure, toFailure } from "../../domain/failures"
+import { outboxItemSchema, type OutboxItem } from "../../domain/outbox/outboxItem"
+import type { ClassScope } from "../../domain/schemas"
+import { logError } from "../../helpers/logError"
+import { applyRequestTimeout } from "../../helpers/timeout"
+import { selectIsOnline } from "../../store/connectivitySlice"
+import type { AppStore } from "../../store/createAppStore"
+import {
+	addOutboxItems,
+	removeOutboxItems,
+	selectOutboxItems,
+	updateOutboxItem,
+} from "../../store/outboxSlice"
+import { selectSession } from "../../store/sessionSlice"
+import { findStoredKeys, getUserKey, readStoredValue, writeStoredValue } from "../../store/storedValues"
+import type { ServiceContext } from "../context"
+import type { OutboxWrite } from "./outboxWrite"
+
+const RETRY_INTERVAL_MS = 5000
+/** How long an acknowledged item stays in memory when no screen sees its result arrive. */
+const SENT_ITEM_RETENTION_MS = 30_000
+
+/** One account's persistent, ordered queue of writes. The store mirrors it for the screens. */
+export class Outbox {
+	private readonly activePartitions = new Set<string>()
+	private restoration: Promise<void> | undefined
+	private lastSequence = 0
+	private isRunning = false
+
+	constructor(
+		private readonly context: ServiceContext,
+		private readonly store: AppStore,
+		private readonly writes: OutboxWrite[],
+	) {}
+
+	/** Restores the saved items and sends whenever the device is online. Returns the stop function. */
+	start(): () => void {
+		this.isRunning = true
+		this.restoreItems().then(() => this.flushPartitions(), logError)
+		const timer = setInterval(() => this.flushPartitions(), RETRY_INTERVAL_MS)
+		let wasOnline = selectIsOnline(this.store.getState())
+		const unsubscribe = this.store.subscribe(() => {
+			const isOnline = selectIsOnline(this.store.getState())
+			const hasReconnected = isOnline && !wasOnline
+			wasOnline = isOnline
+			if (hasReconnected) this.flushPartitions()
+		})
+		return () => {
+			this.isRunning = false
+			clearInterval(timer)
+			unsubscribe()
+		}
+	}
+
+	/** Resolves once the item is on disk and in the store. Rejects with "storage-full" if it cannot be saved. */
+	async enqueueWrite<Payload extends ClassScope>(
+		write: OutboxWrite<Payload>,
+		id: string,
+		payload: Payload,
+	): Promise<void> {
+		await this.restoreItems()
+		await this.saveItem({
+			id,
+			kind: write.kind,
+			payload: write.schema.parse(payload),
+			sequence: ++this.lastSequence,
+			queuedAt: Date.now(),
+			status: "queued",
+			failure: null,
+			progress: 0,
+		})
+		this.flushPartitions()
+	}
+
+	async retryItem(id: string): Promise<void> {
+		const item = this.findItem(id)
+		if (item?.status === "failed") await this.saveItem({ ...item, status: "queued", failure: null })
+		this.flushPartitions()
+	}
+
+	/** Stops sending an item. A queued item may already be committed, so undoing one needs its own write. */
+	async discardItem(id: string): Promise<void> {
+		const item = this.findItem(id)
+		if (!item) return
+		await this.context.storage.removeItem(this.getStorageKey(id))
+		this.store.dispatch(removeOutboxItems([id]))
+		await this.releaseItem(item)
+	}
+
+	private getStorageKey(id: string): string {
+		return getUserKey(this.context.userId, `outbox/${id}`)
+	}
+
+	private getWrite(item: OutboxItem): OutboxWrite {
+		const write = this.writes.find(({ kind }) => kind === item.kind)
+		invariant(write, `outbox item ${item.id} has the unregistered kind ${item.kind}`)
+		return write
+	}
+
+	/** Empty after sign-out, so that a late callback neither sends nor saves anything. */
+	private getItems(): OutboxItem[] {
+		const state = this.store.getState()
+		return selectSession(state)?.userId === this.context.userId ? selectOutboxItems(state) : []
+	}
+
+	private findItem(id: string): OutboxItem | undefined {
+		return this.getItems().find((item) => item.id === id)
+	}
+
+	private restoreItems(): Promise<void> {
+		const { storage } = this.context
+		this.restoration ??= findStoredKeys(storage, this.getStorageKey("")).then(async (keys) => {
+			const items = compact(
+				await Promise.all(keys.map((key) => readStoredValue(storage, key, outboxItemSchema))),
+			)
+			this.lastSequence = Math.max(0, ...items.map((item) => item.sequence))
+			this.store.dispatch(addOutboxItems(items))
+		})
+		return this.restoration
+	}
+
+	private async saveItem(item: OutboxItem): Promise<void> {
+		await writeStoredValue(this.context.storage, this.getStorageKey(item.id), item)
+		this.store.dispatch(addOutboxItems([item]))
+	}
+
+	private async releaseItem(item: OutboxItem): Promise<void> {
+		const write = this.getWrite(item)
+		await write.release?.(this.context, write.schema.parse(item.payload))
+	}
+
+	private flushPartitions(): void {
+		for (const partition of uniq(this.writes.map((write) => write.partition))) {
+			this.flushPartition(partition).catch(logError)
+		}
+	}
+
+	private findNextItem(partition: string): OutboxItem | undefined {
+		if (!this.isRunning || !selectIsOnline(this.store.getState())) return undefined
+		return this.getItems().find(
+			(item) => item.status === "queued" && this.getWrite(item).partition === partition,
+		)
+	}
+
+	private async flushPartition(partition: string): Promise<void> {
+		if (this.activePartitions.has(partition)) return
+		this.activePartitions.add(partition)
+		try {
+			for (let item = this.findNextItem(partition); item; item = this.findNextItem(partition)) {
+				if ((await this.sendItem(item)) === "deferred") break
+			}
+		} finally {
+			this.activePartitions.delete(partition)
+		}
+	}
+
+	/** A transient failure defers the partition to keep its order; a rejected item does not block it. */
+	private async sendItem(item: OutboxItem): Promise<"settled" | "deferred"> {
+		const { id } = item
+		const write = this.getWrite(item)
+		const updateItem = (changes: Partial<OutboxItem>): void =>
+			void this.store.dispatch(updateOutboxItem({ id, changes }))
+		try {
+			const payload = write.schema.parse(item.payload)
+			await write.upload?.(this.context, payload, (progress) => updateItem({ progress, failure: null }))
+			if (!this.isRunning || !this.findItem(id)) return "settled"
+			await applyRequestTimeout(write.send(this.context, payload))
+		} catch (error) {
+			const failure = toFailure(error)
+			if (isTransientFailure(failure) || !this.isRunning) {
+				updateItem({ failure })
+				return "deferred"
+			}
+			if (failure.reason === "unknown") logError(error)
+			if (this.findItem(id)) await this.saveItem({ ...item, status: "failed", failure })
+			return "settled"
+		}
+		await this.context.storage.removeItem(this.getStorageKey(id))
+		updateItem({ status: "sent", failure: null })
+		setTimeout(
+			() => this.findItem(id)?.status === "sent" && this.store.dispatch(removeOutboxItems([id])),
+			SENT_ITEM_RETENTION_MS,
+		)
+		this.releaseItem(item).catch(logError)
+		return "settled"
+	}
+}

@@ -1,0 +1,3 @@
+import type { OutboxWrite } from "../outbox/outboxWrite"
+
+export const recordOutboxWrites: OutboxWrite[] = []

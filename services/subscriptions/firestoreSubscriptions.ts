@@ -1,0 +1,70 @@
+import { attempt } from "es-toolkit"
+import {
+	onSnapshot,
+	type DocumentReference,
+	type DocumentSnapshot,
+	type Query,
+	type QuerySnapshot,
+	type SnapshotMetadata,
+} from "firebase/firestore"
+import { z } from "zod"
+import { parseDocument, parseDocuments } from "../../domain/documents"
+import type { ServiceContext } from "../context"
+import { defineSubscription, type SnapshotObserver, type Subscription } from "./subscription"
+
+const LISTEN_OPTIONS = { includeMetadataChanges: true }
+
+/** The parameter that `usePagedSubscription` supplies. */
+export interface PageLimit {
+	limitCount: number
+}
+
+function createSnapshotHandler<Snapshot extends { metadata: SnapshotMetadata }, Data>(
+	observer: SnapshotObserver<Data>,
+	parseSnapshot: (snapshot: Snapshot) => Data,
+): (snapshot: Snapshot) => void {
+	let hasServerSnapshot = false
+	return (snapshot) => {
+		const { fromCache, hasPendingWrites } = snapshot.metadata
+		// A listener that starts offline emits an empty cached snapshot, which would erase the saved result.
+		hasServerSnapshot ||= !fromCache
+		if (!hasServerSnapshot) return
+		const [error, result] = attempt(() => ({ data: parseSnapshot(snapshot) }))
+		if (result) observer.onData(result.data, !fromCache && !hasPendingWrites)
+		else observer.onError(error)
+	}
+}
+
+/** `name` must be unique in the app; it is the endpoint name and part of the cache key. */
+export function defineListSubscription<Parameters, Item>(
+	name: string,
+	itemSchema: z.ZodType<Item>,
+	buildQuery: (context: ServiceContext, parameters: Parameters) => Query,
+): Subscription<Parameters, Item[]> {
+	return defineSubscription(name, z.array(itemSchema), (context, parameters: Parameters, observer) =>
+		onSnapshot(
+			buildQuery(context, parameters),
+			LISTEN_OPTIONS,
+			createSnapshotHandler(observer, (snapshot: QuerySnapshot) => parseDocuments(itemSchema, snapshot)),
+			observer.onError,
+		),
+	)
+}
+
+/** The data is null when the document does not exist. */
+export function defineDocumentSubscription<Parameters, Item>(
+	name: string,
+	itemSchema: z.ZodType<Item>,
+	getReference: (context: ServiceContext, parameters: Parameters) => DocumentReference,
+): Subscription<Parameters, Item | null> {
+	return defineSubscription(name, itemSchema.nullable(), (context, parameters: Parameters, observer) =>
+		onSnapshot(
+			getReference(context, parameters),
+			LISTEN_OPTIONS,
+			createSnapshotHandler(observer, (snapshot: DocumentSnapshot) =>
+				snapshot.exists() ? parseDocument(itemSchema, snapshot) : null,
+			),
+			observer.onError,
+		),
+	)
+}
