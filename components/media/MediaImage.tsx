@@ -1,0 +1,43 @@
+import { Image, type ImageContentFit } from "expo-image"
+import type { ReactNode } from "react"
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native"
+import { theme } from "../../helpers/theme"
+import { useMediaUri } from "../../hooks/useMediaUri"
+import { Icon } from "../ui"
+
+interface MediaImageProps {
+	fileId: string
+	label: string
+	contentFit?: ImageContentFit
+	style: StyleProp<ViewStyle>
+}
+
+export function MediaImage({ fileId, label, contentFit = "cover", style }: MediaImageProps): ReactNode {
+	const { uri, failure } = useMediaUri(fileId)
+	return (
+		<View aria-busy={!uri && !failure} style={[styles.frame, style]}>
+			{uri ? (
+				// A disk cache entry would outlive the eviction of the downloaded file.
+				<Image
+					source={{ uri }}
+					accessibilityLabel={label}
+					recyclingKey={fileId}
+					cachePolicy="memory"
+					contentFit={contentFit}
+					style={StyleSheet.absoluteFill}
+				/>
+			) : (
+				<Icon name={failure ? "cloud-offline-outline" : "image-outline"} color="inputBorder" />
+			)}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	frame: {
+		alignItems: "center",
+		justifyContent: "center",
+		overflow: "hidden",
+		backgroundColor: theme.colors.neutralTint,
+	},
+})

@@ -1,0 +1,6 @@
+import type { Membership } from "../../domain/classes/membership"
+
+/** Undefined until loaded. */
+export function useUnreadNoticeCount(_membership: Membership): number | undefined {
+	return undefined
+}

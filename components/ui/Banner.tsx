@@ -1,0 +1,65 @@
+import type { ReactNode } from "react"
+import { StyleSheet } from "react-native"
+import type { IconName } from "../../helpers/iconName"
+import { getTintColor, theme, type Tone } from "../../helpers/theme"
+import { Icon } from "./Icon"
+import { Column, Row } from "./Stack"
+import { Text } from "./Text"
+import { Touchable } from "./Touchable"
+
+interface BannerProps {
+	title: string
+	message?: string
+	tone?: Tone
+	icon?: IconName
+	action?: { label: string; onPress: () => void }
+}
+
+/** An inline message about the state of the screen. */
+export function Banner({
+	title,
+	message,
+	tone = "warning",
+	icon = "alert-circle",
+	action,
+}: BannerProps): ReactNode {
+	return (
+		<Row
+			gap="md"
+			role="alert"
+			aria-live="polite"
+			style={[styles.banner, { backgroundColor: getTintColor(tone) }]}
+		>
+			<Icon name={icon} color={tone} />
+			<Column isFlexible style={styles.text}>
+				<Text variant="label" color={tone}>
+					{title}
+				</Text>
+				{message ? (
+					<Text variant="detail" color={tone}>
+						{message}
+					</Text>
+				) : null}
+			</Column>
+			{action && (
+				<Touchable onPress={() => action.onPress()} style={styles.action}>
+					<Text variant="label" color={tone} style={styles.actionLabel}>
+						{action.label}
+					</Text>
+				</Touchable>
+			)}
+		</Row>
+	)
+}
+
+const styles = StyleSheet.create({
+	banner: { paddingHorizontal: theme.spacing.lg, borderRadius: theme.radius.md },
+	text: { paddingVertical: theme.spacing.md },
+	action: {
+		minHeight: theme.touchTargetSize,
+		minWidth: theme.touchTargetSize,
+		maxWidth: "40%",
+		justifyContent: "center",
+	},
+	actionLabel: { textDecorationLine: "underline" },
+})

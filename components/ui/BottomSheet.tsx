@@ -1,0 +1,97 @@
+import { useEffect, useEffectEvent, type ReactNode } from "react"
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native"
+import { KeyboardAvoidingView } from "react-native-keyboard-controller"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { theme } from "../../helpers/theme"
+import { IconButton } from "./IconButton"
+import { layoutStyles } from "./layoutStyles"
+import { Column, Row } from "./Stack"
+import { Text } from "./Text"
+
+interface BottomSheetProps {
+	isVisible: boolean
+	title: string
+	/** Stays in view while the content scrolls. */
+	footer?: ReactNode
+	/** The user asks to close the sheet: by the scrim, the close button, Android back or Escape. */
+	onClose: () => void
+	/** The sheet has left the screen. iOS cannot present another sheet or a picker before then. */
+	onHidden?: () => void
+	children: ReactNode
+}
+
+/** A toast is drawn under an open sheet, so a sheet shows its own failures inline. */
+export function BottomSheet({
+	isVisible,
+	title,
+	footer,
+	onClose,
+	onHidden,
+	children,
+}: BottomSheetProps): ReactNode {
+	const { top, bottom } = useSafeAreaInsets()
+	const handleHidden = useEffectEvent(() => onHidden?.())
+
+	// Modal does not call onDismiss on Android.
+	useEffect(() => {
+		if (isVisible && Platform.OS === "android") return () => handleHidden()
+	}, [isVisible])
+
+	return (
+		<Modal
+			visible={isVisible}
+			aria-label={title}
+			transparent
+			animationType="fade"
+			statusBarTranslucent
+			navigationBarTranslucent
+			onRequestClose={onClose}
+			onDismiss={onHidden}
+		>
+			<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+				<Pressable
+					aria-hidden
+					tabIndex={-1}
+					onPress={onClose}
+					style={[layoutStyles.fill, { minHeight: top + theme.spacing.xl }]}
+				/>
+				<View
+					onAccessibilityEscape={onClose}
+					style={[layoutStyles.column, styles.sheet, { paddingBottom: bottom + theme.spacing.lg }]}
+				>
+					<Row justify="space-between" style={styles.header}>
+						<Text role="heading" variant="heading">
+							{title}
+						</Text>
+						<IconButton icon="close" label="Close" color="secondaryText" onPress={onClose} />
+					</Row>
+					<ScrollView
+						keyboardShouldPersistTaps="handled"
+						alwaysBounceVertical={false}
+						contentContainerStyle={styles.content}
+					>
+						{children}
+					</ScrollView>
+					{footer ? (
+						<Column gap="sm" style={styles.footer}>
+							{footer}
+						</Column>
+					) : null}
+				</View>
+			</KeyboardAvoidingView>
+		</Modal>
+	)
+}
+
+const styles = StyleSheet.create({
+	scrim: { flex: 1, backgroundColor: theme.colors.scrim },
+	sheet: {
+		flexShrink: 1,
+		borderTopLeftRadius: theme.radius.lg,
+		borderTopRightRadius: theme.radius.lg,
+		backgroundColor: theme.colors.surface,
+	},
+	header: { paddingTop: theme.spacing.md, paddingLeft: theme.spacing.lg, paddingRight: theme.spacing.sm },
+	content: { gap: theme.spacing.md, paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.xs },
+	footer: { paddingHorizontal: theme.spacing.lg, paddingTop: theme.spacing.lg },
+})

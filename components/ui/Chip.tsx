@@ -1,0 +1,68 @@
+import type { ReactNode } from "react"
+import { ScrollView, StyleSheet } from "react-native"
+import type { IconName } from "../../helpers/iconName"
+import { theme } from "../../helpers/theme"
+import { Icon } from "./Icon"
+import { Text } from "./Text"
+import { Touchable } from "./Touchable"
+
+interface ChipProps {
+	label: string
+	icon?: IconName
+	/** "button" is for a chip that performs an action and has no selected state. */
+	role?: "radio" | "checkbox" | "button"
+	isSelected?: boolean
+	onPress: () => void
+}
+
+export function Chip({ label, icon, role = "radio", isSelected = false, onPress }: ChipProps): ReactNode {
+	const color = isSelected ? "inverseText" : "text"
+	return (
+		<Touchable
+			role={role}
+			aria-label={label}
+			aria-checked={role === "button" ? undefined : isSelected}
+			onPress={() => onPress()}
+			style={[styles.chip, isSelected && styles.selected]}
+		>
+			{icon && <Icon name={icon} size={16} color={color} />}
+			<Text variant="label" color={color} numberOfLines={1}>
+				{label}
+			</Text>
+		</Touchable>
+	)
+}
+
+/** One horizontally scrolling line of chips that extends under the page gutter. */
+export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
+	return (
+		<ScrollView
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			keyboardShouldPersistTaps="handled"
+			style={styles.scroller}
+			contentContainerStyle={styles.scrollerContent}
+		>
+			{children}
+		</ScrollView>
+	)
+}
+
+const styles = StyleSheet.create({
+	chip: {
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		gap: 6,
+		maxWidth: "100%",
+		minHeight: theme.touchTargetSize,
+		paddingHorizontal: 14,
+		borderRadius: theme.radius.pill,
+		borderWidth: 1,
+		borderColor: theme.colors.chipBorder,
+		backgroundColor: theme.colors.surface,
+	},
+	selected: { borderColor: theme.colors.primary, backgroundColor: theme.colors.primary },
+	scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -theme.spacing.lg },
+	scrollerContent: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.lg },
+})

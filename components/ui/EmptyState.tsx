@@ -1,0 +1,37 @@
+import type { ReactNode } from "react"
+import { StyleSheet } from "react-native"
+import type { IconName } from "../../helpers/iconName"
+import { theme, type Tone } from "../../helpers/theme"
+import { Button, type ButtonProps } from "./Button"
+import { IconBadge } from "./IconBadge"
+import { Column } from "./Stack"
+import { Text } from "./Text"
+
+interface EmptyStateProps {
+	icon: IconName
+	tone?: Tone
+	title: string
+	message: string
+	action?: ButtonProps
+}
+
+export function EmptyState({ icon, tone = "primary", title, message, action }: EmptyStateProps): ReactNode {
+	return (
+		<Column gap="lg" align="center" style={styles.container}>
+			<IconBadge icon={icon} tone={tone} size={80} />
+			<Column gap="xs">
+				<Text role="heading" variant="heading" isCentered>
+					{title}
+				</Text>
+				<Text color="secondaryText" isCentered>
+					{message}
+				</Text>
+			</Column>
+			{action && <Button {...action} />}
+		</Column>
+	)
+}
+
+const styles = StyleSheet.create({
+	container: { alignSelf: "center", maxWidth: 380, paddingHorizontal: theme.spacing.xl, paddingVertical: 56 },
+})

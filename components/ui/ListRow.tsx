@@ -1,0 +1,62 @@
+import type { ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { theme, type ColorName } from "../../helpers/theme"
+import { Icon } from "./Icon"
+import { Column } from "./Stack"
+import { Text } from "./Text"
+import { Touchable } from "./Touchable"
+
+interface ListRowProps {
+	title: string
+	titleColor?: ColorName
+	subtitle?: string
+	leading?: ReactNode
+	/** Must not be a control when the row has `onPress`. */
+	trailing?: ReactNode
+	hasChevron?: boolean
+	onPress?: () => void
+}
+
+export function ListRow({
+	title,
+	titleColor,
+	subtitle,
+	leading,
+	trailing,
+	onPress,
+	hasChevron = onPress !== undefined,
+}: ListRowProps): ReactNode {
+	const content = (
+		<>
+			{leading}
+			<Column isFlexible>
+				<Text variant="strong" color={titleColor}>
+					{title}
+				</Text>
+				{subtitle ? (
+					<Text variant="detail" color="secondaryText">
+						{subtitle}
+					</Text>
+				) : null}
+			</Column>
+			{trailing}
+			{hasChevron && <Icon name="chevron-forward" />}
+		</>
+	)
+	if (!onPress) return <View style={styles.row}>{content}</View>
+	return (
+		<Touchable onPress={() => onPress()} style={styles.row}>
+			{content}
+		</Touchable>
+	)
+}
+
+const styles = StyleSheet.create({
+	row: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: theme.spacing.md,
+		minHeight: 52,
+		paddingVertical: theme.spacing.md,
+	},
+})

@@ -1,0 +1,77 @@
+import { useMemo, useRef, useState, type ReactNode } from "react"
+import { Keyboard, View } from "react-native"
+import { SheetsContext, type ConfirmationOptions, type MenuOptions, type Sheets } from "../../hooks/useSheets"
+import { BottomSheet } from "./BottomSheet"
+import { Button } from "./Button"
+import { IconBadge } from "./IconBadge"
+import { ListRow } from "./ListRow"
+import { Text } from "./Text"
+
+/** Hosts the menus and confirmations that `useSheets` opens. */
+export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
+	// The options outlast `isVisible`, so that the content stays in place while the sheet fades out.
+	const [options, setOptions] = useState<MenuOptions | ConfirmationOptions>({ title: "", actions: [] })
+	const [isVisible, setIsVisible] = useState(false)
+	const chosenActionRef = useRef<(() => void) | undefined>(undefined)
+
+	const sheets = useMemo((): Sheets => {
+		function showSheet(nextOptions: MenuOptions | ConfirmationOptions): void {
+			Keyboard.dismiss()
+			setOptions(nextOptions)
+			setIsVisible(true)
+		}
+		return { showMenu: showSheet, showConfirmation: showSheet }
+	}, [])
+
+	function closeSheet(chosenAction?: () => void): void {
+		chosenActionRef.current ??= chosenAction
+		setIsVisible(false)
+	}
+
+	function handleHidden(): void {
+		const chosenAction = chosenActionRef.current
+		chosenActionRef.current = undefined
+		chosenAction?.()
+	}
+
+	const confirmationButtons = "onConfirm" in options && (
+		<>
+			<Button
+				label={options.confirmLabel}
+				variant={options.isDestructive ? "danger" : "primary"}
+				onPress={() => closeSheet(options.onConfirm)}
+			/>
+			<Button label={options.cancelLabel ?? "Cancel"} variant="neutral" onPress={closeSheet} />
+		</>
+	)
+
+	return (
+		<SheetsContext value={sheets}>
+			{children}
+			<BottomSheet
+				isVisible={isVisible}
+				title={options.title}
+				footer={confirmationButtons}
+				onClose={() => closeSheet()}
+				onHidden={handleHidden}
+			>
+				{options.message ? <Text color="secondaryText">{options.message}</Text> : null}
+				{"actions" in options && (
+					<View>
+						{options.actions.map(({ label, description, icon, isDestructive, onPress }, index) => (
+							<ListRow
+								key={index}
+								title={label}
+								titleColor={isDestructive ? "danger" : "text"}
+								subtitle={description}
+								leading={<IconBadge icon={icon} tone={isDestructive ? "danger" : "neutral"} size={36} />}
+								hasChevron={false}
+								onPress={() => closeSheet(onPress)}
+							/>
+						))}
+					</View>
+				)}
+			</BottomSheet>
+		</SheetsContext>
+	)
+}

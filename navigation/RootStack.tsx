@@ -1,0 +1,71 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import type { ReactElement } from "react"
+import { ClassProvider } from "../components/classes/ClassProvider"
+import { useIsSignedIn, useIsSignedOut } from "../hooks/useSession"
+import { albumRoutes } from "./routes/albumRoutes"
+import { authRoutes } from "./routes/authRoutes"
+import { chatRoutes } from "./routes/chatRoutes"
+import { classRoutes } from "./routes/classRoutes"
+import { correspondenceRoutes } from "./routes/correspondenceRoutes"
+import { educationRoutes } from "./routes/educationRoutes"
+import { noteRoutes } from "./routes/noteRoutes"
+import { noticeRoutes } from "./routes/noticeRoutes"
+import { operatorRoutes } from "./routes/operatorRoutes"
+import { pointRoutes } from "./routes/pointRoutes"
+import { publicRoutes } from "./routes/publicRoutes"
+import { recordRoutes } from "./routes/recordRoutes"
+import { reportRoutes } from "./routes/reportRoutes"
+import { rosterRoutes } from "./routes/rosterRoutes"
+import { settingsRoutes } from "./routes/settingsRoutes"
+
+interface RouteLayoutProps {
+	route: { params?: object }
+	children: ReactElement
+}
+
+/** Every route with a `classId` parameter renders inside that class. */
+function renderRouteLayout({ route: { params }, children }: RouteLayoutProps): ReactElement {
+	if (!params || !("classId" in params)) return children
+	const classId = String(params.classId)
+	return (
+		<ClassProvider key={classId} classId={classId}>
+			{children}
+		</ClassProvider>
+	)
+}
+
+export const RootStack = createNativeStackNavigator({
+	screenOptions: { headerShown: false },
+	screenLayout: renderRouteLayout,
+	// A link that arrives while signed out opens after sign-in.
+	UNSTABLE_routeNamesChangeBehavior: "lastUnhandled",
+	groups: {
+		SignedIn: {
+			if: useIsSignedIn,
+			screens: {
+				...classRoutes,
+				...rosterRoutes,
+				...noticeRoutes,
+				...correspondenceRoutes,
+				...albumRoutes,
+				...chatRoutes,
+				...pointRoutes,
+				...noteRoutes,
+				...recordRoutes,
+				...reportRoutes,
+				...educationRoutes,
+				...operatorRoutes,
+				...settingsRoutes,
+			},
+		},
+		SignedOut: { if: useIsSignedOut, screens: authRoutes },
+		Public: { screens: publicRoutes },
+	},
+})
+
+type RootStackType = typeof RootStack
+
+declare module "@react-navigation/core" {
+	// eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging types useNavigation
+	interface RootNavigator extends RootStackType {}
+}

@@ -1,0 +1,9 @@
+import type { ReactNode } from "react"
+import { CallOverlay } from "../components/calls/CallOverlay"
+import { useAccessEviction } from "../hooks/useAccessEviction"
+
+/** What runs on every screen for as long as a user is signed in. */
+export function SessionServices(): ReactNode {
+	useAccessEviction()
+	return <CallOverlay />
+}
