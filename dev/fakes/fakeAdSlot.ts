@@ -1,0 +1,5 @@
+import type { AdSlot } from "../../adapters/adSlot"
+
+export function createFakeAdSlot(): AdSlot {
+	return {}
+}

@@ -1,0 +1,1 @@
+export async function seedDemoAds(_nowMs: number): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function seedDemoAlbums(_nowMs: number): Promise<void> {}

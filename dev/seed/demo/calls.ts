@@ -1,0 +1,1 @@
+export async function seedDemoCalls(_nowMs: number): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function seedDemoChat(_nowMs: number): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function seedDemoCorrespondence(_nowMs: number): Promise<void> {}

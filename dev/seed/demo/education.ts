@@ -1,0 +1,1 @@
+export async function seedDemoEducation(_nowMs: number): Promise<void> {}

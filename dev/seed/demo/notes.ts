@@ -1,0 +1,1 @@
+export async function seedDemoNotes(_nowMs: number): Promise<void> {}

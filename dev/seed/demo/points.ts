@@ -1,0 +1,1 @@
+export async function seedDemoPoints(_nowMs: number): Promise<void> {}

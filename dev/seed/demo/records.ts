@@ -1,0 +1,1 @@
+export async function seedDemoRecords(_nowMs: number): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function seedDemoReports(_nowMs: number): Promise<void> {}

@@ -1,0 +1,31 @@
+import { invariant } from "es-toolkit"
+import { execFileSync } from "node:child_process"
+import { once } from "node:events"
+import { createServer } from "node:http"
+import sirv from "sirv"
+import { LOOPBACK_HOST } from "../../dev/emulators/environment"
+
+const EXPORT_DIRECTORY = "dev/dist"
+
+export interface WebAppServer {
+	url: string
+	close: () => void
+}
+
+/** Builds the dev entry point for the PC. */
+export function exportWebApp(): void {
+	execFileSync("npx", ["expo", "export", "--platform", "web", "--no-minify"], {
+		cwd: "dev",
+		stdio: "pipe",
+		env: { ...process.env, NODE_ENV: "production" },
+	})
+}
+
+/** Serves the last export on a free loopback port. */
+export async function serveWebApp(): Promise<WebAppServer> {
+	const server = createServer(sirv(EXPORT_DIRECTORY, { single: true, dev: true })).listen(0, LOOPBACK_HOST)
+	await once(server, "listening")
+	const address = server.address()
+	invariant(typeof address === "object" && address, "the web app server has no TCP address")
+	return { url: `http://${LOOPBACK_HOST}:${address.port}`, close: () => server.close().closeAllConnections() }
+}

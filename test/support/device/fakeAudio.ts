@@ -1,0 +1,3 @@
+export function createFakeAudio(_deviceFiles) {
+	return {}
+}

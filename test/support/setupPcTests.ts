@@ -1,0 +1,5 @@
+import { exportWebApp } from "../../scripts/browser/webApp"
+
+export default async function buildPcApp() {
+	exportWebApp()
+}
