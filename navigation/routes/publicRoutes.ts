@@ -1,1 +1,5 @@
-export const publicRoutes = {}
+import { DataHandlingScreen } from "../../screens/settings/DataHandlingScreen"
+
+export const publicRoutes = {
+	DataHandling: { screen: DataHandlingScreen, linking: "your-data" },
+}

@@ -1,1 +1,5 @@
-export const settingsRoutes = {}
+import { SettingsScreen } from "../../screens/settings/SettingsScreen"
+
+export const settingsRoutes = {
+	Settings: { screen: SettingsScreen, linking: "settings" },
+}

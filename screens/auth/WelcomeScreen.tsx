@@ -1,20 +1,61 @@
+import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
-import { Button, PageScroll, Screen } from "../../components/ui"
-import type { AuthProvider } from "../../domain/auth/user"
-import { useAppDispatch } from "../../hooks/useStore"
-import { showFailureToast } from "../../lib/toast"
-import { signInWithProvider } from "../../services/auth/session"
+import { StyleSheet, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { BrandIllustration } from "../../components/auth/BrandIllustration"
+import { DataHandlingLink } from "../../components/auth/DataHandlingLink"
+import { RoleCard } from "../../components/auth/RoleCard"
+import { Column, layoutStyles, PageScroll, Text } from "../../components/ui"
+import { theme } from "../../helpers/theme"
 
 export function WelcomeScreen(): ReactNode {
-	const dispatch = useAppDispatch()
-	const handleSignIn = (provider: AuthProvider): void =>
-		void dispatch(signInWithProvider(provider)).catch(showFailureToast)
+	const navigation = useNavigation()
+	const { top } = useSafeAreaInsets()
 	return (
-		<Screen title="Bellpost" hasBackButton={false}>
+		<View style={[layoutStyles.fill, { paddingTop: top }]}>
 			<PageScroll>
-				<Button label="I'm a teacher" onPress={() => handleSignIn("education")} />
-				<Button label="I'm a parent" onPress={() => handleSignIn("kakao")} />
+				<Column gap="xxl" justify="center" style={styles.content}>
+					<BrandIllustration />
+					<Column>
+						<Text
+							role="heading"
+							variant="display"
+							color="primary"
+							isCentered
+							maxFontSizeMultiplier={1.4}
+							style={styles.wordmark}
+						>
+							Bellpost
+						</Text>
+						<Text color="secondaryText" isCentered style={styles.tagline}>
+							School news, signed and sorted.
+						</Text>
+					</Column>
+					<Column gap="lg">
+						<RoleCard
+							icon="school"
+							tone="violet"
+							title="I'm a teacher"
+							description="Use your school account"
+							onPress={() => navigation.navigate("TeacherSignIn")}
+						/>
+						<RoleCard
+							icon="heart"
+							tone="primary"
+							title="I'm a parent"
+							description="Join with your class code"
+							onPress={() => navigation.navigate("ParentSignIn")}
+						/>
+						<DataHandlingLink />
+					</Column>
+				</Column>
 			</PageScroll>
-		</Screen>
+		</View>
 	)
 }
+
+const styles = StyleSheet.create({
+	content: { flexGrow: 1, width: "100%", maxWidth: 344, alignSelf: "center" },
+	wordmark: { fontSize: 40, lineHeight: 52 },
+	tagline: { fontSize: theme.typography.heading.fontSize },
+})

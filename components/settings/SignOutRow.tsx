@@ -1,0 +1,49 @@
+import type { ReactNode } from "react"
+import { formatCount } from "../../helpers/formatText"
+import { useSheets, type ConfirmationOptions } from "../../hooks/useSheets"
+import { useAppStore } from "../../hooks/useStore"
+import { showFailureToast } from "../../lib/toast"
+import { endSession } from "../../services/auth/session"
+import { selectOutboxItems } from "../../store/outboxSlice"
+import { Icon, ListRow } from "../ui"
+
+function buildConfirmation(unsentCount: number): Omit<ConfirmationOptions, "onConfirm"> {
+	if (unsentCount === 0) {
+		return {
+			title: "Sign out?",
+			message:
+				"Your classes stay in your account. Offline copies and anything you haven't finished writing are removed from this device.",
+			confirmLabel: "Sign out",
+		}
+	}
+	return {
+		title: `${formatCount(unsentCount, "item hasn't", "items haven't")} been sent`,
+		message:
+			"Signing out deletes unsent messages, photos, points, notes and records. To keep them, stay signed in until they've been sent.",
+		confirmLabel: "Delete and sign out",
+		cancelLabel: "Stay signed in",
+		isDestructive: true,
+	}
+}
+
+export function SignOutRow(): ReactNode {
+	const store = useAppStore()
+	const { showConfirmation } = useSheets()
+
+	function handlePress(): void {
+		const unsentItems = selectOutboxItems(store.getState()).filter((item) => item.status !== "sent")
+		showConfirmation({
+			...buildConfirmation(unsentItems.length),
+			onConfirm: () => void store.dispatch(endSession()).catch(showFailureToast),
+		})
+	}
+
+	return (
+		<ListRow
+			title="Sign out"
+			leading={<Icon name="log-out-outline" size={22} />}
+			hasChevron={false}
+			onPress={handlePress}
+		/>
+	)
+}
