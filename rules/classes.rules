@@ -3,9 +3,44 @@ match /{path=**}/memberships/{userId} {
 }
 
 match /classes/{classId} {
+	function isIntegerBetween(value, minValue, maxValue) {
+		return value is int && value >= minValue && value <= maxValue;
+	}
+
+	function isOfficeTime(value) {
+		return value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+	}
+
+	function isValidDetailsEdit(schoolClass) {
+		return hasOnlyChanged(['name', 'school', 'year', 'grade'])
+			&& isText(schoolClass.name, 1, 60)
+			&& isText(schoolClass.school, 1, 100)
+			&& isIntegerBetween(schoolClass.year, 2000, 2100)
+			&& isIntegerBetween(schoolClass.grade, 0, 12);
+	}
+
+	function isValidOfficeHoursEdit(schoolClass) {
+		return hasOnlyChanged(['officeHoursStart', 'officeHoursEnd', 'officeDays'])
+			&& ((schoolClass.officeHoursStart == null && schoolClass.officeHoursEnd == null)
+				|| (isOfficeTime(schoolClass.officeHoursStart) && isOfficeTime(schoolClass.officeHoursEnd)))
+			&& schoolClass.officeDays is list
+			&& schoolClass.officeDays.size() <= 7
+			&& schoolClass.officeDays.hasOnly([0, 1, 2, 3, 4, 5, 6]);
+	}
+
 	allow get: if isMember(classId);
+	allow update: if canTeacherWrite(classId)
+		&& (isValidDetailsEdit(request.resource.data) || isValidOfficeHoursEdit(request.resource.data));
 
 	match /memberships/{userId} {
+		allow read: if isTeacher(classId);
+	}
+
+	match /settings/invite {
+		allow get: if isTeacher(classId);
+	}
+
+	match /blockedAccounts/{parentId} {
 		allow read: if isTeacher(classId);
 	}
 
@@ -13,7 +48,12 @@ match /classes/{classId} {
 		allow read: if isTeacher(classId) || (isMember(classId) && isUser(resource.data.parentId));
 	}
 
+	// Adding and archiving are callables: rules can neither count students nor update memberships.
 	match /students/{studentId} {
 		allow read: if isTeacher(classId) || (isMember(classId) && studentId in getMembership(classId).studentIds);
+		allow update: if canTeacherWrite(classId)
+			&& hasOnlyChanged(['name', 'number'])
+			&& isText(request.resource.data.name, 1, 60)
+			&& isIntegerBetween(request.resource.data.number, 1, 999);
 	}
 }
