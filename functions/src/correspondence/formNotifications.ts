@@ -1,0 +1,50 @@
+import { uniq } from "es-toolkit"
+import { formatClassName, schoolClassSchema } from "../../../domain/classes/schoolClass"
+import type { Correspondence, CorrespondenceScope } from "../../../domain/correspondence/correspondence"
+import { correspondenceResponseSchema } from "../../../domain/correspondence/response"
+import { findUnansweredLinks } from "../../../domain/correspondence/submissionStatus"
+import { parseDocuments } from "../../../domain/documents"
+import { parentLinkSchema } from "../../../domain/roster/parentLink"
+import { getClassCollection, getClassRef } from "../admin"
+import { readDocument } from "../documents"
+import { sendNotifications, type NotificationContent } from "../notifications/sendNotifications"
+
+/** Sends a notification that opens the form, for one child when `scope` has a `studentId`. */
+export function sendFormNotification(
+	recipientIds: string[],
+	{ classId, correspondenceId, studentId }: CorrespondenceScope & { studentId?: string },
+	content: Pick<NotificationContent, "id" | "title" | "body">,
+): Promise<void> {
+	const formPath = `/classes/${classId}/correspondence/${correspondenceId}`
+	const path = studentId ? `${formPath}?studentId=${studentId}` : formPath
+	return sendNotifications(recipientIds, { ...content, classId, senderId: null, channel: "notices", path })
+}
+
+/** Notifies each parent who has yet to answer for an active student. Resolves with their count. */
+export async function notifyUnansweredParents(
+	classId: string,
+	form: Correspondence,
+	{ id, heading }: { id: string; heading: string },
+): Promise<number> {
+	const [schoolClass, students, links, responses] = await Promise.all([
+		readDocument(schoolClassSchema, getClassRef(classId)),
+		getClassCollection(classId, "students").where("archived", "==", false).select().get(),
+		getClassCollection(classId, "parentLinks").get(),
+		getClassCollection(classId, "responses").where("correspondenceId", "==", form.id).get(),
+	])
+	const activeLinks = parseDocuments(parentLinkSchema, links).filter((link) =>
+		students.docs.some((student) => student.id === link.studentId),
+	)
+	const unansweredLinks = findUnansweredLinks(
+		activeLinks,
+		parseDocuments(correspondenceResponseSchema, responses),
+	)
+	const parentIds = uniq(unansweredLinks.map((link) => link.parentId))
+	const title = `${heading} · ${formatClassName(schoolClass.name)}`
+	await sendFormNotification(
+		parentIds,
+		{ classId, correspondenceId: form.id },
+		{ id, title, body: form.title },
+	)
+	return parentIds.length
+}

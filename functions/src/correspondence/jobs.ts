@@ -1,0 +1,85 @@
+import { invariant } from "es-toolkit"
+import type { DocumentData, Query, QueryDocumentSnapshot } from "firebase-admin/firestore"
+import { schoolClassSchema } from "../../../domain/classes/schoolClass"
+import { correspondenceSchema, isFormClosed } from "../../../domain/correspondence/correspondence"
+import { correspondenceResponseSchema } from "../../../domain/correspondence/response"
+import { formatSlot } from "../../../domain/correspondence/slots"
+import { parseDocument } from "../../../domain/documents"
+import { getParentLinkId } from "../../../domain/roster/parentLink"
+import { firestore, getClassCollection, getClassRef } from "../admin"
+import { readDocument } from "../documents"
+import { notifyUnansweredParents, sendFormNotification } from "./formNotifications"
+import { CLOSED_FORM_FIELDS } from "./lifecycle"
+import { getCorrespondenceRef } from "./references"
+import { isWriteConflict } from "./responseCommit"
+
+type DocumentHandler = (classId: string, snapshot: QueryDocumentSnapshot) => Promise<unknown>
+
+/**
+ * Handles each matching document and then writes `doneFields`, which take it out of `query`. A document
+ * that changed in the meantime is left for the next run, and one that fails does not stop the others.
+ */
+async function processDocuments(
+	query: Query,
+	doneFields: DocumentData,
+	handleDocument?: DocumentHandler,
+): Promise<void> {
+	const errors: unknown[] = []
+	for (const snapshot of (await query.get()).docs) {
+		try {
+			const classRef = snapshot.ref.parent.parent
+			invariant(classRef, `document ${snapshot.ref.path} is not in a class`)
+			await handleDocument?.(classRef.id, snapshot)
+			await snapshot.ref.update(doneFields, { lastUpdateTime: snapshot.updateTime })
+		} catch (error) {
+			if (!isWriteConflict(error)) errors.push(error)
+		}
+	}
+	if (errors.length > 0) throw new AggregateError(errors, `processing of ${errors.length} documents failed`)
+}
+
+export function closeOverdueCorrespondence(nowMs: number): Promise<void> {
+	return processDocuments(
+		firestore
+			.collectionGroup("correspondence")
+			.where("status", "==", "open")
+			.where("dueAt", "<=", new Date(nowMs)),
+		CLOSED_FORM_FIELDS,
+	)
+}
+
+export function sendDueDateReminders(nowMs: number): Promise<void> {
+	const query = firestore.collectionGroup("correspondence").where("remindAt", "<=", new Date(nowMs))
+	return processDocuments(query, { remindAt: null }, async (classId, snapshot) => {
+		const form = parseDocument(correspondenceSchema, snapshot)
+		if (isFormClosed(form, nowMs)) return
+		await notifyUnansweredParents(classId, form, {
+			id: `form-due_${form.id}_${form.dueAt}`,
+			heading: "Due soon",
+		})
+	})
+}
+
+export function sendConsultationReminders(nowMs: number): Promise<void> {
+	const query = firestore.collectionGroup("responses").where("slotRemindAt", "<=", new Date(nowMs))
+	return processDocuments(query, { slotRemindAt: null }, async (classId, snapshot) => {
+		const { correspondenceId, studentId, parentId, slotId, revisionId } = parseDocument(
+			correspondenceResponseSchema,
+			snapshot,
+		)
+		if (parentId === null) return
+		const scope = { classId, correspondenceId, studentId }
+		const [schoolClass, form, link] = await Promise.all([
+			readDocument(schoolClassSchema, getClassRef(classId)),
+			readDocument(correspondenceSchema, getCorrespondenceRef(scope)),
+			getClassCollection(classId, "parentLinks").doc(getParentLinkId(parentId, studentId)).get(),
+		])
+		const slot = form.slots.find(({ id }) => id === slotId)
+		if (!slot || slot.startAt <= nowMs || !link.exists || schoolClass.archived) return
+		await sendFormNotification([parentId], scope, {
+			id: `consultation_${revisionId}`,
+			title: `Consultation on ${formatSlot(slot, schoolClass.timeZone)}`,
+			body: form.title,
+		})
+	})
+}

@@ -1,0 +1,87 @@
+import { sumBy } from "es-toolkit"
+import {
+	correspondenceSchema,
+	correspondenceScopeSchema,
+	getCorrespondenceMediaItem,
+	type Correspondence,
+} from "../../../domain/correspondence/correspondence"
+import {
+	amendCorrespondenceSchema,
+	remindUnansweredSchema,
+} from "../../../domain/correspondence/correspondenceInput"
+import { applyAmendment } from "../../../domain/correspondence/publication"
+import { assertFormNotClosed } from "../../../domain/correspondence/submissionValidation"
+import { AppError } from "../../../domain/failures"
+import { firestore, getClassCollection } from "../admin"
+import { assertClassTeacher } from "../authorization"
+import { defineCallable } from "../callable"
+import { readDocument } from "../documents"
+import { deleteItemFiles } from "../media/mediaFiles"
+import { notifyUnansweredParents } from "./formNotifications"
+import { CLOSED_FORM_FIELDS } from "./lifecycle"
+import { getCorrespondenceRef, getSubmissionSummaryRef } from "./references"
+import { parseOptionalDocument, retryOnConflict } from "./responseCommit"
+import { serializeCorrespondence } from "./storedDocuments"
+
+/** Differs between two states of a form when an amendment changed something that parents see. */
+function getAmendmentKey({ opensAt, dueAt, slots, courses }: Correspondence): string {
+	return [opensAt ?? 0, dueAt, slots.length, sumBy(courses, (course) => course.capacity)]
+		.map(Math.floor)
+		.join("_")
+}
+
+/** Moves the dates, adds slots and raises capacities. With `isReopening`, it also opens a closed form. */
+export const amendCorrespondence = defineCallable(amendCorrespondenceSchema, async (input, user) => {
+	await assertClassTeacher(user.id, input.classId)
+	await retryOnConflict(async () => {
+		const snapshot = await getCorrespondenceRef(input).get()
+		const previous = parseOptionalDocument(correspondenceSchema, snapshot)
+		if (!previous || previous.status === "draft")
+			throw new AppError("not-found", `correspondence ${input.correspondenceId} is not published`)
+		const nowMs = Date.now()
+		if (!input.isReopening) assertFormNotClosed(previous, nowMs)
+		const form = applyAmendment(previous, input.amendment, nowMs)
+		await snapshot.ref.update(serializeCorrespondence(form), { lastUpdateTime: snapshot.updateTime })
+
+		if (!input.isReopening && getAmendmentKey(form) === getAmendmentKey(previous)) return
+		await notifyUnansweredParents(input.classId, form, {
+			id: `form-amended_${form.id}_${getAmendmentKey(form)}`,
+			heading: input.isReopening ? "Form reopened" : "Form updated",
+		})
+	})
+})
+
+export const closeCorrespondence = defineCallable(correspondenceScopeSchema, async (input, user) => {
+	await assertClassTeacher(user.id, input.classId)
+	const formRef = getCorrespondenceRef(input)
+	const { status } = await readDocument(correspondenceSchema, formRef)
+	if (status === "open") await formRef.update(CLOSED_FORM_FIELDS)
+})
+
+/** Deletes a draft, or a published form that nobody has answered. Signed answers are never deleted here. */
+export const deleteCorrespondence = defineCallable(correspondenceScopeSchema, async (input, user) => {
+	await assertClassTeacher(user.id, input.classId)
+	await firestore.runTransaction(async (transaction) => {
+		const responses = await transaction.get(
+			getClassCollection(input.classId, "responses")
+				.where("correspondenceId", "==", input.correspondenceId)
+				.limit(1),
+		)
+		if (!responses.empty)
+			throw new AppError("form-has-responses", `correspondence ${input.correspondenceId} has responses`)
+		transaction.delete(getCorrespondenceRef(input)).delete(getSubmissionSummaryRef(input))
+	})
+	await deleteItemFiles(getCorrespondenceMediaItem(input))
+})
+
+export const remindUnansweredParents = defineCallable(remindUnansweredSchema, async (input, user) => {
+	await assertClassTeacher(user.id, input.classId)
+	const form = await readDocument(correspondenceSchema, getCorrespondenceRef(input))
+	assertFormNotClosed(form, Date.now())
+	const parentCount = await notifyUnansweredParents(input.classId, form, {
+		id: `form-reminder_${input.reminderId}`,
+		heading: "Please answer",
+	})
+	await getSubmissionSummaryRef(input).set({ remindedAt: new Date() }, { merge: true })
+	return { parentCount }
+})

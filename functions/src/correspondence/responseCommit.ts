@@ -1,0 +1,109 @@
+import { invariant, pick, random, retry } from "es-toolkit"
+import {
+	GrpcStatus,
+	type DocumentReference,
+	type DocumentSnapshot,
+	type WriteBatch,
+} from "firebase-admin/firestore"
+import type { z } from "zod"
+import { correspondenceSchema, type Correspondence } from "../../../domain/correspondence/correspondence"
+import {
+	correspondenceResponseSchema,
+	type CorrespondenceResponse,
+	type ResponseRevision,
+	type ResponseScope,
+} from "../../../domain/correspondence/response"
+import { applyRevision, moveBookings } from "../../../domain/correspondence/revisions"
+import { parseDocument } from "../../../domain/documents"
+import { AppError } from "../../../domain/failures"
+import { firestore } from "../admin"
+import { hasGrpcStatus } from "../documents"
+import { getCorrespondenceRef, getResponseRef, getRevisionRef } from "./references"
+import {
+	serializeCorrespondence,
+	serializeResponse,
+	serializeRevision,
+	writeDerivedDocuments,
+} from "./storedDocuments"
+
+const MAX_RETRY_COUNT = 40
+const BASE_RETRY_DELAY_MS = 50
+const MAX_RETRY_DELAY_MS = 800
+
+export interface ResponseState {
+	classId: string
+	form: Correspondence
+	formSnapshot: DocumentSnapshot
+	response: CorrespondenceResponse | null
+	responseSnapshot: DocumentSnapshot
+	/** The snapshots of `otherRefs`, in their order. */
+	otherSnapshots: DocumentSnapshot[]
+}
+
+export function parseOptionalDocument<Data>(
+	schema: z.ZodType<Data>,
+	snapshot?: DocumentSnapshot,
+): Data | null {
+	return snapshot?.exists ? parseDocument(schema, snapshot) : null
+}
+
+/** Reads the form, the response and `otherRefs` at one point in time, in one round trip. */
+export async function readResponseState(
+	scope: ResponseScope,
+	otherRefs: DocumentReference[] = [],
+): Promise<ResponseState> {
+	const [formSnapshot, responseSnapshot, ...otherSnapshots] = await firestore.getAll(
+		getCorrespondenceRef(scope),
+		getResponseRef(scope),
+		...otherRefs,
+	)
+	invariant(formSnapshot && responseSnapshot, "getAll returned fewer snapshots than references")
+	const form = parseOptionalDocument(correspondenceSchema, formSnapshot)
+	if (!form) throw new AppError("not-found", `correspondence ${scope.correspondenceId} does not exist`)
+	const response = parseOptionalDocument(correspondenceResponseSchema, responseSnapshot)
+	return { classId: scope.classId, form, formSnapshot, response, responseSnapshot, otherSnapshots }
+}
+
+/**
+ * Appends `revision` and moves the bookings. The batch fails if the form or response changed after `state`
+ * was read. A write that changes nothing keeps the update time, so answers to a survey do not conflict.
+ */
+export function buildRevisionBatch(
+	state: ResponseState,
+	revision: ResponseRevision,
+	isConfirmed: boolean,
+): WriteBatch {
+	const { classId, form, formSnapshot, responseSnapshot } = state
+	const response = applyRevision(form, state.response, revision, isConfirmed)
+	const bookings = pick(serializeCorrespondence(moveBookings(form, state.response, revision)), [
+		"slots",
+		"courses",
+	])
+	const batch = firestore.batch()
+	batch.update(formSnapshot.ref, bookings, { lastUpdateTime: formSnapshot.updateTime })
+	batch.create(getRevisionRef(classId, revision.id), serializeRevision(revision))
+	if (responseSnapshot.exists)
+		batch.update(responseSnapshot.ref, serializeResponse(response), {
+			lastUpdateTime: responseSnapshot.updateTime,
+		})
+	else batch.create(responseSnapshot.ref, serializeResponse(response))
+	writeDerivedDocuments(batch, classId, response)
+	return batch
+}
+
+/** Whether a write failed because a document changed after it was read. */
+export function isWriteConflict(error: unknown): boolean {
+	const { FAILED_PRECONDITION, ALREADY_EXISTS, NOT_FOUND, ABORTED } = GrpcStatus
+	return [FAILED_PRECONDITION, ALREADY_EXISTS, NOT_FOUND, ABORTED].some((status) =>
+		hasGrpcStatus(error, status),
+	)
+}
+
+/** Optimistic concurrency. A transaction's locks would abort most requests when applications open. */
+export function retryOnConflict<Result>(readAndCommit: () => Promise<Result>): Promise<Result> {
+	return retry(readAndCommit, {
+		retries: MAX_RETRY_COUNT,
+		shouldRetry: isWriteConflict,
+		delay: (attemptIndex) => random(Math.min(MAX_RETRY_DELAY_MS, BASE_RETRY_DELAY_MS * 2 ** attemptIndex)),
+	})
+}

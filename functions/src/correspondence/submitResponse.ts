@@ -1,0 +1,48 @@
+import {
+	submissionSchema,
+	submitResponseSchema,
+	type SubmitResponseInput,
+} from "../../../domain/correspondence/response"
+import { assertSubmittable } from "../../../domain/correspondence/submissionValidation"
+import { AppError } from "../../../domain/failures"
+import { definePublicCallable } from "../callable"
+import { sendFormNotification } from "./formNotifications"
+import { retryOnConflict } from "./responseCommit"
+import { authorizeRevisionRequest } from "./revisionRequests"
+import { hashSignedContent } from "./storedDocuments"
+
+/** Stores a parent's answer, or the teacher's record of a paper one, with one read and one commit. */
+export function handleSubmitResponse(input: SubmitResponseInput, userId: string): Promise<void> {
+	const submission = submissionSchema.parse(input)
+	return retryOnConflict(async () => {
+		const { form, response, student, submitter, isReplay, commitRevision } = await authorizeRevisionRequest(
+			input,
+			userId,
+		)
+		if (isReplay) return
+		const nowMs = Date.now()
+		assertSubmittable({ form, previous: response, submission, submitter, nowMs })
+
+		const isPaper = submitter.parentId === null
+		await commitRevision({
+			...submission,
+			kind: isPaper ? "paper" : "submission",
+			signature: form.signatureRequired && !isPaper ? submission.signature : null,
+			contentHash: hashSignedContent(form, student.id, submission),
+			createdAt: nowMs,
+		})
+
+		if (!response?.parentId || response.parentId === userId) return
+		await sendFormNotification([response.parentId], input, {
+			id: `form-replaced_${input.revisionId}`,
+			title: `Your answer for ${student.name} was replaced`,
+			body: `${form.title}: ${isPaper ? "the teacher recorded a paper answer" : "another parent answered after you"}.`,
+		})
+	})
+}
+
+// The handler checks the profile within its one read; defineCallable would add a round trip for it.
+export const submitResponse = definePublicCallable(submitResponseSchema, (input, { auth }) => {
+	if (!auth) throw new AppError("unauthenticated", "the request has no ID token")
+	return handleSubmitResponse(input, auth.uid)
+})
