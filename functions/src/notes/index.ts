@@ -1,1 +1,1 @@
-export {}
+export { handleNoteWritten } from "./handleNoteWritten"

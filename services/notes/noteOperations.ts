@@ -1,0 +1,26 @@
+import { updateDoc } from "firebase/firestore"
+import { getNoteKey, type NoteContent, type NoteScope } from "../../domain/notes/progressNote"
+import type { ServiceContext } from "../context"
+import { buildSharingFields, getObservationRef } from "../observations/observationOperations"
+
+export function setNoteSharing(
+	context: ServiceContext,
+	{ shared, ...scope }: NoteScope & { shared: boolean },
+): Promise<void> {
+	return updateDoc(getObservationRef(context, getNoteKey(scope)), buildSharingFields(shared))
+}
+
+/** Leaves sharing as it is, so that an edit from a stale form cannot share a note again. */
+export function updateNote(
+	context: ServiceContext,
+	{ content, ...scope }: NoteScope & { content: NoteContent },
+): Promise<void> {
+	return updateDoc(getObservationRef(context, getNoteKey(scope)), content)
+}
+
+export function moveNote(
+	context: ServiceContext,
+	{ studentId, ...scope }: NoteScope & { studentId: string },
+): Promise<void> {
+	return updateDoc(getObservationRef(context, getNoteKey(scope)), { studentId, ...buildSharingFields(false) })
+}

@@ -1,0 +1,40 @@
+import { serverTimestamp, setDoc, type DocumentData, type DocumentReference } from "firebase/firestore"
+import type { Observation, ObservationKey } from "../../domain/observations/observation"
+import type { ServiceContext } from "../context"
+import { getClassDocument } from "../references"
+
+export function getObservationRef(
+	context: ServiceContext,
+	{ classId, itemCollection, itemId }: ObservationKey,
+): DocumentReference {
+	return getClassDocument(context, classId, itemCollection, itemId)
+}
+
+export function buildSharingFields(shared: boolean): DocumentData {
+	return { shared, sharedAt: shared ? serverTimestamp() : null }
+}
+
+export function buildTombstone(): DocumentData {
+	return { deletedAt: serverTimestamp() }
+}
+
+export function toObservationDocument({ id, createdAt, sharedAt, ...fields }: Observation): DocumentData {
+	return {
+		...fields,
+		createdAt: new Date(createdAt),
+		sharedAt: sharedAt === null ? null : new Date(sharedAt),
+	}
+}
+
+/** Leaves a tombstone, so that a replay from an outbox cannot create the observation again. */
+export function deleteObservation(context: ServiceContext, key: ObservationKey): Promise<void> {
+	return setDoc(getObservationRef(context, key), buildTombstone())
+}
+
+/** Undoes a deletion by writing back the copy that the screen still holds. */
+export function restoreObservation(
+	context: ServiceContext,
+	{ observation, ...key }: ObservationKey & { observation: Observation },
+): Promise<void> {
+	return setDoc(getObservationRef(context, key), toObservationDocument(observation))
+}
