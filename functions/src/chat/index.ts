@@ -1,1 +1,1 @@
-export {}
+export { handleMessageCreated, handleReadCursorWritten, syncThreadWithParentLink } from "./triggers"

@@ -1,0 +1,26 @@
+import type { Peer } from "../calls/activeCall"
+import type { SchoolClass } from "../classes/schoolClass"
+import type { Thread } from "./thread"
+
+/** The other participant of `thread`, as `userId` sees them. */
+export function describePeer(
+	thread: Thread,
+	userId: string,
+	schoolClass: SchoolClass,
+	studentName: string,
+): Peer {
+	if (userId === thread.teacherId) {
+		return {
+			id: thread.parentId,
+			name: thread.parentName,
+			photoFileId: thread.parentPhotoFileId,
+			description: `${studentName}'s ${thread.relation === "other" ? "family" : thread.relation}`,
+		}
+	}
+	return {
+		id: thread.teacherId,
+		name: schoolClass.teacherName,
+		photoFileId: schoolClass.teacherPhotoFileId,
+		description: `About ${studentName}`,
+	}
+}

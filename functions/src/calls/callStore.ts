@@ -1,0 +1,79 @@
+import type { DocumentData, Transaction } from "firebase-admin/firestore"
+import { activeCallSchema, type Peer } from "../../../domain/calls/activeCall"
+import {
+	callLogSchema,
+	getCallPath,
+	getCallScope,
+	isCallActive,
+	type CallLog,
+	type CallScope,
+} from "../../../domain/calls/callLog"
+import { parseDocument } from "../../../domain/documents"
+import { firestore } from "../admin"
+
+export const activeCalls = firestore.collection("activeCalls")
+
+function toDate(instantMs: number | null): Date | null {
+	return instantMs === null ? null : new Date(instantMs)
+}
+
+export function toCallDocument({ id, ...call }: CallLog): DocumentData {
+	return {
+		...call,
+		startedAt: toDate(call.startedAt),
+		connectedAt: toDate(call.connectedAt),
+		endedAt: toDate(call.endedAt),
+		expiresAt: toDate(call.expiresAt),
+		recordings: call.recordings.map((recording) => ({
+			...recording,
+			startedAt: toDate(recording.startedAt),
+			endedAt: toDate(recording.endedAt),
+		})),
+	}
+}
+
+export async function findCall(transaction: Transaction, scope: CallScope): Promise<CallLog | null> {
+	const snapshot = await transaction.get(firestore.doc(getCallPath(scope)))
+	return snapshot.exists ? parseDocument(callLogSchema, snapshot) : null
+}
+
+export async function findUserCall(transaction: Transaction, userId: string): Promise<CallLog | null> {
+	const snapshot = await transaction.get(activeCalls.doc(userId))
+	return snapshot.exists ? findCall(transaction, parseDocument(activeCallSchema, snapshot)) : null
+}
+
+/** Writes a new call. A ringing one makes both participants busy and rings the callee. */
+export function insertCall(transaction: Transaction, call: CallLog, caller: Peer): void {
+	const scope = getCallScope(call)
+	transaction.create(firestore.doc(getCallPath(scope)), toCallDocument(call))
+	if (!isCallActive(call)) return
+	transaction.set(activeCalls.doc(call.callerId), { ...scope, incomingCaller: null })
+	transaction.set(activeCalls.doc(call.calleeId), { ...scope, incomingCaller: caller })
+}
+
+/** Writes a change to a call. Its end frees both participants and deletes their signals. */
+export function saveCall(transaction: Transaction, previous: CallLog, call: CallLog): void {
+	if (call === previous) return
+	const scope = getCallScope(call)
+	const callRef = firestore.doc(getCallPath(scope))
+	transaction.set(callRef, toCallDocument(call))
+	if (call.status === previous.status) return
+	if (call.status === "connected") {
+		transaction.set(activeCalls.doc(call.calleeId), { ...scope, incomingCaller: null })
+		return
+	}
+	for (const userId of [call.callerId, call.calleeId]) {
+		transaction.delete(activeCalls.doc(userId)).delete(callRef.collection("signals").doc(userId))
+	}
+}
+
+/** Applies `transform` atomically. Resolves with the result, or with null when the call does not exist. */
+export function modifyCall(scope: CallScope, transform: (call: CallLog) => CallLog): Promise<CallLog | null> {
+	return firestore.runTransaction(async (transaction) => {
+		const previous = await findCall(transaction, scope)
+		if (!previous) return null
+		const call = transform(previous)
+		saveCall(transaction, previous, call)
+		return call
+	})
+}

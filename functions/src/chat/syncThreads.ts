@@ -1,0 +1,57 @@
+import { union } from "es-toolkit"
+import { getThreadId, threadSchema } from "../../../domain/chat/thread"
+import { schoolClassSchema } from "../../../domain/classes/schoolClass"
+import { parseDocument, parseDocuments } from "../../../domain/documents"
+import { getParentLinkId, parentLinkSchema } from "../../../domain/roster/parentLink"
+import { firestore, getClassCollection, getClassRef } from "../admin"
+import { findDocument } from "../documents"
+import { getThreadRef } from "./threads"
+
+const EMPTY_SUMMARY = { lastMessage: null, teacherUnreadCount: 0, parentUnreadCount: 0 }
+
+/** Makes the current teacher's thread match the current state of one parent link. Idempotent. */
+export function syncThread(classId: string, linkId: string): Promise<void> {
+	return firestore.runTransaction(async (transaction) => {
+		const [classSnapshot, linkSnapshot] = await transaction.getAll(
+			getClassRef(classId),
+			getClassCollection(classId, "parentLinks").doc(linkId),
+		)
+		if (!classSnapshot?.exists) return
+		const { teacherId } = parseDocument(schoolClassSchema, classSnapshot)
+		const threadRef = getThreadRef({ classId, threadId: getThreadId(teacherId, linkId) })
+		const hasThread = (await transaction.get(threadRef)).exists
+		if (!linkSnapshot?.exists) {
+			if (hasThread) transaction.update(threadRef, { isActive: false })
+			return
+		}
+		const { parentId, studentId, parentName, parentPhotoFileId, relation, status } = parseDocument(
+			parentLinkSchema,
+			linkSnapshot,
+		)
+		const linkFields = { parentName, parentPhotoFileId, relation, linkStatus: status, isActive: true }
+		if (hasThread) transaction.update(threadRef, linkFields)
+		else
+			transaction.set(threadRef, { classId, teacherId, parentId, studentId, ...linkFields, ...EMPTY_SUMMARY })
+	})
+}
+
+/** Gives every parent link a thread with the current teacher and deactivates all other threads. Idempotent. */
+export async function syncClassThreads(classId: string): Promise<void> {
+	const [schoolClass, links, activeThreads] = await Promise.all([
+		findDocument(schoolClassSchema, getClassRef(classId)),
+		getClassCollection(classId, "parentLinks").select().get(),
+		getClassCollection(classId, "threads").where("isActive", "==", true).get(),
+	])
+	if (!schoolClass) return
+	const threads = parseDocuments(threadSchema, activeThreads)
+	const linkIds = union(
+		links.docs.map((link) => link.id),
+		threads.map((thread) => getParentLinkId(thread.parentId, thread.studentId)),
+	)
+	await Promise.all([
+		...threads
+			.filter((thread) => thread.teacherId !== schoolClass.teacherId)
+			.map((thread) => getThreadRef({ classId, threadId: thread.id }).update({ isActive: false })),
+		...linkIds.map((linkId) => syncThread(classId, linkId)),
+	])
+}
