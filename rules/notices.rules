@@ -1,26 +1,54 @@
-match /classes/{classId}/notices/{noticeId} {
-	function hasValidContent(notice) {
-		return isText(notice.title, 1, 100) && isText(notice.body, 0, 5000) && isAttachmentList(notice.attachments);
-	}
+function hasValidNoticeContent(notice) {
+	return isText(notice.title, 1, 100) && isText(notice.body, 0, 5000) && isAttachmentList(notice.attachments);
+}
 
+// Excludes "_", which separates the parts of a read's ID.
+function isNoticeId(noticeId) {
+	return noticeId.matches('[A-Za-z0-9-]{1,64}');
+}
+
+match /classes/{classId}/notices/{noticeId} {
 	function isValidNewNotice(notice) {
-		return hasExactKeys(notice, ['title', 'body', 'attachments', 'version', 'publishedAt', 'editedAt'])
-			&& hasValidContent(notice)
+		return hasExactKeys(notice, ['title', 'body', 'attachments', 'version', 'isPinned', 'publishedAt', 'notifiedAt', 'editedAt'])
+			&& hasValidNoticeContent(notice)
 			&& notice.version == 1
+			&& notice.isPinned == false
 			&& notice.publishedAt == request.time
+			&& notice.notifiedAt == request.time
 			&& notice.editedAt == null;
 	}
 
 	function isValidEdit(notice, previous) {
-		return hasOnlyChanged(['title', 'body', 'attachments', 'version', 'editedAt'])
-			&& hasValidContent(notice)
+		return hasOnlyChanged(['title', 'body', 'attachments', 'version', 'isPinned', 'notifiedAt', 'editedAt'])
+			&& hasValidNoticeContent(notice)
 			&& notice.version in [previous.version, previous.version + 1]
+			&& notice.isPinned is bool
+			&& notice.notifiedAt in [previous.notifiedAt, request.time]
 			&& notice.editedAt in [previous.editedAt, request.time];
 	}
 
 	allow read: if isMember(classId);
-	allow create: if canTeacherWrite(classId) && noticeId.matches('[A-Za-z0-9-]{1,64}') && isValidNewNotice(request.resource.data);
+	allow create: if canTeacherWrite(classId) && isNoticeId(noticeId) && isValidNewNotice(request.resource.data);
 	allow update: if canTeacherWrite(classId) && isValidEdit(request.resource.data, resource.data);
+	allow delete: if canTeacherWrite(classId);
+}
+
+// otherClassIds grants nothing: the server checks who teaches each class at publication.
+match /classes/{classId}/noticeDrafts/{noticeId} {
+	function isValidDraft(draft) {
+		return hasExactKeys(draft, ['title', 'body', 'attachments', 'otherClassIds', 'scheduledAt', 'updatedAt'])
+			&& hasValidNoticeContent(draft)
+			&& draft.otherClassIds is list && draft.otherClassIds.size() <= 20
+			&& draft.otherClassIds.join('').matches('[A-Za-z0-9_-]*')
+			&& (draft.scheduledAt == null || draft.scheduledAt is timestamp)
+			&& draft.updatedAt == request.time;
+	}
+
+	allow read: if isTeacher(classId);
+	allow create, update: if canTeacherWrite(classId)
+		&& isNoticeId(noticeId)
+		&& !exists(getClassPath(classId, 'notices', noticeId))
+		&& isValidDraft(request.resource.data);
 	allow delete: if canTeacherWrite(classId);
 }
 

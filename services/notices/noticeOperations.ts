@@ -1,6 +1,6 @@
 import { deleteDoc, serverTimestamp, setDoc, updateDoc } from "firebase/firestore"
 import { toFailure } from "../../domain/failures"
-import type { NoticeContent, NoticeScope } from "../../domain/notices/notice"
+import { buildNewNoticeData, type NoticeContent, type NoticeScope } from "../../domain/notices/notice"
 import { getNoticeReadId } from "../../domain/notices/noticeRead"
 import type { ServiceContext } from "../context"
 import { getClassDocument } from "../references"
@@ -27,7 +27,7 @@ export async function publishNotice(
 ): Promise<void> {
 	const noticeRef = getClassDocument(context, classId, "notices", noticeId)
 	try {
-		await setDoc(noticeRef, { ...content, version: 1, publishedAt: serverTimestamp(), editedAt: null })
+		await setDoc(noticeRef, buildNewNoticeData(content, serverTimestamp()))
 	} catch (error) {
 		if (toFailure(error).reason !== "permission-denied") throw error
 		// publishedAt is immutable, so a retry is denied when the attempt that timed out was committed.

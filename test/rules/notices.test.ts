@@ -10,9 +10,10 @@ import {
 	serverTimestamp,
 	setDoc,
 	updateDoc,
+	where,
 } from "firebase/firestore"
 import { randomUUID } from "node:crypto"
-import { seedNotice, seedNoticeReads } from "../../dev/seed/builders/notices"
+import { seedNotice, seedNoticeDraft, seedNoticeReads } from "../../dev/seed/builders/notices"
 import { markClassArchived } from "../support/fixtures"
 import { CLASS_PARENTS, defineAccessTable, MEMBERS, NOBODY } from "./support/accessTable"
 
@@ -33,15 +34,32 @@ function createNotice(overrides = {}) {
 			body: "",
 			attachments: [],
 			version: 1,
+			isPinned: false,
 			publishedAt: serverTimestamp(),
+			notifiedAt: serverTimestamp(),
 			editedAt: null,
 			...overrides,
 		})
 }
 
 function updateNotice(changes) {
-	return async ({ db, classId, classPath }) =>
-		updateDoc(doc(db, classPath, "notices", await seedNotice(classId)), changes)
+	return ({ db, classPath, noticeId }) => updateDoc(doc(db, classPath, "notices", noticeId), changes)
+}
+
+function writeDraft({ db, classPath }, draftId, overrides = {}) {
+	return setDoc(doc(db, classPath, "noticeDrafts", draftId), {
+		title: "Trip",
+		body: "",
+		attachments: [],
+		otherClassIds: [],
+		scheduledAt: null,
+		updatedAt: serverTimestamp(),
+		...overrides,
+	})
+}
+
+function createDraft(overrides) {
+	return (request) => writeDraft(request, randomUUID(), overrides)
 }
 
 function writeRead({ db, classPath, noticeId }, userId, overrides = {}) {
@@ -68,6 +86,12 @@ defineAccessTable("notices", seedReadNotice, [
 		({ db, classPath }) =>
 			getDocs(query(collection(db, classPath, "notices"), orderBy("publishedAt", "desc"), limit(20))),
 	],
+	[
+		"list pinned",
+		MEMBERS,
+		({ db, classPath }) =>
+			getDocs(query(collection(db, classPath, "notices"), where("isPinned", "==", true))),
+	],
 	["create", ["teacher"], createNotice()],
 	[
 		"create at every limit",
@@ -89,6 +113,7 @@ defineAccessTable("notices", seedReadNotice, [
 		["teacher"],
 		updateNotice({ attachments: Array(10).fill(ATTACHMENT), version: 2, editedAt: serverTimestamp() }),
 	],
+	["pin", ["teacher"], updateNotice({ isPinned: true })],
 	["update publishedAt", NOBODY, updateNotice({ publishedAt: serverTimestamp() })],
 	["delete", ["teacher"], ({ db, classPath }) => deleteDoc(doc(db, classPath, "notices", randomUUID()))],
 ])
@@ -96,6 +121,33 @@ defineAccessTable("notices", seedReadNotice, [
 defineAccessTable("notices in an archived class", ({ classId }) => markClassArchived(classId), [
 	["list", MEMBERS, ({ db, classPath }) => getDocs(collection(db, classPath, "notices"))],
 	["create", NOBODY, createNotice()],
+	["create a draft", NOBODY, createDraft()],
+])
+
+async function seedDraftAndNotice({ classId }) {
+	return { draftId: await seedNoticeDraft(classId), noticeId: await seedNotice(classId) }
+}
+
+const FULL_DRAFT = {
+	attachments: Array(10).fill(ATTACHMENT),
+	otherClassIds: Array(20).fill("class-1"),
+	scheduledAt: new Date("2999-01-01"),
+}
+
+defineAccessTable("noticeDrafts", seedDraftAndNotice, [
+	["get", ["teacher"], ({ db, classPath, draftId }) => getDoc(doc(db, classPath, "noticeDrafts", draftId))],
+	[
+		"list",
+		["teacher"],
+		({ db, classPath }) =>
+			getDocs(query(collection(db, classPath, "noticeDrafts"), orderBy("updatedAt", "desc"), limit(10))),
+	],
+	["create at every limit", ["teacher"], createDraft(FULL_DRAFT)],
+	["update at every limit", ["teacher"], (request) => writeDraft(request, request.draftId, FULL_DRAFT)],
+	["create with a path as a class ID", NOBODY, createDraft({ otherClassIds: ["a/notices/b"] })],
+	["create with a text scheduledAt", NOBODY, createDraft({ scheduledAt: "tomorrow" })],
+	["create under a published notice's ID", NOBODY, (request) => writeDraft(request, request.noticeId)],
+	["delete", ["teacher"], ({ db, classPath }) => deleteDoc(doc(db, classPath, "noticeDrafts", randomUUID()))],
 ])
 
 defineAccessTable("noticeReads", seedReadNotice, [
@@ -106,6 +158,18 @@ defineAccessTable("noticeReads", seedReadNotice, [
 			getDoc(doc(db, classPath, "noticeReads", `${noticeId}_${actors.parent.id}`)),
 	],
 	["list all", ["teacher"], ({ db, classPath }) => getDocs(collection(db, classPath, "noticeReads"))],
+	[
+		"list a parent's reads",
+		["teacher", "parent"],
+		({ db, classPath, noticeId, actors }) =>
+			getDocs(
+				query(
+					collection(db, classPath, "noticeReads"),
+					where("userId", "==", actors.parent.id),
+					where("noticeId", "in", [noticeId]),
+				),
+			),
+	],
 	["write one's own read", CLASS_PARENTS, (request) => writeRead(request, request.actor.id)],
 	["write a parent's read", ["parent"], (request) => writeRead(request, request.actors.parent.id)],
 	[

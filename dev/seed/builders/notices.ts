@@ -1,22 +1,67 @@
+import { chunk } from "es-toolkit"
+import type { DocumentData } from "firebase-admin/firestore"
 import { randomUUID } from "node:crypto"
 import type { Notice } from "../../../domain/notices/notice"
+import type { NoticeDraft } from "../../../domain/notices/noticeDraft"
 import { getNoticeReadId } from "../../../domain/notices/noticeRead"
 import { firestore, getClassCollection } from "../../../functions/src/admin"
+
+const BATCH_SIZE = 400
+const DEFAULT_CONTENT = {
+	title: "Library day moves",
+	body: "From next week, library day is Wednesday.",
+	attachments: [],
+}
+
+function buildNoticeData({
+	publishedAt = Date.now(),
+	notifiedAt = publishedAt,
+	editedAt = null,
+	...fields
+}: Partial<Omit<Notice, "id">>): DocumentData {
+	return {
+		...DEFAULT_CONTENT,
+		version: 1,
+		isPinned: false,
+		publishedAt: new Date(publishedAt),
+		notifiedAt: new Date(notifiedAt),
+		editedAt: editedAt === null ? null : new Date(editedAt),
+		...fields,
+	}
+}
 
 /** Writes a published notice and returns its ID. */
 export async function seedNotice(
 	classId: string,
-	{ id = randomUUID(), publishedAt = Date.now(), editedAt = null, ...fields }: Partial<Notice> = {},
+	{ id = randomUUID(), ...fields }: Partial<Notice> = {},
 ): Promise<string> {
-	await getClassCollection(classId, "notices")
+	await getClassCollection(classId, "notices").doc(id).set(buildNoticeData(fields))
+	return id
+}
+
+/** Writes any number of published notices in batches. */
+export async function seedNotices(classId: string, notices: Partial<Notice>[]): Promise<void> {
+	for (const batchNotices of chunk(notices, BATCH_SIZE)) {
+		const batch = firestore.batch()
+		for (const { id = randomUUID(), ...fields } of batchNotices) {
+			batch.set(getClassCollection(classId, "notices").doc(id), buildNoticeData(fields))
+		}
+		await batch.commit()
+	}
+}
+
+/** Writes a draft, or a scheduled notice when `scheduledAt` is given, and returns its ID. */
+export async function seedNoticeDraft(
+	classId: string,
+	{ id = randomUUID(), scheduledAt = null, updatedAt = Date.now(), ...fields }: Partial<NoticeDraft> = {},
+): Promise<string> {
+	await getClassCollection(classId, "noticeDrafts")
 		.doc(id)
 		.set({
-			title: "Library day moves",
-			body: "From next week, library day is Wednesday.",
-			attachments: [],
-			version: 1,
-			publishedAt: new Date(publishedAt),
-			editedAt: editedAt === null ? null : new Date(editedAt),
+			...DEFAULT_CONTENT,
+			otherClassIds: [],
+			scheduledAt: scheduledAt === null ? null : new Date(scheduledAt),
+			updatedAt: new Date(updatedAt),
 			...fields,
 		})
 	return id
