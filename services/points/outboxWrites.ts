@@ -1,3 +1,28 @@
+import { awardRequestSchema, awardScopeSchema, type AwardRequest } from "../../domain/points/pointAward"
+import { defineCommand } from "../callables"
+import type { Outbox } from "../outbox/outbox"
 import type { OutboxWrite } from "../outbox/outboxWrite"
 
-export const pointOutboxWrites: OutboxWrite[] = []
+export const awardPointsWrite: OutboxWrite<AwardRequest> = {
+	kind: "awardPoints",
+	partition: "points",
+	schema: awardRequestSchema,
+	send: defineCommand("awardPoints", awardRequestSchema),
+}
+
+/** The payload is the whole award, so that the totals can subtract it while the undo is queued. */
+export const revokeAwardWrite: OutboxWrite<AwardRequest> = {
+	kind: "revokeAward",
+	partition: "points",
+	schema: awardRequestSchema,
+	send: defineCommand("revokeAward", awardScopeSchema),
+}
+
+export const pointOutboxWrites: OutboxWrite[] = [awardPointsWrite, revokeAwardWrite]
+
+export async function undoAward(outbox: Outbox, award: AwardRequest): Promise<void> {
+	// A queued award may already be committed, so it is always revoked.
+	await outbox.enqueueWrite(revokeAwardWrite, `revoke-${award.awardId}`, award)
+	// An award that was never sent must not reach the parents before its revocation does.
+	await outbox.discardItem(award.awardId)
+}

@@ -1,1 +1,1 @@
-export {}
+export { awardPoints, deletePointEntries, revokeAward, updatePointEntries } from "./pointCallables"

@@ -1,0 +1,113 @@
+import { useState, type ReactNode } from "react"
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native"
+import { KeyboardStickyView } from "react-native-keyboard-controller"
+import { pointDetailsSchema, type PointDetails } from "../../domain/points/pointEntry"
+import type { PointPreset } from "../../domain/points/pointPreset"
+import { formatAmount, formatAward } from "../../helpers/formatPoints"
+import { theme } from "../../helpers/theme"
+import { useBottomInset } from "../../hooks/useBottomInset"
+import { createId } from "../../lib/createId"
+import { Button, Chip, Column, layoutStyles, Row, SwitchRow, TextField } from "../ui"
+import { AmountStepper } from "./AmountStepper"
+
+const MAX_HEIGHT_FRACTION = 0.6
+
+interface AwardPanelProps {
+	title: string
+	presets: PointPreset[]
+	onConfirm: (awardId: string, details: PointDetails) => void
+}
+
+/** The confirm sheet. It is not modal, so the selection can change while it is open. */
+export function AwardPanel({ title, presets, onConfirm }: AwardPanelProps): ReactNode {
+	const bottomInset = useBottomInset()
+	const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION
+	// Fixed at mount, so that a double tap confirms the same award.
+	const [awardId] = useState(createId)
+	const [preset, setPreset] = useState(presets[0] ?? null)
+	const [customReason, setCustomReason] = useState("")
+	const [amount, setAmount] = useState(preset?.amount ?? 1)
+	// Once the teacher has set the switch, choosing a preset no longer changes it.
+	const [sharedOverride, setSharedOverride] = useState<boolean>()
+	const [isSubmitted, setIsSubmitted] = useState(false)
+	const shared = sharedOverride ?? preset?.shared ?? false
+	const details = pointDetailsSchema.safeParse({ amount, reason: preset?.reason ?? customReason, shared })
+
+	function handlePresetChange(nextPreset: PointPreset | null): void {
+		setPreset(nextPreset)
+		setAmount(nextPreset?.amount ?? 1)
+	}
+
+	function handleConfirm(): void {
+		setIsSubmitted(true)
+		if (details.success) onConfirm(awardId, details.data)
+	}
+
+	return (
+		<KeyboardStickyView offset={{ opened: bottomInset }}>
+			<Column
+				gap="sm"
+				style={[
+					layoutStyles.column,
+					styles.panel,
+					{ maxHeight, paddingBottom: bottomInset + theme.spacing.md },
+				]}
+			>
+				<AmountStepper title={title} amount={amount} onChange={setAmount} />
+				<ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.presets}>
+					<Row gap="sm" canWrap>
+						{presets.map((option) => (
+							<Chip
+								key={option.id}
+								label={`${option.reason} ${formatAmount(option.amount)}`}
+								icon={option.icon}
+								isSelected={option.id === preset?.id}
+								onPress={() => handlePresetChange(option)}
+							/>
+						))}
+						<Chip
+							label="Custom"
+							icon="pencil"
+							isSelected={!preset}
+							onPress={() => handlePresetChange(null)}
+						/>
+					</Row>
+				</ScrollView>
+				{!preset && (
+					<TextField
+						label="Reason"
+						isLabelHidden
+						placeholder="Reason"
+						autoFocus
+						value={customReason}
+						error={isSubmitted ? details.error?.issues[0]?.message : undefined}
+						onChangeText={setCustomReason}
+					/>
+				)}
+				<SwitchRow
+					label="Share with parents"
+					description={shared ? "Parents will see this" : "Only you will see this"}
+					icon={shared ? "eye-outline" : "lock-closed-outline"}
+					isOn={shared}
+					onChange={setSharedOverride}
+				/>
+				<Button
+					label={`Give ${preset ? formatAward({ ...preset, amount }) : formatAmount(amount)}`}
+					onPress={handleConfirm}
+				/>
+			</Column>
+		</KeyboardStickyView>
+	)
+}
+
+const styles = StyleSheet.create({
+	panel: {
+		paddingHorizontal: theme.spacing.lg,
+		paddingTop: theme.spacing.md,
+		borderTopLeftRadius: theme.radius.lg,
+		borderTopRightRadius: theme.radius.lg,
+		backgroundColor: theme.colors.surface,
+		boxShadow: theme.shadows.overlay,
+	},
+	presets: { minHeight: theme.touchTargetSize },
+})

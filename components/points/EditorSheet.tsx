@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from "react"
+import { getFailureMessage } from "../../domain/failures"
+import type { OperationState } from "../../hooks/useOperation"
+import { Banner, BottomSheet, Button, Column, OnlineButton, Row, Text } from "../ui"
+
+interface EditorAction extends Pick<OperationState<never>, "isPending" | "failure"> {
+	onPress: () => void
+}
+
+interface EditorSheetProps {
+	title: string
+	save: EditorAction
+	/** Omitted for an item that is not saved yet. `message` names what is lost. */
+	deletion?: EditorAction & { label: string; message: string }
+	onClose: () => void
+	children: ReactNode
+}
+
+/** A short form in a sheet. It confirms a deletion in place, because iOS presents one sheet at a time. */
+export function EditorSheet({ title, save, deletion, onClose, children }: EditorSheetProps): ReactNode {
+	const [isConfirming, setIsConfirming] = useState(false)
+	const confirmation = isConfirming ? deletion : undefined
+	const { failure, isPending, onPress } = confirmation ?? save
+
+	const footer = (
+		<>
+			{failure && <Banner tone="danger" title={getFailureMessage(failure)} />}
+			<Row gap="sm" align="flex-end">
+				{deletion && (
+					<Button
+						label={isConfirming ? "Cancel" : "Delete"}
+						variant="neutral"
+						isDisabled={isPending}
+						onPress={() => setIsConfirming(!isConfirming)}
+					/>
+				)}
+				<Column isFlexible>
+					<OnlineButton
+						label={confirmation?.label ?? "Save"}
+						variant={confirmation ? "danger" : "primary"}
+						offlineAction="make changes"
+						isLoading={isPending}
+						onPress={onPress}
+					/>
+				</Column>
+			</Row>
+		</>
+	)
+
+	return (
+		<BottomSheet
+			isVisible
+			title={confirmation ? `${confirmation.label}?` : title}
+			footer={footer}
+			onClose={onClose}
+		>
+			{confirmation ? <Text color="secondaryText">{confirmation.message}</Text> : children}
+		</BottomSheet>
+	)
+}

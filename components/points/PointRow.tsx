@@ -1,0 +1,62 @@
+import type { ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import type { PointDetails } from "../../domain/points/pointEntry"
+import { formatAmount, formatAward } from "../../helpers/formatPoints"
+import { getTintColor, theme } from "../../helpers/theme"
+import { Column, layoutStyles, Row, Text, Touchable } from "../ui"
+
+interface PointRowProps {
+	details: PointDetails
+	subtitle?: string
+	/** Beside the pressable area, so it may be a control. */
+	trailing?: ReactNode
+	onEdit?: () => void
+}
+
+export function PointRow({ details, subtitle, trailing, onEdit }: PointRowProps): ReactNode {
+	const tone = details.amount > 0 ? "success" : "danger"
+	const content = (
+		<Row gap="md" style={styles.content}>
+			<View style={[styles.amount, { backgroundColor: getTintColor(tone) }]}>
+				<Text variant="strong" color={tone} maxFontSizeMultiplier={1.3}>
+					{formatAmount(details.amount)}
+				</Text>
+			</View>
+			<Column isFlexible>
+				<Text variant="strong">{details.reason}</Text>
+				{subtitle ? (
+					<Text variant="detail" color="secondaryText">
+						{subtitle}
+					</Text>
+				) : null}
+			</Column>
+		</Row>
+	)
+	return (
+		<Row gap="sm">
+			{onEdit ? (
+				<Touchable
+					aria-label={`Edit ${formatAward(details)}${subtitle ? `, ${subtitle}` : ""}`}
+					onPress={() => onEdit()}
+					style={layoutStyles.fill}
+				>
+					{content}
+				</Touchable>
+			) : (
+				<Column isFlexible>{content}</Column>
+			)}
+			{trailing}
+		</Row>
+	)
+}
+
+const styles = StyleSheet.create({
+	content: { minHeight: theme.touchTargetSize },
+	amount: {
+		minWidth: 40,
+		minHeight: 40,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: theme.radius.pill,
+	},
+})

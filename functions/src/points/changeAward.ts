@@ -1,0 +1,103 @@
+import { differenceBy, differenceWith, isEqual, uniq } from "es-toolkit"
+import type { CollectionReference, Transaction } from "firebase-admin/firestore"
+import { parseDocument } from "../../../domain/documents"
+import {
+	classPointSummarySchema,
+	EMPTY_CLASS_POINT_SUMMARY,
+	updateClassSummary,
+} from "../../../domain/points/classPointSummary"
+import { pointAwardSchema, type AwardScope } from "../../../domain/points/pointAward"
+import type { PointEntry } from "../../../domain/points/pointEntry"
+import {
+	applyEntryDiff,
+	EMPTY_POINT_SUMMARY,
+	filterEntryDiff,
+	studentPointSummarySchema,
+	type EntryDiff,
+	type StudentPointSummary,
+} from "../../../domain/points/pointSummary"
+import { firestore, getClassCollection } from "../admin"
+import { getClassSummaryRef, toAwardDocument, toEntryDocument } from "./pointDocuments"
+
+/** Maps an award's entries, or null if its ID is new, to its next entries. */
+type GetNextEntries = (
+	entries: PointEntry[] | null,
+	transaction: Transaction,
+) => PointEntry[] | Promise<PointEntry[]>
+
+/** The summaries of the students in `diff`, with `diff` applied. */
+async function readNextSummaries(
+	transaction: Transaction,
+	collection: CollectionReference,
+	diff: EntryDiff,
+): Promise<StudentPointSummary[]> {
+	const studentIds = uniq([...diff.removedEntries, ...diff.addedEntries].map((entry) => entry.studentId))
+	if (studentIds.length === 0) return []
+	const snapshots = await transaction.getAll(...studentIds.map((studentId) => collection.doc(studentId)))
+	return snapshots.map((snapshot) => {
+		const summary = snapshot.exists ? parseDocument(studentPointSummarySchema, snapshot) : EMPTY_POINT_SUMMARY
+		const studentDiff = filterEntryDiff(diff, (entry) => entry.studentId === snapshot.id)
+		return { studentId: snapshot.id, ...applyEntryDiff(summary, studentDiff) }
+	})
+}
+
+function writeSummaries(
+	transaction: Transaction,
+	collection: CollectionReference,
+	summaries: StudentPointSummary[],
+): void {
+	for (const summary of summaries) {
+		if (summary.weeks.length > 0) transaction.set(collection.doc(summary.studentId), summary)
+		else transaction.delete(collection.doc(summary.studentId))
+	}
+}
+
+function writeEntries(
+	transaction: Transaction,
+	classId: string,
+	{ removedEntries, addedEntries }: EntryDiff,
+): void {
+	const collection = getClassCollection(classId, "pointEntries")
+	const deletedEntries = differenceBy(removedEntries, addedEntries, (entry) => entry.id)
+	for (const entry of deletedEntries) transaction.delete(collection.doc(entry.id))
+	for (const entry of addedEntries) transaction.set(collection.doc(entry.id), toEntryDocument(entry))
+}
+
+/** Writes an award, its entries and every affected summary in one transaction. Resolves with the entries. */
+export function changeAward(
+	{ classId, awardId }: AwardScope,
+	getNextEntries: GetNextEntries,
+): Promise<PointEntry[]> {
+	const awardRef = getClassCollection(classId, "pointAwards").doc(awardId)
+	const classSummaryRef = getClassSummaryRef(classId)
+	const summaryCollection = getClassCollection(classId, "pointSummaries")
+	const sharedSummaryCollection = getClassCollection(classId, "sharedPointSummaries")
+
+	return firestore.runTransaction(async (transaction) => {
+		const [awardSnapshot, classSnapshot] = await transaction.getAll(awardRef, classSummaryRef)
+		const storedEntries = awardSnapshot?.exists
+			? parseDocument(pointAwardSchema, awardSnapshot).entries
+			: null
+		const entries = await getNextEntries(storedEntries, transaction)
+		const diff = {
+			removedEntries: differenceWith(storedEntries ?? [], entries, isEqual),
+			addedEntries: differenceWith(entries, storedEntries ?? [], isEqual),
+		}
+		// A private change does not write the shared summary, whose update time a parent can read.
+		const sharedDiff = filterEntryDiff(diff, (entry) => entry.shared)
+		const [summaries, sharedSummaries] = await Promise.all([
+			readNextSummaries(transaction, summaryCollection, diff),
+			readNextSummaries(transaction, sharedSummaryCollection, sharedDiff),
+		])
+		const classSummary = classSnapshot?.exists
+			? parseDocument(classPointSummarySchema, classSnapshot)
+			: EMPTY_CLASS_POINT_SUMMARY
+
+		transaction.set(awardRef, toAwardDocument(entries))
+		transaction.set(classSummaryRef, updateClassSummary(classSummary, { id: awardId, entries }, summaries))
+		writeEntries(transaction, classId, diff)
+		writeSummaries(transaction, summaryCollection, summaries)
+		writeSummaries(transaction, sharedSummaryCollection, sharedSummaries)
+		return entries
+	})
+}
