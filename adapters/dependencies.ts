@@ -11,8 +11,10 @@ import type { KeyValueStorage } from "./keyValueStorage"
 import type { MediaPicker } from "./mediaPicker"
 import type { MediaProcessor } from "./mediaProcessor"
 import type { MediaStore } from "./mediaStore"
+import type { Notifier } from "./notifier"
 import type { OAuthClient } from "./oauthClient"
 import type { Permissions } from "./permissions"
+import type { PushGateway } from "./pushGateway"
 import type { Sharing } from "./sharing"
 
 /** What differs between the phone and the PC. */
@@ -24,6 +26,7 @@ export interface DeviceAdapters {
 	mediaPicker: MediaPicker
 	mediaProcessor: MediaProcessor
 	sharing: Sharing
+	notifier: Notifier
 	audio: DeviceAudio
 	HtmlView: ComponentType<HtmlViewProps>
 	DateTimeInput: ComponentType<DateTimeInputProps>
@@ -33,6 +36,7 @@ export interface DeviceAdapters {
 export interface ServiceAdapters {
 	oauthClient: OAuthClient
 	mediaStore: MediaStore
+	pushGateway: PushGateway
 	callTransport: CallTransport
 	adSlot: AdSlot
 }

@@ -1,5 +1,11 @@
+export interface EncodedFile {
+	uri: string
+	mime: string
+}
+
+/** Each method resolves with a temporary file. */
 export interface MediaProcessor {
-	/** Re-encodes a photo as an upright JPEG without metadata. Resolves with a temporary file's URI. */
-	resizePhoto: (uri: string, maxDimensionPx: number) => Promise<string>
-	compressVideo: (video: { uri: string; mime: string }) => Promise<{ uri: string; mime: string }>
+	/** Re-encodes a photo upright and without metadata. */
+	resizePhoto: (photo: EncodedFile, maxDimensionPx: number) => Promise<EncodedFile>
+	compressVideo: (video: EncodedFile) => Promise<EncodedFile>
 }

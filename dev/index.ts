@@ -1,7 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import Constants from "expo-constants"
 import { getReactNativePersistence } from "firebase/auth"
+import { registerBackgroundCheck } from "../adapters/phone/backgroundCheck"
 import { createPhoneDependencies } from "../adapters/phone/createPhoneDependencies"
+import { showUndeliveredNotifications } from "../services/notifications/notifications"
 import { createEmulatorBackend } from "./emulators/emulatorBackend"
 import { registerDevelopmentApp } from "./registerDevelopmentApp"
 
@@ -12,4 +14,5 @@ const backend = createEmulatorBackend(
 	getReactNativePersistence(AsyncStorage),
 )
 
-registerDevelopmentApp(createPhoneDependencies(backend))
+const dependencies = registerDevelopmentApp(createPhoneDependencies(backend))
+registerBackgroundCheck(() => showUndeliveredNotifications(dependencies))

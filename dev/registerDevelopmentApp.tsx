@@ -6,7 +6,9 @@ import { ChooserOAuthClient } from "./accounts/chooserOAuthClient"
 import { createFakeServices } from "./fakes/createFakeServices"
 
 /** Starts the app with the account chooser and, for `npm run dev:fakes`, the fake services. */
-export function registerDevelopmentApp(platformDependencies: Omit<AppDependencies, "oauthClient">): void {
+export function registerDevelopmentApp(
+	platformDependencies: Omit<AppDependencies, "oauthClient">,
+): AppDependencies {
 	const oauthClient = new ChooserOAuthClient()
 	const fakeServices = process.env.EXPO_PUBLIC_USE_FAKES ? createFakeServices(platformDependencies) : {}
 	const dependencies = { ...platformDependencies, ...fakeServices, oauthClient }
@@ -17,4 +19,5 @@ export function registerDevelopmentApp(platformDependencies: Omit<AppDependencie
 			<AccountChooser client={oauthClient} />
 		</>
 	))
+	return dependencies
 }

@@ -20,6 +20,8 @@ export const failureMessages = {
 	"storage-full": "This device is out of storage space. Free some space and try again.",
 	"class-archived": "This class is archived, so it can't be changed.",
 	"student-not-found": "This student is no longer on the roster.",
+	"notice-already-published":
+		"This notice has already been published. Open it and choose Edit; your changes are kept.",
 	...accountFailureMessages,
 	...adFailureMessages,
 	...callFailureMessages,

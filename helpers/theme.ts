@@ -27,6 +27,9 @@ const colors = {
 	blueTint: "#E0ECFF",
 	neutral: "#56637A",
 	neutralTint: "#EBEFF6",
+	// Set by the sign-in providers' brand rules.
+	appleButton: "#000000",
+	kakaoButton: "#FEE500",
 	// For decoration and charts only: these four are below 4.5:1 on white.
 	chartPink: "#FF6B9D",
 	chartMint: "#4ECDC4",

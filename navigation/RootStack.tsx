@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ReactElement } from "react"
 import { ClassProvider } from "../components/classes/ClassProvider"
 import { useIsSignedIn, useIsSignedOut } from "../hooks/useSession"
+import { NotificationLinks } from "./NotificationLinks"
 import { albumRoutes } from "./routes/albumRoutes"
 import { authRoutes } from "./routes/authRoutes"
 import { chatRoutes } from "./routes/chatRoutes"
@@ -36,6 +37,7 @@ function renderRouteLayout({ route: { params }, children }: RouteLayoutProps): R
 
 export const RootStack = createNativeStackNavigator({
 	screenOptions: { headerShown: false },
+	layout: ({ children }) => <NotificationLinks>{children}</NotificationLinks>,
 	screenLayout: renderRouteLayout,
 	// A link that arrives while signed out opens after sign-in.
 	UNSTABLE_routeNamesChangeBehavior: "lastUnhandled",

@@ -1,9 +1,11 @@
 import type { ReactNode } from "react"
 import { CallOverlay } from "../components/calls/CallOverlay"
 import { useAccessEviction } from "../hooks/useAccessEviction"
+import { useNotificationDelivery } from "../hooks/useNotificationDelivery"
 
 /** What runs on every screen for as long as a user is signed in. */
 export function SessionServices(): ReactNode {
 	useAccessEviction()
+	useNotificationDelivery()
 	return <CallOverlay />
 }

@@ -28,6 +28,8 @@ export class StoreServices {
 	readonly queryCache: QueryCache
 	/** For each Firestore listener that ended with an error, the function that opens it again. */
 	readonly failedListeners = new Set<() => void>()
+	/** Paths of the items on screen, for which no notification is raised. */
+	readonly suppressedPaths: string[] = []
 
 	constructor(readonly dependencies: AppDependencies) {
 		this.queryCache = new QueryCache(dependencies.storage)

@@ -2,14 +2,16 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 import type { AppDependencies, Backend } from "../dependencies"
 import { createCampaignAdSlot } from "../firestore/adSlot"
 import { FirestoreMediaStore } from "../firestore/mediaStore"
+import { FirestorePushGateway } from "../firestore/pushGateway"
 import { createMediaPicker } from "../universal/mediaPicker"
-import { resizePhoto } from "../universal/resizePhoto"
 import { BrowserDateTimeInput } from "./BrowserDateTimeInput"
 import { browserConnectivity } from "./connectivity"
 import { browserAudio } from "./audio"
 import { BrowserHtmlView } from "./BrowserHtmlView"
 import { createBrowserCallTransport } from "./callTransport"
 import { browserDeviceFiles } from "./deviceFiles"
+import { browserMediaProcessor } from "./mediaProcessor"
+import { createBrowserNotifier } from "./notifier"
 import { browserPermissions } from "./permissions"
 import { browserSharing } from "./sharing"
 
@@ -22,13 +24,14 @@ export function createBrowserDependencies(backend: Backend): Omit<AppDependencie
 		permissions: browserPermissions,
 		deviceFiles: browserDeviceFiles,
 		mediaPicker: createMediaPicker(browserDeviceFiles, 1),
-		// A browser has no video transcoder, so the PC uploads a video as it is.
-		mediaProcessor: { resizePhoto, compressVideo: async (video) => video },
+		mediaProcessor: browserMediaProcessor,
 		sharing: browserSharing,
 		DateTimeInput: BrowserDateTimeInput,
 		HtmlView: BrowserHtmlView,
 		audio: browserAudio,
+		notifier: createBrowserNotifier(),
 		mediaStore,
+		pushGateway: new FirestorePushGateway(backend, AsyncStorage),
 		callTransport: createBrowserCallTransport(backend),
 		adSlot: createCampaignAdSlot(backend, mediaStore),
 	}

@@ -1,10 +1,15 @@
+import { delay } from "es-toolkit"
 import type { SharedFile, Sharing } from "../sharing"
+
+// Chromium drops downloads beyond 10 a second.
+const DOWNLOAD_INTERVAL_MS = 150
 
 async function downloadFile({ uri, name }: SharedFile): Promise<void> {
 	const link = document.createElement("a")
 	link.href = uri
 	link.download = name
 	link.click()
+	await delay(DOWNLOAD_INTERVAL_MS)
 }
 
 /** Opens the browser's print dialog, which offers "Save as PDF", on a hidden frame that runs no script. */

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 import type { AppDependencies, Backend } from "../dependencies"
 import { createCampaignAdSlot } from "../firestore/adSlot"
 import { FirestoreMediaStore } from "../firestore/mediaStore"
+import { FirestorePushGateway } from "../firestore/pushGateway"
 import { createMediaPicker } from "../universal/mediaPicker"
 import { createPhoneConnectivity } from "./connectivity"
 import { phoneAudio } from "./audio"
@@ -9,6 +10,7 @@ import { PhoneHtmlView } from "./PhoneHtmlView"
 import { createPhoneCallTransport } from "./callTransport"
 import { phoneDeviceFiles } from "./deviceFiles"
 import { phoneMediaProcessor } from "./mediaProcessor"
+import { createPhoneNotifier } from "./notifier"
 import { phonePermissions } from "./permissions"
 import { PhoneDateTimeInput } from "./PhoneDateTimeInput"
 import { phoneSharing } from "./sharing"
@@ -27,7 +29,9 @@ export function createPhoneDependencies(backend: Backend): Omit<AppDependencies,
 		DateTimeInput: PhoneDateTimeInput,
 		HtmlView: PhoneHtmlView,
 		audio: phoneAudio,
+		notifier: createPhoneNotifier(),
 		mediaStore,
+		pushGateway: new FirestorePushGateway(backend, AsyncStorage),
 		callTransport: createPhoneCallTransport(backend),
 		adSlot: createCampaignAdSlot(backend, mediaStore),
 	}

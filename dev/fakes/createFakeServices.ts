@@ -2,12 +2,14 @@ import type { Backend, DeviceAdapters, ServiceAdapters } from "../../adapters/de
 import { createFakeAdSlot } from "./fakeAdSlot"
 import { createFakeCallTransport } from "./fakeCallTransport"
 import { FakeMediaStore } from "./fakeMediaStore"
+import { FakePushGateway } from "./fakePushGateway"
 
 export function createFakeServices({
 	deviceFiles,
 }: Backend & DeviceAdapters): Omit<ServiceAdapters, "oauthClient"> {
 	return {
 		mediaStore: new FakeMediaStore(deviceFiles),
+		pushGateway: new FakePushGateway(),
 		callTransport: createFakeCallTransport(deviceFiles),
 		adSlot: createFakeAdSlot(),
 	}

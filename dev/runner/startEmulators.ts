@@ -1,5 +1,5 @@
 import type { ChildProcess } from "node:child_process"
-import { createWriteStream, mkdirSync, rmSync, writeFileSync } from "node:fs"
+import { createWriteStream, existsSync, mkdirSync, rmSync, writeFileSync } from "node:fs"
 import { createInterface } from "node:readline"
 import firebaseConfig from "../../firebase.json"
 import { applyEmulatorEnvironment } from "../emulators/environment"
@@ -7,6 +7,7 @@ import { EMULATOR_PROJECT_ID, getEmulatorPorts, type EmulatorPorts } from "../em
 import { assertPortsFree, assertProgramInstalled } from "./prerequisites"
 import { startProcess, waitForExit } from "./processes"
 
+const LOCAL_SECRETS_PATH = "functions/.secret.local"
 const FUNCTIONS_DISCOVERY_TIMEOUT_SEC = 90
 
 /** The CLI reads hosts and ports only from a configuration file in the project's root directory. */
@@ -53,6 +54,8 @@ export async function startEmulators(host: string, portOffset: number): Promise<
 	const logPath = `.cache/emulators-${portOffset}.log`
 	mkdirSync(".cache", { recursive: true })
 	writeEmulatorConfig(configPath, host, ports)
+	// Without a local value, the emulator requests the secret from Secret Manager.
+	if (!existsSync(LOCAL_SECRETS_PATH)) writeFileSync(LOCAL_SECRETS_PATH, "SIGN_IN_SETTINGS={}\n")
 	applyEmulatorEnvironment(portOffset)
 	console.log(`Starting the Firebase emulators (log: ${logPath})`)
 

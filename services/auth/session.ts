@@ -54,7 +54,11 @@ export function signInWithProvider(provider: AuthProvider): AppThunk<Promise<voi
 
 /** Signs out and removes everything of the account from this device, unsent writes included. */
 export function endSession(): AppThunk<Promise<void>> {
-	return async (dispatch, getState, { dependencies: { auth, storage, deviceFiles }, queryCache }) => {
+	return async (
+		dispatch,
+		getState,
+		{ dependencies: { auth, storage, deviceFiles, notifier }, queryCache },
+	) => {
 		const session = selectSession(getState())
 		if (!session) return
 		dispatch(setSession(null))
@@ -65,6 +69,7 @@ export function endSession(): AppThunk<Promise<void>> {
 			removeStoredValues(storage, getUserKey(session.userId, "")),
 			deviceFiles.clearArea("downloads"),
 			deviceFiles.clearArea("uploads"),
+			notifier.dismissAll(),
 		])
 		// Removed last: if the app stops before this line, the next start repeats the cleanup.
 		await storage.removeItem(SESSION_KEY)

@@ -4,11 +4,9 @@ import { AppError, toFailure, type Failure } from "../../domain/failures"
 import { getAttachmentFileIds, type Attachment } from "../../domain/media/attachment"
 import { assertWithinMediaLimits, type PickedFile } from "../../domain/media/localFile"
 import type { MediaItem } from "../../domain/media/mediaFile"
+import { PHOTO_DIMENSION_PX, THUMBNAIL_DIMENSION_PX } from "../../domain/media/photoSize"
 import { createId } from "../../lib/createId"
 import type { ServiceContext } from "../context"
-
-const PHOTO_DIMENSION_PX = 1600
-const THUMBNAIL_DIMENSION_PX = 360
 
 function replaceExtension(name: string, extension: string): string {
 	return `${name.replace(/\.\w+$/, "")}.${extension}`
@@ -27,24 +25,26 @@ async function stageFile(
 	}
 }
 
-/** Stages one JPEG of the photo, without a thumbnail. */
+/** Stages one re-encoded copy of the photo, without a thumbnail. */
 export async function stageResizedPhoto(
 	context: ServiceContext,
 	photo: PickedFile,
 	maxDimensionPx: number,
 ): Promise<Attachment> {
 	assertWithinMediaLimits(photo)
-	const uri = await context.mediaProcessor.resizePhoto(photo.uri, maxDimensionPx).catch((error: unknown) => {
-		throw new AppError(
-			"photo-unreadable",
-			`decoding of a ${photo.mime} photo failed: ${String(error)}`,
-			photo.name,
-		)
-	})
+	const { uri, mime } = await context.mediaProcessor
+		.resizePhoto(photo, maxDimensionPx)
+		.catch((error: unknown) => {
+			throw new AppError(
+				"photo-unreadable",
+				`decoding of a ${photo.mime} photo failed: ${String(error)}`,
+				photo.name,
+			)
+		})
 	const file = await stageFile(context, {
 		uri,
-		name: replaceExtension(photo.name, "jpg"),
-		mime: "image/jpeg",
+		name: replaceExtension(photo.name, mime === "image/png" ? "png" : "jpg"),
+		mime,
 	})
 	return { ...file, kind: "photo", thumbnailFileId: null, durationSec: null }
 }

@@ -1,5 +1,5 @@
-import { compact, invariant, uniq } from "es-toolkit"
-import { isTransientFailure, toFailure } from "../../domain/failures"
+import { compact, invariant } from "es-toolkit"
+import { AppError, isTransientFailure, toFailure } from "../../domain/failures"
 import { outboxItemSchema, type OutboxItem } from "../../domain/outbox/outboxItem"
 import type { ClassScope } from "../../domain/schemas"
 import { logError } from "../../helpers/logError"
@@ -23,7 +23,7 @@ const SENT_ITEM_RETENTION_MS = 30_000
 
 /** One account's persistent, ordered queue of writes. The store mirrors it for the screens. */
 export class Outbox {
-	private readonly activePartitions = new Set<string>()
+	private readonly partitionsByActiveId = new Map<string, string>()
 	private restoration: Promise<void> | undefined
 	private lastSequence = 0
 	private isRunning = false
@@ -100,8 +100,11 @@ export class Outbox {
 
 	/** Empty after sign-out, so that a late callback neither sends nor saves anything. */
 	private getItems(): OutboxItem[] {
-		const state = this.store.getState()
-		return selectSession(state)?.userId === this.context.userId ? selectOutboxItems(state) : []
+		return this.isSignedIn() ? selectOutboxItems(this.store.getState()) : []
+	}
+
+	private isSignedIn(): boolean {
+		return selectSession(this.store.getState())?.userId === this.context.userId
 	}
 
 	private findItem(id: string): OutboxItem | undefined {
@@ -121,6 +124,7 @@ export class Outbox {
 	}
 
 	private async saveItem(item: OutboxItem): Promise<void> {
+		if (!this.isSignedIn()) throw new AppError("unauthenticated", `user ${this.context.userId} signed out`)
 		await writeStoredValue(this.context.storage, this.getStorageKey(item.id), item)
 		this.store.dispatch(addOutboxItems([item]))
 	}
@@ -130,29 +134,24 @@ export class Outbox {
 		await write.release?.(this.context, write.schema.parse(item.payload))
 	}
 
-	private flushPartitions(): void {
-		for (const partition of uniq(this.writes.map((write) => write.partition))) {
-			this.flushPartition(partition).catch(logError)
+	/** Starts the oldest queued items of each partition, up to its concurrency. */
+	private flushPartitions(partition?: string): void {
+		if (!this.isRunning || !selectIsOnline(this.store.getState())) return
+		for (const item of this.getItems()) {
+			const write = this.getWrite(item)
+			if (item.status !== "queued" || this.partitionsByActiveId.has(item.id)) continue
+			if (partition !== undefined && partition !== write.partition) continue
+			const activeCount = [...this.partitionsByActiveId.values()].filter(
+				(name) => name === write.partition,
+			).length
+			if (activeCount < (write.concurrency ?? 1)) this.processItem(item, write.partition).catch(logError)
 		}
 	}
 
-	private findNextItem(partition: string): OutboxItem | undefined {
-		if (!this.isRunning || !selectIsOnline(this.store.getState())) return undefined
-		return this.getItems().find(
-			(item) => item.status === "queued" && this.getWrite(item).partition === partition,
-		)
-	}
-
-	private async flushPartition(partition: string): Promise<void> {
-		if (this.activePartitions.has(partition)) return
-		this.activePartitions.add(partition)
-		try {
-			for (let item = this.findNextItem(partition); item; item = this.findNextItem(partition)) {
-				if ((await this.sendItem(item)) === "deferred") break
-			}
-		} finally {
-			this.activePartitions.delete(partition)
-		}
+	private async processItem(item: OutboxItem, partition: string): Promise<void> {
+		this.partitionsByActiveId.set(item.id, partition)
+		const outcome = await this.sendItem(item).finally(() => this.partitionsByActiveId.delete(item.id))
+		if (outcome === "settled") this.flushPartitions(partition)
 	}
 
 	/** A transient failure defers the partition to keep its order; a rejected item does not block it. */

@@ -9,6 +9,8 @@ export interface OutboxWrite<Payload extends ClassScope = ClassScope> {
 	kind: string
 	/** Items are sent in order within a partition. A long upload in one partition does not delay another. */
 	partition: string
+	/** How many items of the partition are sent at once, in any order. The default is 1. */
+	concurrency?: number
 	schema: z.ZodType<Payload>
 	/** Sends files before `send`, without the request timeout. Must be resumable. */
 	upload?(context: ServiceContext, payload: Payload, onProgress: ProgressHandler): Promise<void>

@@ -10,7 +10,12 @@ import {
 import { z } from "zod"
 import { parseDocument, parseDocuments } from "../../domain/documents"
 import type { ServiceContext } from "../context"
-import { defineSubscription, type SnapshotObserver, type Subscription } from "./subscription"
+import {
+	defineSubscription,
+	type SnapshotObserver,
+	type Subscription,
+	type SubscriptionOptions,
+} from "./subscription"
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true }
 
@@ -40,14 +45,19 @@ export function defineListSubscription<Parameters, Item>(
 	name: string,
 	itemSchema: z.ZodType<Item>,
 	buildQuery: (context: ServiceContext, parameters: Parameters) => Query,
+	options?: NoInfer<SubscriptionOptions<Parameters, Item[]>>,
 ): Subscription<Parameters, Item[]> {
-	return defineSubscription(name, z.array(itemSchema), (context, parameters: Parameters, observer) =>
-		onSnapshot(
-			buildQuery(context, parameters),
-			LISTEN_OPTIONS,
-			createSnapshotHandler(observer, (snapshot: QuerySnapshot) => parseDocuments(itemSchema, snapshot)),
-			observer.onError,
-		),
+	return defineSubscription(
+		name,
+		z.array(itemSchema),
+		(context, parameters: Parameters, observer) =>
+			onSnapshot(
+				buildQuery(context, parameters),
+				LISTEN_OPTIONS,
+				createSnapshotHandler(observer, (snapshot: QuerySnapshot) => parseDocuments(itemSchema, snapshot)),
+				observer.onError,
+			),
+		options,
 	)
 }
 
@@ -56,15 +66,20 @@ export function defineDocumentSubscription<Parameters, Item>(
 	name: string,
 	itemSchema: z.ZodType<Item>,
 	getReference: (context: ServiceContext, parameters: Parameters) => DocumentReference,
+	options?: NoInfer<SubscriptionOptions<Parameters, Item | null>>,
 ): Subscription<Parameters, Item | null> {
-	return defineSubscription(name, itemSchema.nullable(), (context, parameters: Parameters, observer) =>
-		onSnapshot(
-			getReference(context, parameters),
-			LISTEN_OPTIONS,
-			createSnapshotHandler(observer, (snapshot: DocumentSnapshot) =>
-				snapshot.exists() ? parseDocument(itemSchema, snapshot) : null,
+	return defineSubscription(
+		name,
+		itemSchema.nullable(),
+		(context, parameters: Parameters, observer) =>
+			onSnapshot(
+				getReference(context, parameters),
+				LISTEN_OPTIONS,
+				createSnapshotHandler(observer, (snapshot: DocumentSnapshot) =>
+					snapshot.exists() ? parseDocument(itemSchema, snapshot) : null,
+				),
+				observer.onError,
 			),
-			observer.onError,
-		),
+		options,
 	)
 }

@@ -1,5 +1,5 @@
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query"
-import { invariant } from "es-toolkit"
+import { difference, invariant } from "es-toolkit"
 import type { z } from "zod"
 import { toFailure, type Failure } from "../../domain/failures"
 import { logError } from "../../helpers/logError"
@@ -43,8 +43,11 @@ type OpenListener<Parameters, Data> = (
 	observer: SnapshotObserver<Data>,
 ) => () => void
 
-export function getCacheKeyPrefix(userId: string): string {
-	return `${CACHE_KEY_PREFIX}${userId}/`
+export interface SubscriptionOptions<Parameters, Data> {
+	/** Return false for results that must not be saved on the device, such as filtered views of shared items. */
+	isPersisted?: (parameters: Parameters) => boolean
+	/** The files that a result refers to. A file's download is deleted when it leaves the result. */
+	getFileIds?: (data: Data) => string[]
 }
 
 function getStoreServices(extra: unknown): StoreServices {
@@ -57,9 +60,10 @@ export function defineSubscription<Parameters, Data>(
 	name: string,
 	schema: z.ZodType<Data>,
 	openListener: OpenListener<Parameters, Data>,
+	{ isPersisted = () => true, getFileIds = () => [] }: SubscriptionOptions<Parameters, Data> = {},
 ): Subscription<Parameters, Data> {
 	const getCacheKey = ({ userId, parameters }: SubscriptionKey<Parameters>): string =>
-		`${getCacheKeyPrefix(userId)}${name}/${JSON.stringify(parameters)}`
+		`${CACHE_KEY_PREFIX}${userId}/${name}/${JSON.stringify(parameters)}`
 
 	const { endpoints } = api.injectEndpoints({
 		// Fast Refresh evaluates a service module again.
@@ -83,6 +87,14 @@ export function defineSubscription<Parameters, Data>(
 						if (entry) updateCachedData(() => copyWithStructuralSharing(entry, { ...entry, ...changes }))
 					}
 
+					function deleteRemovedDownloads(remainingFileIds: string[]): void {
+						const previousData = getCacheEntry().data?.data
+						if (previousData === undefined) return
+						for (const id of difference(getFileIds(previousData), remainingFileIds)) {
+							dependencies.deviceFiles.deleteFile({ area: "downloads", id }).catch(logError)
+						}
+					}
+
 					function handleTimeout(): void {
 						if (getCacheEntry().data?.data === undefined) updateEntry({ failure: { reason: "timeout" } })
 						failedListeners.add(restartListener)
@@ -91,8 +103,10 @@ export function defineSubscription<Parameters, Data>(
 					function handleData(data: Data, isConfirmed: boolean): void {
 						clearTimeout(timer)
 						failedListeners.delete(restartListener)
+						deleteRemovedDownloads(getFileIds(data))
 						updateEntry({ data, isLive: true, failure: null })
-						if (isConfirmed) queryCache.writeEntry(cacheKey, data).catch(logError)
+						if (isConfirmed && isPersisted(key.parameters))
+							queryCache.writeEntry(cacheKey, data).catch(logError)
 					}
 
 					function handleError(error: unknown): void {
@@ -100,8 +114,10 @@ export function defineSubscription<Parameters, Data>(
 						failedListeners.add(restartListener)
 						const failure = toFailure(error)
 						if (failure.reason === "unknown") logError(error)
-						if (failure.reason === "permission-denied")
+						if (failure.reason === "permission-denied") {
 							queryCache.evictEntries((candidate) => candidate === cacheKey).catch(logError)
+							deleteRemovedDownloads([])
+						}
 						updateEntry({ data: undefined, isLive: false, failure })
 					}
 

@@ -1,1 +1,4 @@
-export {}
+import { defineScheduledJob } from "../scheduledJob"
+import { deleteExpiredNotifications } from "./expiredNotifications"
+
+export const deleteExpiredNotificationsJob = defineScheduledJob("every 24 hours", deleteExpiredNotifications)

@@ -1,6 +1,7 @@
 import { PhoneDateTimeInput } from "../../../adapters/phone/PhoneDateTimeInput"
 import { PhoneHtmlView } from "../../../adapters/phone/PhoneHtmlView"
 import { createFakeAudio } from "./fakeAudio"
+import { createFakeNotifier } from "./fakeNotifier"
 import { MemoryDeviceFiles } from "./memoryDeviceFiles"
 import { MemoryStorage } from "./memoryStorage"
 
@@ -76,7 +77,8 @@ export function createDeviceAdapters() {
 		deviceFiles,
 		mediaPicker: createMediaPicker(deviceFiles),
 		mediaProcessor: {
-			resizePhoto: async (uri) => deviceFiles.addTemporaryFile({}, deviceFiles.getContent(uri)).uri,
+			resizePhoto: async ({ uri }) =>
+				deviceFiles.addTemporaryFile({ mime: "image/jpeg" }, deviceFiles.getContent(uri)),
 			compressVideo: async (video) => video,
 		},
 		sharing: {
@@ -86,6 +88,7 @@ export function createDeviceAdapters() {
 			sharePdf: jest.fn(async () => {}),
 			savePhoto: jest.fn(async () => {}),
 		},
+		notifier: createFakeNotifier(),
 		audio: createFakeAudio(deviceFiles),
 		DateTimeInput: PhoneDateTimeInput,
 		HtmlView: PhoneHtmlView,

@@ -1,0 +1,47 @@
+import { getDoc } from "firebase/firestore"
+import type { AppDependencies } from "../../adapters/dependencies"
+import { readStoredValue } from "../../store/storedValues"
+import { sessionSchema, userSchema } from "../../domain/auth/user"
+import { parseDocument } from "../../domain/documents"
+import type { NotificationRequest } from "../../domain/notifications/notificationRequest"
+import type { AppThunk } from "../../store/createAppStore"
+import { getProfileRef } from "../auth/profile"
+import { SESSION_KEY } from "../auth/session"
+
+function showMessage(
+	{ notifier }: AppDependencies,
+	message: NotificationRequest,
+	isSoundEnabled: boolean,
+): Promise<void> {
+	return notifier.showNotification({ ...message, isSilent: message.isSilent || !isSoundEnabled })
+}
+
+/** Raises no notification for `path` until the returned function is called. */
+export function suppressNotifications(path: string): AppThunk<() => void> {
+	return (_dispatch, _getState, { suppressedPaths }) => {
+		suppressedPaths.push(path)
+		return () => suppressedPaths.splice(suppressedPaths.indexOf(path), 1)
+	}
+}
+
+export function showUnlessSuppressed(
+	message: NotificationRequest,
+	isSoundEnabled: boolean,
+): AppThunk<Promise<void>> {
+	return async (_dispatch, _getState, { dependencies, suppressedPaths }) => {
+		if (!suppressedPaths.includes(message.path)) await showMessage(dependencies, message, isSoundEnabled)
+	}
+}
+
+/** The check that runs while the app is closed. */
+export async function showUndeliveredNotifications(dependencies: AppDependencies): Promise<void> {
+	const session = await readStoredValue(dependencies.storage, SESSION_KEY, sessionSchema)
+	if (!session) return
+	const profile = parseDocument(
+		userSchema,
+		await getDoc(getProfileRef({ ...dependencies, userId: session.userId })),
+	)
+	for (const message of await dependencies.pushGateway.fetchUndelivered(session.userId)) {
+		await showMessage(dependencies, message, profile.isSoundEnabled)
+	}
+}
