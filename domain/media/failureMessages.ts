@@ -8,4 +8,6 @@ export const mediaFailureMessages = {
 	"video-too-long": "Videos can be up to 5 minutes long.",
 	"audio-too-large": "Recordings can be up to 300 MB.",
 	"audio-too-long": "Recordings can be up to 60 minutes long.",
+	"recording-failed": "The microphone couldn't record. Close other apps that use it and try again.",
+	"playback-failed": "This recording can't be played on this device.",
 }

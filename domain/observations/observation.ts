@@ -26,6 +26,9 @@ export const observationKeySchema = z.object({
 })
 export type ObservationKey = z.infer<typeof observationKeySchema>
 
+/** How many items of each type a student report loads first. */
+export const REPORT_PAGE_SIZE = 5
+
 export const MIN_DATE = "0000-01-01"
 export const MAX_DATE = "9999-12-31"
 

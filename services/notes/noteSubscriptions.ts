@@ -9,6 +9,7 @@ import {
 } from "../../domain/observations/observation"
 import type { ClassScope } from "../../domain/schemas"
 import type { ServiceContext } from "../context"
+import { buildSharedListOptions } from "../observations/sharedListOptions"
 import { getClassCollection, getClassDocument } from "../references"
 import {
 	defineDocumentSubscription,
@@ -102,6 +103,7 @@ export const sharedStudentNotesSubscription = defineListSubscription(
 	"sharedStudentNotes",
 	progressNoteSchema,
 	buildSharedStudentNotesQuery,
+	buildSharedListOptions((note) => note.photo),
 )
 
 export const noteSubscription = defineDocumentSubscription(

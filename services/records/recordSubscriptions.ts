@@ -8,6 +8,7 @@ import {
 import { classRecordSchema, type RecordScope } from "../../domain/records/classRecord"
 import type { ClassScope } from "../../domain/schemas"
 import type { ServiceContext } from "../context"
+import { buildSharedListOptions } from "../observations/sharedListOptions"
 import { getClassCollection, getClassDocument } from "../references"
 import {
 	defineDocumentSubscription,
@@ -81,6 +82,7 @@ export const sharedStudentRecordsSubscription = defineListSubscription(
 	"sharedStudentRecords",
 	classRecordSchema,
 	buildSharedStudentRecordsQuery,
+	buildSharedListOptions((record) => record.attachment),
 )
 
 export const recordSubscription = defineDocumentSubscription(

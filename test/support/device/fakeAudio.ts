@@ -1,3 +1,37 @@
-export function createFakeAudio(_deviceFiles) {
-	return {}
+/**
+ * `recordings` and `playbacks` list what was started, each with its `status`. A test advances one by
+ * calling its `onProgress` or `onEnd`.
+ */
+export function createFakeAudio(deviceFiles) {
+	const recordings = []
+	const playbacks = []
+	return {
+		recordings,
+		playbacks,
+		async startRecording(onProgress) {
+			const recording = { status: "recording", onProgress }
+			recordings.push(recording)
+			return {
+				async stop() {
+					recording.status = "stopped"
+					return deviceFiles.addTemporaryFile({ name: "Recording.m4a", mime: "audio/mp4" }, "recorded audio")
+				},
+			}
+		},
+		async startPlayback(uri, observer) {
+			const playback = {
+				status: "playing",
+				content: deviceFiles.getContent(uri),
+				positionSec: 0,
+				...observer,
+			}
+			playbacks.push(playback)
+			return {
+				pause: async () => Object.assign(playback, { status: "paused" }),
+				resume: async () => Object.assign(playback, { status: "playing" }),
+				seekTo: async (positionSec) => Object.assign(playback, { positionSec }),
+				stop: async () => Object.assign(playback, { status: "stopped" }),
+			}
+		},
+	}
 }
