@@ -13,6 +13,6 @@ interface ProviderBrand {
 export const PROVIDER_BRANDS: Record<AuthProvider, ProviderBrand> = {
 	education: { name: "school account", icon: "school", background: "primary", foreground: "inverseText" },
 	google: { name: "Google", icon: "logo-google", background: "surface", foreground: "text" },
-	apple: { name: "Apple", icon: "logo-apple", background: "text", foreground: "inverseText" },
-	kakao: { name: "Kakao", icon: "chatbubble", background: "warningTint", foreground: "text" },
+	apple: { name: "Apple", icon: "logo-apple", background: "appleButton", foreground: "inverseText" },
+	kakao: { name: "Kakao", icon: "chatbubble", background: "kakaoButton", foreground: "text" },
 }

@@ -9,6 +9,8 @@ export const signInCredentialSchema = z.discriminatedUnion("kind", [
 		providerId: z.string(),
 		idToken: z.string(),
 		rawNonce: z.string().nullable(),
+		/** Empty when the provider shared none. Apple's ID token never holds a name. */
+		displayName: z.string(),
 	}),
 ])
 export type SignInCredential = z.infer<typeof signInCredentialSchema>

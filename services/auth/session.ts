@@ -6,10 +6,11 @@ import {
 	signOut,
 	type Auth,
 } from "firebase/auth"
-import { z } from "zod"
+import type { AppDependencies } from "../../adapters/dependencies"
+import { createUserProfileSchema } from "../../domain/account/profile"
 import type { SignInCredential } from "../../domain/auth/identity"
-import { sessionSchema, type AuthProvider } from "../../domain/auth/user"
-import { AppError } from "../../domain/failures"
+import { sessionSchema, type AuthProvider, type Session } from "../../domain/auth/user"
+import { AppError, toFailure, type FailureReason } from "../../domain/failures"
 import { logError } from "../../helpers/logError"
 import { applyRequestTimeout } from "../../helpers/timeout"
 import { api } from "../../store/api"
@@ -20,7 +21,10 @@ import { defineRequest } from "../callables"
 
 export const SESSION_KEY = "session"
 
-const createUserProfile = defineRequest("createUserProfile", z.null(), sessionSchema)
+/** Failures that a retry alone does not fix. Every other one is reported as "sign-in-failed". */
+const ACTIONABLE_REASONS: FailureReason[] = ["popup-blocked", "storage-full"]
+
+const createUserProfile = defineRequest("createUserProfile", createUserProfileSchema, sessionSchema)
 
 async function exchangeCredential(auth: Auth, credential: SignInCredential): Promise<void> {
 	if (credential.kind === "customToken") {
@@ -34,19 +38,48 @@ async function exchangeCredential(auth: Auth, credential: SignInCredential): Pro
 	}
 }
 
-/** Resolves without a session when the user cancels. Every failure has the reason "sign-in-failed". */
-export function signInWithProvider(provider: AuthProvider): AppThunk<Promise<void>> {
+async function createSession(dependencies: AppDependencies, credential: SignInCredential): Promise<Session> {
+	await exchangeCredential(dependencies.auth, credential)
+	const fallbackName = credential.kind === "idToken" ? credential.displayName : ""
+	return createUserProfile(dependencies, { fallbackName })
+}
+
+function deleteLocalData(userId: string): AppThunk<Promise<unknown>> {
+	return (_dispatch, _getState, { dependencies: { storage, deviceFiles, notifier }, queryCache }) =>
+		Promise.all([
+			queryCache.evictEntries(() => true),
+			removeStoredValues(storage, getUserKey(userId, "")),
+			deviceFiles.clearArea("downloads"),
+			deviceFiles.clearArea("uploads"),
+			notifier.dismissAll(),
+		])
+}
+
+function startSession(credential: SignInCredential): AppThunk<Promise<void>> {
 	return async (dispatch, _getState, { dependencies }) => {
-		const { auth, oauthClient, storage } = dependencies
+		const { auth, storage } = dependencies
 		try {
-			const credential = await oauthClient.authorize(provider)
-			if (!credential) return
-			await applyRequestTimeout(exchangeCredential(auth, credential))
-			const session = await applyRequestTimeout(createUserProfile(dependencies, null))
+			const session = await applyRequestTimeout(createSession(dependencies, credential))
+			// A session that is still stored belongs to a sign-out that did not finish.
+			const previous = await readStoredValue(storage, SESSION_KEY, sessionSchema)
+			if (previous && previous.userId !== session.userId) await dispatch(deleteLocalData(previous.userId))
 			await writeStoredValue(storage, SESSION_KEY, session)
 			dispatch(setSession(session))
 		} catch (error) {
 			await signOut(auth)
+			throw error
+		}
+	}
+}
+
+/** Resolves without a session when the user cancels. */
+export function signInWithProvider(provider: AuthProvider): AppThunk<Promise<void>> {
+	return async (dispatch, _getState, { dependencies }) => {
+		try {
+			const credential = await dependencies.oauthClient.authorize(provider)
+			if (credential) await dispatch(startSession(credential))
+		} catch (error) {
+			if (ACTIONABLE_REASONS.includes(toFailure(error).reason)) throw error
 			throw new AppError("sign-in-failed", `sign-in with provider ${provider} failed: ${String(error)}`)
 		}
 	}
@@ -54,23 +87,13 @@ export function signInWithProvider(provider: AuthProvider): AppThunk<Promise<voi
 
 /** Signs out and removes everything of the account from this device, unsent writes included. */
 export function endSession(): AppThunk<Promise<void>> {
-	return async (
-		dispatch,
-		getState,
-		{ dependencies: { auth, storage, deviceFiles, notifier }, queryCache },
-	) => {
+	return async (dispatch, getState, { dependencies: { auth, storage } }) => {
 		const session = selectSession(getState())
 		if (!session) return
 		dispatch(setSession(null))
 		dispatch(api.util.resetApiState())
 		await signOut(auth)
-		await Promise.all([
-			queryCache.evictEntries(() => true),
-			removeStoredValues(storage, getUserKey(session.userId, "")),
-			deviceFiles.clearArea("downloads"),
-			deviceFiles.clearArea("uploads"),
-			notifier.dismissAll(),
-		])
+		await dispatch(deleteLocalData(session.userId))
 		// Removed last: if the app stops before this line, the next start repeats the cleanup.
 		await storage.removeItem(SESSION_KEY)
 	}

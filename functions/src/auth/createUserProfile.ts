@@ -1,7 +1,8 @@
 import { FieldValue } from "firebase-admin/firestore"
-import { z } from "zod"
+import { createUserProfileSchema } from "../../../domain/account/profile"
+import { selectDisplayName } from "../../../domain/account/providerClaims"
 import { resolveIdentity } from "../../../domain/auth/identity"
-import { displayNameSchema, userSchema, type Session } from "../../../domain/auth/user"
+import { userSchema, type Session } from "../../../domain/auth/user"
 import { AppError } from "../../../domain/failures"
 import { getUserRef } from "../admin"
 import { definePublicCallable } from "../callable"
@@ -9,14 +10,14 @@ import { createIfAbsent, readDocument } from "../documents"
 
 /** Creates the profile at the first sign-in. The role comes from the verified token only. */
 export const createUserProfile = definePublicCallable(
-	z.unknown(),
-	async (_input, { auth }): Promise<Session> => {
+	createUserProfileSchema,
+	async ({ fallbackName }, { auth }): Promise<Session> => {
 		if (!auth) throw new AppError("unauthenticated", "the request has no ID token")
 		const userRef = getUserRef(auth.uid)
 		await createIfAbsent(userRef, {
 			...resolveIdentity(auth.token),
 			// Empty when the provider shares no name; the app then asks for one.
-			displayName: displayNameSchema.safeParse(auth.token.name).data ?? "",
+			displayName: selectDisplayName([auth.token.name, fallbackName]),
 			photoFileId: null,
 			isSoundEnabled: true,
 			isOperator: false,

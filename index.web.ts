@@ -1,0 +1,14 @@
+import { maybeCompleteAuthSession } from "expo-web-browser"
+import { browserLocalPersistence } from "firebase/auth"
+import { createBrowserDependencies } from "./adapters/browser/createBrowserDependencies"
+import { WEB_RETURN_PATH } from "./domain/account/signInProtocol"
+import { registerReleaseApp } from "./registerReleaseApp"
+
+// The sign-in popup loads this bundle too. It only hands its URL to the opener, which closes it.
+if (maybeCompleteAuthSession().type !== "success") {
+	registerReleaseApp({
+		persistence: browserLocalPersistence,
+		returnUrl: `${location.origin}${WEB_RETURN_PATH}`,
+		createDependencies: createBrowserDependencies,
+	})
+}

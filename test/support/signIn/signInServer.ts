@@ -1,0 +1,16 @@
+import { fork } from "node:child_process"
+
+/** Runs the sign-in functions with every provider configured, for the tests of one file. */
+export async function startSignInServer(webAppOrigins = []) {
+	const child = fork(require.resolve("./serverProcess.mts"), webAppOrigins, {
+		execArgv: ["--import", "tsx"],
+		silent: true,
+	})
+	const server = { log: "", stop: () => child.kill() }
+	for (const stream of [child.stdout, child.stderr]) stream.on("data", (text) => (server.log += text))
+	server.functionsUrl = await new Promise((resolve, reject) => {
+		child.once("message", resolve)
+		child.once("close", () => reject(new Error(`the sign-in server exited:\n${server.log}`)))
+	})
+	return server
+}
