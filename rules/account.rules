@@ -4,6 +4,7 @@ match /users/{userId} {
 		&& resource.data.deletionRequestedAt == null
 		&& hasOnlyChanged(['displayName', 'photoFileId', 'isSoundEnabled'])
 		&& isText(request.resource.data.displayName, 1, 60)
+		&& request.resource.data.displayName.trim() != ''
 		&& (request.resource.data.photoFileId == null || isId(request.resource.data.photoFileId))
 		&& request.resource.data.isSoundEnabled is bool;
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react"
 import { formatCount } from "../../helpers/formatText"
 import { useSheets, type ConfirmationOptions } from "../../hooks/useSheets"
-import { useAppStore } from "../../hooks/useStore"
+import { useAppDispatch } from "../../hooks/useStore"
 import { showFailureToast } from "../../lib/toast"
 import { endSession } from "../../services/auth/session"
-import { selectOutboxItems } from "../../store/outboxSlice"
 import { Icon, ListRow } from "../ui"
+import { useUnsentCount } from "./useUnsentCount"
 
 function buildConfirmation(unsentCount: number): Omit<ConfirmationOptions, "onConfirm"> {
 	if (unsentCount === 0) {
@@ -27,14 +27,14 @@ function buildConfirmation(unsentCount: number): Omit<ConfirmationOptions, "onCo
 }
 
 export function SignOutRow(): ReactNode {
-	const store = useAppStore()
+	const dispatch = useAppDispatch()
+	const unsentCount = useUnsentCount()
 	const { showConfirmation } = useSheets()
 
 	function handlePress(): void {
-		const unsentItems = selectOutboxItems(store.getState()).filter((item) => item.status !== "sent")
 		showConfirmation({
-			...buildConfirmation(unsentItems.length),
-			onConfirm: () => void store.dispatch(endSession()).catch(showFailureToast),
+			...buildConfirmation(unsentCount),
+			onConfirm: () => void dispatch(endSession()).catch(showFailureToast),
 		})
 	}
 

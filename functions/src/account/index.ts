@@ -1,1 +1,1 @@
-export {}
+export { handleUserUpdated } from "./handleUserUpdated"

@@ -1,3 +1,23 @@
+import { demoAccounts } from "../../../dev/accounts/demoAccounts"
 import type { Scene } from "../scene"
 
-export const settingsScenes: Scene[] = []
+const { teacher, parent } = demoAccounts
+
+export const settingsScenes: Scene[] = [
+	{ name: "settings-teacher-home", account: teacher, path: "/settings" },
+	{ name: "settings-parent-profile", account: parent, path: "/settings/profile" },
+	{
+		name: "settings-parent-photo-menu",
+		account: parent,
+		path: "/settings/profile",
+		prepare: (page) => page.getByRole("button", { name: "Add photo" }).click(),
+	},
+	{ name: "settings-parent-permissions", account: parent, path: "/settings/permissions" },
+	{ name: "settings-parent-diagnostics", account: parent, path: "/settings/diagnostics" },
+	{
+		name: "settings-parent-sign-out",
+		account: parent,
+		path: "/settings",
+		prepare: (page) => page.getByRole("button", { name: "Sign out" }).click(),
+	},
+]

@@ -1,0 +1,26 @@
+import type { ReactNode } from "react"
+import { NameForm } from "../../components/settings/NameForm"
+import { ProfilePhotoEditor } from "../../components/settings/ProfilePhotoEditor"
+import { ResultView, Screen } from "../../components/ui"
+import { useCloseScreen } from "../../hooks/useCloseScreen"
+import { useSubscription } from "../../hooks/useSubscription"
+import { profileSubscription } from "../../services/auth/profile"
+
+export function ProfileEditScreen(): ReactNode {
+	const result = useSubscription(profileSubscription, {})
+	const closeScreen = useCloseScreen()
+	return (
+		<Screen title="Profile">
+			<ResultView result={result}>
+				{(profile) => (
+					<NameForm
+						profile={profile}
+						submitLabel="Save"
+						header={<ProfilePhotoEditor profile={profile} />}
+						onSaved={() => closeScreen("Profile saved")}
+					/>
+				)}
+			</ResultView>
+		</Screen>
+	)
+}
