@@ -47,6 +47,6 @@ export function toSafeFileName(name: string): string {
 	const extension = /\.\w{1,8}$/.exec(name)?.[0] ?? ""
 	const baseName = name
 		.slice(0, name.length - extension.length)
-		.replace(/^\.+|[\s/\\:*?"<>|#%^`[\]{}]+/g, " ")
+		.replace(/^[./\\]+|[\s/\\:*?"<>|#%^`[\]{}]+/g, " ")
 	return `${[...baseName].slice(0, MAX_BASE_NAME_CODE_POINTS).join("").trim() || "file"}${extension}`
 }

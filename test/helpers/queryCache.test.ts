@@ -1,0 +1,33 @@
+import { z } from "zod"
+import { QueryCache } from "../../store/queryCache"
+import { MemoryStorage } from "../support/device/memoryStorage"
+
+const LARGE_TEXT = "a".repeat(700_000)
+
+it("evicts the least recently written entry at the size limit, counting entries from before a restart", async () => {
+	const storage = new MemoryStorage()
+	for (const name of ["a", "b", "c", "d"])
+		await new QueryCache(storage).writeEntry(`cache/${name}`, LARGE_TEXT)
+	const cache = new QueryCache(storage)
+	await cache.writeEntry("cache/a", LARGE_TEXT)
+
+	await cache.writeEntry("cache/e", LARGE_TEXT)
+
+	expect(await storage.getAllKeys()).toEqual(["cache/a", "cache/c", "cache/d", "cache/e"])
+})
+
+it("drops an entry that has grown past the row limit", async () => {
+	const cache = new QueryCache(new MemoryStorage())
+	await cache.writeEntry("cache/a", "outdated")
+
+	await cache.writeEntry("cache/a", "가".repeat(300_000))
+
+	expect(await cache.readEntry("cache/a", z.string())).toBeUndefined()
+})
+
+it.each(['{"truncated', "42"])("treats the corrupt entry %s as absent", async (json) => {
+	const storage = new MemoryStorage()
+	await storage.setItem("cache/a", json)
+
+	expect(await new QueryCache(storage).readEntry("cache/a", z.string())).toBeUndefined()
+})
