@@ -1,7 +1,6 @@
-import { openURL } from "expo-linking"
 import { tokenize } from "linkifyjs"
 import { useMemo, type ReactNode } from "react"
-import { StyleSheet } from "react-native"
+import { Linking, StyleSheet } from "react-native"
 import type { ColorName } from "../../helpers/theme"
 import { showFailureToast } from "../../lib/toast"
 import { Text, type TextProps } from "./Text"
@@ -28,7 +27,7 @@ export function LinkedText({ text, linkColor = "blue", ...props }: LinkedTextPro
 						variant={props.variant}
 						color={linkColor}
 						style={styles.link}
-						onPress={() => void openURL(url).catch(showFailureToast)}
+						onPress={() => void Linking.openURL(url).catch(showFailureToast)}
 					>
 						{token.toString()}
 					</Text>

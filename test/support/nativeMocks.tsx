@@ -16,7 +16,6 @@ jest.mock("expo-video", () => ({
 }))
 jest.mock("expo-linking", () => ({
 	createURL: (path) => `bellpost://${path.replace(/^\//, "")}`,
-	openURL: jest.fn(async () => true),
 }))
 
 jest.mock("expo-crypto", () => {

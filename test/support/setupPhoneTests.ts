@@ -2,12 +2,13 @@ import { cleanupAsync, configure } from "@testing-library/react-native"
 import { deleteApp, getApps } from "firebase/app"
 import { setLogLevel } from "firebase/firestore"
 import { setLogLevel as setRestLogLevel } from "firebase/firestore/lite"
-import { AppState } from "react-native"
+import { AppState, Linking } from "react-native"
 import { WAIT_TIMEOUT_MS } from "./waitUntil"
 
 // Expo's setup replaces fetch with one that needs its native module.
 Object.assign(globalThis, globalThis.nodeNetworking)
 AppState.currentState = "active"
+Linking.openURL.mockResolvedValue(true)
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS })
 // Tests provoke denials on purpose, and the SDK would log each one.
 setLogLevel("silent")
