@@ -1,3 +1,48 @@
+import { doc, getDocFromServer, type DocumentReference } from "firebase/firestore"
+import { getCallPath } from "../../domain/calls/callLog"
+import { callUpdateSchema, type CallUpdate } from "../../domain/calls/callRequests"
+import { getRecordingTrackId, trackUploadSchema, type TrackUpload } from "../../domain/calls/recordingTrack"
+import { getThreadMediaItem } from "../../domain/chat/thread"
+import { applyRequestTimeout } from "../../helpers/timeout"
+import type { ServiceContext } from "../context"
+import { releaseAttachment, uploadAttachment } from "../media/attachments"
+import { createIfAbsent } from "../outbox/createIfAbsent"
 import type { OutboxWrite } from "../outbox/outboxWrite"
+import { updateCall } from "./callOperations"
 
-export const callOutboxWrites: OutboxWrite[] = []
+/** The end of a call is queued, so that the server learns of it also when the connection is what was lost. */
+export const endCallWrite: OutboxWrite<CallUpdate> = {
+	kind: "endCall",
+	partition: "calls",
+	schema: callUpdateSchema,
+	send: updateCall,
+}
+
+function getTrackRef({ firestore, userId }: ServiceContext, upload: TrackUpload): DocumentReference {
+	return doc(
+		firestore,
+		getCallPath(upload),
+		"recordingTracks",
+		getRecordingTrackId(upload.recordingId, userId),
+	)
+}
+
+export const uploadTrackWrite: OutboxWrite<TrackUpload> = {
+	kind: "uploadRecordingTrack",
+	partition: "callRecordings",
+	schema: trackUploadSchema,
+	async upload(context, upload, onProgress) {
+		// The server deletes a track's file once it is mixed, so a replay must not upload it again.
+		if ((await applyRequestTimeout(getDocFromServer(getTrackRef(context, upload)))).exists()) return
+		await uploadAttachment(context, upload.track, getThreadMediaItem(upload), onProgress)
+	},
+	send: (context, upload) =>
+		createIfAbsent(getTrackRef(context, upload), {
+			recordingId: upload.recordingId,
+			userId: context.userId,
+			fileId: upload.track.fileId,
+		}),
+	release: (context, { track }) => releaseAttachment(context, track),
+}
+
+export const callOutboxWrites: OutboxWrite[] = [endCallWrite, uploadTrackWrite]

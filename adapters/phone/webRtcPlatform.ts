@@ -1,0 +1,75 @@
+import {
+	AudioOutputManager,
+	mediaDevices,
+	RTCPeerConnection,
+	startAudioExtraction,
+	useForegroundService,
+	type AudioExtractionOptions,
+} from "@fishjam-cloud/react-native-webrtc"
+import { invariant } from "es-toolkit"
+import { Platform } from "react-native"
+import type { IceServer } from "../../domain/calls/callRequests"
+import { TRACK_SAMPLE_RATE_HZ } from "../../domain/calls/recordingTrack"
+import type { MediaSession, WebRtcPlatform } from "../webrtc/webRtcPlatform"
+
+const EXTRACTION_OPTIONS: AudioExtractionOptions = {
+	sampleRate: TRACK_SAMPLE_RATE_HZ,
+	channels: 1,
+	format: "s16",
+	resampleQuality: "high",
+	batchDurationMs: 250,
+}
+
+/** Where a call plays while the speaker is off, in order of preference. */
+const PRIVATE_OUTPUT_TYPES = ["hearingAid", "bluetooth", "wiredHeadset", "usb", "earpiece"]
+
+async function openMediaSession(iceServers: IceServer[]): Promise<MediaSession> {
+	const peerConnection = new RTCPeerConnection({ iceServers })
+	const microphone = await mediaDevices.getUserMedia({ audio: true }).catch((error: unknown) => {
+		peerConnection.close()
+		throw error
+	})
+	const microphoneTracks = microphone.getAudioTracks()
+	for (const track of microphoneTracks) peerConnection.addTrack(track, microphone)
+
+	return {
+		peerConnection,
+		microphoneTracks,
+		// Extracting the local track would open a second audio input on iOS.
+		captureRemoteAudio(onSamples) {
+			const remoteTrack = peerConnection.getReceivers()[0]?.track
+			invariant(remoteTrack, "the peer connection has no remote track")
+			return startAudioExtraction(remoteTrack, EXTRACTION_OPTIONS, ({ data }) =>
+				onSamples(new Int16Array(data)),
+			)
+		},
+		close() {
+			peerConnection.close()
+			// In this library, track.stop() only disables the track.
+			microphone.release()
+		},
+	}
+}
+
+async function setSpeaker(isOn: boolean): Promise<void> {
+	if (Platform.OS === "ios") return AudioOutputManager.ios.overrideAudioOutput(isOn ? "speaker" : "none")
+	const outputs = await AudioOutputManager.getAvailableAudioOutputs()
+	const types = isOn ? ["speaker"] : PRIVATE_OUTPUT_TYPES
+	const [output] = types.flatMap((type) => outputs.filter((candidate) => candidate.type === type))
+	if (output) await AudioOutputManager.android.selectAudioOutput(output.id)
+}
+
+/** Android gives a background app no microphone input without a foreground service. The hook does nothing on iOS. */
+function BackgroundService(): null {
+	useForegroundService({
+		enableMicrophone: true,
+		channelId: "ongoing-call",
+		channelName: "Ongoing call",
+		importance: "low",
+		notificationTitle: "Bellpost call in progress",
+		notificationContent: "Tap to return to the call.",
+	})
+	return null
+}
+
+export const phoneWebRtcPlatform: WebRtcPlatform = { openMediaSession, setSpeaker, BackgroundService }

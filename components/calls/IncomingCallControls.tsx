@@ -1,0 +1,23 @@
+import type { ReactNode } from "react"
+import { usePermissionRequest } from "../../hooks/usePermissionRequest"
+import type { CallController } from "../../services/calls/callController"
+import { Row } from "../ui"
+import { CallControlButton } from "./CallControlButton"
+import { useRingtone } from "./useRingtone"
+
+export function IncomingCallControls({ controller }: { controller: CallController }): ReactNode {
+	const requestPermission = usePermissionRequest()
+	useRingtone()
+
+	async function handleAccept(): Promise<void> {
+		if (await requestPermission("microphone")) controller.answerCall()
+		else controller.hangUp()
+	}
+
+	return (
+		<Row justify="space-around">
+			<CallControlButton icon="hang-up" label="Decline" color="danger" onPress={() => controller.hangUp()} />
+			<CallControlButton icon="call" label="Accept" color="success" onPress={handleAccept} />
+		</Row>
+	)
+}
