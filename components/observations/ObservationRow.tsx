@@ -1,5 +1,7 @@
 import type { ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
 import type { Attachment } from "../../domain/media/attachment"
+import { theme } from "../../helpers/theme"
 import { Column, LinkedText, Row, Text } from "../ui"
 import { ObservationMedia } from "./ObservationMedia"
 
@@ -9,7 +11,9 @@ export interface ObservationRowProps {
 	leading: ReactNode
 	title: string
 	subtitle?: string
+	/** Moves under a title that leaves no room for it. */
 	trailing?: ReactNode
+	menuButton?: ReactNode
 	text: string
 	attachment: Attachment | null
 }
@@ -19,6 +23,7 @@ export function ObservationRow({
 	title,
 	subtitle,
 	trailing,
+	menuButton,
 	text,
 	attachment,
 }: ObservationRowProps): ReactNode {
@@ -26,18 +31,26 @@ export function ObservationRow({
 		<Column gap="sm">
 			<Row gap="md">
 				{leading}
-				<Column isFlexible>
-					<Text variant="strong">{title}</Text>
-					{subtitle ? (
-						<Text variant="caption" color="secondaryText">
-							{subtitle}
-						</Text>
-					) : null}
-				</Column>
-				{trailing}
+				<Row isFlexible canWrap gap="xs" justify="space-between">
+					<Column style={styles.titles}>
+						<Text variant="strong">{title}</Text>
+						{subtitle ? (
+							<Text variant="caption" color="secondaryText">
+								{subtitle}
+							</Text>
+						) : null}
+					</Column>
+					{trailing}
+				</Row>
+				{menuButton ? <View style={styles.menuButton}>{menuButton}</View> : null}
 			</Row>
 			{text !== "" && <LinkedText text={text} />}
 			{attachment && <ObservationMedia attachment={attachment} />}
 		</Column>
 	)
 }
+
+const styles = StyleSheet.create({
+	titles: { maxWidth: "100%" },
+	menuButton: { marginLeft: -theme.spacing.md, marginRight: -theme.spacing.lg },
+})

@@ -1,4 +1,5 @@
 import { z } from "zod"
+import type { Student } from "../roster/student"
 import { calendarDateSchema, idSchema, instantSchema, type ClassScope } from "../schemas"
 
 /** An observation is a progress note or a class record. These are the fields that both have. */
@@ -14,9 +15,8 @@ export const observationSchema = z.object({
 })
 export type Observation = z.infer<typeof observationSchema>
 
-/** What replaces a deleted observation. It has no `date`, so no list query matches it. */
-export const tombstoneSchema = z.object({ id: idSchema, deletedAt: instantSchema })
-export type Tombstone = z.infer<typeof tombstoneSchema>
+/** What replaces a deleted observation; it parses to null. It has no `date`, so no list query matches it. */
+export const tombstoneSchema = z.object({ deletedAt: instantSchema }).transform(() => null)
 
 /** Identifies one observation. It is also the `MediaItem` of that observation's files. */
 export const observationKeySchema = z.object({
@@ -39,6 +39,10 @@ export interface StudentDateScope extends ClassScope {
 	endDate: string | null
 }
 
-export function isTombstone(document: Observation | Tombstone): document is Tombstone {
-	return "deletedAt" in document
+/** Drops IDs that are not in `students`, which a draft holds when a student was deleted after it was saved. */
+export function buildStudentIdsSchema(students: Student[]): z.ZodType<string[], string[]> {
+	return z
+		.array(z.string())
+		.transform((selectedIds) => students.map(({ id }) => id).filter((id) => selectedIds.includes(id)))
+		.refine((studentIds) => studentIds.length > 0, "Choose a student")
 }

@@ -1,0 +1,75 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { capitalize } from "es-toolkit"
+import { useState, type ReactNode } from "react"
+import { useForm } from "react-hook-form"
+import { z } from "zod"
+import { getFailureMessage } from "../../domain/failures"
+import { buildListEntrySchema, NOTE_LISTS, type NoteListName } from "../../domain/notes/noteList"
+import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { useOperation } from "../../hooks/useOperation"
+import { saveNoteList } from "../../services/notes/noteListOperations"
+import { Banner, BottomSheet, FormTextField, OnlineButton } from "../ui"
+
+interface ListEntrySheetProps {
+	listName: NoteListName
+	entries: string[]
+	/** The entry to edit, or null to add one. */
+	previousEntry: string | null
+	onClose: () => void
+}
+
+export function ListEntrySheet({
+	listName,
+	entries,
+	previousEntry,
+	onClose,
+}: ListEntrySheetProps): ReactNode {
+	const { classId } = useCurrentClass()
+	const { noun } = NOTE_LISTS[listName]
+	// Fixed at mount: after a timeout, `entries` already shows the pending write that a retry repeats.
+	const [baseEntries] = useState(entries)
+	const entrySchema = buildListEntrySchema(
+		listName,
+		baseEntries.filter((entry) => entry !== previousEntry),
+	)
+	const form = useForm({
+		resolver: zodResolver(z.object({ nextEntry: entrySchema })),
+		defaultValues: { nextEntry: previousEntry ?? "" },
+	})
+	const save = useOperation(saveNoteList, { isFailureInline: true, onSuccess: onClose })
+
+	const handleSave = form.handleSubmit(({ nextEntry }) => {
+		if (previousEntry === null) return save.run({ classId, listName, entries: [...baseEntries, nextEntry] })
+		const nextEntries = baseEntries.map((entry) => (entry === previousEntry ? nextEntry : entry))
+		save.run({ classId, listName, entries: nextEntries, rename: { previousEntry, nextEntry } })
+	})
+
+	return (
+		<BottomSheet
+			isVisible
+			title={previousEntry === null ? `New ${noun}` : `Edit ${noun}`}
+			footer={
+				<OnlineButton
+					label={`Save ${noun}`}
+					offlineAction="save"
+					isLoading={save.isPending}
+					onPress={handleSave}
+				/>
+			}
+			onClose={onClose}
+		>
+			<FormTextField
+				control={form.control}
+				name="nextEntry"
+				label={capitalize(noun)}
+				hint={
+					listName === "areas" && previousEntry !== null ? "Existing notes get the new name too." : undefined
+				}
+				autoFocus
+				enterKeyHint="done"
+				onSubmitEditing={() => void handleSave()}
+			/>
+			{save.failure && <Banner tone="danger" title={getFailureMessage(save.failure)} />}
+		</BottomSheet>
+	)
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from "react"
+import { useController } from "react-hook-form"
+import type { NoteContent } from "../../domain/notes/progressNote"
+import { CaptureControls } from "../observations/CaptureControls"
+import type { Capture } from "../observations/useCapture"
+import { Field } from "../ui"
+
+/** The `photo` field of the enclosing note form. */
+export function NotePhotoField({ capture }: { capture: Capture }): ReactNode {
+	const { field } = useController<NoteContent, "photo">({ name: "photo" })
+	return (
+		<Field label="Photo" isOptional error={capture.errorMessage}>
+			<CaptureControls
+				noun="photo"
+				attachment={field.value}
+				isStaging={capture.isStaging}
+				sources={capture.getPickerSources("photo")}
+				onRemove={() => field.onChange(null)}
+			/>
+		</Field>
+	)
+}

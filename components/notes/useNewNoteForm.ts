@@ -1,0 +1,78 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { useForm, type UseFormReturn } from "react-hook-form"
+import { z } from "zod"
+import type { Failure } from "../../domain/failures"
+import { noteContentSchema } from "../../domain/notes/progressNote"
+import { buildStudentIdsSchema } from "../../domain/observations/observation"
+import { logError } from "../../helpers/logError"
+import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { useFormDraft } from "../../hooks/useFormDraft"
+import { useSession } from "../../hooks/useSession"
+import type { LabeledStudent } from "../../hooks/useStudents"
+import { releaseAttachment } from "../../services/media/attachments"
+import { enqueueNote } from "../../services/notes/outboxWrites"
+import { useQueuedSubmit } from "../observations/useQueuedSubmit"
+import { useToday } from "../observations/useToday"
+
+const formSchema = noteContentSchema.extend({ studentIds: z.array(z.string()), shared: z.boolean() })
+// A draft without content is ignored, so that it cannot replace the student whom the teacher has just chosen.
+const draftSchema = formSchema
+	.extend({ text: z.string() })
+	.refine(({ text, photo }) => text.trim() !== "" || photo !== null)
+export type NewNoteValues = z.infer<typeof formSchema>
+export type NoteTarget = Pick<NewNoteValues, "studentIds" | "area">
+
+const EMPTY_CONTENT = { text: "", photo: null, shared: false }
+
+interface NewNoteForm {
+	form: UseFormReturn<NewNoteValues>
+	isDraftRestored: boolean
+	discardDraft: () => void
+	/** Queues one note for each student, then empties the form for `nextStudentIds`, keeping subject and date. */
+	saveNotes: (nextStudentIds: string[], onSaved: (savedValues: NewNoteValues) => void) => void
+	failure: Failure | null
+}
+
+export function useNewNoteForm(students: LabeledStudent[], target: NoteTarget): NewNoteForm {
+	const { classId } = useCurrentClass()
+	const { context, outbox } = useSession()
+	const defaultValues = { ...target, ...EMPTY_CONTENT, date: useToday() }
+	const form = useForm<NewNoteValues>({
+		resolver: zodResolver(formSchema.extend({ studentIds: buildStudentIdsSchema(students) })),
+		defaultValues,
+	})
+	const draft = useFormDraft(form, `note/${classId}/new`, draftSchema)
+	const { submitForm, failure } = useQueuedSubmit(form)
+
+	function resetForm(values: NewNoteValues): void {
+		const photo = form.getValues("photo")
+		form.reset(values, { keepFieldsRef: true })
+		draft.clearDraft()
+		if (photo) releaseAttachment(context, photo).catch(logError)
+	}
+
+	async function enqueueNotes({ studentIds, ...fields }: NewNoteValues): Promise<void> {
+		for (const [index, studentId] of studentIds.entries()) {
+			try {
+				await enqueueNote(context, outbox, { ...fields, classId, studentId })
+			} catch (error) {
+				// Saving again must not give the earlier students a second note.
+				form.setValue("studentIds", studentIds.slice(index))
+				throw error
+			}
+		}
+	}
+
+	return {
+		form,
+		failure,
+		isDraftRestored: draft.isRestored,
+		discardDraft: () => resetForm(defaultValues),
+		saveNotes: (nextStudentIds, onSaved) =>
+			submitForm(async (values) => {
+				await enqueueNotes(values)
+				resetForm({ ...values, ...EMPTY_CONTENT, studentIds: nextStudentIds })
+				onSaved(values)
+			}),
+	}
+}

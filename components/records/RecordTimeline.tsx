@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement, ReactNode } from "react"
+import type { ClassRecord } from "../../domain/records/classRecord"
+import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { usePagedSubscription } from "../../hooks/usePagedSubscription"
+import { useStudents } from "../../hooks/useStudents"
+import { recordWrite } from "../../services/records/outboxWrites"
+import { recordsSubscription } from "../../services/records/recordSubscriptions"
+import { formatStudentNames } from "../observations/formatStudentNames"
+import { ROW_BADGE_SIZE } from "../observations/ObservationRow"
+import { Timeline } from "../observations/Timeline"
+import { TimelineCard } from "../observations/TimelineCard"
+import { useObservationMenu } from "../observations/useObservationMenu"
+import { applyFallback, useTimeline, type TimelineEntry } from "../observations/useTimeline"
+import { IconBadge } from "../ui"
+import { RECORD_KINDS } from "./recordKinds"
+import { useRecordSharing } from "./useRecordSharing"
+
+interface RecordTimelineProps {
+	/** Null for the whole class. */
+	studentId: string | null
+	header: ReactNode
+	empty: ReactNode
+}
+
+export function RecordTimeline({ studentId, header, empty }: RecordTimelineProps): ReactNode {
+	const navigation = useNavigation()
+	const { classId } = useCurrentClass()
+	const rosterCount = useStudents().data?.length
+	const openMenu = useObservationMenu("classRecords")
+	const setSharing = useRecordSharing()
+	const filtered = usePagedSubscription(recordsSubscription, { classId, studentId })
+	const unfiltered = usePagedSubscription(recordsSubscription, { classId, studentId: null })
+	const timeline = useTimeline({
+		write: recordWrite,
+		stored: applyFallback(filtered, unfiltered),
+		isAboutStudent: (record, id) => record.studentIds.includes(id),
+		isMatch: ({ observation }) => studentId === null || observation.studentIds.includes(studentId),
+	})
+
+	function handleOpenMenu(entry: TimelineEntry<ClassRecord>): void {
+		openMenu(entry, {
+			onSharingChange: (shared) => setSharing(entry.observation, shared),
+			onEdit: () => navigation.navigate("RecordEdit", { classId, recordId: entry.id }),
+		})
+	}
+
+	function renderCard(entry: TimelineEntry<ClassRecord>): ReactElement {
+		const { observation: record, students } = entry
+		const { label, icon, tone } = RECORD_KINDS[record.kind]
+		const isWholeClass = students.length > 1 && students.length === rosterCount
+		return (
+			<TimelineCard
+				entry={entry}
+				noun="record"
+				leading={<IconBadge icon={icon} tone={tone} size={ROW_BADGE_SIZE} />}
+				title={isWholeClass ? "Whole class" : formatStudentNames(students)}
+				subtitle={label}
+				attachment={record.attachment}
+				onOpenMenu={() => handleOpenMenu(entry)}
+			/>
+		)
+	}
+
+	return <Timeline timeline={timeline} renderCard={renderCard} header={header} empty={empty} />
+}

@@ -1,0 +1,29 @@
+import type { StaticScreenProps } from "@react-navigation/native"
+import type { ReactNode } from "react"
+import { EditNoteForm } from "../../components/notes/EditNoteForm"
+import { formatStudentNames } from "../../components/observations/formatStudentNames"
+import { FormScreen } from "../../components/observations/FormScreen"
+import { ResultView } from "../../components/ui"
+import type { NoteScope } from "../../domain/notes/progressNote"
+import { useSubscription } from "../../hooks/useSubscription"
+import { noteSubscription } from "../../services/notes/noteSubscriptions"
+
+export function NoteEditScreen({ route }: StaticScreenProps<NoteScope>): ReactNode {
+	const { classId, noteId } = route.params
+	const result = useSubscription(noteSubscription, { classId, noteId })
+	return (
+		<FormScreen title="Edit note">
+			{(students) => (
+				<ResultView result={result}>
+					{(note) => (
+						<EditNoteForm
+							key={note.id}
+							note={note}
+							studentName={formatStudentNames(students.filter(({ id }) => id === note.studentId))}
+						/>
+					)}
+				</ResultView>
+			)}
+		</FormScreen>
+	)
+}
