@@ -1,4 +1,5 @@
 import { documentId, query, where } from "firebase/firestore"
+import { blockedAccountSchema } from "../../domain/roster/linkChanges"
 import { parentLinkSchema } from "../../domain/roster/parentLink"
 import { studentSchema } from "../../domain/roster/student"
 import type { ClassScope } from "../../domain/schemas"
@@ -34,4 +35,27 @@ export const ownParentLinksSubscription = defineListSubscription(
 	parentLinkSchema,
 	(context, { classId }: ClassScope) =>
 		query(getClassCollection(context, classId, "parentLinks"), where("parentId", "==", context.userId)),
+)
+
+/** For the teacher. */
+export const unconfirmedLinksSubscription = defineListSubscription(
+	"unconfirmedLinks",
+	parentLinkSchema,
+	(context, { classId }: ClassScope) =>
+		query(getClassCollection(context, classId, "parentLinks"), where("status", "==", "unconfirmed")),
+)
+
+/** For the teacher. */
+export const archivedStudentsSubscription = defineListSubscription(
+	"archivedStudents",
+	studentSchema,
+	(context, { classId }: ClassScope) =>
+		query(getClassCollection(context, classId, "students"), where("archived", "==", true)),
+)
+
+/** For the teacher. */
+export const blockedAccountsSubscription = defineListSubscription(
+	"blockedAccounts",
+	blockedAccountSchema,
+	(context, { classId }: ClassScope) => getClassCollection(context, classId, "blockedAccounts"),
 )

@@ -1,9 +1,11 @@
+import { FieldValue } from "firebase-admin/firestore"
 import { randomUUID } from "node:crypto"
 import type { User } from "../../../domain/auth/user"
+import type { ClassInvite } from "../../../domain/classes/inviteCode"
 import type { SchoolClass } from "../../../domain/classes/schoolClass"
 import { getParentLinkId, type ParentLink } from "../../../domain/roster/parentLink"
 import type { Student } from "../../../domain/roster/student"
-import { FieldValue } from "firebase-admin/firestore"
+import { DAY_MS } from "../../../domain/time"
 import {
 	firestore,
 	getClassCollection,
@@ -11,6 +13,8 @@ import {
 	getMembershipRef,
 	getUserRef,
 } from "../../../functions/src/admin"
+import { generateCode, getClassInviteRef, getInviteCodeRef } from "../../../functions/src/classes/inviteCodes"
+import { getBlockedAccountRef } from "../../../functions/src/roster/parentLinks"
 import type { Account } from "../../accounts/demoAccounts"
 
 export async function seedUser(
@@ -78,6 +82,13 @@ export async function seedStudent(
 	return { id, ...student }
 }
 
+export async function seedStudents(classId: string, students: Student[]): Promise<void> {
+	const batch = firestore.batch()
+	for (const { id, ...student } of students)
+		batch.set(getClassCollection(classId, "students").doc(id), student)
+	await batch.commit()
+}
+
 /** Links a parent to a student and updates the parent's membership. */
 export async function seedParentLink(
 	classId: string,
@@ -110,4 +121,29 @@ export async function seedParentLink(
 		.set(getClassCollection(classId, "parentLinks").doc(getParentLinkId(parent.id, studentId)), link)
 		.set(getMembershipRef(classId, parent.id), membership, { merge: true })
 		.commit()
+}
+
+/** Gives the class an invite code and returns the code. */
+export async function seedInviteCode(
+	classId: string,
+	{ code = generateCode(), expiresAt = Date.now() + DAY_MS }: Partial<ClassInvite> = {},
+): Promise<string> {
+	await firestore
+		.batch()
+		.set(getInviteCodeRef(code), { classId, expiresAt: new Date(expiresAt) })
+		.set(getClassInviteRef(classId), { code, expiresAt: new Date(expiresAt) })
+		.commit()
+	return code
+}
+
+export async function seedBlockedAccount(
+	classId: string,
+	parent: Pick<Account, "id" | "name">,
+	blockedAt = Date.now(),
+): Promise<void> {
+	await getBlockedAccountRef(classId, parent.id).set({
+		parentId: parent.id,
+		parentName: parent.name,
+		blockedAt: new Date(blockedAt),
+	})
 }

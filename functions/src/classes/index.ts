@@ -1,1 +1,3 @@
-export {}
+export { createClass } from "./createClass"
+export { joinClass, previewClass } from "./joinClass"
+export { renewInviteCode } from "./renewInviteCode"

@@ -1,1 +1,5 @@
-export {}
+export { addStudents } from "./addStudents"
+export { archiveStudent, restoreStudent } from "./archiveStudent"
+export { confirmParentLinks } from "./confirmParentLinks"
+export { parseRosterFile } from "./parseRosterFile"
+export { blockParent, unblockParent, unlinkParent } from "./unlinkParent"

@@ -1,0 +1,63 @@
+import { range, uniq } from "es-toolkit"
+import { AppError } from "../../failures"
+import { isMajority, isNameText, parseListItem, parseNumberSuffix, parseStudentNumber } from "./cells"
+import type { RosterEntry, SourceRow } from "./parsedRoster"
+
+const ATTRIBUTE_PATTERN = /^(.|male|female|boy|girl|yes|no|true|false|[남여][자성])$|\d/i
+
+function isNameCell(cell: string): boolean {
+	const { name } = parseListItem(cell)
+	return isNameText(name) && !ATTRIBUTE_PATTERN.test(name)
+}
+
+/** A column of one repeated value, such as the grade or the teacher, identifies no student. */
+function isVaryingColumn(cells: string[]): boolean {
+	return cells.length === 1 || uniq(cells.filter((cell) => cell !== "")).length > 1
+}
+
+function readList(rows: SourceRow[]): RosterEntry[] {
+	const entries = rows.flatMap(({ rowNumber, cells }) =>
+		cells.filter((cell) => cell !== "").map((cell) => ({ rowNumber, ...parseListItem(cell) })),
+	)
+	if (entries.some((entry) => entry.number !== null)) return entries
+	const suffixedEntries = entries.map((entry) => ({ ...entry, ...parseNumberSuffix(entry.name) }))
+	// In "Minjun 1" and "Minjun 2" the digits tell two students apart, and stay in the names.
+	const numberedNames = uniq(
+		suffixedEntries.filter((entry) => entry.number !== null).map((entry) => entry.name),
+	)
+	return numberedNames.length > entries.length / 2 ? suffixedEntries : entries
+}
+
+function readColumns(rows: SourceRow[]): RosterEntry[] {
+	const columnCount = Math.max(...rows.map((row) => row.cells.length))
+	const columns = range(columnCount)
+		.map((index) => rows.map((row) => row.cells[index] ?? ""))
+		.filter(isVaryingColumn)
+	const nameColumns = columns.filter((cells) => isMajority(cells, isNameCell))
+	const numberColumns = columns.filter((cells) =>
+		isMajority(cells, (cell) => parseStudentNumber(cell) !== null),
+	)
+	if (nameColumns.length > 1)
+		throw new AppError(
+			"roster-name-column-ambiguous",
+			`${nameColumns.length} columns without a heading hold names`,
+		)
+	if (numberColumns.length > 1)
+		throw new AppError(
+			"roster-number-column-ambiguous",
+			`${numberColumns.length} columns without a heading hold numbers`,
+		)
+
+	return rows.map(({ rowNumber }, rowIndex) => {
+		const { name, number } = parseListItem(nameColumns[0]?.[rowIndex] ?? "")
+		return { rowNumber, name, number: number ?? parseStudentNumber(numberColumns[0]?.[rowIndex] ?? "") }
+	})
+}
+
+/** Reads one item a row, one row of names, or columns that are identified by their values. */
+export function readHeaderlessTable(rows: SourceRow[]): RosterEntry[] {
+	const filledRows = rows.map((row) => row.cells.filter((cell) => cell !== ""))
+	const isSingleColumn = filledRows.every((cells) => cells.length === 1)
+	const isRowOfNames = rows.length === 1 && filledRows.flat().every(isNameCell)
+	return isSingleColumn || isRowOfNames ? readList(rows) : readColumns(rows)
+}

@@ -1,0 +1,44 @@
+/** For each kind of column, the patterns of its normalized heading, most specific first. */
+const HEADING_PATTERNS = {
+	fullName: [
+		/^((student|pupil|child|learner)s?(full)?names?|fullname|학생(명|이름|성명)|원아명|아동명)$/,
+		/^(nameof(the)?(student|pupil|child)|lastfirst(middle)?|lastnamefirstname|성명|姓名|氏名)$/,
+	],
+	// A full name when it stands alone, and a given name beside a family name.
+	name: [/^(names?|이름|nombre)$/, /^(students?|pupils?|child|children|learners?|학생)$/],
+	givenName: [/^(students?|legal)?(first(name)?|givennames?|forename|vorname|prénom)$/],
+	familyName: [/^(students?|legal)?(last(name)?|familyname|surname|nachname|nom|apellidos?|성)$/],
+	number: [
+		/^((class|roll|seat|attendance|register)(number|no|#)|출석번호)$/,
+		/^(number|num|no|nr|n|#|번호|번|番号)$/,
+		/^((student|pupil)(number|no|#|id)|id|학생번호|학번|순번|연번)$/,
+	],
+}
+
+export type ColumnKind = keyof typeof HEADING_PATTERNS
+
+const NAME_KINDS: ColumnKind[] = ["fullName", "name", "givenName", "familyName"]
+const ALL_PATTERNS = Object.values(HEADING_PATTERNS).flat()
+
+/** "Student's Name (English)" becomes "studentsname". */
+function normalizeHeading(cell: string): string {
+	return cell.toLowerCase().replace(/\(.*\)|[^\p{L}\p{N}#]/gu, "")
+}
+
+/** The indexes of the columns headed as `kind`, in one group for each pattern that matches. */
+export function findHeadedColumns(cells: string[], kind: ColumnKind): number[][] {
+	const headings = cells.map(normalizeHeading)
+	return HEADING_PATTERNS[kind]
+		.map((pattern) => headings.flatMap((heading, index) => (pattern.test(heading) ? [index] : [])))
+		.filter((indexes) => indexes.length > 0)
+}
+
+export function countKnownHeadings(cells: string[]): number {
+	return cells
+		.map(normalizeHeading)
+		.filter((heading) => ALL_PATTERNS.some((pattern) => pattern.test(heading))).length
+}
+
+export function isHeaderRow(cells: string[]): boolean {
+	return NAME_KINDS.some((kind) => findHeadedColumns(cells, kind).length > 0)
+}

@@ -1,0 +1,123 @@
+import { orderBy, partition, sortBy, takeWhile } from "es-toolkit"
+import { AppError } from "../../failures"
+import { MAX_NAME_LENGTH } from "../../schemas"
+import { getNextStudentNumber, MAX_STUDENTS_PER_CLASS } from "../student"
+import { isNameText, isSummaryText, normalizeCell } from "./cells"
+import { readHeadedTable } from "./headedTable"
+import { readHeaderlessTable } from "./headerlessTable"
+import { countKnownHeadings, isHeaderRow } from "./headings"
+import type { ParsedRoster, RosterEntry, SkippedRow, SourceRow } from "./parsedRoster"
+
+export const HEADER_SEARCH_ROW_COUNT = 30
+const MAX_ROW_COUNT = 1000
+const MAX_COLUMN_COUNT = 200
+
+const TITLE_PATTERN =
+	/\b(class|grade|roster|room|school|students|teacher|year)\b|학년|학교|담임|명렬|명단|\d반|:$/i
+// eslint-disable-next-line no-control-regex -- binary data decodes to control or replacement characters
+const UNREADABLE_PATTERN = /[\u0000-\u0008\uFFFD]/
+
+function toSourceRows(table: string[][]): SourceRow[] {
+	const rows = table
+		.map((cells, index) => ({ rowNumber: index + 1, cells }))
+		.filter((row) => row.cells.some((cell) => /[\p{L}\p{N}\uFFFD]/u.test(cell)))
+	if (rows.some((row) => row.cells.some((cell) => UNREADABLE_PATTERN.test(cell))))
+		throw new AppError("roster-text-unreadable", "a cell holds a control or replacement character")
+	if (rows.length > MAX_ROW_COUNT)
+		throw new AppError("class-full", `row count ${rows.length} exceeds ${MAX_ROW_COUNT}`)
+	return rows.map((row) => ({ ...row, cells: row.cells.slice(0, MAX_COLUMN_COUNT).map(normalizeCell) }))
+}
+
+function getFilledCells(row: SourceRow): string[] {
+	return row.cells.filter((cell) => cell !== "")
+}
+
+function getFirstCell(row: SourceRow): string {
+	return getFilledCells(row)[0] ?? ""
+}
+
+/** A title such as "Students" also matches a heading, so the row with the most headings is the header. */
+function findHeader(rows: SourceRow[]): SourceRow | undefined {
+	const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).filter((row) => isHeaderRow(row.cells))
+	return orderBy(
+		candidates,
+		[(row) => countKnownHeadings(row.cells), (row) => getFilledCells(row).length],
+		["desc"],
+	)[0]
+}
+
+function toSkippedHeading(row: SourceRow): SkippedRow {
+	return { rowNumber: row.rowNumber, text: getFirstCell(row), reason: "heading" }
+}
+
+/** In a numbered list, the row of the first number. Entries above it are titles or unknown headings. */
+function findFirstStudentRowNumber(entries: RosterEntry[]): number {
+	const numberedEntries = entries.filter((entry) => entry.number !== null)
+	return numberedEntries.length > entries.length / 2 ? (numberedEntries[0]?.rowNumber ?? 0) : 0
+}
+
+function getSkipReason(
+	{ name, rowNumber }: RosterEntry,
+	firstRowNumber: number,
+): SkippedRow["reason"] | null {
+	if (!isNameText(name)) return "no-name"
+	if (rowNumber < firstRowNumber) return "heading"
+	return name.length > MAX_NAME_LENGTH ? "name-too-long" : null
+}
+
+/** Finds the students in a table of cells. A student without a number gets the next unused one. */
+export function parseRosterRows(table: string[][]): ParsedRoster {
+	const [summaryRows, rows] = partition(
+		toSourceRows(table),
+		(row) => isSummaryText(getFirstCell(row)) && !isHeaderRow(row.cells),
+	)
+	const header = findHeader(rows)
+	const titleRows = takeWhile(rows, (row) =>
+		header ? row !== header : getFilledCells(row).length === 1 && TITLE_PATTERN.test(getFirstCell(row)),
+	)
+	const entries = header
+		? readHeadedTable(header, rows.slice(titleRows.length + 1))
+		: readHeaderlessTable(rows.slice(titleRows.length))
+
+	const firstRowNumber = header?.rowNumber ?? findFirstStudentRowNumber(entries)
+	const usedNumbers = entries.flatMap((entry) => entry.number ?? [])
+	const students: ParsedRoster["students"] = []
+	const skippedRows = [...titleRows, ...summaryRows].map(toSkippedHeading)
+	for (const entry of entries) {
+		const reason = getSkipReason(entry, firstRowNumber)
+		if (reason) {
+			const text = reason === "no-name" ? String(entry.number ?? "") : entry.name
+			skippedRows.push({ rowNumber: entry.rowNumber, text, reason })
+			continue
+		}
+		if (students.length === MAX_STUDENTS_PER_CLASS)
+			throw new AppError(
+				"class-full",
+				`student count exceeds ${MAX_STUDENTS_PER_CLASS} at row ${entry.rowNumber}`,
+			)
+		const number = entry.number ?? getNextStudentNumber(usedNumbers)
+		usedNumbers.push(number)
+		students.push({ number, name: entry.name })
+	}
+	return { students, skippedRows: sortBy(skippedRows, ["rowNumber"]) }
+}
+
+export function requireStudents(roster: ParsedRoster | undefined): ParsedRoster {
+	if (!roster?.students.length) throw new AppError("roster-empty", "no row holds a student name")
+	return roster
+}
+
+/** Reads the one sheet that lists students. Sheets with a header take precedence over free text. */
+export function parseRosterSheets(sheets: { name: string; table: string[][] }[]): ParsedRoster {
+	const headedSheets = sheets.filter(({ table }) =>
+		table.slice(0, HEADER_SEARCH_ROW_COUNT).some((cells) => isHeaderRow(cells.map(normalizeCell))),
+	)
+	const candidates = (headedSheets.length > 0 ? headedSheets : sheets)
+		.map(({ name, table }) => ({ name, roster: parseRosterRows(table) }))
+		.filter(({ roster }) => roster.students.length > 0)
+	if (candidates.length > 1) {
+		const sheetNames = candidates.map(({ name }) => name).join(", ")
+		throw new AppError("roster-sheet-ambiguous", `${candidates.length} sheets list students`, sheetNames)
+	}
+	return requireStudents(candidates[0]?.roster)
+}

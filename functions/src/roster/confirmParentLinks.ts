@@ -1,0 +1,30 @@
+import { parseDocuments } from "../../../domain/documents"
+import { confirmParentLinksSchema } from "../../../domain/roster/linkChanges"
+import { parentLinkSchema, type ParentLink } from "../../../domain/roster/parentLink"
+import { firestore } from "../admin"
+import { assertClassTeacher } from "../authorization"
+import { defineCallable } from "../callable"
+import { confirmParentResponses } from "../correspondence/lifecycle"
+import { applyLinkChanges, getLinkRef } from "./parentLinks"
+
+/** Takes explicit IDs, so that a link made after the teacher reviewed the list stays unconfirmed. */
+export const confirmParentLinks = defineCallable(
+	confirmParentLinksSchema,
+	async ({ classId, linkIds }, user) => {
+		await assertClassTeacher(user.id, classId)
+		const confirmedLinks = await firestore.runTransaction(async (transaction) => {
+			const snapshots = await transaction.getAll(...linkIds.map((linkId) => getLinkRef(classId, linkId)))
+			const links = parseDocuments(parentLinkSchema, {
+				docs: snapshots.filter((snapshot) => snapshot.exists),
+			})
+			const savedLinks = links.map((link): ParentLink => ({ ...link, status: "confirmed" }))
+			await applyLinkChanges(transaction, classId, { savedLinks })
+			return savedLinks
+		})
+		await Promise.all(
+			confirmedLinks.map(({ parentId, studentId }) =>
+				confirmParentResponses({ classId, parentId, studentId }),
+			),
+		)
+	},
+)

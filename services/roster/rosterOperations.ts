@@ -1,0 +1,71 @@
+import { fromByteArray } from "base64-js"
+import { updateDoc } from "firebase/firestore"
+import type { ChildSelection } from "../../domain/classes/joinClass"
+import type { LocalFile } from "../../domain/media/localFile"
+import {
+	assertRosterFileSize,
+	parsedRosterSchema,
+	parseRosterFileSchema,
+	type ParsedRoster,
+} from "../../domain/roster/import/parsedRoster"
+import {
+	confirmParentLinksSchema,
+	parentScopeSchema,
+	unlinkParentSchema,
+} from "../../domain/roster/linkChanges"
+import {
+	addStudentsSchema,
+	rosterStudentScopeSchema,
+	type RosterStudentScope,
+	type StudentDetails,
+} from "../../domain/roster/student"
+import type { ClassScope } from "../../domain/schemas"
+import { defineCommand, defineRequest } from "../callables"
+import { joinClass } from "../classes/classOperations"
+import type { ServiceContext } from "../context"
+import { getClassDocument } from "../references"
+
+export const addStudents = defineCommand("addStudents", addStudentsSchema)
+export const archiveStudent = defineCommand("archiveStudent", rosterStudentScopeSchema)
+export const restoreStudent = defineCommand("restoreStudent", rosterStudentScopeSchema)
+export const confirmParentLinks = defineCommand("confirmParentLinks", confirmParentLinksSchema)
+export const unlinkParent = defineCommand("unlinkParent", unlinkParentSchema)
+export const blockParent = defineCommand("blockParent", parentScopeSchema)
+export const unblockParent = defineCommand("unblockParent", parentScopeSchema)
+
+const parseRosterFile = defineRequest("parseRosterFile", parseRosterFileSchema, parsedRosterSchema)
+
+export type StudentInput = RosterStudentScope & StudentDetails
+
+export async function addStudent(
+	context: ServiceContext,
+	{ classId, studentId, ...details }: StudentInput,
+): Promise<void> {
+	await addStudents(context, { classId, students: [{ id: studentId, ...details }] })
+}
+
+export function updateStudent(
+	context: ServiceContext,
+	{ classId, studentId, name, number }: StudentInput,
+): Promise<void> {
+	return updateDoc(getClassDocument(context, classId, "students", studentId), { name, number })
+}
+
+export async function parsePickedRoster(
+	context: ServiceContext,
+	{ classId, file }: ClassScope & { file: LocalFile },
+): Promise<ParsedRoster> {
+	assertRosterFileSize(file.sizeBytes)
+	const content = await context.deviceFiles.readBytes(file.uri, 0, file.sizeBytes)
+	return parseRosterFile(context, { classId, fileName: file.name, contentBase64: fromByteArray(content) })
+}
+
+/** For a member. The wrong link is removed last, so that the parent stays in the class and needs no code. */
+export async function linkChildren(
+	context: ServiceContext,
+	{ classId, wrongStudentId, ...selection }: ClassScope & ChildSelection & { wrongStudentId?: string },
+): Promise<void> {
+	await joinClass(context, { target: { classId }, ...selection })
+	if (wrongStudentId)
+		await unlinkParent(context, { classId, parentId: context.userId, studentId: wrongStudentId })
+}
