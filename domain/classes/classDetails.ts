@@ -21,9 +21,11 @@ function isTimeZone(timeZone: string): boolean {
 	return rangeError === null
 }
 
+export const timeZoneSchema = z.string().refine(isTimeZone)
+
 export const createClassSchema = classScopeSchema.extend({
 	details: classDetailsSchema,
-	timeZone: z.string().refine(isTimeZone),
+	timeZone: timeZoneSchema,
 })
 
 export function formatGrade(grade: number): string {

@@ -1,5 +1,6 @@
 import { z } from "zod"
 import { getNextStudentNumber, isSameStudentName, studentFormSchema, type StudentDetails } from "../student"
+import { skippedRowSchema, type ParsedRoster, type SkippedRow } from "./parsedRoster"
 
 /** One editable line of the import preview. `id` becomes the student's ID, so a retry adds nobody twice. */
 export const previewRowSchema = z.object({
@@ -10,6 +11,12 @@ export const previewRowSchema = z.object({
 })
 export type PreviewRow = z.infer<typeof previewRowSchema>
 
+export const rosterPreviewSchema = z.object({
+	rows: z.array(previewRowSchema),
+	skippedRows: z.array(skippedRowSchema),
+})
+export type RosterPreview = z.infer<typeof rosterPreviewSchema>
+
 export interface PreviewRowStatus {
 	/** Prevents adding the students. */
 	error?: string
@@ -17,12 +24,12 @@ export interface PreviewRowStatus {
 }
 
 /** Leaves out repeated lines and students who are already on the roster. */
-export function buildPreviewRows(
-	students: StudentDetails[],
+export function buildRosterPreview(
+	{ students, skippedRows }: ParsedRoster,
 	roster: StudentDetails[],
 	createId: () => string,
-): PreviewRow[] {
-	return students.map((student, index) => {
+): RosterPreview {
+	const rows = students.map((student, index) => {
 		const hasSameName = (other: StudentDetails): boolean => isSameStudentName(other.name, student.name)
 		const isRepeated = students
 			.slice(0, index)
@@ -34,6 +41,28 @@ export function buildPreviewRows(
 			isIncluded: !isRepeated && !roster.some(hasSameName),
 		}
 	})
+	return { rows, skippedRows }
+}
+
+function listUsedNumbers(rows: PreviewRow[], roster: StudentDetails[]): number[] {
+	return [...roster, ...rows.filter((row) => row.isIncluded)].map(({ number }) => Number(number) || 0)
+}
+
+/** Moves a skipped row to the end of the editable rows. */
+export function includeSkippedRow(
+	{ rows, skippedRows }: RosterPreview,
+	skippedRow: SkippedRow,
+	roster: StudentDetails[],
+	id: string,
+): RosterPreview {
+	const nextNumber = String(getNextStudentNumber(listUsedNumbers(rows, roster)))
+	const { reason, text } = skippedRow
+	const details =
+		reason === "no-name" ? { name: "", number: text || nextNumber } : { name: text, number: nextNumber }
+	return {
+		rows: [...rows, { id, ...details, isIncluded: true }],
+		skippedRows: skippedRows.filter((other) => other !== skippedRow),
+	}
 }
 
 /** The student on the roster, or the earlier included row, that has the number of an included `row`. */
@@ -65,9 +94,7 @@ export function getPreviewRowStatus(
 
 /** Gives each row whose number is taken the next unused number. */
 export function renumberConflictingRows(rows: PreviewRow[], roster: StudentDetails[]): PreviewRow[] {
-	const usedNumbers = [...roster, ...rows.filter((row) => row.isIncluded)].map(
-		({ number }) => Number(number) || 0,
-	)
+	const usedNumbers = listUsedNumbers(rows, roster)
 	return rows.map((row) => {
 		if (!findNumberConflict(row, rows, roster)) return row
 		const number = getNextStudentNumber(usedNumbers)

@@ -1,3 +1,37 @@
+import { demoAccounts } from "../../../dev/accounts/demoAccounts"
 import type { Scene } from "../scene"
 
-export const rosterScenes: Scene[] = []
+const CLASS_PATH = "/classes/class-3-2"
+const PASTED_LIST =
+	"New students, spring term\n28. Zoe\n29. Aarav Shah\n30. 박서연\n12. Lucas Meyer\n31. Aarav Shah\nTotal: 5"
+
+/** A teacher's screen, after a press on `buttonName` if given. */
+function buildScene(name: string, path: string, buttonName?: string): Scene {
+	return {
+		name: `roster-teacher-${name}`,
+		account: demoAccounts.teacher,
+		path: `${CLASS_PATH}/${path}`,
+		prepare: buttonName ? (page) => page.getByRole("button", { name: buttonName }).click() : undefined,
+	}
+}
+
+export const rosterScenes: Scene[] = [
+	buildScene("list", "roster"),
+	buildScene("add-menu", "roster", "Add students"),
+	buildScene("confirm-all", "roster", "Confirm all"),
+	buildScene("new-student", "roster/edit"),
+	buildScene("student", "roster/students/farah"),
+	buildScene("unlink", "roster/students/minjun", "Unlink Sora Kim"),
+	buildScene("delete", "roster/students/leo", "Delete student"),
+	buildScene("archived", "roster/archived"),
+	buildScene("blocked", "roster/blocked"),
+	buildScene("invitation", "invitation"),
+	buildScene("import", "roster/import"),
+	{
+		...buildScene("import-preview", "roster/import"),
+		async prepare(page) {
+			await page.getByLabel("Paste your class list").fill(PASTED_LIST)
+			await page.getByRole("button", { name: "Preview" }).click()
+		},
+	},
+]

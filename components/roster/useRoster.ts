@@ -1,0 +1,24 @@
+import { sortBy } from "es-toolkit"
+import { useMemo } from "react"
+import type { ParentLink } from "../../domain/roster/parentLink"
+import { useParentLinks, useStudents, type LabeledStudent } from "../../hooks/useStudents"
+import { deriveResult, type QueryResult } from "../../hooks/useSubscription"
+
+export interface RosterStudent extends LabeledStudent {
+	/** Oldest first. */
+	links: ParentLink[]
+}
+
+export function useRoster(): QueryResult<RosterStudent[]> {
+	const students = useStudents()
+	const links = useParentLinks()
+	const roster = useMemo(() => {
+		if (!links.data) return undefined
+		const sortedLinks = sortBy(links.data, ["createdAt"])
+		return students.data?.map((student) => ({
+			...student,
+			links: sortedLinks.filter((link) => link.studentId === student.id),
+		}))
+	}, [students.data, links.data])
+	return deriveResult([students, links], roster)
+}
