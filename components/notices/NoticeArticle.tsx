@@ -8,6 +8,7 @@ import { markNoticeRead } from "../../services/notices/noticeOperations"
 import { AttachmentList } from "../media/AttachmentList"
 import { Avatar, Card, Column, LinkedText, Row, Text } from "../ui"
 import { NoticeDate } from "./NoticeDate"
+import { PinnedTag } from "./PinnedTag"
 import { useIsNoticeUnread } from "./useIsNoticeUnread"
 
 /** The whole notice. Showing it to a parent marks it as read. */
@@ -35,6 +36,7 @@ export function NoticeArticle({ notice }: { notice: Notice }): ReactNode {
 					<Text variant="label">{schoolClass.teacherName}</Text>
 					<NoticeDate notice={notice} />
 				</Column>
+				{notice.isPinned && <PinnedTag />}
 			</Row>
 			<Text role="heading" variant="title">
 				{notice.title}

@@ -3,9 +3,10 @@ import { StyleSheet, View } from "react-native"
 import type { Notice } from "../../domain/notices/notice"
 import { theme } from "../../helpers/theme"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { AttachmentRow } from "../media/AttachmentRow"
-import { Card, Column, Row, Tag, Text } from "../ui"
+import { Card, Column, layoutStyles, Row, Text } from "../ui"
 import { NoticeDate } from "./NoticeDate"
+import { NoticePreview } from "./NoticePreview"
+import { PinnedTag } from "./PinnedTag"
 import { ReadProgress } from "./ReadProgress"
 import { useIsNoticeUnread } from "./useIsNoticeUnread"
 
@@ -17,39 +18,41 @@ interface NoticeCardProps {
 export function NoticeCard({ notice, onPress }: NoticeCardProps): ReactNode {
 	const { isTeacher } = useCurrentClass()
 	const isUnread = useIsNoticeUnread(notice)
-	const [firstAttachment, ...otherAttachments] = notice.attachments
 	return (
 		<Card onPress={onPress}>
-			<Column gap="xs">
-				<Row justify="space-between">
-					<NoticeDate notice={notice} />
-					{isUnread && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
-				</Row>
-				<Text variant="heading" numberOfLines={2}>
-					{notice.title}
-				</Text>
-				{notice.body !== "" && (
-					<Text variant="detail" color="secondaryText" numberOfLines={2}>
-						{notice.body.replace(/\s+/g, " ")}
-					</Text>
+			<Column gap="sm">
+				{notice.isPinned && (
+					<Row gap="sm" justify="space-between">
+						<PinnedTag />
+						<NoticeDate notice={notice} isShort />
+					</Row>
 				)}
+				<Row gap="sm" align="flex-start">
+					{isUnread && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
+					<Text variant="heading" numberOfLines={3} style={layoutStyles.fill}>
+						{notice.title}
+					</Text>
+					{!notice.isPinned && (
+						<View style={styles.date}>
+							<NoticeDate notice={notice} isShort />
+						</View>
+					)}
+				</Row>
+				<NoticePreview content={notice} />
 			</Column>
-			{firstAttachment && (
-				<AttachmentRow
-					attachment={firstAttachment}
-					trailing={otherAttachments.length > 0 && <Tag label={`+${otherAttachments.length} more`} />}
-				/>
-			)}
 			{isTeacher && <ReadProgress notice={notice} />}
 		</Card>
 	)
 }
 
+// The margins center the dot and the date on the title's first line.
 const styles = StyleSheet.create({
 	unreadDot: {
-		width: 12,
-		height: 12,
+		width: 10,
+		height: 10,
+		marginTop: 7,
 		borderRadius: theme.radius.pill,
 		backgroundColor: theme.colors.primary,
 	},
+	date: { maxWidth: "42%", marginTop: theme.spacing.xs },
 })

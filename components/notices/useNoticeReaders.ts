@@ -1,5 +1,5 @@
 import type { Notice } from "../../domain/notices/notice"
-import { getReaderIds, splitStudentsByRead } from "../../domain/notices/noticeRead"
+import { findReminderRecipientIds, getReaderIds, splitStudentsByRead } from "../../domain/notices/noticeRead"
 import type { ParentLink } from "../../domain/roster/parentLink"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useParentLinks, useStudents, type LabeledStudent } from "../../hooks/useStudents"
@@ -11,6 +11,8 @@ export interface NoticeReaders {
 	unreadStudents: LabeledStudent[]
 	readerIds: string[]
 	parentLinks: ParentLink[]
+	reminderRecipientIds: string[]
+	remindedAt: number | null
 }
 
 /** For the teacher: which students' families have read the notice's current version. */
@@ -28,5 +30,7 @@ export function useNoticeReaders(notice: Notice): QueryResult<NoticeReaders> {
 		...splitStudentsByRead(students.data, links.data, readerIds),
 		readerIds,
 		parentLinks: links.data,
+		reminderRecipientIds: findReminderRecipientIds(students.data, links.data, readerIds),
+		remindedAt: summary.data?.remindedAt ?? null,
 	})
 }

@@ -1,17 +1,8 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
-import { NoticeForm } from "../../components/notices/NoticeForm"
-import { Screen } from "../../components/ui"
+import { NoticeComposer } from "../../components/notices/NoticeComposer"
 import type { ClassScope } from "../../domain/schemas"
-import { useCloseScreen } from "../../hooks/useCloseScreen"
-import { useCurrentClass } from "../../hooks/useCurrentClass"
 
 export function NoticeComposeScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
-	const closeScreen = useCloseScreen()
-	const { className } = useCurrentClass()
-	return (
-		<Screen title="New notice" subtitle={className}>
-			<NoticeForm notice={null} onSaved={() => closeScreen("Notice published")} />
-		</Screen>
-	)
+	return <NoticeComposer draft={null} />
 }

@@ -1,15 +1,31 @@
 import { useNavigation } from "@react-navigation/native"
-import type { ReactNode } from "react"
+import { differenceBy } from "es-toolkit"
+import { useMemo, type ReactNode } from "react"
 import { NoticeCard } from "../../components/notices/NoticeCard"
+import { NoticeDraftsLink } from "../../components/notices/NoticeDraftsLink"
 import { Button, EmptyState, ResultList, Screen } from "../../components/ui"
+import { mergePinnedNotices } from "../../domain/notices/notice"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { usePagedSubscription } from "../../hooks/usePagedSubscription"
-import { noticesSubscription } from "../../services/notices/noticeSubscriptions"
+import { useSubscription } from "../../hooks/useSubscription"
+import {
+	noticeDraftsSubscription,
+	noticesSubscription,
+	pinnedNoticesSubscription,
+} from "../../services/notices/noticeSubscriptions"
 
 export function NoticeListScreen(): ReactNode {
 	const navigation = useNavigation()
-	const { classId, className, canEdit } = useCurrentClass()
-	const notices = usePagedSubscription(noticesSubscription, { classId })
+	const { classId, className, isTeacher, canEdit } = useCurrentClass()
+	const page = usePagedSubscription(noticesSubscription, { classId })
+	const pinnedNotices = useSubscription(pinnedNoticesSubscription, { classId }).data
+	const notices = useMemo(
+		() => page.data && mergePinnedNotices(page.data, pinnedNotices ?? []),
+		[page.data, pinnedNotices],
+	)
+	const draftPage = usePagedSubscription(noticeDraftsSubscription, isTeacher ? { classId } : null)
+	// A published draft exists until the notice's trigger deletes it.
+	const drafts = differenceBy(draftPage.data ?? [], notices ?? [], (item) => item.id)
 	const handleCompose = (): void => navigation.navigate("NoticeCompose", { classId })
 
 	return (
@@ -23,7 +39,8 @@ export function NoticeListScreen(): ReactNode {
 			}
 		>
 			<ResultList
-				result={notices}
+				result={{ ...page, data: notices }}
+				header={drafts.length > 0 && <NoticeDraftsLink drafts={drafts} hasMore={draftPage.hasMore} />}
 				renderItem={(notice) => (
 					<NoticeCard
 						notice={notice}

@@ -1,7 +1,12 @@
-import { deleteDoc, serverTimestamp, setDoc, updateDoc } from "firebase/firestore"
-import { toFailure } from "../../domain/failures"
+import { deleteDoc, getDocFromServer, serverTimestamp, setDoc, updateDoc } from "firebase/firestore"
+import { AppError, toFailure } from "../../domain/failures"
 import { buildNewNoticeData, type NoticeContent, type NoticeScope } from "../../domain/notices/notice"
-import { getNoticeReadId } from "../../domain/notices/noticeRead"
+import {
+	getNoticeReadId,
+	noticeReminderResultSchema,
+	sendNoticeReminderSchema,
+} from "../../domain/notices/noticeRead"
+import { defineRequest } from "../callables"
 import type { ServiceContext } from "../context"
 import { getClassDocument } from "../references"
 
@@ -9,16 +14,10 @@ interface NoticeInput extends NoticeScope {
 	content: NoticeContent
 }
 
-/** `version` is the notice's current version, or the next one to notify parents and make it unread. */
-export function updateNotice(
-	context: ServiceContext,
-	{ classId, noticeId, content, version }: NoticeInput & { version: number },
-): Promise<void> {
-	return updateDoc(getClassDocument(context, classId, "notices", noticeId), {
-		...content,
-		version,
-		editedAt: serverTimestamp(),
-	})
+export interface NoticeSubmission extends NoticeInput {
+	otherClassIds: string[]
+	/** Null saves a draft. */
+	publishAt: Date | "now" | null
 }
 
 export async function publishNotice(
@@ -35,8 +34,61 @@ export async function publishNotice(
 	}
 }
 
+async function assertUnpublished(context: ServiceContext, { classId, noticeId }: NoticeScope): Promise<void> {
+	const notice = await getDocFromServer(getClassDocument(context, classId, "notices", noticeId))
+	if (notice.exists()) throw new AppError("notice-already-published", `notice ${noticeId} exists`)
+}
+
+async function saveNoticeDraft(
+	context: ServiceContext,
+	{ classId, noticeId, content, otherClassIds, publishAt }: NoticeSubmission,
+): Promise<void> {
+	try {
+		await setDoc(getClassDocument(context, classId, "noticeDrafts", noticeId), {
+			...content,
+			otherClassIds,
+			scheduledAt: publishAt === "now" ? serverTimestamp() : publishAt,
+			updatedAt: serverTimestamp(),
+		})
+	} catch (error) {
+		await assertUnpublished(context, { classId, noticeId })
+		throw error
+	}
+}
+
+/** Publishes to one class directly. Every other case is a draft, which the server publishes when it is due. */
+export function submitNotice(context: ServiceContext, submission: NoticeSubmission): Promise<void> {
+	const isDirect = submission.publishAt === "now" && submission.otherClassIds.length === 0
+	return isDirect ? publishNotice(context, submission) : saveNoticeDraft(context, submission)
+}
+
+/** A `nextVersion` notifies parents and makes the notice unread; null edits it silently. */
+export function updateNotice(
+	context: ServiceContext,
+	{ classId, noticeId, content, nextVersion }: NoticeInput & { nextVersion: number | null },
+): Promise<void> {
+	return updateDoc(getClassDocument(context, classId, "notices", noticeId), {
+		...content,
+		editedAt: serverTimestamp(),
+		...(nextVersion !== null && { version: nextVersion, notifiedAt: serverTimestamp() }),
+	})
+}
+
+export function setNoticePinned(
+	context: ServiceContext,
+	{ classId, noticeId, isPinned }: NoticeScope & { isPinned: boolean },
+): Promise<void> {
+	return updateDoc(getClassDocument(context, classId, "notices", noticeId), { isPinned })
+}
+
 export function deleteNotice(context: ServiceContext, { classId, noticeId }: NoticeScope): Promise<void> {
 	return deleteDoc(getClassDocument(context, classId, "notices", noticeId))
+}
+
+/** Rejects when the scheduled time came first, so that the teacher does not believe the notice was stopped. */
+export async function deleteNoticeDraft(context: ServiceContext, scope: NoticeScope): Promise<void> {
+	await deleteDoc(getClassDocument(context, scope.classId, "noticeDrafts", scope.noticeId))
+	await assertUnpublished(context, scope)
 }
 
 export function markNoticeRead(
@@ -47,3 +99,9 @@ export function markNoticeRead(
 	const readRef = getClassDocument(context, classId, "noticeReads", getNoticeReadId(noticeId, userId))
 	return setDoc(readRef, { noticeId, userId, version, readAt: serverTimestamp() })
 }
+
+export const sendNoticeReminder = defineRequest(
+	"sendNoticeReminder",
+	sendNoticeReminderSchema,
+	noticeReminderResultSchema,
+)

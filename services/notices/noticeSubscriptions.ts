@@ -1,4 +1,5 @@
 import { limit, orderBy, query, where } from "firebase/firestore"
+import { getAttachmentFileIds } from "../../domain/media/attachment"
 import { noticeSchema, type NoticeScope } from "../../domain/notices/notice"
 import { noticeDraftSchema } from "../../domain/notices/noticeDraft"
 import { getNoticeReadId, noticeReadSchema, noticeReadSummarySchema } from "../../domain/notices/noticeRead"
@@ -18,6 +19,7 @@ export const noticesSubscription = defineListSubscription(
 	noticeSchema,
 	(context, { classId, limitCount }: ClassScope & PageLimit) =>
 		query(getClassCollection(context, classId, "notices"), orderBy("publishedAt", "desc"), limit(limitCount)),
+	{ getFileIds: (notices) => notices.flatMap((notice) => notice.attachments.flatMap(getAttachmentFileIds)) },
 )
 
 export const pinnedNoticesSubscription = defineListSubscription(

@@ -18,7 +18,11 @@ export const handleNoticeReadWritten = onDocumentWritten(
 			const notice = noticeSnapshot?.exists ? parseDocument(noticeSchema, noticeSnapshot) : null
 			if (notice?.version !== version) return
 			const summary = summarySnapshot?.exists ? parseDocument(noticeReadSummarySchema, summarySnapshot) : null
-			transaction.set(summaryRef, { version, readerIds: union(getReaderIds(notice, summary), [userId]) })
+			transaction.set(
+				summaryRef,
+				{ version, readerIds: union(getReaderIds(notice, summary), [userId]) },
+				{ merge: true },
+			)
 		})
 	},
 )

@@ -1,0 +1,14 @@
+import { useState } from "react"
+import { useIsOnline } from "../../hooks/useStore"
+import type { QueryResult } from "../../hooks/useSubscription"
+
+/**
+ * The first current data of `result`, for a form's initial values. The copy on disk may be older than an edit
+ * made on another device, and a later change must not unmount the form while the user types.
+ */
+export function useInitialResult<Data>(result: QueryResult<Data>): QueryResult<Data> {
+	const isOnline = useIsOnline()
+	const [data, setData] = useState<Data>()
+	if (data === undefined && result.data !== undefined && (result.isLive || !isOnline)) setData(result.data)
+	return { ...result, data }
+}

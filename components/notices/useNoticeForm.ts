@@ -1,0 +1,87 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { useForm, useWatch, type UseFormReturn } from "react-hook-form"
+import { z } from "zod"
+import { getNoticeMediaItem, noticeContentSchema, type NoticeContent } from "../../domain/notices/notice"
+import { logError } from "../../helpers/logError"
+import { useAttachmentUploads, type AttachmentUploads } from "../../hooks/useAttachmentUploads"
+import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { useFormDraft } from "../../hooks/useFormDraft"
+import { useSession } from "../../hooks/useSession"
+import { createId } from "../../lib/createId"
+import { discardAttachment } from "../../services/media/attachments"
+
+const formSchema = noticeContentSchema.extend({
+	/** A form value, so that restored values keep the notice that their uploads belong to. */
+	noticeId: z.string(),
+	isNotifying: z.boolean(),
+	otherClassIds: z.array(z.string()),
+	/** YYYY-MM-DDTHH:mm in the class's time zone; null to publish now. */
+	scheduledTime: z.string().nullable(),
+})
+const storedValuesSchema = formSchema.extend({ title: z.string(), body: z.string() })
+export type NoticeFormValues = z.infer<typeof formSchema>
+
+export interface NoticeFormState {
+	form: UseFormReturn<NoticeFormValues>
+	uploads: AttachmentUploads
+	/** Whether the form was filled with unsaved values kept on this device. */
+	isRestored: boolean
+	/** Calls `onValid` when the fields are valid and every upload is complete. */
+	submitForm: (onValid: (content: NoticeContent, values: NoticeFormValues) => void) => void
+	/** Frees the values and files kept on this device. Call it once the server has them. */
+	releaseLocalCopy: () => void
+	discardChanges: () => void
+}
+
+/** `saved` holds the values of the notice or draft being edited; null starts a new notice. */
+export function useNoticeForm(saved: Partial<NoticeFormValues> | null): NoticeFormState {
+	const { context } = useSession()
+	const { classId } = useCurrentClass()
+	const form = useForm<NoticeFormValues>({
+		resolver: zodResolver(formSchema),
+		defaultValues: {
+			noticeId: createId(),
+			title: "",
+			body: "",
+			attachments: [],
+			isNotifying: true,
+			otherClassIds: [],
+			scheduledTime: null,
+			...saved,
+		},
+	})
+	const { isRestored, clearDraft } = useFormDraft(
+		form,
+		`notice/${classId}/${saved?.noticeId ?? "new"}`,
+		storedValuesSchema,
+	)
+	const [noticeId, attachments] = useWatch({ control: form.control, name: ["noticeId", "attachments"] })
+	const uploads = useAttachmentUploads(
+		getNoticeMediaItem({ classId, noticeId }),
+		attachments,
+		saved?.attachments ?? [],
+	)
+
+	return {
+		form,
+		uploads,
+		isRestored,
+		submitForm(onValid) {
+			form
+				.handleSubmit((values) => {
+					if (uploads.blockingMessage) form.setFocus("attachments")
+					else onValid(noticeContentSchema.parse(values), values)
+				})()
+				.catch(logError)
+		},
+		releaseLocalCopy() {
+			clearDraft()
+			uploads.releaseFiles()
+		},
+		discardChanges() {
+			form.reset()
+			clearDraft()
+			for (const attachment of attachments) discardAttachment(context, attachment).catch(logError)
+		},
+	}
+}
