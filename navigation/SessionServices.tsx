@@ -1,4 +1,5 @@
 import type { ReactNode } from "react"
+import { NamePrompt } from "../components/auth/NamePrompt"
 import { CallOverlay } from "../components/calls/CallOverlay"
 import { useAccessEviction } from "../hooks/useAccessEviction"
 import { useNotificationDelivery } from "../hooks/useNotificationDelivery"
@@ -7,5 +8,10 @@ import { useNotificationDelivery } from "../hooks/useNotificationDelivery"
 export function SessionServices(): ReactNode {
 	useAccessEviction()
 	useNotificationDelivery()
-	return <CallOverlay />
+	return (
+		<>
+			<NamePrompt />
+			<CallOverlay />
+		</>
+	)
 }

@@ -113,6 +113,8 @@ export class FirestoreMediaStore implements MediaStore {
 		const cachedFile = await this.deviceFiles.findFile({ area: "downloads", id })
 		if (cachedFile) return cachedFile.uri
 
+		await this.firebase.auth.authStateReady()
+		const userId = this.firebase.auth.currentUser?.uid
 		// Thumbnails and most photos have one chunk, so they arrive in one round trip.
 		const [snapshot, firstChunk] = await Promise.all([
 			applyRequestTimeout(getDoc(this.getFileRef(id))),
@@ -127,6 +129,10 @@ export class FirestoreMediaStore implements MediaStore {
 			const chunks = await Promise.all(indexes.map((index) => this.downloadChunk(id, index)))
 			for (const bytes of chunks) writer.append(bytes)
 		}
-		return (await writer.commit()).uri
+		const { uri } = await writer.commit()
+		// Sign-out clears the downloads, which must include one that was in flight.
+		if (this.firebase.auth.currentUser?.uid === userId) return uri
+		await this.deviceFiles.deleteFile({ area: "downloads", id })
+		throw new AppError("unauthenticated", `the user signed out while file ${id} was downloading`)
 	}
 }

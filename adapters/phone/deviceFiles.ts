@@ -2,6 +2,9 @@ import { Directory, File, FileMode, Paths } from "expo-file-system"
 import { toSafeFileName, type LocalFile } from "../../domain/media/localFile"
 import type { DeviceFiles, FileKey, StorageArea } from "../deviceFiles"
 
+/** Where the pickers leave their copies of the originals that uploads are made from. */
+const PICKER_DIRECTORY_NAMES = ["ImagePicker", "DocumentPicker"]
+
 function getAreaDirectory(area: StorageArea): Directory {
 	return new Directory(area === "uploads" ? Paths.document : Paths.cache, area)
 }
@@ -54,5 +57,9 @@ export const phoneDeviceFiles: DeviceFiles = {
 	},
 	moveFile: (key, source) => moveIntoDirectory(new File(source.uri), key, source.name),
 	deleteFile: async (key) => deleteDirectory(getFileDirectory(key)),
-	clearArea: async (area) => deleteDirectory(getAreaDirectory(area)),
+	async clearArea(area) {
+		deleteDirectory(getAreaDirectory(area))
+		if (area === "uploads")
+			for (const name of PICKER_DIRECTORY_NAMES) deleteDirectory(new Directory(Paths.cache, name))
+	},
 }

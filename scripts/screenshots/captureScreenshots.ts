@@ -60,6 +60,7 @@ runScript(async () => {
 			await page.screenshot({ path: `${outputDirectory}/failed/${scene.name}.png` })
 		})
 		await page.context().close()
+		await scene.cleanUp?.()
 	}
 	await browser.close()
 	if (failedNames.length > 0)

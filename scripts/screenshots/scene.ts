@@ -10,4 +10,6 @@ export interface Scene {
 	path: string
 	/** Brings the loaded screen into the state to capture. */
 	prepare?: (page: Page) => Promise<unknown>
+	/** Undoes server state that would affect later scenes. */
+	cleanUp?: () => Promise<unknown>
 }
