@@ -1,6 +1,87 @@
+import { useNavigation } from "@react-navigation/native"
+import { sortBy } from "es-toolkit"
 import type { ReactNode } from "react"
 import type { Membership } from "../../domain/classes/membership"
+import type { Correspondence } from "../../domain/correspondence/correspondence"
+import type { UnansweredForm } from "../../domain/correspondence/toDo"
+import { getDueStatus } from "../../helpers/correspondence/formatCorrespondence"
+import { useNow } from "../../hooks/useNow"
+import { useMemberStudents } from "../../hooks/useStudents"
+import { useSubscription } from "../../hooks/useSubscription"
+import { classSubscription } from "../../services/classes/classSubscriptions"
+import { GroupTitle, ListCard, ListRow, Tag } from "../ui"
+import { TypeBadge } from "./TypeBadge"
+import { useUnansweredForms } from "./useCorrespondence"
 
-export function ToDoList(_props: { memberships: Membership[] }): ReactNode {
-	return null
+interface ToDoItem extends UnansweredForm {
+	membership: Membership
+}
+
+function formatTask({ type, signatureRequired }: Correspondence): string {
+	if (type === "consultation") return "Pick a time"
+	if (type === "afterschool") return "Apply"
+	return signatureRequired ? "Sign" : "Answer"
+}
+
+function ToDoRow({ classId, form, studentId, membership }: ToDoItem): ReactNode {
+	const navigation = useNavigation()
+	const nowMs = useNow()
+	const timeZone = useSubscription(classSubscription, { classId }).data?.timeZone
+	const student = useMemberStudents(membership).data?.find(({ id }) => id === studentId)
+	return (
+		<ListRow
+			leading={<TypeBadge type={form.type} />}
+			title={form.title}
+			subtitle={student ? `${formatTask(form)} for ${student.label}` : formatTask(form)}
+			trailing={timeZone ? <Tag {...getDueStatus(form, timeZone, nowMs)} /> : null}
+			hasChevron={false}
+			onPress={() =>
+				navigation.navigate("CorrespondenceDetail", { classId, correspondenceId: form.id, studentId })
+			}
+		/>
+	)
+}
+
+/** Hooks cannot run in a loop, so each level of this recursion adds the items of one class. */
+function ToDoCollector({
+	memberships: [membership, ...remaining],
+	items,
+}: {
+	memberships: Membership[]
+	items: ToDoItem[]
+}): ReactNode {
+	if (membership) {
+		return (
+			<ClassToDoItems membership={membership}>
+				{(classItems) => <ToDoCollector memberships={remaining} items={[...items, ...classItems]} />}
+			</ClassToDoItems>
+		)
+	}
+	if (items.length === 0) return null
+	return (
+		<>
+			<GroupTitle title="To do" />
+			<ListCard>
+				{sortBy(items, [({ form }) => form.dueAt]).map((item) => (
+					<ToDoRow key={`${item.classId}/${item.form.id}/${item.studentId}`} {...item} />
+				))}
+			</ListCard>
+		</>
+	)
+}
+
+function ClassToDoItems({
+	membership,
+	children,
+}: {
+	membership: Membership
+	children: (items: ToDoItem[]) => ReactNode
+}): ReactNode {
+	const forms = useUnansweredForms(membership).data ?? []
+	return children(forms.map((form) => ({ ...form, membership })))
+}
+
+/** Every unanswered form of a parent's children, soonest first. It renders nothing when there is none. */
+export function ToDoList({ memberships }: { memberships: Membership[] }): ReactNode {
+	return <ToDoCollector memberships={memberships} items={[]} />
 }

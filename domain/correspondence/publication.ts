@@ -56,7 +56,7 @@ export function findPublicationErrors(content: CorrespondenceContent, nowMs: num
 		...findScheduleErrors(content, nowMs),
 	]
 	if (type === "survey" && questions.length === 0 && !signatureRequired)
-		errors.push({ path: ["questions"], message: "Add a question, or ask for a signature" })
+		errors.push({ path: ["signatureRequired"], message: "Add a question, or ask for a signature" })
 	if (type === "consultation" && !slots.some((slot) => slot.startAt > nowMs))
 		errors.push({ path: ["slots"], message: "Add at least one time in the future" })
 	if (hasOverlappingSlots(slots))

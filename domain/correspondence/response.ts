@@ -1,7 +1,7 @@
 import { z } from "zod"
 import { relationSchema } from "../roster/parentLink"
 import { idSchema, instantSchema } from "../schemas"
-import { correspondenceScopeSchema } from "./correspondence"
+import { correspondenceScopeSchema, type Correspondence } from "./correspondence"
 import { signatureSchema } from "./signature"
 
 /** `value` is a list for a multiple-choice question. It is empty when the question is unanswered. */
@@ -92,4 +92,9 @@ export function hasAnswer({ kind }: Pick<ResponseRevision, "kind">): boolean {
 export function getAnswerValues({ answers }: Pick<ResponseContent, "answers">, questionId: string): string[] {
 	const value = answers.find((answer) => answer.questionId === questionId)?.value ?? []
 	return [value].flat().filter((text) => text !== "")
+}
+
+export function buildBlankSubmission({ questions }: Pick<Correspondence, "questions">): Submission {
+	const answers = questions.map(({ id, kind }) => ({ questionId: id, value: kind === "multi" ? [] : "" }))
+	return { ...EMPTY_SUBMISSION, answers }
 }

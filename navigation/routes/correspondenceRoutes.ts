@@ -1,1 +1,30 @@
-export const correspondenceRoutes = {}
+import { CorrespondenceAmendScreen } from "../../screens/correspondence/CorrespondenceAmendScreen"
+import { CorrespondenceComposeScreen } from "../../screens/correspondence/CorrespondenceComposeScreen"
+import { CorrespondenceDetailScreen } from "../../screens/correspondence/CorrespondenceDetailScreen"
+import { CorrespondenceDraftScreen } from "../../screens/correspondence/CorrespondenceDraftScreen"
+import { CorrespondencePreviewScreen } from "../../screens/correspondence/CorrespondencePreviewScreen"
+import { CorrespondenceTemplatesScreen } from "../../screens/correspondence/CorrespondenceTemplatesScreen"
+import { PaperResponseScreen } from "../../screens/correspondence/PaperResponseScreen"
+import { ResponseReceiptScreen } from "../../screens/correspondence/ResponseReceiptScreen"
+import { StudentResponseScreen } from "../../screens/correspondence/StudentResponseScreen"
+
+const LIST_PATH = "classes/:classId/correspondence"
+const FORM_PATH = `${LIST_PATH}/:correspondenceId`
+const STUDENT_PATH = `${FORM_PATH}/students/:studentId`
+
+export const correspondenceRoutes = {
+	CorrespondenceTemplates: { screen: CorrespondenceTemplatesScreen, linking: `${LIST_PATH}/new` },
+	CorrespondenceCompose: { screen: CorrespondenceComposeScreen, linking: `${LIST_PATH}/new/:templateId` },
+	CorrespondenceDetail: {
+		screen: CorrespondenceDetailScreen,
+		linking: FORM_PATH,
+		// From iOS 26, swipe-back starts anywhere on the screen by default, which includes the signature pad.
+		options: { fullScreenGestureEnabled: false },
+	},
+	CorrespondenceDraft: { screen: CorrespondenceDraftScreen, linking: `${FORM_PATH}/edit` },
+	CorrespondenceAmend: { screen: CorrespondenceAmendScreen, linking: `${FORM_PATH}/amend` },
+	CorrespondencePreview: { screen: CorrespondencePreviewScreen, linking: `${FORM_PATH}/preview` },
+	StudentResponse: { screen: StudentResponseScreen, linking: STUDENT_PATH },
+	PaperResponse: { screen: PaperResponseScreen, linking: `${STUDENT_PATH}/paper` },
+	ResponseReceipt: { screen: ResponseReceiptScreen, linking: `${STUDENT_PATH}/revisions/:revisionId` },
+}

@@ -1,3 +1,86 @@
+import type { Page } from "playwright-core"
+import { demoAccounts, type Account } from "../../../dev/accounts/demoAccounts"
+import { drawSignature } from "../../browser/signaturePad"
 import type { Scene } from "../scene"
 
-export const correspondenceScenes: Scene[] = []
+const { teacher, parent, secondParent, twinsParent, unconfirmedParent } = demoAccounts
+const FORMS = "/classes/class-3-2/correspondence"
+const FIRST_GRADE_FORMS = "/classes/class-1-4/correspondence"
+
+type Step = (page: Page) => Promise<unknown>
+
+function clickControl(role: "button" | "tab" | "radio" | "checkbox", name: string | RegExp): Step {
+	return (page) => page.getByRole(role, { name, disabled: false }).first().click()
+}
+
+function defineScene(name: string, account: Account, path: string, ...steps: Step[]): Scene {
+	return {
+		name: `correspondence-${account.role}-${name}`,
+		account,
+		path,
+		async prepare(page) {
+			for (const runStep of steps) await runStep(page)
+		},
+	}
+}
+
+export const correspondenceScenes: Scene[] = [
+	defineScene("list", teacher, FORMS),
+	defineScene("list-drafts", teacher, FORMS, clickControl("tab", "Drafts")),
+	defineScene("list-closed", teacher, FORMS, clickControl("tab", "Closed")),
+	defineScene("templates", teacher, `${FORMS}/new`),
+	defineScene("editor-survey", teacher, `${FORMS}/new/trip-consent`),
+	defineScene("editor-errors", teacher, `${FORMS}/new/survey`, clickControl("button", "Publish")),
+	defineScene("editor-preview", teacher, `${FORMS}/sports-day/edit`, clickControl("tab", "Preview")),
+	defineScene("editor-clubs", teacher, `${FORMS}/holiday-workshops/edit`),
+	defineScene("editor-slots", teacher, `${FORMS}/final-consultations/edit`),
+	defineScene(
+		"slot-generator",
+		teacher,
+		`${FORMS}/new/consultation`,
+		clickControl("button", "Add times"),
+		clickControl("checkbox", "Tue"),
+	),
+	defineScene("results-survey", teacher, `${FORMS}/museum-trip`, clickControl("button", /^No: /)),
+	defineScene("results-slots", teacher, `${FORMS}/midyear-consultations`, clickControl("button", /^Monday/)),
+	defineScene("results-clubs", teacher, `${FORMS}/term-2-clubs`),
+	defineScene("by-student", teacher, `${FORMS}/museum-trip`, clickControl("tab", "By student")),
+	defineScene("table", teacher, `${FORMS}/museum-trip`, clickControl("tab", "Table")),
+	defineScene("export", teacher, `${FORMS}/midyear-consultations`, clickControl("button", "Export")),
+	defineScene("options", teacher, `${FORMS}/term-2-clubs`, clickControl("button", "Form options")),
+	defineScene("remind", teacher, `${FORMS}/museum-trip`, clickControl("button", "Remind")),
+	defineScene("amend", teacher, `${FORMS}/term-2-clubs/amend`),
+	defineScene("two-parents", teacher, `${FORMS}/museum-trip/students/chloe`),
+	defineScene(
+		"earlier-answer",
+		teacher,
+		`${FORMS}/museum-trip/students/chloe`,
+		clickControl("button", "Marie Dubois"),
+	),
+	defineScene("not-submitted", teacher, `${FORMS}/museum-trip/students/ben`),
+	defineScene("paper", teacher, `${FORMS}/museum-trip/students/ben/paper`),
+	defineScene("to-do", parent, "/"),
+	defineScene("list", parent, FORMS),
+	defineScene("list-twins", twinsParent, FORMS),
+	defineScene("sign", parent, `${FORMS}/museum-trip`, clickControl("radio", "Yes"), drawSignature),
+	defineScene(
+		"sign-blank",
+		parent,
+		`${FORMS}/museum-trip`,
+		clickControl("radio", "Yes"),
+		clickControl("button", "Submit"),
+	),
+	defineScene("sign-typed", parent, `${FORMS}/museum-trip`, clickControl("button", "Type my name")),
+	defineScene(
+		"slots",
+		parent,
+		`${FIRST_GRADE_FORMS}/first-grade-consultations`,
+		clickControl("radio", "3:45"),
+	),
+	defineScene("clubs-twins", twinsParent, `${FORMS}/term-2-clubs`, clickControl("checkbox", "Art studio")),
+	defineScene("clubs-not-open", parent, `${FIRST_GRADE_FORMS}/first-grade-clubs`),
+	defineScene("replace", secondParent, `${FORMS}/midyear-consultations`),
+	defineScene("receipt-booking", parent, `${FORMS}/midyear-consultations`),
+	defineScene("receipt-signed", parent, `${FORMS}/photo-consent`),
+	defineScene("closed", unconfirmedParent, `${FORMS}/photo-consent`),
+]

@@ -1,0 +1,128 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { useRef, useState, type ReactNode } from "react"
+import { FormProvider, useForm, useWatch } from "react-hook-form"
+import { StyleSheet } from "react-native"
+import type { CorrespondenceContent } from "../../../domain/correspondence/correspondence"
+import { useAttachmentUploads } from "../../../hooks/useAttachmentUploads"
+import { useCloseScreen } from "../../../hooks/useCloseScreen"
+import { useCurrentClass } from "../../../hooks/useCurrentClass"
+import { useFormDraft } from "../../../hooks/useFormDraft"
+import { useOperation } from "../../../hooks/useOperation"
+import { createId } from "../../../lib/createId"
+import { saveCorrespondence } from "../../../services/correspondence/correspondenceOperations"
+import { Banner, Button, Column, FormBody, OnlineButton, SegmentedControl } from "../../ui"
+import { FormPreview } from "../answer/FormPreview"
+import { EditorFields } from "./EditorFields"
+import {
+	draftValuesSchema,
+	editorValuesSchema,
+	publicationValuesSchema,
+	type EditorValues,
+} from "./editorValues"
+
+const MODES = [
+	{ value: "edit", label: "Edit" },
+	{ value: "preview", label: "Preview" },
+] as const
+
+interface CorrespondenceEditorProps {
+	/** Null for a form that has never been saved. */
+	correspondenceId: string | null
+	initialContent: CorrespondenceContent
+	/** Identifies the unsaved changes that the device keeps. */
+	storageName: string
+}
+
+export function CorrespondenceEditor({
+	correspondenceId,
+	initialContent,
+	storageName,
+}: CorrespondenceEditorProps): ReactNode {
+	const { classId } = useCurrentClass()
+	const closeScreen = useCloseScreen()
+	const [mode, setMode] = useState<"edit" | "preview">("edit")
+	const [defaultValues] = useState(() =>
+		editorValuesSchema.parse({ ...initialContent, correspondenceId: correspondenceId ?? createId() }),
+	)
+	const isPublishingRef = useRef(false)
+	const form = useForm<EditorValues>({
+		resolver: (...parameters) =>
+			zodResolver(isPublishingRef.current ? publicationValuesSchema : draftValuesSchema)(...parameters),
+		defaultValues,
+	})
+	const draft = useFormDraft(form, `correspondence/${classId}/${storageName}`, editorValuesSchema)
+	const [itemId, attachments] = useWatch({ control: form.control, name: ["correspondenceId", "attachments"] })
+	const uploads = useAttachmentUploads(
+		{ classId, itemCollection: "correspondence", itemId },
+		attachments,
+		initialContent.attachments,
+	)
+	const save = useOperation(saveCorrespondence, {
+		isFailureInline: true,
+		onSuccess(_output, { isPublishing }) {
+			draft.clearDraft()
+			uploads.releaseFiles()
+			closeScreen(isPublishing ? "Form published" : "Saved in Drafts")
+		},
+	})
+
+	function saveForm(isPublishing: boolean): void {
+		isPublishingRef.current = isPublishing
+		void form.handleSubmit(
+			({ correspondenceId, ...content }) => {
+				if (!uploads.blockingMessage) return save.run({ classId, correspondenceId, content, isPublishing })
+				setMode("edit")
+				form.setFocus("attachments")
+			},
+			() => setMode("edit"),
+		)()
+	}
+
+	function discardChanges(): void {
+		setMode("edit")
+		form.reset(defaultValues)
+		draft.clearDraft()
+	}
+
+	return (
+		<FormBody
+			failure={save.failure}
+			footer={
+				<>
+					<OnlineButton
+						label="Publish"
+						offlineAction="publish"
+						isLoading={save.isPending}
+						onPress={() => saveForm(true)}
+					/>
+					<Button
+						label="Save as draft"
+						variant="text"
+						isCompact
+						isDisabled={save.isPending}
+						onPress={() => saveForm(false)}
+					/>
+				</>
+			}
+		>
+			<SegmentedControl segments={MODES} value={mode} onChange={setMode} />
+			{draft.isRestored && (
+				<Banner
+					tone="blue"
+					icon="save"
+					title="Your unsaved changes are back"
+					action={{ label: "Discard", onPress: discardChanges }}
+				/>
+			)}
+			{mode === "preview" && <FormPreview form={form.getValues()} />}
+			{/* The fields stay mounted in the preview, so that a failed publication can scroll to its error. */}
+			<Column gap="md" style={mode === "preview" && styles.hidden}>
+				<FormProvider {...form}>
+					<EditorFields type={initialContent.type} uploads={uploads} />
+				</FormProvider>
+			</Column>
+		</FormBody>
+	)
+}
+
+const styles = StyleSheet.create({ hidden: { display: "none" } })

@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from "react"
+import { listResultWarnings } from "../../../helpers/correspondence/studentResults"
+import { useCurrentClass } from "../../../hooks/useCurrentClass"
+import { GroupTitle, PageScroll, PendingState, ResultView, Row, Screen, SegmentedControl } from "../../ui"
+import { useCorrespondence, useStudentResults } from "../useCorrespondence"
+import { AnswerSummary } from "./AnswerSummary"
+import { ExportButton } from "./ExportButton"
+import { FormMenuButton } from "./FormMenuButton"
+import { NotSubmittedCard } from "./NotSubmittedCard"
+import { ProgressCard } from "./ProgressCard"
+import type { ResultsProps } from "./resultsProps"
+import { ResultsTable } from "./ResultsTable"
+import { StudentResultList } from "./StudentResultList"
+
+const VIEWS = [
+	{ value: "summary", label: "Summary" },
+	{ value: "students", label: "By student" },
+	{ value: "table", label: "Table" },
+] as const
+
+function ResultViews({ form, results }: ResultsProps): ReactNode {
+	const [view, setView] = useState<"summary" | "students" | "table">("summary")
+	const flaggedResults = results.filter((result) => listResultWarnings(result).length > 0)
+	return (
+		<>
+			<ProgressCard form={form} results={results} />
+			<SegmentedControl segments={VIEWS} value={view} onChange={setView} />
+			{view === "summary" && (
+				<>
+					<AnswerSummary form={form} results={results} />
+					<NotSubmittedCard form={form} results={results} />
+					{flaggedResults.length > 0 && <GroupTitle title="To check" />}
+					<StudentResultList form={form} results={flaggedResults} />
+				</>
+			)}
+			{view === "students" && <StudentResultList form={form} results={results} />}
+			{view === "table" && <ResultsTable form={form} results={results} />}
+		</>
+	)
+}
+
+/** The teacher's view of a published form. */
+export function FormResults({ correspondenceId }: { correspondenceId: string }): ReactNode {
+	const { className } = useCurrentClass()
+	const form = useCorrespondence(correspondenceId)
+	const results = useStudentResults(correspondenceId)
+	return (
+		<Screen
+			title="Results"
+			subtitle={form.data?.title ?? className}
+			action={
+				form.data &&
+				results.data && (
+					<Row gap="xs">
+						<FormMenuButton
+							form={form.data}
+							canDelete={results.data.every(({ response, isWithdrawn }) => !response && !isWithdrawn)}
+						/>
+						<ExportButton form={form.data} results={results.data} />
+					</Row>
+				)
+			}
+		>
+			<ResultView result={form}>
+				{(data) => (
+					<PageScroll>
+						{results.data ? (
+							<ResultViews form={data} results={results.data} />
+						) : (
+							<PendingState failure={results.failure} />
+						)}
+					</PageScroll>
+				)}
+			</ResultView>
+		</Screen>
+	)
+}
