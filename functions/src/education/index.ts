@@ -1,1 +1,1 @@
-export {}
+export { deleteArticle, saveArticle } from "./articleCallables"
