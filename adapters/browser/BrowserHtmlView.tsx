@@ -1,6 +1,15 @@
-import type { ReactNode } from "react"
+import type { CSSProperties, ReactNode } from "react"
 import type { HtmlViewProps } from "../htmlView"
 
-export function BrowserHtmlView(_props: HtmlViewProps): ReactNode {
-	return null
+export function BrowserHtmlView({ html, title }: HtmlViewProps): ReactNode {
+	return (
+		<iframe
+			title={title}
+			srcDoc={html}
+			sandbox="allow-popups allow-popups-to-escape-sandbox"
+			style={frameStyle}
+		/>
+	)
 }
+
+const frameStyle: CSSProperties = { flex: 1, width: "100%", minHeight: 0, border: 0 }

@@ -1,6 +1,36 @@
 import type { ReactNode } from "react"
+import { Linking } from "react-native"
+import { WebView } from "react-native-webview"
+import { isOpenableUrl } from "../../helpers/isOpenableUrl"
+import { showFailureToast } from "../../lib/toast"
 import type { HtmlViewProps } from "../htmlView"
 
-export function PhoneHtmlView(_props: HtmlViewProps): ReactNode {
-	return null
+// The library hands a URL outside this list to the system itself, whatever its scheme.
+const ALL_ORIGINS = ["*"]
+const DOCUMENT_URL = "about:blank"
+
+function openLink(url: string): void {
+	if (isOpenableUrl(url)) Linking.openURL(url).catch(showFailureToast)
+}
+
+function handleNavigationRequest({ url }: { url: string }): boolean {
+	openLink(url)
+	return url === DOCUMENT_URL
+}
+
+export function PhoneHtmlView({ html }: HtmlViewProps): ReactNode {
+	return (
+		<WebView
+			source={{ html }}
+			javaScriptEnabled={false}
+			originWhitelist={ALL_ORIGINS}
+			onOpenWindow={({ nativeEvent }) => openLink(nativeEvent.targetUrl)}
+			onShouldStartLoadWithRequest={handleNavigationRequest}
+			// A preview would load the linked page inside the app.
+			allowsLinkPreview={false}
+			// The document applies the system's text size itself, because iOS does not.
+			textZoom={100}
+			decelerationRate={0.998}
+		/>
+	)
 }
