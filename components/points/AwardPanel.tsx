@@ -24,18 +24,21 @@ export function AwardPanel({ title, presets, onConfirm }: AwardPanelProps): Reac
 	const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION
 	// Fixed at mount, so that a double tap confirms the same award.
 	const [awardId] = useState(createId)
-	const [preset, setPreset] = useState(presets[0] ?? null)
+	// Null is the custom reason. Until the teacher chooses, the first preset applies.
+	const [chosenPreset, setChosenPreset] = useState<PointPreset | null>()
 	const [customReason, setCustomReason] = useState("")
-	const [amount, setAmount] = useState(preset?.amount ?? 1)
+	const [amountOverride, setAmountOverride] = useState<number>()
 	// Once the teacher has set the switch, choosing a preset no longer changes it.
 	const [sharedOverride, setSharedOverride] = useState<boolean>()
 	const [isSubmitted, setIsSubmitted] = useState(false)
+	const preset = chosenPreset === undefined ? presets[0] : chosenPreset
+	const amount = amountOverride ?? preset?.amount ?? 1
 	const shared = sharedOverride ?? preset?.shared ?? false
 	const details = pointDetailsSchema.safeParse({ amount, reason: preset?.reason ?? customReason, shared })
 
 	function handlePresetChange(nextPreset: PointPreset | null): void {
-		setPreset(nextPreset)
-		setAmount(nextPreset?.amount ?? 1)
+		setChosenPreset(nextPreset)
+		setAmountOverride(undefined)
 	}
 
 	function handleConfirm(): void {
@@ -53,7 +56,7 @@ export function AwardPanel({ title, presets, onConfirm }: AwardPanelProps): Reac
 					{ maxHeight, paddingBottom: bottomInset + theme.spacing.md },
 				]}
 			>
-				<AmountStepper title={title} amount={amount} onChange={setAmount} />
+				<AmountStepper title={title} amount={amount} onChange={setAmountOverride} />
 				<ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.presets}>
 					<Row gap="sm" canWrap>
 						{presets.map((option) => (

@@ -10,16 +10,13 @@ export interface LabeledDateRange extends DateRange {
 	label: string
 }
 
-/** Bounds that match every item, so that a query has the same shape with and without a range. */
-export const UNBOUNDED_RANGE: DateRange = { startDate: "0000-01-01", endDate: "9999-12-31" }
-
-export function toQueryRange(range: DateRange | null): DateRange {
-	const { startDate, endDate } = range ?? UNBOUNDED_RANGE
-	return { startDate, endDate }
+/** The date parameters of a student's queries. A null range matches every date. */
+export function toDateBounds(range: DateRange | null): { startDate: string | null; endDate: string | null } {
+	return { startDate: range?.startDate ?? null, endDate: range?.endDate ?? null }
 }
 
-export function isDateInRange(date: string, { startDate, endDate }: DateRange): boolean {
-	return startDate <= date && date <= endDate
+export function isDateInRange(date: string, range: DateRange | null): boolean {
+	return range === null || (range.startDate <= date && date <= range.endDate)
 }
 
 function getMonthStart(calendarDate: string): string {

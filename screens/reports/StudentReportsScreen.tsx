@@ -1,20 +1,71 @@
-import type { StaticScreenProps } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
+import { CommentProgressCard } from "../../components/reports/CommentProgressCard"
 import { EmptyRoster } from "../../components/reports/EmptyRoster"
-import { ListRow, ResultList, Screen } from "../../components/ui"
+import { ExportButton } from "../../components/reports/ExportButton"
+import { useTermComments } from "../../components/reports/useTermComments"
+import { Avatar, Icon, ListCard, ListRow, PageScroll, ResultView, Screen } from "../../components/ui"
+import type { TermComment } from "../../domain/reports/termComment"
 import type { ClassScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { useStudents } from "../../hooks/useStudents"
+import { useStudents, type LabeledStudent } from "../../hooks/useStudents"
+
+function formatCommentStatus(comment: TermComment | undefined): string {
+	if (!comment?.text) return "No comment yet"
+	return comment.shared ? "Comment shared" : "Comment private"
+}
 
 export function StudentReportsScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
-	const { className } = useCurrentClass()
-	return (
-		<Screen title="Student reports" subtitle={className}>
-			<ResultList
-				result={useStudents()}
-				renderItem={(student) => <ListRow title={student.label} />}
-				empty={<EmptyRoster message="Each student on the roster gets a report." />}
+	const navigation = useNavigation()
+	const { classId, className } = useCurrentClass()
+	const roster = useStudents()
+	const comments = useTermComments()
+
+	function renderStudent({ id, name, label }: LabeledStudent): ReactNode {
+		const comment = comments.findComment(id)
+		return (
+			<ListRow
+				key={id}
+				title={label}
+				subtitle={comments.data && formatCommentStatus(comment)}
+				leading={<Avatar id={id} name={name} />}
+				trailing={
+					comment?.text ? (
+						<Icon
+							name={comment.shared ? "eye" : "lock-closed"}
+							size={18}
+							color={comment.shared ? "success" : "secondaryText"}
+						/>
+					) : null
+				}
+				onPress={() => navigation.navigate("StudentReport", { classId, studentId: id })}
 			/>
+		)
+	}
+
+	return (
+		<Screen
+			title="Student reports"
+			subtitle={className}
+			action={roster.data?.[0] && <ExportButton students={roster.data} initialRange={null} />}
+		>
+			<ResultView result={roster}>
+				{(students) =>
+					students.length === 0 ? (
+						<EmptyRoster message="Each student on the roster gets a report." />
+					) : (
+						<PageScroll>
+							{comments.data && (
+								<CommentProgressCard
+									students={students}
+									writtenComments={comments.listWrittenComments(students)}
+								/>
+							)}
+							<ListCard>{students.map(renderStudent)}</ListCard>
+						</PageScroll>
+					)
+				}
+			</ResultView>
 		</Screen>
 	)
 }

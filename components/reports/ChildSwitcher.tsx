@@ -1,0 +1,49 @@
+import { useLinkTo } from "@react-navigation/native"
+import { sortBy, sumBy } from "es-toolkit"
+import type { ReactNode } from "react"
+import { formatClassName } from "../../domain/classes/schoolClass"
+import type { Membership } from "../../domain/classes/membership"
+import { getChildPagePath } from "../../domain/reports/reportScope"
+import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { useMemberStudents } from "../../hooks/useStudents"
+import { useSubscription } from "../../hooks/useSubscription"
+import { classSubscription, membershipsSubscription } from "../../services/classes/classSubscriptions"
+import { Chip, ChipScroller } from "../ui"
+
+function ClassChildChips({
+	membership,
+	selectedId,
+}: {
+	membership: Membership
+	selectedId: string
+}): ReactNode {
+	const { classId } = membership
+	const openPath = useLinkTo()
+	const isCurrentClass = useCurrentClass().classId === classId
+	const otherClass = useSubscription(classSubscription, isCurrentClass ? null : { classId }).data
+	return useMemberStudents(membership).data?.map(({ id, label }) => (
+		<Chip
+			key={id}
+			label={otherClass ? `${label} · ${formatClassName(otherClass.name)}` : label}
+			isSelected={isCurrentClass && id === selectedId}
+			onPress={() => openPath(getChildPagePath({ classId, studentId: id }))}
+		/>
+	))
+}
+
+/** The parent's children in this class and in other active classes. Renders nothing for an only child. */
+export function ChildSwitcher({ selectedId }: { selectedId: string }): ReactNode {
+	const { classId } = useCurrentClass()
+	const allMemberships = useSubscription(membershipsSubscription, {}).data ?? []
+	const memberships = allMemberships.filter(
+		(membership) => membership.classId === classId || !membership.isClassArchived,
+	)
+	if (sumBy(memberships, (membership) => membership.studentIds.length) < 2) return null
+	return (
+		<ChipScroller>
+			{sortBy(memberships, ["joinedAt"]).map((membership) => (
+				<ClassChildChips key={membership.classId} membership={membership} selectedId={selectedId} />
+			))}
+		</ChipScroller>
+	)
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from "react"
+import type { ProgressNote } from "../../domain/notes/progressNote"
+import type { ClassRecord } from "../../domain/records/classRecord"
+import type { TimelineItem } from "../../domain/reports/timeline"
+import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { useOperation } from "../../hooks/useOperation"
+import { setNoteSharing } from "../../services/notes/noteOperations"
+import { PointSharingToggle } from "../points/PointSharingToggle"
+import { useRecordSharing } from "../records/useRecordSharing"
+import { Tag } from "../ui"
+import { SharingToggle } from "./SharingToggle"
+
+function NoteSharingToggle({ note }: { note: ProgressNote }): ReactNode {
+	const { classId } = useCurrentClass()
+	const { run, isPending } = useOperation(setNoteSharing)
+	return (
+		<SharingToggle
+			name={`${note.area} note`}
+			shared={note.shared}
+			isPending={isPending}
+			onChange={(shared) => run({ classId, noteId: note.id, shared })}
+		/>
+	)
+}
+
+function RecordSharingToggle({ record }: { record: ClassRecord }): ReactNode {
+	const setSharing = useRecordSharing()
+	return (
+		<SharingToggle
+			name={`${record.kind} record`}
+			shared={record.shared}
+			isPending={false}
+			onChange={(shared) => setSharing(record, shared)}
+		/>
+	)
+}
+
+export function ItemSharingToggle({ item }: { item: TimelineItem }): ReactNode {
+	if (item.type === "note") return <NoteSharingToggle note={item} />
+	if (item.type === "record") return <RecordSharingToggle record={item} />
+	if (item.isQueued) return <Tag label="Queued" icon="time-outline" />
+	return <PointSharingToggle group={{ ...item, studentIds: [item.studentId] }} />
+}

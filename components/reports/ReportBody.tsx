@@ -1,0 +1,125 @@
+import type { ReactNode } from "react"
+import type { Role } from "../../domain/auth/user"
+import {
+	DEFAULT_TIMELINE_FILTER,
+	type TimelineFilter,
+	type TimelineItem,
+} from "../../domain/reports/timeline"
+import { toCalendarDate } from "../../domain/time"
+import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { useNow } from "../../hooks/useNow"
+import type { LabeledStudent } from "../../hooks/useStudents"
+import { useSubscription } from "../../hooks/useSubscription"
+import {
+	observationSummarySubscription,
+	sharedObservationSummarySubscription,
+} from "../../services/observations/summarySubscriptions"
+import { studentTermCommentSubscription } from "../../services/reports/termComments"
+import { EmptyState, ResultList } from "../ui"
+import { ItemSharingToggle } from "./ItemSharingToggle"
+import { NewTag } from "./NewTag"
+import { RangeTotalCard } from "./RangeTotalCard"
+import { ReportSummaryCard } from "./ReportSummaryCard"
+import { SharedCommentCard } from "./SharedCommentCard"
+import { SubjectCard } from "./SubjectCard"
+import { TermCommentCard } from "./TermCommentCard"
+import { TimelineDayCard } from "./TimelineDayCard"
+import { TimelineFilterBar } from "./TimelineFilterBar"
+import { useNewItemCheck } from "./useNewItemCheck"
+import { useReportTimeline } from "./useReportTimeline"
+import { useStudentPoints } from "./useStudentPoints"
+
+const EMPTY_TEXT = {
+	teacher: {
+		title: "Nothing here yet",
+		message: "Points, progress notes and class records collect here as you add them.",
+	},
+	parent: {
+		title: "Nothing shared yet",
+		message: "Points, notes and records that the teacher shares will appear here.",
+	},
+}
+
+interface ReportBodyProps {
+	student: LabeledStudent
+	audience: Role
+	filter: TimelineFilter
+	/** Scrolls above the report. */
+	header?: ReactNode
+	onFilterChange: (filter: TimelineFilter) => void
+}
+
+/** One student's report. The parent's page and "View as parent" both render it with the audience "parent". */
+export function ReportBody({
+	student,
+	audience,
+	filter,
+	header,
+	onFilterChange,
+}: ReportBodyProps): ReactNode {
+	const { classId, timeZone } = useCurrentClass()
+	const today = toCalendarDate(useNow(), timeZone)
+	const scope = { classId, studentId: student.id, audience }
+	const isParentView = audience === "parent"
+	const totalLabel = isParentView ? "Shared points" : "Points"
+
+	const points = useStudentPoints(scope)
+	const timeline = useReportTimeline(scope, filter, points.pendingDiff)
+	const observations = useSubscription(
+		isParentView ? sharedObservationSummarySubscription : observationSummarySubscription,
+		{ classId, studentId: student.id },
+	).data
+	const sharedComment = useSubscription(studentTermCommentSubscription, isParentView ? scope : null).data?.[0]
+	const sharingTimes = timeline.data?.flatMap((day) => day.items.map((item) => item.sharedAt ?? 0)) ?? []
+	const isNew = useNewItemCheck(scope, Math.max(sharedComment?.editedAt ?? 0, ...sharingTimes))
+
+	function renderTrailing(item: TimelineItem): ReactNode {
+		return isParentView ? isNew(item.sharedAt) && <NewTag /> : <ItemSharingToggle item={item} />
+	}
+
+	return (
+		<ResultList
+			result={timeline}
+			header={
+				<>
+					{header}
+					<ReportSummaryCard
+						student={student}
+						points={points}
+						totalLabel={totalLabel}
+						observations={observations}
+					/>
+					{!isParentView && <TermCommentCard studentId={student.id} />}
+					{sharedComment && (
+						<SharedCommentCard text={sharedComment.text} isNew={isNew(sharedComment.editedAt)} />
+					)}
+					<SubjectCard
+						areas={observations?.areas ?? []}
+						selectedArea={filter.area}
+						onChange={(area) => onFilterChange({ ...filter, area, type: area === null ? null : "note" })}
+					/>
+					<TimelineFilterBar filter={filter} onChange={onFilterChange} />
+					{filter.range && <RangeTotalCard scope={scope} range={filter.range} totalLabel={totalLabel} />}
+				</>
+			}
+			renderItem={(day) => <TimelineDayCard day={day} today={today} renderTrailing={renderTrailing} />}
+			empty={
+				filter.type === null && filter.range === null ? (
+					<EmptyState icon="sparkles" tone="violet" {...EMPTY_TEXT[audience]} />
+				) : (
+					<EmptyState
+						icon="funnel"
+						tone="blue"
+						title="Nothing matches"
+						message="Try another type or other dates."
+						action={{
+							label: "Show everything",
+							variant: "secondary",
+							onPress: () => onFilterChange(DEFAULT_TIMELINE_FILTER),
+						}}
+					/>
+				)
+			}
+		/>
+	)
+}

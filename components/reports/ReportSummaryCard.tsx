@@ -1,0 +1,78 @@
+import { sumBy } from "es-toolkit"
+import { useState, type ReactNode } from "react"
+import { getFailureMessage } from "../../domain/failures"
+import type { ObservationSummary } from "../../domain/observations/observationSummary"
+import { formatTotal } from "../../helpers/formatPoints"
+import { formatCount } from "../../helpers/formatText"
+import type { LabeledStudent } from "../../hooks/useStudents"
+import { ReasonChart } from "../points/ReasonChart"
+import { WeeklyPointsChart } from "../points/WeeklyPointsChart"
+import { Avatar, Card, Column, Row, SegmentedControl, Text } from "../ui"
+import type { StudentPoints } from "./useStudentPoints"
+
+const CHART_SEGMENTS = [
+	{ value: "weeks", label: "By week" },
+	{ value: "reasons", label: "By reason" },
+] as const
+
+interface ReportSummaryCardProps {
+	student: LabeledStudent
+	points: StudentPoints
+	totalLabel: string
+	/** Null when the student has no notes or records; undefined while loading. */
+	observations: ObservationSummary | null | undefined
+}
+
+function formatItemCounts(observations: ObservationSummary | null): string {
+	const noteCount = sumBy(observations?.areas ?? [], (area) => area.noteCount)
+	return `${formatCount(noteCount, "note")} · ${formatCount(observations?.recordCount ?? 0, "record")}`
+}
+
+export function ReportSummaryCard({
+	student,
+	points: { summary, total },
+	totalLabel,
+	observations,
+}: ReportSummaryCardProps): ReactNode {
+	const [chartName, setChartName] = useState<"weeks" | "reasons">("weeks")
+	const Chart = chartName === "weeks" ? WeeklyPointsChart : ReasonChart
+	return (
+		<Card>
+			<Row gap="md">
+				<Avatar id={student.id} name={student.name} size={52} />
+				<Column isFlexible>
+					<Text role="heading" variant="title">
+						{student.name}
+					</Text>
+					<Text variant="caption" color="secondaryText">
+						{observations === undefined
+							? `No. ${student.number}`
+							: `No. ${student.number} · ${formatItemCounts(observations)}`}
+					</Text>
+				</Column>
+				{total !== undefined && (
+					<Column accessible aria-label={`${totalLabel}: ${formatTotal(total)}`} align="flex-end">
+						<Text variant="display" color="primary" maxFontSizeMultiplier={1.4}>
+							{formatTotal(total)}
+						</Text>
+						<Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
+							{totalLabel}
+						</Text>
+					</Column>
+				)}
+			</Row>
+			{summary.failure && (
+				<Text
+					variant="detail"
+					color="secondaryText"
+				>{`The charts didn't load. ${getFailureMessage(summary.failure)}`}</Text>
+			)}
+			{summary.data && summary.data.weeks.length > 0 && (
+				<>
+					<SegmentedControl segments={CHART_SEGMENTS} value={chartName} onChange={setChartName} />
+					<Chart summary={summary.data} />
+				</>
+			)}
+		</Card>
+	)
+}

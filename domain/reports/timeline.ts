@@ -1,0 +1,60 @@
+import { groupBy, orderBy } from "es-toolkit"
+import type { ProgressNote } from "../notes/progressNote"
+import type { PointEntry } from "../points/pointEntry"
+import type { ClassRecord } from "../records/classRecord"
+import type { LabeledDateRange } from "./dateRange"
+
+export type TimelineItem =
+	| (ProgressNote & { type: "note" })
+	| (ClassRecord & { type: "record" })
+	| (PointEntry & { type: "points"; createdAt: number; isQueued: boolean })
+
+export interface TimelineFilter {
+	/** Null matches every type. */
+	type: TimelineItem["type"] | null
+	/** One subject's notes; set only with the type "note". */
+	area: string | null
+	range: LabeledDateRange | null
+}
+
+export const DEFAULT_TIMELINE_FILTER: TimelineFilter = { type: null, area: null, range: null }
+
+/** The loaded part of one collection, newest first. */
+export interface TimelineSource {
+	items: TimelineItem[]
+	hasMore: boolean
+}
+
+export interface TimelineDay {
+	/** The calendar date. */
+	id: string
+	items: TimelineItem[]
+}
+
+export function toPointsItem(entry: PointEntry, isQueued = false): TimelineItem {
+	return { ...entry, type: "points", createdAt: entry.awardedAt, isQueued }
+}
+
+function sortNewestFirst(items: TimelineItem[]): TimelineItem[] {
+	return orderBy(items, ["date", "createdAt"], ["desc", "desc"])
+}
+
+/**
+ * Merges the sources down to the first item that ends a partly loaded one, since that source may hold
+ * items that belong before any older item. `limitingSource` is that source, whose next page extends the list.
+ */
+export function mergeSources<Source extends TimelineSource>(
+	sources: Source[],
+): { items: TimelineItem[]; limitingSource: Source | undefined } {
+	const items = sortNewestFirst(sources.flatMap((source) => source.items))
+	for (const [index, item] of items.entries()) {
+		const limitingSource = sources.find((source) => source.hasMore && source.items.at(-1) === item)
+		if (limitingSource) return { items: items.slice(0, index + 1), limitingSource }
+	}
+	return { items, limitingSource: undefined }
+}
+
+export function groupByDay(items: TimelineItem[]): TimelineDay[] {
+	const itemsByDate = groupBy(sortNewestFirst(items), (item) => item.date)
+	return Object.entries(itemsByDate).map(([id, dayItems]) => ({ id, items: dayItems }))
+}
