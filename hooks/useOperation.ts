@@ -1,3 +1,4 @@
+import { isEqual, without } from "es-toolkit"
 import { useRef, useState } from "react"
 import { AppError, getFailureMessage, isTransientFailure, toFailure, type Failure } from "../domain/failures"
 import { logError } from "../helpers/logError"
@@ -13,6 +14,8 @@ interface OperationOptions<Input, Output> {
 	onFailure?: (failure: Failure) => void
 	/** Set when the screen shows `failure` itself, as a form does. Otherwise a toast shows it, with a retry. */
 	isFailureInline?: boolean
+	/** Set when one hook serves many rows: only an input equal to a pending one is then ignored. */
+	isConcurrent?: boolean
 }
 
 export interface OperationState<Input> {
@@ -24,12 +27,17 @@ export interface OperationState<Input> {
 /** Runs an online-only request: rejected offline, limited by the request timeout, and ignored while pending. */
 export function useOperation<Input, Output>(
 	operation: Operation<Input, Output>,
-	{ onSuccess, onFailure, isFailureInline = false }: OperationOptions<Input, Output> = {},
+	{
+		onSuccess,
+		onFailure,
+		isFailureInline = false,
+		isConcurrent = false,
+	}: OperationOptions<Input, Output> = {},
 ): OperationState<Input> {
 	const { context } = useSession()
 	const store = useAppStore()
 	// State updates are asynchronous, so only a ref stops the second tap of a double tap.
-	const isRunningRef = useRef(false)
+	const pendingInputsRef = useRef<Input[]>([])
 	const [isPending, setIsPending] = useState(false)
 	const [failure, setFailure] = useState<Failure | null>(null)
 
@@ -44,8 +52,8 @@ export function useOperation<Input, Output>(
 	}
 
 	async function runOperation(input: Input): Promise<void> {
-		if (isRunningRef.current) return
-		isRunningRef.current = true
+		if (pendingInputsRef.current.some((pendingInput) => !isConcurrent || isEqual(pendingInput, input))) return
+		pendingInputsRef.current.push(input)
 		setIsPending(true)
 		setFailure(null)
 		try {
@@ -55,8 +63,8 @@ export function useOperation<Input, Output>(
 		} catch (error) {
 			handleError(error, input)
 		} finally {
-			isRunningRef.current = false
-			setIsPending(false)
+			pendingInputsRef.current = without(pendingInputsRef.current, input)
+			setIsPending(pendingInputsRef.current.length > 0)
 		}
 	}
 
