@@ -12,6 +12,7 @@ const ESM_PACKAGES = [
 	"react-redux",
 	"@shopify/flash-list",
 	"pretty-bytes",
+	"nanoid",
 	"uqr",
 	"uuid",
 ]

@@ -4,6 +4,7 @@ import { chatOutboxWrites } from "../chat/outboxWrites"
 import { noteOutboxWrites } from "../notes/outboxWrites"
 import { pointOutboxWrites } from "../points/outboxWrites"
 import { recordOutboxWrites } from "../records/outboxWrites"
+import { reportOutboxWrites } from "../reports/outboxWrites"
 import type { OutboxWrite } from "./outboxWrite"
 
 export const outboxWrites: OutboxWrite[] = [
@@ -13,4 +14,5 @@ export const outboxWrites: OutboxWrite[] = [
 	...noteOutboxWrites,
 	...pointOutboxWrites,
 	...recordOutboxWrites,
+	...reportOutboxWrites,
 ]
