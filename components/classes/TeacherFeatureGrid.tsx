@@ -3,6 +3,7 @@ import type { ReactNode } from "react"
 import { formatCount } from "../../helpers/formatText"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useStudents } from "../../hooks/useStudents"
+import { useUncoveredStudentCount } from "../notes/useUncoveredStudentCount"
 import { useWeeklyPointCount } from "../points/useWeeklyPointCount"
 import { Row } from "../ui"
 import { FeatureTile } from "./FeatureTile"
@@ -12,6 +13,7 @@ export function TeacherFeatureGrid(): ReactNode {
 	const { classId } = useCurrentClass()
 	const studentCount = useStudents().data?.length
 	const pointCount = useWeeklyPointCount()
+	const uncoveredCount = useUncoveredStudentCount()
 
 	return (
 		<>
@@ -22,6 +24,22 @@ export function TeacherFeatureGrid(): ReactNode {
 					title="Points"
 					summary={pointCount ? `${pointCount} given this week` : "Reward good work"}
 					onPress={() => navigation.navigate("Points", { classId })}
+				/>
+				<FeatureTile
+					icon="reader"
+					tone="violet"
+					title="Progress notes"
+					summary={uncoveredCount ? `${uncoveredCount} with no recent note` : "Note what you see"}
+					onPress={() => navigation.navigate("ProgressNotes", { classId })}
+				/>
+			</Row>
+			<Row gap="md" align="stretch">
+				<FeatureTile
+					icon="videocam"
+					tone="blue"
+					title="Class records"
+					summary="Photo, video, audio"
+					onPress={() => navigation.navigate("ClassRecords", { classId })}
 				/>
 				<FeatureTile
 					icon="bar-chart"

@@ -1,5 +1,6 @@
 import { range, uniqBy } from "es-toolkit"
 import { z } from "zod"
+import { AppError } from "../failures"
 import { buildRequiredTextSchema, classScopeSchema, idSchema, MAX_NAME_LENGTH } from "../schemas"
 
 export const MAX_STUDENTS_PER_CLASS = 100
@@ -53,6 +54,11 @@ export const addStudentsSchema = classScopeSchema.extend({
 })
 export const rosterStudentScopeSchema = classScopeSchema.extend({ studentId: idSchema })
 export type RosterStudentScope = z.infer<typeof rosterStudentScopeSchema>
+
+export function assertClassSize(studentCount: number): void {
+	if (studentCount > MAX_STUDENTS_PER_CLASS)
+		throw new AppError("class-full", `studentCount ${studentCount} exceeds ${MAX_STUDENTS_PER_CLASS}`)
+}
 
 /** One more than the highest number, or the lowest unused number once that would exceed the limit. */
 export function getNextStudentNumber(usedNumbers: number[]): number {

@@ -79,8 +79,8 @@ export function StudentDetailScreen({ route }: StaticScreenProps<RosterStudentSc
 								message="Anyone with the code can pick a child. Shared notes, points and records stay hidden until you confirm."
 							/>
 						)}
-						<ListCard>
-							{canEdit && (
+						{canEdit && (
+							<ListCard>
 								<ListRow
 									title="Delete student"
 									titleColor="danger"
@@ -88,8 +88,8 @@ export function StudentDetailScreen({ route }: StaticScreenProps<RosterStudentSc
 									hasChevron={false}
 									onPress={() => requestArchive(student)}
 								/>
-							)}
-						</ListCard>
+							</ListCard>
+						)}
 					</PageScroll>
 				)}
 			</ResultView>

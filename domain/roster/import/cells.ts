@@ -4,19 +4,25 @@ import type { RosterEntry } from "./parsedRoster"
 /** Longer text is never a name or a heading. The cut also bounds the cost of every pattern below. */
 const MAX_CELL_LENGTH = 200
 
+/** Full-width ASCII, circled numbers and the numero sign. */
+const WIDE_CHARACTER_PATTERN = /[\uFF01-\uFF5E\u2460-\u2473№]/g
 const NUMBER_CELL_PATTERN = /^(?:no\.?|#|\(|\+)? ?(\d+)(?:[.,]0+)? ?[.)번]?$/i
 const BULLET_PATTERN = /^[-–—*•·▪◦●○☐\uF0B7]+ ?/
-const NUMBER_PREFIX_PATTERN = /^(?:no\.? ?|#|\()?(\d+)(?:번|[ .):,;|–—-])+(?=\p{L})/iu
+/** A Korean name may follow its number directly, unlike the counters for grade, class, number and persons. */
+const NUMBER_PREFIX_PATTERN =
+	/^(?:no\.? ?|#|\()?(\d+)(?:(?:번|[ .):,;|–—-])+(?=\p{L})|(?![학반번명])(?=[가-힣]))/iu
 const NUMBER_SUFFIX_PATTERN = /[ ,;|(#–—-]+(\d{1,3})번?\)?$/
 /** A date, phone number, school ID or email address, and all that follows it. */
 const CONTACT_DETAILS_PATTERN = /[ ,;|(<–—-]+(?:\+?\d[\d ./()-]{3,}|[^ ,;]+@).*$/
 const PLACEHOLDER_PATTERN = /^(?:#.+[!?]|#?n\/a|null|none|결번)$/i
 const SUMMARY_PATTERN =
-	/^(?:(?:(?:grand |sub)?total|count|average|boys|girls|page|printed|exported|generated)(?: students)?(?:$| ?:| on | by |[ ,;]+\d)|\d+ (?:students|pupils|rows)$|(?:합계|총계|소계|총원|총|계)(?:$|[ :\d]))/i
+	/^(?:(?:(?:grand |sub)?total|count|average|boys|girls|printed|exported|generated)(?: students)?(?:$| ?:| on | by |[ ,;]+\d)|page \d|\d+ (?:students|pupils|rows)$|(?:합계|총계|소계|총원|총|계)(?:$|[ :\d]))/i
 
-/** Also removes the ="…" and '… wrappers with which exports keep a cell as text. */
+/** Also removes Markdown bold, and the ="…" and '… wrappers with which exports keep a cell as text. */
 export function normalizeCell(cell: string): string {
-	return normalizeStudentName(cell.trim().slice(0, MAX_CELL_LENGTH).normalize("NFKC"))
+	return normalizeStudentName(cell.trim().slice(0, MAX_CELL_LENGTH))
+		.replace(WIDE_CHARACTER_PATTERN, (character) => character.normalize("NFKC"))
+		.replaceAll("**", "")
 		.replace(/^=?"([^"]*)"$/, "$1")
 		.replace(/^'(?=\d)/, "")
 		.trim()
@@ -67,6 +73,9 @@ export function parseNumberSuffix(text: string): NameAndNumber {
 
 /** Korean and Chinese names put the family name first, with no space. */
 export function joinNameParts(givenName: string, familyName: string): string {
+	// A column headed "Name" may already hold the full name.
+	if (givenName.endsWith(` ${familyName}`)) return givenName
+	if (familyName.startsWith(`${givenName} `)) return familyName
 	const isFamilyNameFirst = /^[가-힣\u4E00-\u9FFF]+$/.test(familyName + givenName)
 	return isFamilyNameFirst ? familyName + givenName : `${givenName} ${familyName}`.trim()
 }

@@ -37,6 +37,7 @@ function readColumns(rows: SourceRow[]): RosterEntry[] {
 	const numberColumns = columns.filter((cells) =>
 		isMajority(cells, (cell) => parseStudentNumber(cell) !== null),
 	)
+	if (nameColumns.length === 0) return []
 	if (nameColumns.length > 1)
 		throw new AppError(
 			"roster-name-column-ambiguous",

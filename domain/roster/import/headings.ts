@@ -10,7 +10,7 @@ const HEADING_PATTERNS = {
 	familyName: [/^(students?|legal)?(last(name)?|familyname|surname|nachname|nom|apellidos?|성)$/],
 	number: [
 		/^((class|roll|seat|attendance|register)(number|no|#)|출석번호)$/,
-		/^(number|num|no|nr|n|#|번호|번|番号)$/,
+		/^(number|num|no|nr|nº?|#|번호|번|番号)$/,
 		/^((student|pupil)(number|no|#|id)|id|학생번호|학번|순번|연번)$/,
 	],
 }
@@ -39,6 +39,7 @@ export function countKnownHeadings(cells: string[]): number {
 		.filter((heading) => ALL_PATTERNS.some((pattern) => pattern.test(heading))).length
 }
 
+/** A row that starts with a number is a student, even one whose name matches a heading. */
 export function isHeaderRow(cells: string[]): boolean {
-	return NAME_KINDS.some((kind) => findHeadedColumns(cells, kind).length > 0)
+	return !/^\d+$/.test(cells[0] ?? "") && NAME_KINDS.some((kind) => findHeadedColumns(cells, kind).length > 0)
 }

@@ -1,7 +1,7 @@
 import { orderBy, partition, sortBy, takeWhile } from "es-toolkit"
 import { AppError } from "../../failures"
 import { MAX_NAME_LENGTH } from "../../schemas"
-import { getNextStudentNumber, MAX_STUDENTS_PER_CLASS } from "../student"
+import { assertClassSize, getNextStudentNumber } from "../student"
 import { isNameText, isSummaryText, normalizeCell } from "./cells"
 import { readHeadedTable } from "./headedTable"
 import { readHeaderlessTable } from "./headerlessTable"
@@ -46,6 +46,13 @@ function findHeader(rows: SourceRow[]): SourceRow | undefined {
 	)[0]
 }
 
+function isTitleRow(row: SourceRow): boolean {
+	return (
+		getFilledCells(row).length === 1 &&
+		(TITLE_PATTERN.test(getFirstCell(row)) || countKnownHeadings(row.cells) > 0)
+	)
+}
+
 function toSkippedHeading(row: SourceRow): SkippedRow {
 	return { rowNumber: row.rowNumber, text: getFirstCell(row), reason: "heading" }
 }
@@ -56,50 +63,48 @@ function findFirstStudentRowNumber(entries: RosterEntry[]): number {
 	return numberedEntries.length > entries.length / 2 ? (numberedEntries[0]?.rowNumber ?? 0) : 0
 }
 
-function getSkipReason(
-	{ name, rowNumber }: RosterEntry,
-	firstRowNumber: number,
-): SkippedRow["reason"] | null {
-	if (!isNameText(name)) return "no-name"
-	if (rowNumber < firstRowNumber) return "heading"
-	return name.length > MAX_NAME_LENGTH ? "name-too-long" : null
+/** Null when the entry is a student. */
+function toSkippedRow({ rowNumber, name, number }: RosterEntry, firstRowNumber: number): SkippedRow | null {
+	if (!isNameText(name)) return { rowNumber, text: String(number ?? ""), reason: "no-name" }
+	if (rowNumber < firstRowNumber) return { rowNumber, text: name, reason: "heading" }
+	return name.length > MAX_NAME_LENGTH ? { rowNumber, text: name, reason: "name-too-long" } : null
 }
 
-/** Finds the students in a table of cells. A student without a number gets the next unused one. */
+/** A missing number continues from the row above or, when that number is in use, from the highest. */
+function assignMissingNumbers(entries: RosterEntry[]): ParsedRoster["students"] {
+	const usedNumbers = entries.flatMap((entry) => entry.number ?? [])
+	let previousNumber = 0
+	return entries.map((entry) => {
+		const followingNumber = getNextStudentNumber([previousNumber])
+		const number =
+			entry.number ??
+			(usedNumbers.includes(followingNumber) ? getNextStudentNumber(usedNumbers) : followingNumber)
+		usedNumbers.push(number)
+		previousNumber = number
+		return { number, name: entry.name }
+	})
+}
+
+/** Finds the students in a table of cells. */
 export function parseRosterRows(table: string[][]): ParsedRoster {
 	const [summaryRows, rows] = partition(
 		toSourceRows(table),
 		(row) => isSummaryText(getFirstCell(row)) && !isHeaderRow(row.cells),
 	)
 	const header = findHeader(rows)
-	const titleRows = takeWhile(rows, (row) =>
-		header ? row !== header : getFilledCells(row).length === 1 && TITLE_PATTERN.test(getFirstCell(row)),
-	)
+	const titleRows = takeWhile(rows, (row) => (header ? row !== header : isTitleRow(row)))
 	const entries = header
 		? readHeadedTable(header, rows.slice(titleRows.length + 1))
 		: readHeaderlessTable(rows.slice(titleRows.length))
 
 	const firstRowNumber = header?.rowNumber ?? findFirstStudentRowNumber(entries)
-	const usedNumbers = entries.flatMap((entry) => entry.number ?? [])
-	const students: ParsedRoster["students"] = []
-	const skippedRows = [...titleRows, ...summaryRows].map(toSkippedHeading)
-	for (const entry of entries) {
-		const reason = getSkipReason(entry, firstRowNumber)
-		if (reason) {
-			const text = reason === "no-name" ? String(entry.number ?? "") : entry.name
-			skippedRows.push({ rowNumber: entry.rowNumber, text, reason })
-			continue
-		}
-		if (students.length === MAX_STUDENTS_PER_CLASS)
-			throw new AppError(
-				"class-full",
-				`student count exceeds ${MAX_STUDENTS_PER_CLASS} at row ${entry.rowNumber}`,
-			)
-		const number = entry.number ?? getNextStudentNumber(usedNumbers)
-		usedNumbers.push(number)
-		students.push({ number, name: entry.name })
-	}
-	return { students, skippedRows: sortBy(skippedRows, ["rowNumber"]) }
+	const studentEntries = entries.filter((entry) => !toSkippedRow(entry, firstRowNumber))
+	assertClassSize(studentEntries.length)
+	const skippedRows = [
+		...[...titleRows, ...summaryRows].map(toSkippedHeading),
+		...entries.flatMap((entry) => toSkippedRow(entry, firstRowNumber) ?? []),
+	]
+	return { students: assignMissingNumbers(studentEntries), skippedRows: sortBy(skippedRows, ["rowNumber"]) }
 }
 
 export function requireStudents(roster: ParsedRoster | undefined): ParsedRoster {

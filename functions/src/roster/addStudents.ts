@@ -1,11 +1,11 @@
 import { differenceBy } from "es-toolkit"
 import { parseDocuments } from "../../../domain/documents"
 import { AppError } from "../../../domain/failures"
-import { addStudentsSchema, studentSchema } from "../../../domain/roster/student"
+import { addStudentsSchema, assertClassSize, studentSchema } from "../../../domain/roster/student"
 import { firestore, getClassCollection } from "../admin"
 import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
-import { assertClassSize, getStudentRef } from "./students"
+import { getStudentRef } from "./students"
 
 /** Adds all of the students or none. A retry updates the students that it already added. */
 export const addStudents = defineCallable(addStudentsSchema, async ({ classId, students }, user) => {

@@ -3,7 +3,11 @@ import type { Transaction } from "firebase-admin/firestore"
 import { userSchema } from "../../../domain/auth/user"
 import { parseDocument, parseDocuments } from "../../../domain/documents"
 import { parentLinkSchema, type ParentLink } from "../../../domain/roster/parentLink"
-import { getNextStudentNumber, rosterStudentScopeSchema } from "../../../domain/roster/student"
+import {
+	assertClassSize,
+	getNextStudentNumber,
+	rosterStudentScopeSchema,
+} from "../../../domain/roster/student"
 import { firestore, getClassCollection, getUserRef } from "../admin"
 import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
@@ -15,7 +19,7 @@ import {
 	readLinks,
 	toLinkDocument,
 } from "./parentLinks"
-import { assertClassSize, getStudentRef, readActiveStudents, readStudent } from "./students"
+import { getStudentRef, readActiveStudents, readStudent } from "./students"
 
 export const archiveStudent = defineCallable(
 	rosterStudentScopeSchema,

@@ -1,7 +1,7 @@
 import type { DocumentReference, Transaction } from "firebase-admin/firestore"
 import { parseDocument, parseDocuments } from "../../../domain/documents"
 import { AppError } from "../../../domain/failures"
-import { MAX_STUDENTS_PER_CLASS, studentSchema, type Student } from "../../../domain/roster/student"
+import { studentSchema, type Student } from "../../../domain/roster/student"
 import { getClassCollection } from "../admin"
 
 export function getStudentRef(classId: string, studentId: string): DocumentReference {
@@ -23,9 +23,4 @@ export async function readActiveStudents(transaction: Transaction, classId: stri
 		studentSchema,
 		await transaction.get(getClassCollection(classId, "students").where("archived", "==", false)),
 	)
-}
-
-export function assertClassSize(studentCount: number): void {
-	if (studentCount > MAX_STUDENTS_PER_CLASS)
-		throw new AppError("class-full", `studentCount ${studentCount} exceeds ${MAX_STUDENTS_PER_CLASS}`)
 }

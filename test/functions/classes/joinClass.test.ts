@@ -1,0 +1,156 @@
+import { range } from "es-toolkit"
+import { seedBlockedAccount, seedInviteCode, seedStudent } from "../../../dev/seed/builders/classes"
+import { HOUR_MS } from "../../../domain/time"
+import { resolveInviteCode } from "../../../functions/src/classes/resolveInviteCode"
+import {
+	createLinkedParent,
+	createParent,
+	createTeacher,
+	createTestClass,
+	markClassArchived,
+	readNotifications,
+} from "../../support/fixtures"
+import { expectFailure, invokeCallable } from "../../support/invokeCallable"
+import { readMembership } from "../../support/rosterFixtures"
+
+const UNKNOWN_CODE = "000000"
+
+async function createJoinFixture(invite = {}) {
+	const fixture = await createTestClass()
+	const code = await seedInviteCode(fixture.classId, invite)
+	const newParent = await createParent("Daeho Kim")
+	const joinClass = (account = newParent, overrides = {}) =>
+		invokeCallable(account, "joinClass", {
+			target: { code },
+			studentIds: [fixture.student.id],
+			relation: "father",
+			...overrides,
+		})
+	return { ...fixture, code, newParent, joinClass }
+}
+
+async function failCodeLookups(account, failureCount, nowMs = Date.now()) {
+	for (let index = 0; index < failureCount; index++)
+		await expectFailure(resolveInviteCode(account.id, UNKNOWN_CODE, nowMs), "invite-code-not-found")
+}
+
+it("previews the active students for a code in lower case with a dash and spaces", async () => {
+	const { classId, code, student, newParent } = await createJoinFixture()
+	await seedStudent(classId, { name: "Oscar", number: 2, archived: true })
+	const typedCode = ` ${code.slice(0, 3)} – ${code.slice(3)} `.toLowerCase()
+
+	expect(await invokeCallable(newParent, "previewClass", { code: typedCode })).toEqual({
+		id: classId,
+		name: "3-2",
+		school: "Riverside Elementary",
+		teacherName: "Ms. Park",
+		students: [student],
+	})
+})
+
+it("links twins without confirming them", async () => {
+	const { classId, student, newParent, joinClass } = await createJoinFixture()
+	const twin = await seedStudent(classId, { name: "Minseo", number: 2 })
+	const studentIds = [student.id, twin.id]
+
+	await joinClass(newParent, { studentIds })
+
+	expect(await readMembership(classId, newParent)).toMatchObject({
+		role: "parent",
+		studentIds,
+		confirmedStudentIds: [],
+	})
+})
+
+it("notifies the teacher once when a request is sent twice", async () => {
+	const { teacher, joinClass } = await createJoinFixture()
+
+	await joinClass()
+	await joinClass()
+
+	expect(await readNotifications(teacher)).toMatchObject([{ body: "Daeho Kim joined as Minjun's father" }])
+})
+
+it("lets a member add a sibling without a code and keeps the confirmed link", async () => {
+	const { classId, student, parent, joinClass } = await createJoinFixture()
+	const sibling = await seedStudent(classId, { name: "Minseo", number: 2 })
+	const studentIds = [student.id, sibling.id]
+
+	await joinClass(parent, { target: { classId }, studentIds })
+
+	expect(await readMembership(classId, parent)).toMatchObject({
+		studentIds,
+		confirmedStudentIds: [student.id],
+	})
+})
+
+it("rejects a class ID from a non-member", async () => {
+	const { classId, newParent, joinClass } = await createJoinFixture()
+
+	await expectFailure(joinClass(newParent, { target: { classId } }), "permission-denied")
+	await expectFailure(invokeCallable(newParent, "previewClass", { classId }), "permission-denied")
+})
+
+it("rejects a teacher", async () => {
+	const { joinClass } = await createJoinFixture()
+
+	await expectFailure(joinClass(await createTeacher()), "permission-denied")
+})
+
+it("rejects an expired code", async () => {
+	const { joinClass } = await createJoinFixture({ expiresAt: Date.now() - 1 })
+
+	await expectFailure(joinClass(), "invite-code-expired")
+})
+
+it("rejects the code of an archived class", async () => {
+	const { classId, joinClass } = await createJoinFixture()
+	await markClassArchived(classId)
+
+	await expectFailure(joinClass(), "invite-code-not-found")
+})
+
+it("rejects a blocked account", async () => {
+	const { classId, code, newParent, joinClass } = await createJoinFixture()
+	await seedBlockedAccount(classId, newParent)
+
+	await expectFailure(joinClass(), "account-blocked")
+	await expectFailure(invokeCallable(newParent, "previewClass", { code }), "account-blocked")
+})
+
+it("rejects an archived student", async () => {
+	const { classId, newParent, joinClass } = await createJoinFixture()
+	const { id } = await seedStudent(classId, { name: "Oscar", number: 2, archived: true })
+
+	await expectFailure(joinClass(newParent, { studentIds: [id] }), "student-not-found")
+})
+
+it("rejects a student's seventh parent", async () => {
+	const { classId, student, joinClass } = await createJoinFixture()
+	await Promise.all(range(5).map(() => createLinkedParent(classId, student.id)))
+
+	await expectFailure(joinClass(), "too-many-parents")
+})
+
+it("rejects a parent's eleventh child", async () => {
+	const { classId, parent, joinClass } = await createJoinFixture()
+	const students = await Promise.all(
+		range(2, 12).map((number) => seedStudent(classId, { name: "Ben", number })),
+	)
+
+	await expectFailure(joinClass(parent, { studentIds: students.map(({ id }) => id) }), "too-many-children")
+})
+
+it("rejects even a valid code after 10 failures in an hour", async () => {
+	const { newParent, joinClass } = await createJoinFixture()
+	await failCodeLookups(newParent, 10)
+
+	await expectFailure(joinClass(), "invite-rate-limited")
+})
+
+it("does not count failures older than an hour", async () => {
+	const { classId, code, newParent } = await createJoinFixture()
+	await failCodeLookups(newParent, 10, Date.now() - HOUR_MS)
+
+	expect(await resolveInviteCode(newParent.id, code, Date.now())).toBe(classId)
+})
