@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { compact } from "es-toolkit"
+import { compact, union } from "es-toolkit"
 import type { ReactNode } from "react"
 import { FormProvider, useForm, useWatch } from "react-hook-form"
 import { z } from "zod"
@@ -23,6 +23,7 @@ import { SharingTag } from "../students/SharingTag"
 import { Avatar, Banner, Card, FormBody, ListCard, ListRow, OnlineButton, ProgressBar } from "../ui"
 import { NotePhotoField } from "./NotePhotoField"
 import { NoteTextFields } from "./NoteTextFields"
+import { useNoteList } from "./useNoteList"
 
 const draftSchema = noteContentSchema.extend({ text: z.string() })
 
@@ -44,6 +45,7 @@ export function EditNoteForm({ note, studentName }: { note: ProgressNote; studen
 	const closeScreen = useCloseScreen()
 	const { classId } = useCurrentClass()
 	const scope = { classId, noteId: note.id }
+	const areas = union(useNoteList("areas").data ?? [], [note.area])
 	const form = useForm<NoteContent>({
 		resolver: zodResolver(noteContentSchema),
 		defaultValues: { area: note.area, text: note.text, date: note.date, photo: note.photo },
@@ -85,7 +87,7 @@ export function EditNoteForm({ note, studentName }: { note: ProgressNote; studen
 					/>
 				</ListCard>
 				<Card>
-					<NoteTextFields />
+					<NoteTextFields areas={areas} />
 				</Card>
 				<Card>
 					<DateField />

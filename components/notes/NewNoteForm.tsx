@@ -1,53 +1,61 @@
-import type { ReactNode } from "react"
+import { useState, type ReactNode } from "react"
 import { FormProvider, useWatch } from "react-hook-form"
 import { StyleSheet, View } from "react-native"
 import { findNextStudent } from "../../domain/notes/nextStudent"
 import { useCloseScreen } from "../../hooks/useCloseScreen"
 import type { LabeledStudent } from "../../hooks/useStudents"
-import { showToast } from "../../lib/toast"
 import { DateField } from "../observations/DateField"
 import { DraftBanner } from "../observations/DraftBanner"
 import { formatStudentNames } from "../observations/formatStudentNames"
 import { SharingField } from "../observations/SharingField"
 import { StudentsField } from "../observations/StudentsField"
 import { useCapture } from "../observations/useCapture"
-import { Button, Card, FormBody, Row } from "../ui"
+import { Button, Card, FormBody, Icon, Row, Text } from "../ui"
 import { NotePhotoField } from "./NotePhotoField"
 import { NoteTextFields } from "./NoteTextFields"
 import { useNewNoteForm, type NoteTarget } from "./useNewNoteForm"
 
 interface NewNoteFormProps {
 	students: LabeledStudent[]
+	areas: string[]
 	target: NoteTarget
 	onAreaUsed: (area: string) => void
 }
 
-export function NewNoteForm({ students, target, onAreaUsed }: NewNoteFormProps): ReactNode {
+export function NewNoteForm({ students, areas, target, onAreaUsed }: NewNoteFormProps): ReactNode {
 	const closeScreen = useCloseScreen()
-	const { form, isDraftRestored, discardDraft, saveNotes, failure } = useNewNoteForm(students, target)
+	const { form, isDraftRestored, discardDraft, saveNotes, failure } = useNewNoteForm(students, areas, target)
 	const capture = useCapture((photo) => form.setValue("photo", photo))
 	const studentIds = useWatch({ control: form.control, name: "studentIds" })
 	const nextStudent = findNextStudent(students, studentIds)
-	const savedMessage = `Saved for ${formatStudentNames(students.filter(({ id }) => studentIds.includes(id)))}`
+	const selectedNames = formatStudentNames(students.filter(({ id }) => studentIds.includes(id)))
+	// Shown in the footer, because a toast would cover the text field above the keyboard.
+	const [lastSavedNames, setLastSavedNames] = useState<string | null>(null)
 	const focusText = (): void => form.setFocus("text")
 
 	function handleSave(): void {
 		saveNotes(studentIds, ({ area }) => {
 			onAreaUsed(area)
-			closeScreen(savedMessage)
+			closeScreen(`Saved for ${selectedNames}`)
 		})
 	}
 
 	function handleSaveAndNext(nextStudentId: string): void {
 		saveNotes([nextStudentId], ({ area }) => {
 			onAreaUsed(area)
-			showToast(savedMessage)
+			setLastSavedNames(selectedNames)
 			focusText()
 		})
 	}
 
 	const footer = (
 		<Row gap="sm" canWrap>
+			{lastSavedNames !== null && (
+				<Row gap="xs" justify="center" role="status" aria-live="polite" style={styles.status}>
+					<Icon name="checkmark-circle" size={16} color="success" />
+					<Text variant="label" color="success" numberOfLines={1}>{`Saved for ${lastSavedNames}`}</Text>
+				</Row>
+			)}
 			{nextStudent && (
 				<View style={styles.button}>
 					<Button
@@ -80,7 +88,11 @@ export function NewNoteForm({ students, target, onAreaUsed }: NewNoteFormProps):
 					/>
 				</Card>
 				<Card>
-					<NoteTextFields isAutoFocused={target.studentIds.length > 0} />
+					<NoteTextFields
+						areas={areas}
+						placeholder={studentIds.length > 0 ? `What did you notice about ${selectedNames}?` : undefined}
+						isAutoFocused={target.studentIds.length > 0}
+					/>
 					<SharingField students={students} />
 				</Card>
 				<Card>
@@ -92,4 +104,4 @@ export function NewNoteForm({ students, target, onAreaUsed }: NewNoteFormProps):
 	)
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } })
+const styles = StyleSheet.create({ status: { width: "100%" }, button: { flexGrow: 1 } })

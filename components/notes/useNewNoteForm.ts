@@ -33,12 +33,17 @@ interface NewNoteForm {
 	failure: Failure | null
 }
 
-export function useNewNoteForm(students: LabeledStudent[], target: NoteTarget): NewNoteForm {
+export function useNewNoteForm(students: LabeledStudent[], areas: string[], target: NoteTarget): NewNoteForm {
 	const { classId } = useCurrentClass()
 	const { context, outbox } = useSession()
 	const defaultValues = { ...target, ...EMPTY_CONTENT, date: useToday() }
 	const form = useForm<NewNoteValues>({
-		resolver: zodResolver(formSchema.extend({ studentIds: buildStudentIdsSchema(students) })),
+		resolver: zodResolver(
+			formSchema.extend({
+				studentIds: buildStudentIdsSchema(students),
+				area: z.enum(areas, "Choose a subject"),
+			}),
+		),
 		defaultValues,
 	})
 	const draft = useFormDraft(form, `note/${classId}/new`, draftSchema)

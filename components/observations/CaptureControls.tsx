@@ -33,7 +33,7 @@ export function CaptureControls({
 	function handleRemove(removedAttachment: Attachment): void {
 		showConfirmation({
 			title: `Remove this ${noun}?`,
-			message: `If you made the ${noun} in Bellpost, there is no other copy of it.`,
+			message: `If it was made in Bellpost, there is no other copy of this ${noun}.`,
 			confirmLabel: `Remove ${noun}`,
 			isDestructive: true,
 			onConfirm() {

@@ -47,7 +47,7 @@ export function StudentsField({ students, groupHint, onFirstSelection }: Student
 			<Column isFlexible aria-live="polite">
 				<Text variant={isGroup ? "strong" : "heading"}>{formatStudentNames(selectedStudents)}</Text>
 				<Text variant="detail" color="secondaryText">
-					{isGroup ? groupHint : `${students.indexOf(firstStudent) + 1} of ${students.length}`}
+					{isGroup ? groupHint : `No. ${firstStudent.number}`}
 				</Text>
 			</Column>
 			<Button

@@ -1,5 +1,5 @@
 import { capitalize } from "es-toolkit"
-import { useState } from "react"
+import { useEffect, useRef, useState } from "react"
 import { failureMessages } from "../../domain/failureMessages"
 import { toFailure } from "../../domain/failures"
 import type { Attachment } from "../../domain/media/attachment"
@@ -7,7 +7,7 @@ import type { PickedFile } from "../../domain/media/localFile"
 import type { IconName } from "../../helpers/iconName"
 import { useFilePicker, type FileSource } from "../../hooks/useFilePicker"
 import { useSession } from "../../hooks/useSession"
-import { stageAttachment } from "../../services/media/attachments"
+import { releaseAttachment, stageAttachment } from "../../services/media/attachments"
 
 export interface CaptureSource {
 	label: string
@@ -38,12 +38,23 @@ export function useCapture(onStaged: (attachment: Attachment) => void): Capture 
 	const [isStaging, setIsStaging] = useState(false)
 	const [errorMessage, setErrorMessage] = useState<string>()
 	const clearError = (): void => setErrorMessage(undefined)
+	const isMountedRef = useRef(false)
+
+	useEffect(() => {
+		isMountedRef.current = true
+		return () => {
+			isMountedRef.current = false
+		}
+	}, [])
 
 	async function stageFile(file: PickedFile | Promise<PickedFile>): Promise<void> {
 		setIsStaging(true)
 		clearError()
 		try {
-			onStaged(removeFileName(await stageAttachment(context, await file)))
+			const attachment = await stageAttachment(context, await file)
+			// Once the form has closed, nothing else would delete the staged file.
+			if (isMountedRef.current) onStaged(removeFileName(attachment))
+			else await releaseAttachment(context, attachment)
 		} catch (error) {
 			setErrorMessage(failureMessages[toFailure(error).reason])
 		}

@@ -69,8 +69,9 @@ export function EditRecordForm({
 	function handleSubmit(values: RecordEdit): void {
 		const edit = { ...values, studentIds: [...values.studentIds, ...archivedIds] }
 		const saveEdit = (): void => update.run({ classId, recordId: record.id, edit, hasAddedStudents })
-		if (record.shared && !hasAddedStudents && edit.text !== record.text) confirmAudience(edit, saveEdit)
-		else saveEdit()
+		const isSharingNewText = record.shared && !hasAddedStudents && edit.text !== record.text
+		if (!isSharingNewText) return saveEdit()
+		confirmAudience({ record: edit, onConfirm: saveEdit, onEditText: () => form.setFocus("text") })
 	}
 
 	return (

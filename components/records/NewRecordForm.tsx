@@ -80,8 +80,12 @@ export function NewRecordForm({ students, initialValues }: NewRecordFormProps): 
 	}
 
 	function handleSubmit(record: NewRecord): void {
-		if (record.shared) confirmAudience(record, () => submitForm(saveRecord))
-		else submitForm(saveRecord)
+		if (!record.shared) return submitForm(saveRecord)
+		confirmAudience({
+			record,
+			onConfirm: () => submitForm(saveRecord),
+			onEditText: () => form.setFocus("text"),
+		})
 	}
 
 	return (

@@ -47,7 +47,7 @@ export function RecordTimeline({ studentId, header, empty }: RecordTimelineProps
 
 	function renderCard(entry: TimelineEntry<ClassRecord>): ReactElement {
 		const { observation: record, students } = entry
-		const { label, icon, tone } = RECORD_KINDS[record.kind]
+		const { icon, tone } = RECORD_KINDS[record.kind]
 		const isWholeClass = students.length > 1 && students.length === rosterCount
 		return (
 			<TimelineCard
@@ -55,7 +55,6 @@ export function RecordTimeline({ studentId, header, empty }: RecordTimelineProps
 				noun="record"
 				leading={<IconBadge icon={icon} tone={tone} size={ROW_BADGE_SIZE} />}
 				title={isWholeClass ? "Whole class" : formatStudentNames(students)}
-				subtitle={label}
 				attachment={record.attachment}
 				onOpenMenu={() => handleOpenMenu(entry)}
 			/>

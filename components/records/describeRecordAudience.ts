@@ -1,6 +1,3 @@
-import { compact } from "es-toolkit"
-import type { ClassRecord } from "../../domain/records/classRecord"
-import { findMentionedStudents } from "../../domain/records/mentionedStudents"
 import type { ParentLink } from "../../domain/roster/parentLink"
 import { formatCount, formatList } from "../../helpers/formatText"
 import type { LabeledStudent } from "../../hooks/useStudents"
@@ -15,7 +12,7 @@ function describeFamily({ id, label }: LabeledStudent, links: ParentLink[] | und
 
 /** Names every family that sharing opens a record to. `links` is undefined when they cannot be loaded. */
 export function describeRecordAudience(
-	{ studentIds, text }: Pick<ClassRecord, "studentIds" | "text">,
+	studentIds: string[],
 	students: LabeledStudent[],
 	links: ParentLink[] | undefined,
 ): string {
@@ -24,12 +21,6 @@ export function describeRecordAudience(
 		.map((student) => describeFamily(student, links))
 	const archivedCount = studentIds.length - families.length
 	if (archivedCount > 0)
-		families.push(`The family of ${formatCount(archivedCount, "deleted student")}, if restored`)
-	const mentionedNames = findMentionedStudents(text, students).map((student) => student.name)
-	return compact([
-		mentionedNames.length > 0 &&
-			`Your text names ${formatList(mentionedNames)}. Every family below will read it as written.`,
-		families.map((family) => `• ${family}`).join("\n"),
-		"Families aren't shown the list of students.",
-	]).join("\n\n")
+		families.push(`The parents of ${formatCount(archivedCount, "deleted student")}, if restored`)
+	return `${families.map((family) => `• ${family}`).join("\n")}\n\nFamilies aren't shown the list of students.`
 }

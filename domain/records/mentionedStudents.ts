@@ -1,21 +1,28 @@
-import { escapeRegExp } from "es-toolkit"
+import { capitalize, escapeRegExp, upperFirst } from "es-toolkit"
 import type { Student } from "../roster/student"
 
 // Only letters that have case delimit a name: Korean and Chinese text attaches other words to it directly.
 const CASED_LETTER = String.raw`\p{Lu}\p{Ll}`
 
-function containsName(text: string, name: string): boolean {
-	return new RegExp(`(^|[^${CASED_LETTER}])${escapeRegExp(name)}($|[^${CASED_LETTER}])`, "u").test(text)
+/** A family name and a two-character given name, written without a space. */
+const UNSPACED_NAME_PATTERN = /^[\uac00-\ud7a3\u4e00-\u9fff]{3}$/
+
+/** Capitalized forms only, so that the word "will" does not match the student Will. Initials are left out. */
+function listNameForms(name: string): string[] {
+	return name
+		.normalize()
+		.split(/[\s,.]+/)
+		.filter((word) => word.length > 1)
+		.map((word) => (UNSPACED_NAME_PATTERN.test(word) ? word.slice(1) : word))
+		.flatMap((word) => [capitalize(word), upperFirst(word), word.toUpperCase()])
 }
 
-/** The students of whose name at least one word appears in `text`. Initials are ignored. */
+function containsWord(text: string, word: string): boolean {
+	return new RegExp(`(^|[^${CASED_LETTER}])${escapeRegExp(word)}($|[^${CASED_LETTER}])`, "u").test(text)
+}
+
+/** The students of whose name at least one word appears in `text`. */
 export function findMentionedStudents<Item extends Student>(text: string, students: Item[]): Item[] {
-	const normalizedText = text.normalize().toLowerCase()
-	return students.filter(({ name }) =>
-		name
-			.normalize()
-			.toLowerCase()
-			.split(/[\s,.]+/)
-			.some((word) => word.length > 1 && containsName(normalizedText, word)),
-	)
+	const normalizedText = text.normalize()
+	return students.filter(({ name }) => listNameForms(name).some((word) => containsWord(normalizedText, word)))
 }

@@ -25,9 +25,10 @@ export function NoteComposeScreen({
 	return (
 		<FormScreen title="New note">
 			{(students) =>
-				area !== undefined && lastArea.isLoaded ? (
+				areas && area !== undefined && lastArea.isLoaded ? (
 					<NewNoteForm
 						students={students}
+						areas={areas}
 						target={{ area, studentIds: studentId ? [studentId] : [] }}
 						onAreaUsed={lastArea.setValue}
 					/>

@@ -1,0 +1,54 @@
+import { buildNewRecordSchema } from "../../domain/records/classRecord"
+import { findMentionedStudents } from "../../domain/records/mentionedStudents"
+
+describe("buildNewRecordSchema", () => {
+	const schema = buildNewRecordSchema([{ id: "amara" }, { id: "ben" }])
+	const record = {
+		studentIds: ["ben"],
+		kind: "note",
+		text: "Tidied up.",
+		date: "2027-01-05",
+		attachment: null,
+		shared: false,
+	}
+
+	it.each([
+		[{ studentIds: [] }, "studentIds", "Choose a student"],
+		[{ studentIds: ["archived"] }, "studentIds", "Choose a student"],
+		[{ text: " " }, "text", "Write what happened"],
+		[{ kind: "photo" }, "attachment", "Take or choose a photo"],
+		[{ kind: "audio" }, "attachment", "Make a recording"],
+	])("rejects a record with %j", (changes, fieldName, message) => {
+		expect(schema.safeParse({ ...record, ...changes }).error.issues).toMatchObject([
+			{ path: [fieldName], message },
+		])
+	})
+
+	it("drops a student who is no longer on the roster", () => {
+		expect(schema.parse({ ...record, studentIds: ["ben", "archived"] }).studentIds).toEqual(["ben"])
+	})
+})
+
+describe("findMentionedStudents", () => {
+	it.each([
+		["Ben", "Ben's bridge held."],
+		["Ben Hale", "Built with Ben."],
+		["HALE, BEN", "Built with Ben."],
+		["ben", "Well done, BEN!"],
+		["DeShawn", "DeShawn measured it."],
+		["Zoë", "Zoë measured it.".normalize("NFD")],
+		["김민준", "민준이가 다리를 만들었어요."],
+		["Иван", "Иван построил мост."],
+	])("finds %s in %j", (name, text) => {
+		expect(findMentionedStudents(text, [{ name }, { name: "Amara" }])).toEqual([{ name }])
+	})
+
+	it.each([
+		["Ben", "Bending the paper helped."],
+		["Will", "We will try again."],
+		["Ben A.", "A strong bridge."],
+		["Leo (", "A strong bridge."],
+	])("does not find %s in %j", (name, text) => {
+		expect(findMentionedStudents(text, [{ name }])).toEqual([])
+	})
+})
