@@ -28,7 +28,7 @@ export function NoteTimeline({ header, filter, onFilterChange, onCompose }: Note
 	const { classId, canEdit } = useCurrentClass()
 	const timeline = useNoteTimeline(filter)
 	const openMenu = useObservationMenu("progressNotes")
-	const sharing = useOperation(setNoteSharing)
+	const sharing = useOperation(setNoteSharing, { isConcurrent: true })
 	const [movedNote, setMovedNote] = useState<ProgressNote | null>(null)
 
 	function handleOpenMenu(entry: TimelineEntry<ProgressNote>): void {

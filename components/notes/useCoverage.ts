@@ -6,7 +6,7 @@ import { useStudents, type LabeledStudent } from "../../hooks/useStudents"
 import { deriveResult, useSubscription, type QueryResult } from "../../hooks/useSubscription"
 import { noteWrite } from "../../services/notes/outboxWrites"
 import { observationSummariesSubscription } from "../../services/observations/summarySubscriptions"
-import { useToday } from "../observations/useToday"
+import { useToday } from "../../hooks/useToday"
 
 export type CoveredStudent = LabeledStudent & StudentCoverage
 

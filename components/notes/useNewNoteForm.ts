@@ -12,7 +12,7 @@ import type { LabeledStudent } from "../../hooks/useStudents"
 import { releaseAttachment } from "../../services/media/attachments"
 import { enqueueNote } from "../../services/notes/outboxWrites"
 import { useQueuedSubmit } from "../observations/useQueuedSubmit"
-import { useToday } from "../observations/useToday"
+import { useToday } from "../../hooks/useToday"
 
 const formSchema = noteContentSchema.extend({ studentIds: z.array(z.string()), shared: z.boolean() })
 // A draft without content is ignored, so that it cannot replace the student whom the teacher has just chosen.

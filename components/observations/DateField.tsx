@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { useController } from "react-hook-form"
 import { DateTimeField } from "../ui"
-import { useToday } from "./useToday"
+import { useToday } from "../../hooks/useToday"
 
 /** The `date` field of the enclosing form: today or earlier. */
 export function DateField(): ReactNode {

@@ -3,11 +3,12 @@ import { useSheets } from "../../hooks/useSheets"
 import { Banner } from "../ui"
 
 interface DraftBannerProps {
-	noun: "note" | "record"
+	/** What the user calls the item: "note", "article". */
+	noun: string
 	onDiscard: () => void
 }
 
-/** Says that the form holds an earlier draft, which may be about another student than the one just chosen. */
+/** Says that the form was filled from an earlier draft, and offers to discard it. */
 export function DraftBanner({ noun, onDiscard }: DraftBannerProps): ReactNode {
 	const { showConfirmation } = useSheets()
 

@@ -4,7 +4,7 @@ import { formatDayHeading } from "../../helpers/formatDate"
 import type { PagedResult } from "../../hooks/usePagedSubscription"
 import { GroupTitle, ResultList } from "../ui"
 import { isRejected, type TimelineEntry } from "./useTimeline"
-import { useToday } from "./useToday"
+import { useToday } from "../../hooks/useToday"
 
 interface TimelineProps<Item> {
 	timeline: PagedResult<TimelineEntry<Item>>

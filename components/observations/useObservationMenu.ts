@@ -24,8 +24,12 @@ export function useObservationMenu(
 	const { outbox } = useSession()
 	const { showMenu, showConfirmation } = useSheets()
 	const label = LABELS[itemCollection]
-	const restoration = useOperation(restoreObservation, { onSuccess: () => showToast(`${label} restored`) })
+	const restoration = useOperation(restoreObservation, {
+		isConcurrent: true,
+		onSuccess: () => showToast(`${label} restored`),
+	})
 	const deletion = useOperation<ObservationKey & { observation: Observation }, void>(deleteObservation, {
+		isConcurrent: true,
 		onSuccess(_output, input) {
 			// The outbox shows a newly sent item until a listener delivers it, which now cannot happen.
 			outbox.discardItem(input.itemId).catch(showFailureToast)

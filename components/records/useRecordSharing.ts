@@ -10,7 +10,7 @@ export function useRecordSharing(): (record: ClassRecord, shared: boolean) => vo
 	const navigation = useNavigation()
 	const { classId } = useCurrentClass()
 	const confirmAudience = useAudienceConfirmation()
-	const sharing = useOperation(setRecordSharing)
+	const sharing = useOperation(setRecordSharing, { isConcurrent: true })
 
 	return (record, shared) => {
 		const scope = { classId, recordId: record.id }

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { FormScreen } from "../../components/observations/FormScreen"
-import { useToday } from "../../components/observations/useToday"
+import { useToday } from "../../hooks/useToday"
 import { NewRecordForm } from "../../components/records/NewRecordForm"
 import { recordKindSchema } from "../../domain/records/classRecord"
 import type { ClassScope } from "../../domain/schemas"
