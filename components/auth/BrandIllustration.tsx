@@ -4,6 +4,7 @@ import Svg, { Path } from "react-native-svg"
 import { BELL_PATH } from "../../helpers/bellPath"
 import { theme } from "../../helpers/theme"
 import { IconBadge } from "../ui"
+import { Emblem } from "./Emblem"
 
 const BADGES = [
 	{ icon: "create", tone: "violet", size: 54, position: { top: 20, left: 0 } },
@@ -15,14 +16,12 @@ const BADGES = [
 /** The Bellpost mark, surrounded by the icons of its main features. */
 export function BrandIllustration(): ReactNode {
 	return (
-		<View aria-hidden style={[styles.centered, styles.frame]}>
-			<View style={[styles.centered, styles.halo]}>
-				<View style={[styles.centered, styles.tile]}>
-					<Svg width={68} height={68} viewBox="0 0 100 100">
-						<Path d={BELL_PATH} fill={theme.colors.inverseText} />
-					</Svg>
-				</View>
-			</View>
+		<View aria-hidden style={styles.frame}>
+			<Emblem size={176} tileColor="primary" haloColor="primaryHalo">
+				<Svg width={68} height={68} viewBox="0 0 100 100">
+					<Path d={BELL_PATH} fill={theme.colors.inverseText} />
+				</Svg>
+			</Emblem>
 			{BADGES.map(({ position, ...badge }) => (
 				<View key={badge.icon} style={[styles.badge, position]}>
 					<IconBadge {...badge} />
@@ -33,20 +32,6 @@ export function BrandIllustration(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	centered: { alignItems: "center", justifyContent: "center" },
-	frame: { width: 284, height: 196, alignSelf: "center" },
-	halo: {
-		width: 176,
-		height: 176,
-		borderRadius: theme.radius.pill,
-		backgroundColor: theme.colors.primaryHalo,
-	},
-	tile: {
-		width: 120,
-		height: 120,
-		borderRadius: 40,
-		backgroundColor: theme.colors.primary,
-		transform: [{ rotate: "-8deg" }],
-	},
+	frame: { width: 284, height: 196, alignSelf: "center", alignItems: "center", justifyContent: "center" },
 	badge: { position: "absolute" },
 })

@@ -34,7 +34,7 @@ export function ProviderButton({ provider, isLoading, isDisabled, onPress }: Pro
 			) : (
 				<Icon name={icon} color={foreground} />
 			)}
-			<Text variant="strong" color={foreground} isCentered style={styles.label}>
+			<Text variant="strong" color={foreground} isCentered>
 				{label}
 			</Text>
 		</Touchable>
@@ -45,6 +45,8 @@ const styles = StyleSheet.create({
 	button: {
 		flexDirection: "row",
 		alignItems: "center",
+		justifyContent: "center",
+		gap: theme.spacing.sm,
 		minHeight: 52,
 		paddingHorizontal: theme.spacing.lg,
 		paddingVertical: theme.spacing.sm,
@@ -54,5 +56,4 @@ const styles = StyleSheet.create({
 	},
 	outlined: { borderColor: theme.colors.inputBorder },
 	disabled: { opacity: theme.opacity.disabled },
-	label: { flex: 1 },
 })

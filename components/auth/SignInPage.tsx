@@ -5,8 +5,9 @@ import { getFailureMessage } from "../../domain/failures"
 import type { IconName } from "../../helpers/iconName"
 import type { Tone } from "../../helpers/theme"
 import { useIsOnline } from "../../hooks/useStore"
-import { Banner, Column, IconBadge, PageScroll, Text } from "../ui"
+import { Banner, Column, Icon, PageScroll, Text } from "../ui"
 import { DataHandlingLink } from "./DataHandlingLink"
+import { Emblem } from "./Emblem"
 import { ProviderButton } from "./ProviderButton"
 import { useSignIn } from "./useSignIn"
 
@@ -36,7 +37,9 @@ export function SignInPage({
 		<PageScroll>
 			<Column gap="xl" justify="center" style={styles.content}>
 				<Column gap="md" align="center">
-					<IconBadge icon={icon} tone={tone} size={96} />
+					<Emblem size={128} tileColor={tone} haloColor="surface">
+						<Icon name={icon} size={44} color="inverseText" />
+					</Emblem>
 					<Text role="heading" variant="title" isCentered>
 						{heading}
 					</Text>
@@ -75,5 +78,5 @@ export function SignInPage({
 }
 
 const styles = StyleSheet.create({
-	content: { flexGrow: 1, width: "100%", maxWidth: 400, alignSelf: "center" },
+	content: { flexGrow: 1, width: "100%", maxWidth: 344, alignSelf: "center" },
 })

@@ -11,7 +11,7 @@ interface ProfileCardProps {
 }
 
 export function ProfileCard({ profile, onPress }: ProfileCardProps): ReactNode {
-	const description = `${ROLE_LABELS[profile.role]} · Signed in with ${PROVIDER_BRANDS[profile.authProvider].name}`
+	const description = `${ROLE_LABELS[profile.role]} · ${PROVIDER_BRANDS[profile.authProvider].accountLabel}`
 	return (
 		<Card accessibilityLabel={`Edit profile: ${profile.displayName}, ${description}`} onPress={onPress}>
 			<Row gap="md">

@@ -22,14 +22,14 @@ export const OPTIONAL_PERMISSIONS: OptionalPermission[] = [
 	{
 		name: "camera",
 		title: "Camera",
-		purpose: "To take a photo or video to send or attach.",
+		purpose: "To take photos and videos.",
 		icon: "camera",
 		tone: "blue",
 	},
 	{
 		name: "microphone",
 		title: "Microphone",
-		purpose: "For voice calls, and recordings that you start.",
+		purpose: "For voice calls and recordings.",
 		icon: "mic",
 		tone: "violet",
 	},

@@ -9,10 +9,10 @@ export function TeacherSignInScreen(): ReactNode {
 				icon="school"
 				tone="violet"
 				heading="Use your school account"
-				description="Sign in with the education account your school gave you, then create your class and invite its parents."
+				description="Sign in with the account your school gave you, then create a class and invite parents."
 				providers={["education"]}
 				footnote="Your school confirms that you're a teacher. Bellpost never sees your password."
-				failureHint="Check that you're using your teacher account. Student accounts can't sign in."
+				failureHint="Check your connection, and that you're using a teacher account."
 			/>
 		</Screen>
 	)

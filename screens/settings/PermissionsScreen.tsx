@@ -2,8 +2,11 @@ import type { ReactNode } from "react"
 import { OPTIONAL_PERMISSIONS } from "../../components/settings/optionalPermissions"
 import { PermissionCard } from "../../components/settings/PermissionCard"
 import { usePermissionStatuses } from "../../components/settings/usePermissionStatuses"
-import { Banner, PageScroll, Screen, Text } from "../../components/ui"
+import { Banner, PageScroll, Screen } from "../../components/ui"
 import { useDependencies } from "../../hooks/useDependencies"
+
+const INTRODUCTION = "Bellpost asks when a feature first needs one. Saying no turns off only that feature."
+const BROWSER_HINT = "To change one, open the site settings beside your browser's address bar."
 
 export function PermissionsScreen(): ReactNode {
 	const { openSettings } = useDependencies().permissions
@@ -15,16 +18,11 @@ export function PermissionsScreen(): ReactNode {
 					tone="blue"
 					icon="shield-checkmark"
 					title="All of these are optional"
-					message="Bellpost asks when a feature first needs one. Saying no turns off only that feature."
+					message={openSettings ? INTRODUCTION : `${INTRODUCTION} ${BROWSER_HINT}`}
 				/>
 				{OPTIONAL_PERMISSIONS.map((permission) => (
 					<PermissionCard key={permission.name} permission={permission} status={statuses[permission.name]} />
 				))}
-				{!openSettings && (
-					<Text variant="detail" color="secondaryText" isCentered>
-						To change a permission, open the site settings beside your browser's address bar.
-					</Text>
-				)}
 			</PageScroll>
 		</Screen>
 	)
