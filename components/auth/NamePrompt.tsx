@@ -8,7 +8,8 @@ import { showFailureToast } from "../../lib/toast"
 import { profileSubscription } from "../../services/auth/profile"
 import { endSession } from "../../services/auth/session"
 import { NameForm } from "../settings/NameForm"
-import { Button, Column, IconBadge, Row, Text } from "../ui"
+import { Button, Column, Icon, Row, Text } from "../ui"
+import { Emblem } from "./Emblem"
 
 /** Covers the app until an account whose provider shared no name has entered one. */
 export function NamePrompt(): ReactNode {
@@ -24,7 +25,9 @@ export function NamePrompt(): ReactNode {
 				<Button label="Sign out" variant="text" isCompact onPress={handleSignOut} />
 			</Row>
 			<Column gap="md" align="center" style={styles.introduction}>
-				<IconBadge icon="happy" tone="primary" size={96} />
+				<Emblem size={112} tileColor="primary" haloColor="surface">
+					<Icon name="happy" size={40} color="inverseText" />
+				</Emblem>
 				<Text role="heading" variant="title" isCentered>
 					What's your name?
 				</Text>

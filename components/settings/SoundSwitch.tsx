@@ -4,7 +4,7 @@ import { updateProfile } from "../../services/auth/profile"
 import { SwitchRow } from "../ui"
 
 export function SoundSwitch({ isOn }: { isOn: boolean }): ReactNode {
-	const save = useOperation(updateProfile)
+	const save = useOperation(updateProfile, { isConcurrent: true })
 	return (
 		<SwitchRow
 			label="Notification sound"
