@@ -2,10 +2,22 @@ import { useNavigation } from "@react-navigation/native"
 import { useMemo, type ReactNode } from "react"
 import { formatClassName } from "../../domain/classes/schoolClass"
 import { CurrentClassContext, type CurrentClass } from "../../hooks/useCurrentClass"
+import { useSession } from "../../hooks/useSession"
 import { useIsOnline } from "../../hooks/useStore"
 import { useSubscription } from "../../hooks/useSubscription"
 import { classSubscription, membershipsSubscription } from "../../services/classes/classSubscriptions"
 import { EmptyState, PageScroll, PendingState, Screen } from "../ui"
+
+const NO_ACCESS_TEXT = {
+	teacher: {
+		title: "You don't teach this class",
+		message: "It may have been transferred to another teacher.",
+	},
+	parent: {
+		title: "You're not in this class",
+		message: "Ask the teacher for an invite code if you should be.",
+	},
+}
 
 interface ClassProviderProps {
 	classId: string
@@ -15,6 +27,7 @@ interface ClassProviderProps {
 /** Supplies `useCurrentClass` to a class's screen, and replaces the screen when the membership ends. */
 export function ClassProvider({ classId, children }: ClassProviderProps): ReactNode {
 	const navigation = useNavigation()
+	const { role } = useSession()
 	const isOnline = useIsOnline()
 	const memberships = useSubscription(membershipsSubscription, {})
 	const membership = memberships.data?.find((candidate) => candidate.classId === classId)
@@ -46,8 +59,8 @@ export function ClassProvider({ classId, children }: ClassProviderProps): ReactN
 					<EmptyState
 						icon="lock-closed"
 						tone="blue"
-						title="You're not in this class"
-						message="Ask the teacher for an invite code if you should be."
+						{...NO_ACCESS_TEXT[role]}
+
 						action={{
 							label: "My classes",
 							onPress: () => navigation.navigate("ClassList", undefined, { pop: true }),
