@@ -48,7 +48,7 @@ export const READY_TEMPLATES: CorrespondenceTemplate[] = [
 	{
 		id: "photo-consent",
 		name: "Photo consent",
-		description: "Where photos of each child may appear",
+		description: "Where photos may appear",
 		content: {
 			type: "survey",
 			title: "Photo consent",
@@ -82,9 +82,9 @@ export const READY_TEMPLATES: CorrespondenceTemplate[] = [
 			body: "Choose the clubs your child would like to join. Seats go in the order that applications arrive.",
 			signatureRequired: true,
 			courses: [
-				buildCourse("art", "Art studio", "Mondays, 3:00 to 4:00 PM"),
-				buildCourse("soccer", "Soccer", "Wednesdays, 3:00 to 4:00 PM"),
-				buildCourse("coding", "Coding", "Thursdays, 3:00 to 4:00 PM"),
+				buildCourse("art", "Art studio", "Mondays, 3–4 PM"),
+				buildCourse("soccer", "Soccer", "Wednesdays, 3–4 PM"),
+				buildCourse("coding", "Coding", "Thursdays, 3–4 PM"),
 			],
 			questions: [
 				buildChoiceQuestion("pickup", "How will your child get home?", [
@@ -112,7 +112,7 @@ export const BLANK_TEMPLATES: CorrespondenceTemplate[] = [
 	{
 		id: "afterschool",
 		name: "After-school",
-		description: "Families apply for classes with limited seats",
+		description: "Classes with limited seats",
 		content: { type: "afterschool", courses: [buildCourse("first", "", "")] },
 	},
 ]

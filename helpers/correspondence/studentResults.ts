@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit"
 import type { Correspondence } from "../../domain/correspondence/correspondence"
 import {
 	EMPTY_SUBMISSION,
@@ -64,6 +65,15 @@ export function listResultWarnings({ response }: StudentResult): string[] {
 		...(haveParentsAnsweredDifferently(response) ? ["Parents answered differently"] : []),
 		...(response.isConfirmed ? [] : ["Parent not confirmed"]),
 	]
+}
+
+export function listClassWarnings(results: StudentResult[]): { warning: string; studentLabels: string[] }[] {
+	return uniq(results.flatMap(listResultWarnings)).map((warning) => ({
+		warning,
+		studentLabels: results
+			.filter((result) => listResultWarnings(result).includes(warning))
+			.map(({ student }) => student.label),
+	}))
 }
 
 /** A header row, then one row for each result. */

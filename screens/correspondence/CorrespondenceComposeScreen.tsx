@@ -1,7 +1,8 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import { useMemo, type ReactNode } from "react"
+import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { CorrespondenceEditor } from "../../components/correspondence/editor/CorrespondenceEditor"
-import { ResultView, Screen } from "../../components/ui"
+import { ResultView } from "../../components/ui"
 import { buildTemplateContent, findTemplate } from "../../domain/correspondence/templates"
 import type { ClassScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
@@ -10,14 +11,14 @@ export function CorrespondenceComposeScreen({
 	route,
 }: StaticScreenProps<ClassScope & { templateId: string }>): ReactNode {
 	const { templateId } = route.params
-	const { className, timeZone } = useCurrentClass()
+	const { timeZone } = useCurrentClass()
 	const template = findTemplate(templateId)
 	const content = useMemo(
 		() => (template ? buildTemplateContent(template, Date.now(), timeZone) : null),
 		[template, timeZone],
 	)
 	return (
-		<Screen title={template?.name ?? "New form"} subtitle={`New form · ${className}`}>
+		<TeacherScreen title={template?.name ?? "New form"}>
 			<ResultView result={{ data: content, failure: null }}>
 				{(data) => (
 					<CorrespondenceEditor
@@ -28,6 +29,6 @@ export function CorrespondenceComposeScreen({
 					/>
 				)}
 			</ResultView>
-		</Screen>
+		</TeacherScreen>
 	)
 }

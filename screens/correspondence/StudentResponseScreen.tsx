@@ -49,7 +49,11 @@ function StudentAnswer({ form, result }: { form: Correspondence; result: Student
 			{current?.kind === "paper" && canRecord && (
 				<WithdrawButton key={current.id} revision={current} studentName={label} />
 			)}
-			<RevisionList title="History" revisions={revisions.data.filter((revision) => revision !== current)} />
+			<RevisionList
+				title="History"
+				form={form}
+				revisions={revisions.data.filter((revision) => revision !== current)}
+			/>
 		</>
 	)
 }

@@ -9,6 +9,7 @@ import {
 	studentSubmissionsSchema,
 	submissionSummarySchema,
 } from "../../domain/correspondence/submissionStatus"
+import { getAttachmentFileIds } from "../../domain/media/attachment"
 import type { ClassScope } from "../../domain/schemas"
 import { getClassCollection, getClassDocument } from "../references"
 import {
@@ -42,6 +43,7 @@ export const formSubscription = defineDocumentSubscription(
 	correspondenceSchema,
 	(context, { classId, correspondenceId }: CorrespondenceScope) =>
 		getClassDocument(context, classId, "correspondence", correspondenceId),
+	{ getFileIds: (form) => form?.attachments.flatMap(getAttachmentFileIds) ?? [] },
 )
 
 /** For the teacher. */

@@ -77,6 +77,7 @@ export function ChildResponse({
 	const history = (
 		<RevisionList
 			title="Your earlier answers"
+			form={form}
 			revisions={revisions.data.filter((revision) => revision !== current)}
 		/>
 	)
@@ -104,7 +105,7 @@ export function ChildResponse({
 			{children}
 			{isClosed && (
 				<Banner
-					tone={status ? "neutral" : "warning"}
+					tone={status ? "blue" : "warning"}
 					icon="lock-closed"
 					title="This form is closed"
 					message={`Message the teacher if you ${status ? "need to change the" : "still need to"} answer.`}
@@ -114,7 +115,12 @@ export function ChildResponse({
 			{current && <Receipt form={form} studentName={student.label} revision={current} isCurrent />}
 			{current && !isClosed && (
 				<>
-					<Button label="Change answer" icon="pencil" onPress={() => setEditedRevisionId(current.id)} />
+					<Button
+						label="Change answer"
+						icon="pencil"
+						variant="secondary"
+						onPress={() => setEditedRevisionId(current.id)}
+					/>
 					<WithdrawButton key={current.id} revision={current} studentName={student.label} />
 				</>
 			)}

@@ -10,7 +10,7 @@ import { useFormDraft } from "../../../hooks/useFormDraft"
 import { useOperation } from "../../../hooks/useOperation"
 import { createId } from "../../../lib/createId"
 import { saveCorrespondence } from "../../../services/correspondence/correspondenceOperations"
-import { Banner, Button, Column, FormBody, OnlineButton, SegmentedControl } from "../../ui"
+import { Banner, Button, Column, FormBody, OnlineButton, Row, SegmentedControl } from "../../ui"
 import { FormPreview } from "../answer/FormPreview"
 import { EditorFields } from "./EditorFields"
 import {
@@ -88,21 +88,22 @@ export function CorrespondenceEditor({
 		<FormBody
 			failure={save.failure}
 			footer={
-				<>
-					<OnlineButton
-						label="Publish"
-						offlineAction="publish"
-						isLoading={save.isPending}
-						onPress={() => saveForm(true)}
-					/>
+				<Row gap="sm" align="flex-end">
 					<Button
-						label="Save as draft"
-						variant="text"
-						isCompact
+						label="Save draft"
+						variant="secondary"
 						isDisabled={save.isPending}
 						onPress={() => saveForm(false)}
 					/>
-				</>
+					<Column isFlexible>
+						<OnlineButton
+							label="Publish"
+							offlineAction="publish"
+							isLoading={save.isPending}
+							onPress={() => saveForm(true)}
+						/>
+					</Column>
+				</Row>
 			}
 		>
 			<SegmentedControl segments={MODES} value={mode} onChange={setMode} />

@@ -38,7 +38,7 @@ export function CourseListEditor(): ReactNode {
 						name={`courses.${index}.schedule`}
 						label="Schedule"
 						isOptional
-						placeholder="Tuesdays, 3:00 to 4:00 PM"
+						placeholder="Tuesdays, 3–4 PM"
 					/>
 					<Controller
 						control={control}

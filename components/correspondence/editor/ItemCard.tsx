@@ -24,14 +24,25 @@ export function ItemCard({
 	onRemove,
 	children,
 }: ItemCardProps): ReactNode {
-	const { showMenu } = useSheets()
+	const { showMenu, showConfirmation } = useSheets()
 	const title = `${noun} ${index + 1}`
+
+	function confirmRemoval(): void {
+		showConfirmation({
+			title: `Remove ${title.toLowerCase()}?`,
+			message: "What you typed in it is lost.",
+			confirmLabel: `Remove ${noun.toLowerCase()}`,
+			isDestructive: true,
+			onConfirm: () => onRemove(index),
+		})
+	}
+
 	const actions: SheetAction[] = []
 	if (index > 0) actions.push({ label: "Move up", icon: "arrow-up", onPress: () => onMove(index, index - 1) })
 	if (index < itemCount - 1)
 		actions.push({ label: "Move down", icon: "arrow-down", onPress: () => onMove(index, index + 1) })
 	if (itemCount > minItemCount)
-		actions.push({ label: "Remove", icon: "trash", isDestructive: true, onPress: () => onRemove(index) })
+		actions.push({ label: "Remove", icon: "trash", isDestructive: true, onPress: confirmRemoval })
 
 	return (
 		<Card>

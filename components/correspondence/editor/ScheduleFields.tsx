@@ -41,7 +41,7 @@ export function ScheduleFields({ type }: { type: CorrespondenceType }): ReactNod
 			<DateTimeField
 				label="Due date"
 				mode="datetime"
-				hint="Families who haven't answered are reminded a day before."
+				hint="A reminder goes out the day before."
 				value={toLocalDateTime(due.field.value, timeZone)}
 				error={due.fieldState.error?.message}
 				focusRef={due.field.ref}

@@ -53,7 +53,7 @@ export function SlotListEditor({ name, publishedSlots }: SlotListEditorProps): R
 								onPress={() => removeSlots(slots)}
 							/>
 						</Row>
-						<Row gap="xs" canWrap>
+						<Row gap="sm" canWrap>
 							{slots.map((slot) => (
 								<Chip
 									key={slot.id}

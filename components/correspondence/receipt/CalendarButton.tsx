@@ -36,7 +36,7 @@ export function CalendarButton({ form, slot, studentId, studentName }: CalendarB
 		<Button
 			label="Add to calendar"
 			icon="calendar-outline"
-			variant="secondary"
+
 			isCompact
 			onPress={() => void shareEvent().catch(showFailureToast)}
 		/>

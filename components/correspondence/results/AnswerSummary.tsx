@@ -66,7 +66,7 @@ function SummaryCard({ title, children }: { title: string; children: ReactNode }
 	)
 }
 
-function TextAnswers({
+function TextAnswerList({
 	question,
 	results,
 }: Pick<ResultsProps, "results"> & { question: Question }): ReactNode {
@@ -129,26 +129,38 @@ function BookingSummary({ form, results }: ResultsProps): ReactNode {
 	)
 }
 
+export function TextAnswers({ form, results }: ResultsProps): ReactNode {
+	return form.questions
+		.filter(({ kind }) => kind === "text")
+		.map((question) => (
+			<SummaryCard key={question.id} title={question.prompt}>
+				<TextAnswerList question={question} results={results} />
+			</SummaryCard>
+		))
+}
+
+/** The bookings and the choice questions, as bars. */
 export function AnswerSummary({ form, results }: ResultsProps): ReactNode {
 	const submittedCount = results.filter(({ response }) => response).length
 	return (
 		<>
 			{form.type !== "survey" && <BookingSummary form={form} results={results} />}
-			{form.questions.map((question) => (
-				<SummaryCard key={question.id} title={question.prompt}>
-					{question.kind === "text" && <TextAnswers question={question} results={results} />}
-					{question.options.map((option) => (
-						<SummaryBar
-							key={option}
-							label={option}
-							entries={findStudentLabels(results, (response) =>
-								getAnswerValues(response, question.id).includes(option),
-							)}
-							total={submittedCount}
-						/>
-					))}
-				</SummaryCard>
-			))}
+			{form.questions
+				.filter(({ kind }) => kind !== "text")
+				.map((question) => (
+					<SummaryCard key={question.id} title={question.prompt}>
+						{question.options.map((option) => (
+							<SummaryBar
+								key={option}
+								label={option}
+								entries={findStudentLabels(results, (response) =>
+									getAnswerValues(response, question.id).includes(option),
+								)}
+								total={submittedCount}
+							/>
+						))}
+					</SummaryCard>
+				))}
 		</>
 	)
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react"
-import { listResultWarnings } from "../../../helpers/correspondence/studentResults"
+import { listClassWarnings } from "../../../helpers/correspondence/studentResults"
 import { useCurrentClass } from "../../../hooks/useCurrentClass"
-import { GroupTitle, PageScroll, PendingState, ResultView, Row, Screen, SegmentedControl } from "../../ui"
+import { Banner, PageScroll, PendingState, ResultView, Row, Screen, SegmentedControl } from "../../ui"
 import { useCorrespondence, useStudentResults } from "../useCorrespondence"
-import { AnswerSummary } from "./AnswerSummary"
+import { AnswerSummary, TextAnswers } from "./AnswerSummary"
 import { ExportButton } from "./ExportButton"
 import { FormMenuButton } from "./FormMenuButton"
 import { NotSubmittedCard } from "./NotSubmittedCard"
@@ -20,17 +20,23 @@ const VIEWS = [
 
 function ResultViews({ form, results }: ResultsProps): ReactNode {
 	const [view, setView] = useState<"summary" | "students" | "table">("summary")
-	const flaggedResults = results.filter((result) => listResultWarnings(result).length > 0)
 	return (
 		<>
 			<ProgressCard form={form} results={results} />
 			<SegmentedControl segments={VIEWS} value={view} onChange={setView} />
 			{view === "summary" && (
 				<>
+					{listClassWarnings(results).map(({ warning, studentLabels }) => (
+						<Banner
+							key={warning}
+							title={warning}
+							message={studentLabels.join(", ")}
+							action={{ label: "View", onPress: () => setView("students") }}
+						/>
+					))}
 					<AnswerSummary form={form} results={results} />
 					<NotSubmittedCard form={form} results={results} />
-					{flaggedResults.length > 0 && <GroupTitle title="To check" />}
-					<StudentResultList form={form} results={flaggedResults} />
+					<TextAnswers form={form} results={results} />
 				</>
 			)}
 			{view === "students" && <StudentResultList form={form} results={results} />}

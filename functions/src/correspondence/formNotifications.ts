@@ -20,11 +20,18 @@ export function sendFormNotification(
 	return sendNotifications(recipientIds, { ...content, classId, senderId: null, channel: "notices", path })
 }
 
+interface ParentNotification {
+	id: string
+	heading: string
+	/** Also notifies the families who answered that they take no slot or course. */
+	includesDeclined?: boolean
+}
+
 /** Notifies each parent who has yet to answer for an active student. Resolves with their count. */
 export async function notifyUnansweredParents(
 	classId: string,
 	form: Correspondence,
-	{ id, heading }: { id: string; heading: string },
+	{ id, heading, includesDeclined = false }: ParentNotification,
 ): Promise<number> {
 	const [schoolClass, students, links, responses] = await Promise.all([
 		readDocument(schoolClassSchema, getClassRef(classId)),
@@ -37,7 +44,9 @@ export async function notifyUnansweredParents(
 	)
 	const unansweredLinks = findUnansweredLinks(
 		activeLinks,
-		parseDocuments(correspondenceResponseSchema, responses),
+		parseDocuments(correspondenceResponseSchema, responses).filter(
+			({ isDeclined }) => !(includesDeclined && isDeclined),
+		),
 	)
 	const parentIds = uniq(unansweredLinks.map((link) => link.parentId))
 	const title = `${heading} · ${formatClassName(schoolClass.name)}`

@@ -23,11 +23,13 @@ import { getCorrespondenceRef, getSubmissionSummaryRef } from "./references"
 import { parseOptionalDocument, retryOnConflict } from "./responseCommit"
 import { serializeCorrespondence } from "./storedDocuments"
 
+function countBookableUnits({ slots, courses }: Correspondence): number {
+	return slots.length + sumBy(courses, (course) => course.capacity)
+}
+
 /** Differs between two states of a form when an amendment changed something that parents see. */
-function getAmendmentKey({ opensAt, dueAt, slots, courses }: Correspondence): string {
-	return [opensAt ?? 0, dueAt, slots.length, sumBy(courses, (course) => course.capacity)]
-		.map(Math.floor)
-		.join("_")
+function getAmendmentKey(form: Correspondence): string {
+	return [form.opensAt ?? 0, form.dueAt, countBookableUnits(form)].map(Math.floor).join("_")
 }
 
 /** Moves the dates, adds slots and raises capacities. With `isReopening`, it also opens a closed form. */
@@ -47,6 +49,7 @@ export const amendCorrespondence = defineCallable(amendCorrespondenceSchema, asy
 		await notifyUnansweredParents(input.classId, form, {
 			id: `form-amended_${form.id}_${getAmendmentKey(form)}`,
 			heading: input.isReopening ? "Form reopened" : "Form updated",
+			includesDeclined: countBookableUnits(form) > countBookableUnits(previous),
 		})
 	})
 })

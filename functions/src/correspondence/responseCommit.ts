@@ -65,15 +65,18 @@ export async function readResponseState(
 }
 
 /**
- * Appends `revision` and moves the bookings. The batch fails if the form or response changed after `state`
+ * Appends `newRevision` and moves the bookings. The batch fails if the form or response changed after `state`
  * was read. A write that changes nothing keeps the update time, so answers to a survey do not conflict.
  */
 export function buildRevisionBatch(
 	state: ResponseState,
-	revision: ResponseRevision,
+	newRevision: ResponseRevision,
 	isConfirmed: boolean,
 ): WriteBatch {
 	const { classId, form, formSnapshot, responseSnapshot } = state
+	// Readers order revisions by createdAt, and the clocks of two instances can differ.
+	const createdAt = Math.max(newRevision.createdAt, (state.response?.submittedAt ?? 0) + 1)
+	const revision = { ...newRevision, createdAt }
 	const response = applyRevision(form, state.response, revision, isConfirmed)
 	const bookings = pick(serializeCorrespondence(moveBookings(form, state.response, revision)), [
 		"slots",
