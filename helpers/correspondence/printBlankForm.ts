@@ -36,7 +36,7 @@ function renderBlanks(labels: string[]): TrustedHtml {
 }
 
 function renderQuestion({ kind, prompt, options, isRequired }: Question, index: number): TrustedHtml {
-	const instruction = { single: "Tick one.", multi: "Tick all that apply.", text: "" }[kind]
+	const instruction = { single: "Check one.", multi: "Check all that apply.", text: "" }[kind]
 	return html`<div class="unbroken">
 		<h2>${index + 1}. ${prompt} <span class="secondary">${instruction} ${!isRequired && "Optional."}</span></h2>
 		${kind === "text" ? html`<div class="line"></div><div class="line"></div>` : options.map(renderChoice)}
@@ -51,7 +51,7 @@ function renderFreeSlots({ form, schoolClass: { timeZone } }: PrintContext, nowM
 			<td><div class="times">${slots.map((slot) => renderChoice(formatTime(slot.startAt, timeZone)))}</div></td>
 		</tr>`,
 	)
-	return html`<h2>Time <span class="secondary">Tick every time that suits you. The teacher will confirm one.</span></h2>
+	return html`<h2>Time <span class="secondary">Check every time that suits you. The teacher will confirm one.</span></h2>
 		<table>${rows}</table>
 		${renderChoice(DECLINED_SLOT_LABEL)}`
 }
@@ -60,7 +60,7 @@ function renderCourses({ form }: PrintContext): TrustedHtml {
 	const choices = form.courses.map(({ name, schedule, taken, capacity }) =>
 		renderChoice(html`${name}${taken >= capacity && " (full)"} <span class="secondary">${schedule}</span>`),
 	)
-	return html`<h2>Classes <span class="secondary">Tick each one to apply for. Seats are limited.</span></h2>
+	return html`<h2>Classes <span class="secondary">Check each one to apply for. Seats are limited.</span></h2>
 		${choices} ${renderChoice(DECLINED_COURSES_LABEL)}`
 }
 

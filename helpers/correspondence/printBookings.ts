@@ -62,7 +62,7 @@ export function buildSchedulePdf(context: PrintContext, results: StudentResult[]
 				results.find(({ response }) => response?.slotId === slot.id),
 			]),
 		)
-		return html`<h2>${parseWallClock(date).format("dddd, MMM D, YYYY")}</h2>${table}`
+		return html`<div class="unbroken"><h2>${parseWallClock(date).format("dddd, MMM D, YYYY")}</h2>${table}</div>`
 	})
 	const page = [
 		renderHeader(context, "Consultation schedule"),

@@ -78,7 +78,7 @@ export function buildReceiptPdf(
 		renderFormText(context.form),
 		html`<h2>Answer</h2>`,
 		renderRevision(context, revision, isCurrent),
-		html`<p class="secondary">The SHA-256 code is calculated from this form and these answers. The teacher's copy has the same code.</p>`,
+		html`<p class="secondary">The SHA-256 code covers this form and these answers. The teacher's copy matches it.</p>`,
 	]
 	return buildPdfDocument(context, label, [page], STYLES)
 }
@@ -99,7 +99,7 @@ function renderHistory(
 				</h2>
 				${renderRevision(context, latest, true)}
 			</div>
-			${earlier.map((revision) => renderRevision(context, revision, false))}`
+			${earlier.map((revision) => html`<div class="unbroken"><p class="secondary">Earlier, for ${result.student.label}</p>${renderRevision(context, revision, false)}</div>`)}`
 	)
 }
 

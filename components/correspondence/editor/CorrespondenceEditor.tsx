@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from "react"
 import { FormProvider, useForm, useWatch } from "react-hook-form"
 import { StyleSheet } from "react-native"
 import type { CorrespondenceContent } from "../../../domain/correspondence/correspondence"
+import { normalizeContent } from "../../../domain/correspondence/correspondenceInput"
 import { useAttachmentUploads } from "../../../hooks/useAttachmentUploads"
 import { useCloseScreen } from "../../../hooks/useCloseScreen"
 import { useCurrentClass } from "../../../hooks/useCurrentClass"
@@ -10,7 +11,8 @@ import { useFormDraft } from "../../../hooks/useFormDraft"
 import { useOperation } from "../../../hooks/useOperation"
 import { createId } from "../../../lib/createId"
 import { saveCorrespondence } from "../../../services/correspondence/correspondenceOperations"
-import { Banner, Button, Column, FormBody, OnlineButton, Row, SegmentedControl } from "../../ui"
+import { RestoredDraftBanner } from "../../operator/RestoredDraftBanner"
+import { Button, Column, FormBody, OnlineButton, Row, SegmentedControl } from "../../ui"
 import { FormPreview } from "../answer/FormPreview"
 import { EditorFields } from "./EditorFields"
 import {
@@ -46,8 +48,13 @@ export function CorrespondenceEditor({
 	)
 	const isPublishingRef = useRef(false)
 	const form = useForm<EditorValues>({
-		resolver: (...parameters) =>
-			zodResolver(isPublishingRef.current ? publicationValuesSchema : draftValuesSchema)(...parameters),
+		// Normalizing first drops hidden fields, such as a text question's options, whose errors nobody could see.
+		resolver: (values, context, options) =>
+			zodResolver(isPublishingRef.current ? publicationValuesSchema : draftValuesSchema)(
+				{ ...values, ...normalizeContent(values) },
+				context,
+				options,
+			),
 		defaultValues,
 	})
 	const draft = useFormDraft(form, `correspondence/${classId}/${storageName}`, editorValuesSchema)
@@ -80,8 +87,8 @@ export function CorrespondenceEditor({
 
 	function discardChanges(): void {
 		setMode("edit")
+		uploads.releaseFiles()
 		form.reset(defaultValues)
-		draft.clearDraft()
 	}
 
 	return (
@@ -107,14 +114,7 @@ export function CorrespondenceEditor({
 			}
 		>
 			<SegmentedControl segments={MODES} value={mode} onChange={setMode} />
-			{draft.isRestored && (
-				<Banner
-					tone="blue"
-					icon="save"
-					title="Your unsaved changes are back"
-					action={{ label: "Discard", onPress: discardChanges }}
-				/>
-			)}
+			<RestoredDraftBanner draft={draft} onReset={discardChanges} />
 			{mode === "preview" && <FormPreview form={form.getValues()} />}
 			{/* The fields stay mounted in the preview, so that a failed publication can scroll to its error. */}
 			<Column gap="md" style={mode === "preview" && styles.hidden}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
 import { useController, useFormContext, useWatch } from "react-hook-form"
+import type { Question } from "../../../domain/correspondence/correspondence"
 import { MAX_OPTION_COUNT, MIN_OPTION_COUNT } from "../../../domain/correspondence/correspondenceInput"
 import { Button, Column, FormTextField, IconButton, Row, SegmentedControl, SwitchRow } from "../../ui"
 import type { EditorValues } from "./editorValues"
@@ -62,9 +63,16 @@ function OptionListEditor({ questionIndex }: { questionIndex: number }): ReactNo
 }
 
 export function QuestionEditor({ index }: { index: number }): ReactNode {
-	const { control } = useFormContext<EditorValues>()
+	const { control, getValues, setValue } = useFormContext<EditorValues>()
 	const kind = useController({ control, name: `questions.${index}.kind` }).field
 	const isRequired = useController({ control, name: `questions.${index}.isRequired` }).field
+
+	function handleKindChange(nextKind: Question["kind"]): void {
+		const optionsName = `questions.${index}.options` as const
+		if (getValues(optionsName).length === 0) setValue(optionsName, ["", ""])
+		kind.onChange(nextKind)
+	}
+
 	return (
 		<>
 			<FormTextField
@@ -74,7 +82,7 @@ export function QuestionEditor({ index }: { index: number }): ReactNode {
 				isLabelHidden
 				placeholder="What do you want to ask?"
 			/>
-			<SegmentedControl segments={KINDS} value={kind.value} onChange={kind.onChange} />
+			<SegmentedControl segments={KINDS} value={kind.value} onChange={handleKindChange} />
 			{kind.value !== "text" && <OptionListEditor questionIndex={index} />}
 			<SwitchRow label="Answer required" isOn={isRequired.value} onChange={isRequired.onChange} />
 		</>

@@ -22,6 +22,14 @@ function ResultViews({ form, results }: ResultsProps): ReactNode {
 	const [view, setView] = useState<"summary" | "students" | "table">("summary")
 	return (
 		<>
+			{results.length === 0 && (
+				<Banner
+					tone="blue"
+					icon="people"
+					title="No students yet"
+					message="Add them in Roster, under More, so that their parents can answer."
+				/>
+			)}
 			<ProgressCard form={form} results={results} />
 			<SegmentedControl segments={VIEWS} value={view} onChange={setView} />
 			{view === "summary" && (

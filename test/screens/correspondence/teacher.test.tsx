@@ -49,6 +49,20 @@ describe("editor", () => {
 		expect((await readForms())[0].questions[0].options).toEqual(["No", "Only by bus"])
 	})
 
+	it("turns a text question into a choice question", async () => {
+		const { readForms } = await openAsTeacher("/new/trip-consent")
+		await pressControl("tab", "Pick any")
+		await fillField("Question 2, option 1", "Allergy")
+		await fillField("Question 2, option 2", "Medication")
+
+		await publishForm()
+
+		expect((await readForms())[0].questions[1]).toMatchObject({
+			kind: "multi",
+			options: ["Allergy", "Medication"],
+		})
+	})
+
 	it("publishes questions in the order they were moved to", async () => {
 		const { readForms } = await openAsTeacher("/new/trip-consent")
 		await pressButton("Move or remove Question 2")
