@@ -52,7 +52,7 @@ export function MessageEntry({
 			{photo ? (
 				<MessagePhoto photo={photo} />
 			) : (
-				<LinkedText text={text} color={colors.text} linkColor={colors.link} />
+				<LinkedText text={text} color={colors.text} linkColor={colors.link} style={styles.text} />
 			)}
 			<Column gap="xs" style={photo && styles.photoFooter}>
 				{children}
@@ -67,6 +67,8 @@ export function MessageEntry({
 }
 
 const styles = StyleSheet.create({
+	// Keeps lines readable in a wide pane.
+	text: { maxWidth: 560 },
 	photoBubble: { width: 220, paddingHorizontal: theme.spacing.xs, paddingVertical: theme.spacing.xs },
 	photo: { aspectRatio: 4 / 3, borderRadius: theme.radius.md - theme.spacing.xs },
 	photoFooter: { paddingHorizontal: 10, paddingBottom: theme.spacing.xs },

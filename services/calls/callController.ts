@@ -115,7 +115,11 @@ export class CallController {
 		const { log, context } = this
 		if (!log || log.status === "ringing" || this.isFinished) return
 		clearInterval(this.ringTimer)
-		if (log.endReason) return this.finishCall(log.endReason, null)
+		if (log.endReason) {
+			// An answer can arrive too late. Why a call went unanswered is worded for the caller only.
+			const isReasonShown = !this.identity.isIncoming || log.endReason === "dropped"
+			return this.finishCall(isReasonShown ? log.endReason : "hungUp", null)
+		}
 		if (log.calleeId === context.userId && log.answerId !== this.answerId) {
 			// Another of the user's devices answered.
 			this.hasJoined = false

@@ -6,7 +6,7 @@ import type { CallProgress } from "../../store/callSlice"
 import type { ServiceContext } from "../context"
 
 /** How long the audio may take to connect or to reconnect. */
-export const CONNECT_TIMEOUT_MS = 20_000
+const CONNECT_TIMEOUT_MS = 20_000
 
 interface MediaObserver {
 	onProgress: (changes: Partial<CallProgress>) => void
