@@ -55,6 +55,16 @@ export const noteScenes: Scene[] = [
 		prepare: (page) => page.getByLabel("Note", { exact: true }).fill("Counted back in fours from 40."),
 	},
 	{
+		name: "notes-teacher-next",
+		account,
+		path: `${path}/new?studentId=leo&area=Math`,
+		async prepare(page) {
+			await page.getByRole("button", { name: "Worked independently." }).click()
+			await page.context().setOffline(true)
+			await page.getByRole("button", { name: "Save and next" }).click()
+		},
+	},
+	{
 		name: "notes-teacher-queued",
 		account,
 		path,

@@ -10,6 +10,12 @@ async function recordTwoSeconds(page: Page): Promise<void> {
 	await page.getByText("0:02").waitFor()
 }
 
+async function startSharing(page: Page, studentName: string, sheetTitle: string): Promise<void> {
+	await page.getByRole("button", { name: `Options for the record about ${studentName}` }).click()
+	await page.getByRole("button", { name: "Share with parents" }).click()
+	await page.getByText(sheetTitle).waitFor()
+}
+
 export const recordScenes: Scene[] = [
 	{ name: "records-teacher-timeline", account, path },
 	{ name: "records-teacher-empty", account: demoAccounts.secondTeacher, path: "/classes/class-1-4/records" },
@@ -23,11 +29,13 @@ export const recordScenes: Scene[] = [
 		name: "records-teacher-share",
 		account,
 		path: `${path}?studentId=amara`,
-		async prepare(page) {
-			await page.getByRole("button", { name: "Options for the record about Amara" }).click()
-			await page.getByRole("button", { name: "Share with parents" }).click()
-			await page.getByText("Share with these families?").waitFor()
-		},
+		prepare: (page) => startSharing(page, "Amara", "Share with these families?"),
+	},
+	{
+		name: "records-teacher-share-names",
+		account,
+		path: `${path}?studentId=ben`,
+		prepare: (page) => startSharing(page, "Ben", "Take the names out first"),
 	},
 	{ name: "records-teacher-new", account, path: `${path}/new` },
 	{

@@ -197,6 +197,8 @@ it("covers a student with a note that starts from the coverage table", async () 
 	await pressControl("tab", "Coverage")
 	await screen.findByText("1 student has no note in the last three weeks")
 
+	// At the preset's font scale of 2, Science is on the second page.
+	await pressButton("Next subjects")
 	await pressButton("Ben, Science: no recent note")
 	await fillField("Note", "Sorted the magnets.")
 	await pressButton("Save note")

@@ -1,22 +1,36 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
-import { Provider } from "react-redux"
+import { randomUUID } from "node:crypto"
+import { seedThread } from "../../../dev/seed/builders/chat"
 import { seedAttachment } from "../../../dev/seed/builders/media"
 import { seedRecord } from "../../../dev/seed/builders/records"
 import { getRecordKey } from "../../../domain/records/classRecord"
 import { getClassCollection } from "../../../functions/src/admin"
-import { callSlice } from "../../../store/callSlice"
 import { createTestClass, readAll } from "../../support/fixtures"
+import { invokeCallable } from "../../support/invokeCallable"
 import { pressButton, renderAppAs } from "../../support/renderApp"
 import { waitUntil } from "../../support/waitUntil"
 
-function startCall() {
-	const { store } = screen.UNSAFE_getByType(Provider).props
-	return act(async () => store.dispatch(callSlice.actions.setIsInCall(true)))
+let fixture
+
+beforeEach(async () => {
+	fixture = await createTestClass()
+})
+
+/** Resolves when the parent's call rings on the teacher's phone. */
+async function startCall() {
+	const { classId, teacher, parent, student } = fixture
+	const thread = await seedThread(classId, {
+		teacherId: teacher.id,
+		parentId: parent.id,
+		studentId: student.id,
+	})
+	await invokeCallable(parent, "startCall", { ...thread, callId: randomUUID() })
+	await screen.findByText(parent.name)
 }
 
 describe("recording", () => {
 	async function openRecorder() {
-		const { classId, teacher, student } = await createTestClass()
+		const { classId, teacher, student } = fixture
 		const { audio } = await renderAppAs(
 			teacher,
 			`/classes/${classId}/records/new?kind=audio&studentId=${student.id}`,
@@ -84,7 +98,7 @@ describe("recording", () => {
 describe("playback", () => {
 	/** Opens a timeline of two recordings and plays the older one. */
 	async function playOlderRecording() {
-		const { classId, teacher, student } = await createTestClass()
+		const { classId, teacher, student } = fixture
 		for (const id of ["older", "newer"]) {
 			const file = {
 				kind: "audio",
