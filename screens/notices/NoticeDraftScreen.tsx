@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { NoticeComposer } from "../../components/notices/NoticeComposer"
-import { useInitialResult } from "../../components/notices/useInitialResult"
 import { EmptyState, PageScroll, PendingState, Screen } from "../../components/ui"
 import type { NoticeScope } from "../../domain/notices/notice"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { useInitialResult } from "../../hooks/useInitialResult"
 import { useSubscription } from "../../hooks/useSubscription"
 import { noticeDraftSubscription } from "../../services/notices/noticeSubscriptions"
 

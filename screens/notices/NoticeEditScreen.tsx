@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { NoticeEditForm } from "../../components/notices/NoticeEditForm"
-import { useInitialResult } from "../../components/notices/useInitialResult"
 import { ResultView, Screen } from "../../components/ui"
 import type { NoticeScope } from "../../domain/notices/notice"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { useInitialResult } from "../../hooks/useInitialResult"
 import { useSubscription } from "../../hooks/useSubscription"
 import { noticeSubscription } from "../../services/notices/noticeSubscriptions"
 

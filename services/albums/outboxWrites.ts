@@ -1,3 +1,23 @@
+import { serverTimestamp } from "firebase/firestore"
+import { getPhotoMediaItem, photoUploadSchema, type PhotoUpload } from "../../domain/albums/photo"
+import { releaseAttachment, uploadAttachment } from "../media/attachments"
+import { createIfAbsent } from "../outbox/createIfAbsent"
 import type { OutboxWrite } from "../outbox/outboxWrite"
+import { getClassDocument } from "../references"
 
-export const albumOutboxWrites: OutboxWrite[] = []
+export const photoUploadWrite: OutboxWrite<PhotoUpload> = {
+	kind: "albumPhoto",
+	partition: "albumPhotos",
+	concurrency: 3,
+	schema: photoUploadSchema,
+	upload: (context, { classId, id, attachment }, onProgress) =>
+		uploadAttachment(context, attachment, getPhotoMediaItem(classId, id), onProgress),
+	send: (context, { classId, id, ...photo }) =>
+		createIfAbsent(getClassDocument(context, classId, "photos", id), {
+			...photo,
+			uploadedAt: serverTimestamp(),
+		}),
+	release: (context, { attachment }) => releaseAttachment(context, attachment),
+}
+
+export const albumOutboxWrites: OutboxWrite[] = [photoUploadWrite]

@@ -1,1 +1,2 @@
-export {}
+export { handleAlbumDeleted } from "./handleAlbumDeleted"
+export { handlePhotoWritten } from "./handlePhotoWritten"

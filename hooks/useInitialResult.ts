@@ -1,6 +1,6 @@
 import { useState } from "react"
-import { useIsOnline } from "../../hooks/useStore"
-import type { QueryResult } from "../../hooks/useSubscription"
+import { useIsOnline } from "./useStore"
+import type { QueryResult } from "./useSubscription"
 
 /**
  * The first current data of `result`, for a form's initial values. The copy on disk may be older than an edit

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react"
+import { getFailureMessage } from "../../domain/failures"
+import { formatCount } from "../../helpers/formatText"
+import { Banner } from "../ui"
+import type { PhotoBatchState } from "./usePhotoBatch"
+
+/** The progress of compressing a batch, then the files that were skipped. */
+export function PhotoBatchBanner({
+	batch: { preparation, failures, dismissFailures },
+}: {
+	batch: PhotoBatchState
+}): ReactNode {
+	if (preparation) {
+		return (
+			<Banner
+				tone="blue"
+				icon="hourglass"
+				title={`Preparing photo ${preparation.index + 1} of ${preparation.fileCount}`}
+				message="Keep Bellpost open for a moment."
+			/>
+		)
+	}
+	if (failures.length === 0) return null
+	return (
+		<Banner
+			tone="danger"
+			title={`${formatCount(failures.length, "photo")} couldn't be added`}
+			message={failures.map(getFailureMessage).join("\n")}
+			action={{ label: "Dismiss", onPress: dismissFailures }}
+		/>
+	)
+}
