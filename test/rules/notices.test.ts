@@ -145,6 +145,7 @@ defineAccessTable("noticeDrafts", seedDraftAndNotice, [
 	["create at every limit", ["teacher"], createDraft(FULL_DRAFT)],
 	["update at every limit", ["teacher"], (request) => writeDraft(request, request.draftId, FULL_DRAFT)],
 	["create with a path as a class ID", NOBODY, createDraft({ otherClassIds: ["a/notices/b"] })],
+	["create with a number as a class ID", NOBODY, createDraft({ otherClassIds: [1] })],
 	["create with a text scheduledAt", NOBODY, createDraft({ scheduledAt: "tomorrow" })],
 	["create under a published notice's ID", NOBODY, (request) => writeDraft(request, request.noticeId)],
 	["delete", ["teacher"], ({ db, classPath }) => deleteDoc(doc(db, classPath, "noticeDrafts", randomUUID()))],

@@ -5,7 +5,7 @@ import { noticeSchema } from "../../../domain/notices/notice"
 import { getReaderIds, noticeReadSchema, noticeReadSummarySchema } from "../../../domain/notices/noticeRead"
 import { firestore, getClassCollection } from "../admin"
 
-/** Adds the reader to the teacher's summary, unless the notice has since been deleted or superseded. */
+/** Adds the reader to the teacher's summary, unless the read or the notice has since been deleted or superseded. */
 export const handleNoticeReadWritten = onDocumentWritten(
 	{ document: "classes/{classId}/noticeReads/{readId}", retry: true },
 	async ({ data, params: { classId } }) => {
@@ -14,7 +14,12 @@ export const handleNoticeReadWritten = onDocumentWritten(
 		const noticeRef = getClassCollection(classId, "notices").doc(noticeId)
 		const summaryRef = getClassCollection(classId, "noticeReadSummaries").doc(noticeId)
 		await firestore.runTransaction(async (transaction) => {
-			const [noticeSnapshot, summarySnapshot] = await transaction.getAll(noticeRef, summaryRef)
+			const [readSnapshot, noticeSnapshot, summarySnapshot] = await transaction.getAll(
+				data.after.ref,
+				noticeRef,
+				summaryRef,
+			)
+			if (!readSnapshot?.exists) return
 			const notice = noticeSnapshot?.exists ? parseDocument(noticeSchema, noticeSnapshot) : null
 			if (notice?.version !== version) return
 			const summary = summarySnapshot?.exists ? parseDocument(noticeReadSummarySchema, summarySnapshot) : null

@@ -90,6 +90,21 @@ describe("handleNoticeWritten", () => {
 })
 
 describe("handleNoticeReadWritten", () => {
+	it("ignores a late event for a read that was purged", async () => {
+		const { classId } = await createClassWithNotice()
+		const ref = getClassCollection(classId, "noticeReads").doc("trip_purged")
+		const after = {
+			id: ref.id,
+			ref,
+			exists: true,
+			data: () => ({ noticeId: "trip", userId: "purged", version: 1, readAt: 1 }),
+		}
+
+		await handleNoticeReadWritten.run({ data: { after }, params: { classId } })
+
+		expect(await readAll(getClassCollection(classId, "noticeReadSummaries"))).toEqual([])
+	})
+
 	it("counts only the reads of the current version", async () => {
 		const { classId } = await createClassWithNotice()
 		await runReadTrigger(classId, "early", 1)
