@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { capitalize, xor } from "es-toolkit"
 import type { ReactNode } from "react"
 import { useController, useForm } from "react-hook-form"
+import { StyleSheet, View } from "react-native"
 import { childSelectionSchema, type ChildSelection } from "../../domain/classes/joinClass"
 import { relationSchema, type Relation } from "../../domain/roster/parentLink"
 import { getStudentLabel, type Student } from "../../domain/roster/student"
@@ -93,12 +94,13 @@ export function ChildSelectionForm({
 				<Field label="I'm their" error={relationState.error?.message} focusRef={relation.ref}>
 					<Row gap="sm" canWrap role="radiogroup" aria-label="Relation">
 						{relationSchema.options.map((option) => (
-							<Chip
-								key={option}
-								label={capitalize(option)}
-								isSelected={relation.value === option}
-								onPress={() => relation.onChange(option)}
-							/>
+							<View key={option} style={styles.relation}>
+								<Chip
+									label={capitalize(option)}
+									isSelected={relation.value === option}
+									onPress={() => relation.onChange(option)}
+								/>
+							</View>
 						))}
 					</Row>
 				</Field>
@@ -106,3 +108,5 @@ export function ChildSelectionForm({
 		</FormBody>
 	)
 }
+
+const styles = StyleSheet.create({ relation: { flexGrow: 1, minWidth: "45%" } })

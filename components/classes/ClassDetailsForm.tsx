@@ -140,4 +140,4 @@ export function ClassDetailsForm({
 	)
 }
 
-const styles = StyleSheet.create({ gradeChip: { minWidth: 54 } })
+const styles = StyleSheet.create({ gradeChip: { minWidth: 55 } })

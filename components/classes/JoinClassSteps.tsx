@@ -28,7 +28,7 @@ export function JoinClassSteps({ initialCode }: { initialCode: string }): ReactN
 		<Card>
 			<ClassHeading
 				schoolClass={preview}
-				subtitle={`${preview.school} · ${preview.teacherName}`}
+				subtitle={`${preview.school}\n${preview.teacherName}`}
 				trailing={
 					<IconButton
 						icon="close"

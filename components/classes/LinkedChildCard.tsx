@@ -1,14 +1,16 @@
 import { useNavigation } from "@react-navigation/native"
 import { capitalize } from "es-toolkit"
 import type { ReactNode } from "react"
+import { StyleSheet } from "react-native"
 import type { ParentLink } from "../../domain/roster/parentLink"
+import { theme } from "../../helpers/theme"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useOperation } from "../../hooks/useOperation"
 import { useSheets } from "../../hooks/useSheets"
 import type { LabeledStudent } from "../../hooks/useStudents"
 import { showToast } from "../../lib/toast"
 import { unlinkParent } from "../../services/roster/rosterOperations"
-import { Avatar, Button, Card, Column, Row, Tag, Text } from "../ui"
+import { Avatar, Button, Card, Column, Divider, Row, Tag, Text } from "../ui"
 
 export function LinkedChildCard({ student, link }: { student: LabeledStudent; link: ParentLink }): ReactNode {
 	const navigation = useNavigation()
@@ -60,7 +62,8 @@ export function LinkedChildCard({ student, link }: { student: LabeledStudent; li
 					{`Notes, points and records open once ${schoolClass.teacherName} confirms that this is your child.`}
 				</Text>
 			)}
-			<Row justify="space-between" canWrap>
+			<Divider />
+			<Row justify="space-between" canWrap style={styles.statusRow}>
 				{link.status === "confirmed" ? (
 					<Tag label="Confirmed" icon="checkmark" tone="success" />
 				) : (
@@ -80,3 +83,6 @@ export function LinkedChildCard({ student, link }: { student: LabeledStudent; li
 		</Card>
 	)
 }
+
+// The button's touch target extends into the card's padding.
+const styles = StyleSheet.create({ statusRow: { marginVertical: -theme.spacing.sm } })

@@ -5,7 +5,7 @@ import { seedNotice } from "../../../dev/seed/builders/notices"
 import { createDevice } from "../../support/device/testDevice"
 import { buildAccount, createParent, createTeacher, createTestClass } from "../../support/fixtures"
 import { fillField, pressButton, pressControl, renderApp, renderAppAs } from "../../support/renderApp"
-import { readMembership, readStudents } from "../../support/rosterFixtures"
+import { readMembership } from "../../support/rosterFixtures"
 import { signInThroughScreens } from "../../support/signInThroughScreens"
 
 async function joinFromLink(parent, classId, studentLabel) {
