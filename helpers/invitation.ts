@@ -22,10 +22,10 @@ const INVITATION_STYLES = `
 .page { text-align: center; }
 .brand { margin: 4mm 0 7mm; font-size: 15pt; font-weight: 700; color: ${colors.primary}; }
 .brand svg { width: 20pt; vertical-align: -4pt; fill: currentColor; }
-h1 { font-size: 28pt; color: ${colors.text}; }
+h1 { font-size: 24pt; color: ${colors.text}; }
 .lead { font-size: 13pt; color: ${colors.secondaryText}; }
 .ticket { width: 104mm; margin: 8mm auto; padding: 4mm 6mm 6mm; border: 2pt solid ${colors.primary}; border-radius: 8mm; }
-.ticket svg { width: 70mm; }
+.ticket svg { width: 60mm; }
 .code { margin: 0 0 0 0.2em; font-size: 36pt; font-weight: 700; line-height: 1.2; letter-spacing: 0.2em; }
 .steps { display: flex; gap: 5mm; margin: 0 0 6mm; padding: 0; list-style: none; }
 .steps li { flex: 1; min-width: 0; padding: 5mm 4mm; border-radius: 5mm; background: ${colors.background}; }

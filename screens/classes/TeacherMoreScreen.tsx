@@ -20,6 +20,7 @@ export function TeacherMoreScreen(): ReactNode {
 						icon="archive"
 						title="This class is archived"
 						message="You can read everything, but nothing can be changed."
+						action={{ label: "Restore", onPress: () => navigation.navigate("ClassSettings", { classId }) }}
 					/>
 				)}
 				{canEdit && isRosterEmpty && (

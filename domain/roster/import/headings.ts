@@ -1,3 +1,5 @@
+import { omit } from "es-toolkit"
+
 /** For each kind of column, the patterns of its normalized heading, most specific first. */
 const HEADING_PATTERNS = {
 	fullName: [
@@ -17,12 +19,12 @@ const HEADING_PATTERNS = {
 
 export type ColumnKind = keyof typeof HEADING_PATTERNS
 
-const NAME_KINDS: ColumnKind[] = ["fullName", "name", "givenName", "familyName"]
+const NAME_PATTERNS = Object.values(omit(HEADING_PATTERNS, ["number"])).flat()
 const ALL_PATTERNS = Object.values(HEADING_PATTERNS).flat()
 
 /** "Student's Name (English)" becomes "studentsname". */
 function normalizeHeading(cell: string): string {
-	return cell.toLowerCase().replace(/\(.*\)|[^\p{L}\p{N}#]/gu, "")
+	return cell.toLowerCase().replace(/\([^()]*\)|[^\p{L}\p{N}#]/gu, "")
 }
 
 /** The indexes of the columns headed as `kind`, in one group for each pattern that matches. */
@@ -33,13 +35,16 @@ export function findHeadedColumns(cells: string[], kind: ColumnKind): number[][]
 		.filter((indexes) => indexes.length > 0)
 }
 
+function countMatches(cells: string[], patterns: RegExp[]): number {
+	return cells.map(normalizeHeading).filter((heading) => patterns.some((pattern) => pattern.test(heading)))
+		.length
+}
+
 export function countKnownHeadings(cells: string[]): number {
-	return cells
-		.map(normalizeHeading)
-		.filter((heading) => ALL_PATTERNS.some((pattern) => pattern.test(heading))).length
+	return countMatches(cells, ALL_PATTERNS)
 }
 
 /** A row that starts with a number is a student, even one whose name matches a heading. */
 export function isHeaderRow(cells: string[]): boolean {
-	return !/^\d+$/.test(cells[0] ?? "") && NAME_KINDS.some((kind) => findHeadedColumns(cells, kind).length > 0)
+	return !/^\d+$/.test(cells[0] ?? "") && countMatches(cells, NAME_PATTERNS) > 0
 }
