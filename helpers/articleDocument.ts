@@ -47,7 +47,7 @@ blockquote > :last-child { margin-bottom: 0; }
 pre { white-space: pre-wrap; }
 hr { margin: 1.5rem 0; border: 0; border-top: 1px solid ${colors.divider}; }
 table { display: block; overflow-x: auto; border-collapse: collapse; font-size: 0.875rem; }
-th, td { padding: ${spacing.sm}px ${spacing.md}px ${spacing.sm}px 0; border-bottom: 1px solid ${colors.divider}; text-align: left; vertical-align: top; }
+th, td { min-width: 5rem; padding: ${spacing.sm}px ${spacing.md}px ${spacing.sm}px 0; border-bottom: 1px solid ${colors.divider}; text-align: left; vertical-align: top; }
 </style>`)
 }
 

@@ -39,8 +39,8 @@ export function AdExplanation({ ad, category }: AdExplanationProps): ReactNode {
 				/>
 				<ListRow
 					leading={<IconBadge icon="eye-off" tone="warning" size={36} />}
-					title="You haven't hidden or reported it"
-					subtitle={`This device also skips an ad after ${DAILY_IMPRESSION_CAP} views in a day.`}
+					title="You haven't hidden it"
+					subtitle={`This device skips ads that you hid, reported or saw ${DAILY_IMPRESSION_CAP} times today.`}
 				/>
 			</Column>
 		</>

@@ -8,7 +8,9 @@ import { toCalendarDate } from "../../domain/time"
 import { getDeviceTimeZone } from "../../helpers/formatDate"
 import { logError } from "../../helpers/logError"
 import { useDependencies } from "../../hooks/useDependencies"
+import { useAppSelector } from "../../hooks/useStore"
 import { showFailureToast } from "../../lib/toast"
+import { selectIsInCall } from "../../store/callSlice"
 import { AdBanner } from "./AdBanner"
 import { AdOptionsSheet, type AdOptionsPage } from "./AdOptionsSheet"
 import { useAdHistory } from "./useAdHistory"
@@ -29,6 +31,8 @@ export function AdPlacement({ ad, category, viewportRef }: AdPlacementProps): Re
 	const bannerRef = useRef<View>(null)
 	const [isSheetVisible, setIsSheetVisible] = useState(false)
 	const [sheetPage, setSheetPage] = useState<AdOptionsPage>("menu")
+	// The call screen and the sheet cover the list without taking its focus.
+	const isCovered = useAppSelector(selectIsInCall) || isSheetVisible
 	const { campaignId, token } = ad
 
 	function recordEvent(kind: AdEvent["kind"]): void {
@@ -51,7 +55,7 @@ export function AdPlacement({ ad, category, viewportRef }: AdPlacementProps): Re
 	useViewability({
 		bannerRef,
 		viewportRef,
-		isEnabled: !hasImpression && !isSheetVisible,
+		isEnabled: !hasImpression && !isCovered,
 		onViewed: () => recordEvent("impression"),
 	})
 

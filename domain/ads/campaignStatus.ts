@@ -41,12 +41,18 @@ export function assertStateTransition(campaign: AdCampaign, nextState: CampaignS
 	}
 }
 
-/** Keeps a launched campaign servable, and every counted impression within the campaign's dates. */
+/** Keeps a launched campaign servable, and its counted impressions within its dates and of one kind, paid or house. */
 export function assertCampaignEdit(previous: AdCampaign, next: AdCampaign, nowMs: number): void {
 	if (next.state === "launched") assertServableCreative(next)
+	if (previous.impressionCount === 0) return
+	if ((previous.booking === null) !== (next.booking === null))
+		throw new AppError(
+			"campaign-kind-delivered",
+			`booking of campaign ${next.id} cannot be added or removed after delivery`,
+		)
 	const isExcludingElapsedTime =
 		next.startAt > previous.startAt || next.endAt < Math.min(previous.endAt, nowMs)
-	if (previous.impressionCount > 0 && isExcludingElapsedTime) {
+	if (isExcludingElapsedTime) {
 		throw new AppError(
 			"campaign-dates-delivered",
 			`dates ${next.startDate} to ${next.endDate} exclude days on which campaign ${next.id} ran`,

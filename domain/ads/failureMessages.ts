@@ -5,5 +5,6 @@ export const adFailureMessages = {
 	"campaign-launched": "Only a draft can be deleted. End this campaign instead.",
 	"creatives-taken-down": "Every creative was taken down. Add a new one to run this campaign.",
 	"campaign-dates-delivered": "The dates must include the days on which this campaign has already run.",
+	"campaign-kind-delivered": "A campaign that has run can't change between house and paid. Book a new one.",
 	"too-many-ad-reports": "You've reported a lot of ads this hour. Please try again later.",
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { Controller, useWatch } from "react-hook-form"
 import { useSheets } from "../../../hooks/useSheets"
-import { Banner, Card, FormTextField, IconButton, Row, Text } from "../../ui"
+import { Banner, Card, FormTextField, GroupTitle, IconButton, Row } from "../../ui"
 import { CreativePreview } from "../CreativePreview"
 import { ImageField } from "../ImageField"
 import type { CampaignFormControl } from "./campaignFormSchema"
@@ -16,6 +16,7 @@ interface CreativeFieldsProps {
 	onRemove?: () => void
 }
 
+/** The preview is outside the card, so that it has the width that readers see. */
 export function CreativeFields({ control, index, takenDownIds, onRemove }: CreativeFieldsProps): ReactNode {
 	const { showConfirmation } = useSheets()
 	const [advertiserName, creatives] = useWatch({ control, name: ["advertiserName", "creatives"] })
@@ -33,11 +34,9 @@ export function CreativeFields({ control, index, takenDownIds, onRemove }: Creat
 	}
 
 	return (
-		<Card>
+		<>
 			<Row justify="space-between">
-				<Text role="heading" variant="heading">
-					{title}
-				</Text>
+				<GroupTitle title={title} />
 				{onRemove && (
 					<IconButton
 						icon="trash-outline"
@@ -55,30 +54,32 @@ export function CreativeFields({ control, index, takenDownIds, onRemove }: Creat
 				/>
 			)}
 			{creative && <CreativePreview advertiserName={advertiserName} creative={creative} />}
-			<FormTextField control={control} name={`creatives.${index}.headline`} label="Headline" />
-			<FormTextField control={control} name={`creatives.${index}.tagline`} label="One line of text" />
-			<FormTextField control={control} name={`creatives.${index}.callToAction`} label="Call to action" />
-			<Controller
-				control={control}
-				name={`creatives.${index}.imageFileId`}
-				render={({ field, fieldState }) => (
-					<ImageField
-						label="Image"
-						hint="Shown as a square"
-						fileId={field.value}
-						maxDimensionPx={IMAGE_DIMENSION_PX}
-						error={fieldState.error?.message}
-						focusRef={field.ref}
-						onChange={field.onChange}
-					/>
-				)}
-			/>
-			<FormTextField
-				control={control}
-				name={`creatives.${index}.imageAltText`}
-				label="Image description"
-				hint="Read aloud by screen readers"
-			/>
-		</Card>
+			<Card>
+				<FormTextField control={control} name={`creatives.${index}.headline`} label="Headline" />
+				<FormTextField control={control} name={`creatives.${index}.tagline`} label="One line of text" />
+				<FormTextField control={control} name={`creatives.${index}.callToAction`} label="Call to action" />
+				<Controller
+					control={control}
+					name={`creatives.${index}.imageFileId`}
+					render={({ field, fieldState }) => (
+						<ImageField
+							label="Image"
+							hint="Shown as a square"
+							fileId={field.value}
+							maxDimensionPx={IMAGE_DIMENSION_PX}
+							error={fieldState.error?.message}
+							focusRef={field.ref}
+							onChange={field.onChange}
+						/>
+					)}
+				/>
+				<FormTextField
+					control={control}
+					name={`creatives.${index}.imageAltText`}
+					label="Image description"
+					hint="Read aloud by screen readers"
+				/>
+			</Card>
+		</>
 	)
 }

@@ -37,6 +37,7 @@ export const campaignDraftSchema = z.object({
 export type CampaignFormValues = z.infer<typeof campaignDraftSchema>
 export type CampaignFormControl = Control<CampaignFormValues, unknown, SaveCampaignInput>
 
+/** The pressed button decides `isLaunching`, after validation. */
 function toSaveInput({
 	isHouse,
 	booking: { impressionGoal, cpmMinorUnits, currency },

@@ -106,6 +106,15 @@ describe("saveCampaign", () => {
 		)
 	})
 
+	it("rejects a price for a house campaign that has delivered", async () => {
+		const campaign = await seedCampaign({ state: "paused", booking: null, impressionCount: 40 })
+
+		await expectFailure(
+			saveCampaign(campaign, { booking: buildCampaign().booking }),
+			"campaign-kind-delivered",
+		)
+	})
+
 	it("deletes an image that was replaced", async () => {
 		const { id } = buildCampaign()
 		const image = await seedAttachment(getCampaignMediaItem(id), operator.id, {
