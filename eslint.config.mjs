@@ -40,7 +40,7 @@ export default defineConfig(
 	},
 	{
 		files: ["**/*.{ts,tsx}"],
-		ignores: ["test/**"],
+		ignores: ["test/**", "**/*.bench.*"],
 		languageOptions: { parserOptions: { projectService: true } },
 		rules: {
 			"@typescript-eslint/consistent-type-assertions": ["error", { assertionStyle: "never" }],

@@ -10,12 +10,12 @@ const OUTPUT_DIRECTORY = ".cache/release"
 const platformFilesSchema = z.object({ bundle: z.string(), assets: z.array(z.object({ path: z.string() })) })
 const metadataSchema = z.object({ fileMetadata: z.record(z.string(), z.unknown()) })
 
-/** Builds the release entry point as Hermes bytecode, with a source map beside each bundle. */
-export async function exportRelease(platforms: PhonePlatform[]): Promise<void> {
+/** Builds the release entry point as Hermes bytecode. */
+export async function exportRelease(platforms: PhonePlatform[], extraArgs: string[] = []): Promise<void> {
 	const platformArgs = platforms.flatMap((platform) => ["--platform", platform])
 	await promisify(execFile)(
 		"npx",
-		["expo", "export", ...platformArgs, "--output-dir", OUTPUT_DIRECTORY, "--source-maps"],
+		["expo", "export", ...platformArgs, "--output-dir", OUTPUT_DIRECTORY, ...extraArgs],
 		{
 			env: { ...process.env, NODE_ENV: "production" },
 		},

@@ -3,7 +3,7 @@ import { exportRelease, getReleasePaths } from "../../scripts/exportRelease"
 
 const EXPORT_TIMEOUT_MS = 900_000
 
-beforeAll(() => exportRelease(["ios", "android"]), EXPORT_TIMEOUT_MS)
+beforeAll(() => exportRelease(["ios", "android"], ["--source-maps"]), EXPORT_TIMEOUT_MS)
 
 function listProjectSources(platform) {
 	const { sources } = JSON.parse(readFileSync(`${getReleasePaths(platform).bundlePath}.map`, "utf8"))
