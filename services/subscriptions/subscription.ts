@@ -7,6 +7,7 @@ import { REQUEST_TIMEOUT_MS } from "../../helpers/timeout"
 import { api } from "../../store/api"
 import { StoreServices, type AppThunk, type RootState } from "../../store/createAppStore"
 import { CACHE_KEY_PREFIX } from "../../store/queryCache"
+import { refreshMemberships } from "../classes/refreshMemberships"
 import type { ServiceContext } from "../context"
 
 export interface SubscriptionEntry<Data> {
@@ -79,6 +80,7 @@ export function defineSubscription<Parameters, Data>(
 					{ extra, cacheDataLoaded, cacheEntryRemoved, getCacheEntry, updateCachedData },
 				) {
 					const { dependencies, queryCache, failedListeners } = getStoreServices(extra)
+					const context = { ...dependencies, userId: key.userId }
 					const cacheKey = getCacheKey(key)
 					await cacheDataLoaded
 
@@ -117,13 +119,14 @@ export function defineSubscription<Parameters, Data>(
 						if (failure.reason === "permission-denied") {
 							queryCache.evictEntries((candidate) => candidate === cacheKey).catch(logError)
 							deleteRemovedDownloads([])
+							refreshMemberships(context).catch(logError)
 						}
 						updateEntry({ data: undefined, isLive: false, failure })
 					}
 
 					function startListener(): () => void {
 						timer = setTimeout(handleTimeout, REQUEST_TIMEOUT_MS)
-						return openListener({ ...dependencies, userId: key.userId }, key.parameters, {
+						return openListener(context, key.parameters, {
 							onData: handleData,
 							onError: handleError,
 						})
