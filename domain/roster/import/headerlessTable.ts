@@ -15,6 +15,15 @@ function isVaryingColumn(cells: string[]): boolean {
 	return cells.length === 1 || uniq(cells.filter((cell) => cell !== "")).length > 1
 }
 
+/** The row's first item, with a number that stands in a cell of its own. */
+function joinNumberCell({ rowNumber, cells }: SourceRow): SourceRow {
+	const [firstCell = "", secondCell = ""] = cells.filter((cell) => cell !== "")
+	return {
+		rowNumber,
+		cells: [parseStudentNumber(firstCell) === null ? firstCell : `${firstCell} ${secondCell}`],
+	}
+}
+
 function readList(rows: SourceRow[]): RosterEntry[] {
 	const entries = rows.flatMap(({ rowNumber, cells }) =>
 		cells.filter((cell) => cell !== "").map((cell) => ({ rowNumber, ...parseListItem(cell) })),
@@ -58,6 +67,13 @@ function readColumns(rows: SourceRow[]): RosterEntry[] {
 /** Reads one item a row, one row of names, or columns that are identified by their values. */
 export function readHeaderlessTable(rows: SourceRow[]): RosterEntry[] {
 	const filledRows = rows.map((row) => row.cells.filter((cell) => cell !== ""))
+	// In a typed list, a tab after some of the numbers does not start a column.
+	if (
+		filledRows.some(
+			([cell = "", ...otherCells]) => otherCells.length === 0 && parseListItem(cell).number !== null,
+		)
+	)
+		return readList(rows.map(joinNumberCell))
 	const isSingleColumn = filledRows.every((cells) => cells.length === 1)
 	const isRowOfNames = rows.length === 1 && filledRows.flat().every(isNameCell)
 	return isSingleColumn || isRowOfNames ? readList(rows) : readColumns(rows)

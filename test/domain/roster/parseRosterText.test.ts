@@ -13,6 +13,7 @@ function expectParseFailure(text, details) {
 it.each([
 	["names only", "Inès Roy\nTariq Bell\nLuz O'Hara"],
 	["mixed list markers", "1. Inès Roy\n\n 2)\tTariq  Bell \n03 - Luz O'Hara\n"],
+	["a tab after only some numbers", "1. Inès Roy\n2.\tTariq Bell\n3.\tLuz O'Hara"],
 	["markers without spaces", "1.Inès Roy\n(2)Tariq Bell\n#3 Luz O'Hara"],
 	["bullets", "•\tInès Roy\n•\tTariq Bell\n•\tLuz O'Hara"],
 	["dashes", "- Inès Roy\n- Tariq Bell\n- Luz O'Hara"],
