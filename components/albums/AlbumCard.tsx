@@ -1,12 +1,11 @@
 import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import type { Album } from "../../domain/albums/album"
-import { toCalendarDate } from "../../domain/time"
 import { formatShortDate } from "../../helpers/formatDate"
 import { formatCount } from "../../helpers/formatText"
 import { theme } from "../../helpers/theme"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { useNow } from "../../hooks/useNow"
+import { useToday } from "../../hooks/useToday"
 import { useSubscription } from "../../hooks/useSubscription"
 import { albumSummarySubscription } from "../../services/albums/albumSubscriptions"
 import { MediaImage } from "../media/MediaImage"
@@ -18,8 +17,8 @@ interface AlbumCardProps {
 }
 
 export function AlbumCard({ album, onPress }: AlbumCardProps): ReactNode {
-	const { classId, timeZone } = useCurrentClass()
-	const today = toCalendarDate(useNow(), timeZone)
+	const { classId } = useCurrentClass()
+	const today = useToday()
 	const summary = useSubscription(albumSummarySubscription, { classId, albumId: album.id }).data
 	return (
 		<Card onPress={onPress} style={styles.card}>

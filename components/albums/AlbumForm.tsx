@@ -3,10 +3,10 @@ import { useState, type ReactNode } from "react"
 import { Controller, useForm } from "react-hook-form"
 import { z } from "zod"
 import { albumDetailsSchema, type Album, type AlbumDetails } from "../../domain/albums/album"
-import { toCalendarDate } from "../../domain/time"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useFormDraft } from "../../hooks/useFormDraft"
 import { useOperation } from "../../hooks/useOperation"
+import { useToday } from "../../hooks/useToday"
 import { createId } from "../../lib/createId"
 import { createAlbum, updateAlbum } from "../../services/albums/albumOperations"
 import { Card, DateTimeField, FormBody, FormTextField, OnlineButton } from "../ui"
@@ -20,11 +20,12 @@ interface AlbumFormProps {
 }
 
 export function AlbumForm({ album, onSaved }: AlbumFormProps): ReactNode {
-	const { classId, timeZone } = useCurrentClass()
+	const { classId } = useCurrentClass()
+	const today = useToday()
 	const [albumId] = useState(() => album?.id ?? createId())
 	const form = useForm<AlbumDetails>({
 		resolver: zodResolver(albumDetailsSchema),
-		defaultValues: { title: album?.title ?? "", date: album?.date ?? toCalendarDate(Date.now(), timeZone) },
+		defaultValues: { title: album?.title ?? "", date: album?.date ?? today },
 	})
 	const { clearDraft } = useFormDraft(form, `album/${classId}/${album?.id ?? "new"}`, draftSchema)
 	const save = useOperation(album ? updateAlbum : createAlbum, {

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react"
 import { useController, type Control } from "react-hook-form"
-import { addDays, toCalendarDate } from "../../domain/time"
+import { addDays } from "../../domain/time"
 import { getDeviceTimeZone } from "../../helpers/formatDate"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { useNow } from "../../hooks/useNow"
+import { useToday } from "../../hooks/useToday"
 import { Card, DateTimeField, SwitchRow } from "../ui"
 import type { NoticeFormValues } from "./useNoticeForm"
 
@@ -11,7 +11,7 @@ const DEFAULT_CLOCK_TIME = "08:00"
 
 export function NoticeScheduleField({ control }: { control: Control<NoticeFormValues> }): ReactNode {
 	const { timeZone } = useCurrentClass()
-	const today = toCalendarDate(useNow(), timeZone)
+	const today = useToday()
 	const { field, fieldState } = useController({ control, name: "scheduledTime" })
 	return (
 		<Card>

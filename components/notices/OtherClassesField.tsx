@@ -48,7 +48,7 @@ export function OtherClassesField({ control }: { control: Control<NoticeFormValu
 	if (memberships.length === 0) return null
 	return (
 		<Card>
-			<Field label="Also post to" isOptional hint="Each class gets its own copy and its own read count">
+			<Field label="Also post to" isOptional hint="Each class gets its own copy">
 				{memberships.map(({ classId }) => (
 					<ClassChoice
 						key={classId}
