@@ -3,6 +3,7 @@ import { adFailureMessages } from "./ads/failureMessages"
 import { callFailureMessages } from "./calls/failureMessages"
 import { classFailureMessages } from "./classes/failureMessages"
 import { correspondenceFailureMessages } from "./correspondence/failureMessages"
+import { lifecycleFailureMessages } from "./lifecycle/failureMessages"
 import { mediaFailureMessages } from "./media/failureMessages"
 import { rosterFailureMessages } from "./roster/failureMessages"
 
@@ -27,6 +28,7 @@ export const failureMessages = {
 	...callFailureMessages,
 	...classFailureMessages,
 	...correspondenceFailureMessages,
+	...lifecycleFailureMessages,
 	...mediaFailureMessages,
 	...rosterFailureMessages,
 }

@@ -9,6 +9,7 @@ import { chatRoutes } from "./routes/chatRoutes"
 import { classRoutes } from "./routes/classRoutes"
 import { correspondenceRoutes } from "./routes/correspondenceRoutes"
 import { educationRoutes } from "./routes/educationRoutes"
+import { lifecycleRoutes } from "./routes/lifecycleRoutes"
 import { noteRoutes } from "./routes/noteRoutes"
 import { noticeRoutes } from "./routes/noticeRoutes"
 import { operatorRoutes } from "./routes/operatorRoutes"
@@ -58,6 +59,7 @@ export const RootStack = createNativeStackNavigator({
 				...educationRoutes,
 				...operatorRoutes,
 				...settingsRoutes,
+				...lifecycleRoutes,
 			},
 		},
 		SignedOut: { if: useIsSignedOut, screens: authRoutes },

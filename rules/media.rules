@@ -4,13 +4,6 @@ match /mediaFiles/{fileId} {
 		return get(getClassPath(file.classId, file.itemCollection, file.itemId)).data;
 	}
 
-	function isFileThreadParticipant(file) {
-		let thread = getItem(file);
-		return isTeacher(file.classId)
-			? isUser(thread.teacherId)
-			: isUser(thread.parentId) && thread.studentId in getMembership(file.classId).studentIds;
-	}
-
 	function canParentReadItem(file) {
 		let item = getItem(file);
 		let confirmedStudentIds = getMembership(file.classId).confirmedStudentIds;
@@ -22,7 +15,7 @@ match /mediaFiles/{fileId} {
 
 	function canReadClassFile(file) {
 		return isMember(file.classId) && (file.itemCollection == 'threads'
-			? isFileThreadParticipant(file)
+			? isThreadParticipant(file.classId, file.itemId)
 			: isTeacher(file.classId) || canParentReadItem(file));
 	}
 
@@ -39,7 +32,7 @@ match /mediaFiles/{fileId} {
 
 	function canUploadClassFile(file) {
 		return file.itemCollection == 'threads'
-			? canMemberWrite(file.classId) && isFileThreadParticipant(file)
+			? canMemberWrite(file.classId) && isThreadParticipant(file.classId, file.itemId)
 			: canTeacherWrite(file.classId)
 				&& file.itemCollection in ['notices', 'correspondence', 'photos', 'progressNotes', 'classRecords'];
 	}

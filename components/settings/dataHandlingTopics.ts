@@ -26,6 +26,7 @@ export const DATA_HANDLING_TOPICS: DataHandlingTopic[] = [
 			"Notices, forms and album photos are seen by the teacher and the parents who joined that class.",
 			"Your answers and signature are seen by you and the teacher. So are your chats.",
 			"A child's notes, points and records stay with the teacher. Only what the teacher shares reaches that child's parents, once the teacher has confirmed who they are.",
+			"If a class gets a new teacher, they see its answers, notes, points and records, but never earlier chats or call recordings.",
 		],
 	},
 	{
@@ -59,8 +60,10 @@ export const DATA_HANDLING_TOPICS: DataHandlingTopic[] = [
 		tone: "primary",
 		title: "Deleting your data",
 		paragraphs: [
-			"You can ask for deletion in Settings. You're signed out and your content is hidden at once, then erased within 30 days.",
-			"When a parent leaves, the teacher's notes and points for the child stay with the class.",
+			"Choose “Delete my data” in Settings. You're signed out and your content is hidden at once, then erased within 30 days.",
+			"A parent's chats, answers and signatures go with the account, so their consent no longer counts. The teacher's notes, points and records for the child stay with the class.",
+			"A teacher's chats and archived classes go with the account. A class they transferred stays with its new teacher.",
+			"To have a child's notes, points and records erased, ask the teacher. Album photos and records of several children stay until the teacher deletes them.",
 		],
 	},
 ]

@@ -9,9 +9,11 @@ import { seedDemoCorrespondence } from "./demo/correspondence"
 import { seedDemoEducation } from "./demo/education"
 import { seedDemoNotes } from "./demo/notes"
 import { seedDemoNotices } from "./demo/notices"
+import { seedDemoPastClass } from "./demo/pastClass"
 import { seedDemoPoints } from "./demo/points"
 import { seedDemoRecords } from "./demo/records"
 import { seedDemoReports } from "./demo/reports"
+import { seedDemoTransfer } from "./demo/transfer"
 
 // In dependency order.
 const SEED_STEPS = [
@@ -27,6 +29,8 @@ const SEED_STEPS = [
 	seedDemoCalls,
 	seedDemoEducation,
 	seedDemoAds,
+	seedDemoPastClass,
+	seedDemoTransfer,
 ]
 
 async function clearEmulatorDatabase(): Promise<void> {

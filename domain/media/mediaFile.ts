@@ -25,7 +25,8 @@ export type MediaItem = z.infer<typeof mediaItemSchema>
 
 export const mediaFileSchema = mediaItemSchema.extend({
 	id: idSchema,
-	ownerId: idSchema,
+	/** Null once the uploader's account is deleted. */
+	ownerId: idSchema.nullable(),
 	name: z.string(),
 	mime: z.string(),
 	sizeBytes: z.int(),

@@ -73,6 +73,16 @@ function ClassSections({
 				/>
 			)}
 			{activeMemberships.map(renderCard)}
+			{role === "teacher" && (
+				<ListCard>
+					<ListRow
+						title="Take over a class"
+						subtitle="With another teacher's code"
+						leading={<IconBadge icon="swap-horizontal" tone="success" />}
+						onPress={() => navigation.navigate("AcceptTransfer")}
+					/>
+				</ListCard>
+			)}
 			{pastMemberships.length > 0 && <GroupTitle title="Past classes" />}
 			{pastMemberships.reverse().map(renderCard)}
 			<GroupTitle title="Explore" />

@@ -2,6 +2,8 @@ import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { ClassHeading } from "../../components/classes/ClassHeading"
 import { TeacherScreen } from "../../components/classes/TeacherScreen"
+import { ClassExitOptions } from "../../components/lifecycle/ClassExitOptions"
+import { RestoreClassCard } from "../../components/lifecycle/RestoreClassCard"
 import { Card, IconBadge, ListCard, ListRow, PageScroll, Row, Tag } from "../../components/ui"
 import { formatGrade } from "../../domain/classes/classDetails"
 import type { ClassScope } from "../../domain/schemas"
@@ -45,6 +47,7 @@ export function ClassSettingsScreen(_props: StaticScreenProps<ClassScope>): Reac
 						/>
 					</ListCard>
 				)}
+				{canEdit ? <ClassExitOptions /> : <RestoreClassCard />}
 			</PageScroll>
 		</TeacherScreen>
 	)

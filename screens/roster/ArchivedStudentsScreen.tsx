@@ -26,7 +26,7 @@ export function ArchivedStudentsScreen({ route }: StaticScreenProps<ClassScope>)
 							<Banner
 								tone="blue"
 								icon="archive"
-								title="Their records are kept"
+								title="Their records are kept until you erase them"
 								message="Restoring a student brings back their notes, points and records, and links their parents again."
 							/>
 							<ListCard>

@@ -66,6 +66,12 @@ export function SettingsScreen(): ReactNode {
 				<GroupTitle title="Account" />
 				<ListCard>
 					<SignOutRow />
+					<ListRow
+						title="Delete my data"
+						titleColor="danger"
+						leading={<Icon name="trash-outline" size={22} color="danger" />}
+						onPress={() => navigation.navigate("DeleteData")}
+					/>
 				</ListCard>
 			</PageScroll>
 		</Screen>

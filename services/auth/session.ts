@@ -22,7 +22,7 @@ import { defineRequest } from "../callables"
 export const SESSION_KEY = "session"
 
 /** Failures that a retry alone does not fix. Every other one is reported as "sign-in-failed". */
-const ACTIONABLE_REASONS: FailureReason[] = ["popup-blocked", "storage-full"]
+const ACTIONABLE_REASONS: FailureReason[] = ["popup-blocked", "storage-full", "account-being-deleted"]
 
 const createUserProfile = defineRequest("createUserProfile", createUserProfileSchema, sessionSchema)
 

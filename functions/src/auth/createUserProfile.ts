@@ -26,7 +26,7 @@ export const createUserProfile = definePublicCallable(
 		})
 		const user = await readDocument(userSchema, userRef)
 		if (user.deletionRequestedAt !== null)
-			throw new AppError("sign-in-failed", `user ${user.id} is being deleted`)
+			throw new AppError("account-being-deleted", `user ${user.id} is being deleted`)
 		return { userId: user.id, role: user.role }
 	},
 )

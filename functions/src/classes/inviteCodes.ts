@@ -24,9 +24,9 @@ export function getClassInviteRef(classId: string): DocumentReference {
 	return getClassCollection(classId, "settings").doc("invite")
 }
 
-export function generateCode(): string {
+export function generateCode(length = INVITE_CODE_LENGTH): string {
 	const pickCharacter = (): string => INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length))
-	return Array.from({ length: INVITE_CODE_LENGTH }, pickCharacter).join("")
+	return Array.from({ length }, pickCharacter).join("")
 }
 
 /** Performs the reads of a renewal. The transaction locks the unused code, which makes it unique. */

@@ -6,6 +6,7 @@ import { chatScenes } from "./chat"
 import { classScenes } from "./classes"
 import { correspondenceScenes } from "./correspondence"
 import { educationScenes } from "./education"
+import { lifecycleScenes } from "./lifecycle"
 import { noteScenes } from "./notes"
 import { noticeScenes } from "./notices"
 import { operatorScenes } from "./operator"
@@ -31,4 +32,5 @@ export const scenes: Scene[] = [
 	...educationScenes,
 	...operatorScenes,
 	...settingsScenes,
+	...lifecycleScenes,
 ]

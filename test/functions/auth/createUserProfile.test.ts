@@ -75,5 +75,5 @@ it("rejects an account that is being deleted", async () => {
 	await createProfile(account)
 	await getUserRef(account.id).update({ deletionRequestedAt: new Date() })
 
-	await expectFailure(createProfile(account), "sign-in-failed")
+	await expectFailure(createProfile(account), "account-being-deleted")
 })

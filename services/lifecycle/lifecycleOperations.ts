@@ -1,0 +1,22 @@
+import { accountDeletionSchema } from "../../domain/account/profile"
+import {
+	acceptTransferSchema,
+	transferCodeInputSchema,
+	transferPreviewSchema,
+} from "../../domain/lifecycle/classTransfer"
+import { rosterStudentScopeSchema } from "../../domain/roster/student"
+import { classScopeSchema } from "../../domain/schemas"
+import { defineCommand, defineRequest } from "../callables"
+
+export const purgeStudent = defineCommand("purgeStudent", rosterStudentScopeSchema)
+export const archiveClass = defineCommand("archiveClass", classScopeSchema)
+export const restoreClass = defineCommand("restoreClass", classScopeSchema)
+export const createTransferCode = defineCommand("createTransferCode", classScopeSchema)
+export const cancelTransferCode = defineCommand("cancelTransferCode", classScopeSchema)
+export const previewTransfer = defineRequest(
+	"previewTransfer",
+	transferCodeInputSchema,
+	transferPreviewSchema,
+)
+export const acceptTransfer = defineCommand("acceptTransfer", acceptTransferSchema)
+export const requestAccountDeletion = defineCommand("requestAccountDeletion", accountDeletionSchema)

@@ -1,0 +1,160 @@
+import { countBy, difference } from "es-toolkit"
+import { getAuth } from "firebase-admin/auth"
+import { logger } from "firebase-functions"
+import { DAY_MS } from "../../../domain/time"
+import { adminApp, getUserRef } from "../../../functions/src/admin"
+import { purgeDeletedAccounts } from "../../../functions/src/lifecycle/purgeAccount"
+import { createParent, readNotifications } from "../../support/fixtures"
+import { invokeCallable } from "../../support/invokeCallable"
+import {
+	filterDocuments,
+	findRetainedDocuments,
+	findUnrelatedChanges,
+	listPaths,
+	listSourceCollections,
+	readDatabase,
+} from "../../support/lifecycle/databaseScan"
+import { fillDatabase, listFileIds, selectFixtureDocuments } from "../../support/lifecycle/filledDatabase"
+import { waitUntil } from "../../support/waitUntil"
+
+// Only this file backdates a deletion request, so its job runs purge no other test's account.
+async function requestDeletion(account, ageDays = 1) {
+	await invokeCallable(account, "requestAccountDeletion", {})
+	await getUserRef(account.id).update({ deletionRequestedAt: new Date(Date.now() - ageDays * DAY_MS) })
+	return account
+}
+
+async function hasProfile(account) {
+	return (await getUserRef(account.id).get()).exists
+}
+
+function countByCollection(documents) {
+	return countBy(documents, (document) => document.collectionName)
+}
+
+describe("a database with every collection filled", () => {
+	let fixture, before, after, terms
+
+	async function deleteAndPurgeTwice(account) {
+		before = selectFixtureDocuments(await readDatabase(), fixture.ids)
+		await requestDeletion(account)
+		await purgeDeletedAccounts(Date.now())
+		await purgeDeletedAccounts(Date.now())
+		after = await readDatabase()
+	}
+
+	beforeAll(async () => {
+		fixture = await fillDatabase()
+	})
+
+	describe("after a parent's deletion", () => {
+		beforeAll(async () => {
+			const { parent } = fixture
+			await deleteAndPurgeTwice(parent)
+			terms = [parent.id, parent.name, ...listFileIds(before, ({ itemId }) => itemId.includes(parent.id))]
+		})
+
+		it("had a fixture document in every collection of the source", () => {
+			const filledNames = Object.keys(countByCollection(before))
+
+			// adServing is one document that all tests share. A trigger empties studentPurges at once.
+			expect(difference(listSourceCollections(), filledNames)).toEqual(["adServing", "studentPurges"])
+		})
+
+		it("has no trace of the parent's ID, name or files", () => {
+			expect(listPaths(filterDocuments(after, terms))).toEqual([])
+		})
+
+		it("has no Auth account for the parent", async () => {
+			await expect(getAuth(adminApp).getUser(fixture.parent.id)).rejects.toMatchObject({
+				code: "auth/user-not-found",
+			})
+		})
+
+		it("keeps the shared documents that named the parent", () => {
+			expect(countByCollection(findRetainedDocuments(before, after, terms))).toEqual({
+				noticeReadSummaries: 2,
+				responses: 4,
+				submissionStatuses: 2,
+			})
+		})
+
+		it("is otherwise unchanged, except for the released slots and the submitted counts", () => {
+			const expectedPaths = [fixture.firstClass, fixture.secondClass].flatMap(({ classId }) => [
+				`classes/${classId}/correspondence/consultation`,
+				`classes/${classId}/submissionSummaries/consent`,
+				`classes/${classId}/submissionSummaries/consultation`,
+			])
+
+			expect(listPaths(findUnrelatedChanges(before, after, terms))).toEqual(expectedPaths.sort())
+		})
+	})
+
+	describe("after the deletion of a teacher who transferred one class and archived the other", () => {
+		beforeAll(async () => {
+			const { teacher, nextTeacher, otherParent, firstClass, secondClass, transferCode } = fixture
+			await invokeCallable(nextTeacher, "acceptTransfer", { classId: firstClass.classId, code: transferCode })
+			await waitUntil(async () =>
+				expect(await readNotifications(otherParent)).toContainEqual(
+					expect.objectContaining({ title: "New teacher · Class 3-2" }),
+				),
+			)
+			await invokeCallable(teacher, "archiveClass", { classId: secondClass.classId })
+			await deleteAndPurgeTwice(teacher)
+			const isDeletedFile = ({ classId, itemId }) =>
+				classId === secondClass.classId || itemId.includes(teacher.id)
+			terms = [teacher.id, teacher.name, secondClass.classId, ...listFileIds(before, isDeletedFile)]
+		})
+
+		it("has no trace of the teacher's ID, name, files or archived class", () => {
+			expect(listPaths(filterDocuments(after, terms))).toEqual([])
+		})
+
+		it("keeps the transferred class's files and paper answer", () => {
+			expect(countByCollection(findRetainedDocuments(before, after, terms))).toEqual({
+				mediaFiles: 5,
+				responseRevisions: 1,
+			})
+		})
+
+		it("is otherwise unchanged", () => {
+			expect(listPaths(findUnrelatedChanges(before, after, terms))).toEqual([])
+		})
+	})
+})
+
+describe("purgeDeletedAccounts", () => {
+	beforeEach(() => jest.spyOn(logger, "error").mockImplementation())
+	afterEach(() => jest.restoreAllMocks())
+
+	it("keeps the deactivated profile while an ID token can still be valid", async () => {
+		const parent = await requestDeletion(await createParent(), 1 / 24)
+
+		await purgeDeletedAccounts(Date.now())
+
+		expect(await hasProfile(parent)).toBe(true)
+	})
+
+	it("purges the other accounts when one fails, and resumes that one in the next run", async () => {
+		const failingParent = await requestDeletion(await createParent(), 2)
+		const otherParent = await requestDeletion(await createParent(), 1)
+		jest.spyOn(getAuth(adminApp), "deleteUser").mockRejectedValueOnce(new Error("Auth is unavailable"))
+
+		await expect(purgeDeletedAccounts(Date.now())).rejects.toThrow("1 of 2 purges failed")
+		expect([await hasProfile(failingParent), await hasProfile(otherParent)]).toEqual([true, false])
+
+		await purgeDeletedAccounts(Date.now())
+		expect(await hasProfile(failingParent)).toBe(false)
+	})
+
+	it("logs an error for a request from its seventh day", async () => {
+		await requestDeletion(await createParent(), 6)
+		const overdueParent = await requestDeletion(await createParent(), 7)
+
+		await purgeDeletedAccounts(Date.now())
+
+		expect(logger.error.mock.calls).toEqual([
+			[`purge of user ${overdueParent.id} is overdue: pending for 7 days`],
+		])
+	})
+})
