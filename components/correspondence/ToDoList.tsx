@@ -1,15 +1,17 @@
 import { useNavigation } from "@react-navigation/native"
 import { sortBy } from "es-toolkit"
 import type { ReactNode } from "react"
+import { StyleSheet } from "react-native"
 import type { Membership } from "../../domain/classes/membership"
 import type { Correspondence } from "../../domain/correspondence/correspondence"
 import type { UnansweredForm } from "../../domain/correspondence/toDo"
 import { getDueStatus } from "../../helpers/correspondence/formatCorrespondence"
+import { theme } from "../../helpers/theme"
 import { useNow } from "../../hooks/useNow"
 import { useMemberStudents } from "../../hooks/useStudents"
 import { useSubscription } from "../../hooks/useSubscription"
 import { classSubscription } from "../../services/classes/classSubscriptions"
-import { GroupTitle, ListCard, ListRow, Tag } from "../ui"
+import { Column, GroupTitle, ListCard, Row, Tag, Text, Touchable } from "../ui"
 import { TypeBadge } from "./TypeBadge"
 import { useUnansweredForms } from "./useCorrespondence"
 
@@ -29,16 +31,24 @@ function ToDoRow({ classId, form, studentId, membership }: ToDoItem): ReactNode 
 	const timeZone = useSubscription(classSubscription, { classId }).data?.timeZone
 	const student = useMemberStudents(membership).data?.find(({ id }) => id === studentId)
 	return (
-		<ListRow
-			leading={<TypeBadge type={form.type} />}
-			title={form.title}
-			subtitle={student ? `${formatTask(form)} for ${student.label}` : formatTask(form)}
-			trailing={timeZone ? <Tag {...getDueStatus(form, timeZone, nowMs)} /> : null}
-			hasChevron={false}
+		<Touchable
 			onPress={() =>
 				navigation.navigate("CorrespondenceDetail", { classId, correspondenceId: form.id, studentId })
 			}
-		/>
+		>
+			<Row gap="md" style={styles.row}>
+				<TypeBadge type={form.type} />
+				<Row gap="xs" canWrap isFlexible>
+					<Column style={styles.text}>
+						<Text variant="strong">{form.title}</Text>
+						<Text variant="detail" color="secondaryText">
+							{student ? `${formatTask(form)} for ${student.label}` : formatTask(form)}
+						</Text>
+					</Column>
+					{timeZone ? <Tag {...getDueStatus(form, timeZone, nowMs)} /> : null}
+				</Row>
+			</Row>
+		</Touchable>
 	)
 }
 
@@ -85,3 +95,9 @@ function ClassToDoItems({
 export function ToDoList({ memberships }: { memberships: Membership[] }): ReactNode {
 	return <ToDoCollector memberships={memberships} items={[]} />
 }
+
+const styles = StyleSheet.create({
+	row: { paddingVertical: theme.spacing.md },
+	// The due tag wraps below when it would leave the text less than this width.
+	text: { flexGrow: 1, flexBasis: 150 },
+})

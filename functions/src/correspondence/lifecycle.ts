@@ -10,7 +10,8 @@ import {
 import { omitParentChoices } from "../../../domain/correspondence/revisions"
 import { parseDocuments } from "../../../domain/documents"
 import { firestore, getClassCollection } from "../admin"
-import { buildRevisionBatch, readResponseState, retryOnConflict, type ResponseState } from "./responseCommit"
+import { runFormUpdate } from "./formUpdates"
+import { buildRevisionBatch, readResponseState, type ResponseState } from "./responseCommit"
 import { writeDerivedDocuments } from "./storedDocuments"
 
 // Each function here is idempotent. Call it after the change to the link, student or class is committed.
@@ -30,7 +31,7 @@ async function updateResponses(classId: string, query: Query, updateResponse: Re
 	const responses = parseDocuments(correspondenceResponseSchema, await query.get())
 	await Promise.all(
 		responses.map(({ correspondenceId, studentId }) =>
-			retryOnConflict(async () => {
+			runFormUpdate({ classId, correspondenceId }, async () => {
 				const state = await readResponseState({ classId, correspondenceId, studentId })
 				if (state.response) await updateResponse(state, state.response)
 			}),

@@ -18,9 +18,10 @@ import { defineCallable } from "../callable"
 import { readDocument } from "../documents"
 import { deleteItemFiles } from "../media/mediaFiles"
 import { notifyUnansweredParents } from "./formNotifications"
+import { runFormUpdate } from "./formUpdates"
 import { CLOSED_FORM_FIELDS } from "./lifecycle"
 import { getCorrespondenceRef, getSubmissionSummaryRef } from "./references"
-import { parseOptionalDocument, retryOnConflict } from "./responseCommit"
+import { parseOptionalDocument } from "./responseCommit"
 import { serializeCorrespondence } from "./storedDocuments"
 
 function countBookableUnits({ slots, courses }: Correspondence): number {
@@ -35,7 +36,7 @@ function getAmendmentKey(form: Correspondence): string {
 /** Moves the dates, adds slots and raises capacities. With `isReopening`, it also opens a closed form. */
 export const amendCorrespondence = defineCallable(amendCorrespondenceSchema, async (input, user) => {
 	await assertClassTeacher(user.id, input.classId)
-	await retryOnConflict(async () => {
+	await runFormUpdate(input, async () => {
 		const snapshot = await getCorrespondenceRef(input).get()
 		const previous = parseOptionalDocument(correspondenceSchema, snapshot)
 		if (!previous || previous.status === "draft")

@@ -7,14 +7,14 @@ import { assertSubmittable } from "../../../domain/correspondence/submissionVali
 import { AppError } from "../../../domain/failures"
 import { definePublicCallable } from "../callable"
 import { sendFormNotification } from "./formNotifications"
-import { retryOnConflict } from "./responseCommit"
+import { runFormUpdate } from "./formUpdates"
 import { authorizeRevisionRequest } from "./revisionRequests"
 import { hashSignedContent } from "./storedDocuments"
 
 /** Stores a parent's answer, or the teacher's record of a paper one, with one read and one commit. */
 export function handleSubmitResponse(input: SubmitResponseInput, userId: string): Promise<void> {
 	const submission = submissionSchema.parse(input)
-	return retryOnConflict(async () => {
+	return runFormUpdate(input, async () => {
 		const { form, response, student, submitter, isReplay, commitRevision } = await authorizeRevisionRequest(
 			input,
 			userId,

@@ -2,12 +2,12 @@ import { EMPTY_SUBMISSION, hasAnswer, revisionRequestSchema } from "../../../dom
 import { assertFormNotClosed } from "../../../domain/correspondence/submissionValidation"
 import { AppError } from "../../../domain/failures"
 import { defineCallable } from "../callable"
-import { retryOnConflict } from "./responseCommit"
+import { runFormUpdate } from "./formUpdates"
 import { authorizeRevisionRequest } from "./revisionRequests"
 
 /** A parent withdraws their own current answer; the teacher, a paper one. */
 export const withdrawResponse = defineCallable(revisionRequestSchema, (input, user) =>
-	retryOnConflict(async () => {
+	runFormUpdate(input, async () => {
 		const { form, response, submitter, isReplay, commitRevision } = await authorizeRevisionRequest(
 			input,
 			user.id,

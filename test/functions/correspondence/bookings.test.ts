@@ -1,6 +1,9 @@
 import { range } from "es-toolkit"
 import { randomUUID } from "node:crypto"
 import { seedStudent } from "../../../dev/seed/builders/classes"
+import { EMPTY_SUBMISSION } from "../../../domain/correspondence/response"
+import { isWriteConflict } from "../../../functions/src/correspondence/responseCommit"
+import { authorizeRevisionRequest } from "../../../functions/src/correspondence/revisionRequests"
 import { handleSubmitResponse } from "../../../functions/src/correspondence/submitResponse"
 import { AFTERSCHOOL, CONSULTATION, createFormFixture, SLOTS } from "../../support/correspondenceFixtures"
 import { createLinkedParent } from "../../support/fixtures"
@@ -22,6 +25,22 @@ describe("slots", () => {
 		const requests = [submit(family, { slotId: "slot-1" }), submit(otherFamily, { slotId: "slot-1" })]
 
 		expect(await collectFailureReasons(requests)).toEqual(["slot-taken"])
+	})
+
+	it("fails the commit of a request that read the form before another booking", async () => {
+		const { family, otherFamily, buildRequest, submit } = await createFormFixture(CONSULTATION)
+		const staleRequest = await authorizeRevisionRequest(buildRequest(family.studentId, {}), family.parent.id)
+		await submit(otherFamily, { slotId: "slot-1" })
+
+		const commit = staleRequest.commitRevision({
+			...EMPTY_SUBMISSION,
+			slotId: "slot-1",
+			kind: "submission",
+			contentHash: null,
+			createdAt: Date.now(),
+		})
+
+		expect(await commit.catch(isWriteConflict)).toBe(true)
 	})
 
 	it("releases the previous slot when a parent moves", async () => {
