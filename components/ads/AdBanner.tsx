@@ -58,7 +58,7 @@ export function AdBanner({
 				{onMenuPress && <IconButton icon="ellipsis-horizontal" label="Ad options" onPress={onMenuPress} />}
 			</Row>
 			{onPress ? (
-				<Touchable role="link" onPress={onPress}>
+				<Touchable accessibilityHint="Opens the advertiser's website" onPress={onPress}>
 					{content}
 				</Touchable>
 			) : (

@@ -156,7 +156,7 @@ describe("banner", () => {
 	it("records a click and opens the destination unchanged", async () => {
 		const { adSlot } = await renderBanner()
 
-		await pressControl("link", /Winter reading boxes/)
+		await pressButton(/Winter reading boxes/)
 
 		expect(adSlot.recordEvent).toHaveBeenCalledWith({ token: expect.any(String), kind: "click" })
 		expect(Linking.openURL).toHaveBeenCalledWith("https://example.com/reading-boxes")
@@ -166,7 +166,7 @@ describe("banner", () => {
 		const { adSlot } = await renderBanner()
 
 		for (const category of ["Materials", "All", "Materials"]) {
-			await pressControl("link", /Winter reading boxes/)
+			await pressButton(/Winter reading boxes/)
 			await pressControl("tab", category)
 		}
 
