@@ -17,11 +17,10 @@ import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useFormDraft } from "../../hooks/useFormDraft"
 import { useOperation } from "../../hooks/useOperation"
 import { updateNote } from "../../services/notes/noteOperations"
-import { DateField } from "../observations/DateField"
 import { useCapture } from "../observations/useCapture"
 import { SharingTag } from "../students/SharingTag"
 import { Avatar, Banner, Card, FormBody, ListCard, ListRow, OnlineButton, ProgressBar } from "../ui"
-import { NotePhotoField } from "./NotePhotoField"
+import { NoteDetailsCard } from "./NoteDetailsCard"
 import { NoteTextFields } from "./NoteTextFields"
 import { useNoteList } from "./useNoteList"
 
@@ -89,10 +88,7 @@ export function EditNoteForm({ note, studentName }: { note: ProgressNote; studen
 				<Card>
 					<NoteTextFields areas={areas} />
 				</Card>
-				<Card>
-					<DateField />
-					<NotePhotoField capture={capture} />
-				</Card>
+				<NoteDetailsCard capture={capture} />
 			</FormBody>
 		</FormProvider>
 	)

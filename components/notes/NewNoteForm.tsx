@@ -4,14 +4,13 @@ import { StyleSheet, View } from "react-native"
 import { findNextStudent } from "../../domain/notes/nextStudent"
 import { useCloseScreen } from "../../hooks/useCloseScreen"
 import type { LabeledStudent } from "../../hooks/useStudents"
-import { DateField } from "../observations/DateField"
 import { DraftBanner } from "../observations/DraftBanner"
 import { formatStudentNames } from "../observations/formatStudentNames"
 import { SharingField } from "../observations/SharingField"
 import { StudentsField } from "../observations/StudentsField"
 import { useCapture } from "../observations/useCapture"
 import { Button, Card, FormBody, Icon, Row, Text } from "../ui"
-import { NotePhotoField } from "./NotePhotoField"
+import { NoteDetailsCard } from "./NoteDetailsCard"
 import { NoteTextFields } from "./NoteTextFields"
 import { useNewNoteForm, type NoteTarget } from "./useNewNoteForm"
 
@@ -95,10 +94,7 @@ export function NewNoteForm({ students, areas, target, onAreaUsed }: NewNoteForm
 					/>
 					<SharingField students={students} />
 				</Card>
-				<Card>
-					<DateField />
-					<NotePhotoField capture={capture} />
-				</Card>
+				<NoteDetailsCard capture={capture} />
 			</FormBody>
 		</FormProvider>
 	)

@@ -6,8 +6,8 @@ import { notesSubscription } from "../../services/notes/noteSubscriptions"
 import { noteWrite } from "../../services/notes/outboxWrites"
 import { applyFallback, useTimeline, type TimelineEntry } from "../observations/useTimeline"
 
-/** Firestore has no text search, so a search loads notes in large pages and matches them on the device. */
-const SEARCH_PAGE_SIZE = 1000
+/** Firestore has no text search, so a search loads the notes in one large page and matches them on the device. */
+const SEARCH_PAGE_SIZE = 10_000
 
 export interface NoteFilter {
 	studentId: string | null

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from "react"
 import { useController } from "react-hook-form"
+import { StyleSheet } from "react-native"
 import type { LabeledStudent } from "../../hooks/useStudents"
 import { StudentPicker } from "../students/StudentPicker"
-import { Avatar, Button, Column, Field, IconBadge, Row, Text } from "../ui"
+import { Avatar, Button, Column, Field, Row, Text } from "../ui"
 import { formatStudentNames } from "./formatStudentNames"
 
 interface StudentsFieldProps {
@@ -39,25 +40,24 @@ export function StudentsField({ students, groupHint, onFirstSelection }: Student
 	}
 	return (
 		<Row gap="md">
-			{isGroup ? (
-				<IconBadge icon="people" tone="violet" />
-			) : (
-				<Avatar id={firstStudent.id} name={firstStudent.name} />
-			)}
-			<Column isFlexible aria-live="polite">
-				<Text variant={isGroup ? "strong" : "heading"}>{formatStudentNames(selectedStudents)}</Text>
-				<Text variant="detail" color="secondaryText">
-					{isGroup ? groupHint : `No. ${firstStudent.number}`}
-				</Text>
-			</Column>
-			<Button
-				label="Change"
-				accessibilityLabel="Change or add students"
-				icon="people"
-				variant="text"
-				isCompact
-				onPress={() => setIsExpanded(true)}
-			/>
+			{!isGroup && <Avatar id={firstStudent.id} name={firstStudent.name} />}
+			<Row isFlexible canWrap justify="space-between">
+				<Column aria-live="polite" style={styles.names}>
+					<Text variant={isGroup ? "strong" : "heading"}>{formatStudentNames(selectedStudents)}</Text>
+					<Text variant="detail" color="secondaryText">
+						{isGroup ? groupHint : `No. ${firstStudent.number}`}
+					</Text>
+				</Column>
+				<Button
+					label="Change"
+					accessibilityLabel="Change or add students"
+					variant="text"
+					isCompact
+					onPress={() => setIsExpanded(true)}
+				/>
+			</Row>
 		</Row>
 	)
 }
+
+const styles = StyleSheet.create({ names: { maxWidth: "100%" } })
