@@ -58,7 +58,7 @@ export function AwardPanel({ title, presets, onConfirm }: AwardPanelProps): Reac
 			>
 				<AmountStepper title={title} amount={amount} onChange={setAmountOverride} />
 				<ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.presets}>
-					<Row gap="sm" canWrap>
+					<Row canWrap style={styles.chips}>
 						{presets.map((option) => (
 							<Chip
 								key={option.id}
@@ -112,5 +112,7 @@ const styles = StyleSheet.create({
 		backgroundColor: theme.colors.surface,
 		boxShadow: theme.shadows.overlay,
 	},
-	presets: { minHeight: theme.touchTargetSize },
+	// The margin and the column gap fit two default presets in a row at a width of 320 pt.
+	presets: { minHeight: theme.touchTargetSize, marginRight: -theme.spacing.md },
+	chips: { rowGap: theme.spacing.sm, columnGap: 6 },
 })

@@ -40,7 +40,7 @@ export function EntrySheet({ group, onClose }: EntrySheetProps): ReactNode {
 			deletion={{
 				...deletion,
 				label: "Delete points",
-				message: `${formatAward(group)} is removed from the total and the report of ${student?.label ?? studentCountText}.`,
+				message: `“${formatAward(group)}” will be deleted for ${student?.label ?? studentCountText}. Totals and reports change to match.`,
 				onPress: () => deletion.run(selection),
 			}}
 			onClose={onClose}
@@ -49,7 +49,7 @@ export function EntrySheet({ group, onClose }: EntrySheetProps): ReactNode {
 				<Field label="Change for">
 					<ChipScroller>
 						<Chip
-							label={`All ${studentCountText}`}
+							label={`Everyone (${group.studentIds.length})`}
 							isSelected={!student}
 							onPress={() => setStudent(undefined)}
 						/>

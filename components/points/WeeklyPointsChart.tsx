@@ -1,17 +1,16 @@
 import type { ReactNode } from "react"
 import { listRecentWeeks, type PointSummary } from "../../domain/points/pointSummary"
-import { toCalendarDate } from "../../domain/time"
 import { formatWeekLabels, formatWeeklyPoints } from "../../helpers/formatPoints"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { useNow } from "../../hooks/useNow"
+import { useToday } from "../../hooks/useToday"
 import { BarChart } from "../ui"
 
 const WEEK_COUNT = 7
 
 /** The latest weeks. In an archived class these end with the last week that has points. */
 export function WeeklyPointsChart({ summary }: { summary: PointSummary }): ReactNode {
-	const { timeZone, membership } = useCurrentClass()
-	const today = toCalendarDate(useNow(), timeZone)
+	const { membership } = useCurrentClass()
+	const today = useToday()
 	const lastDate = membership.isClassArchived ? (summary.weeks.at(-1)?.key ?? today) : today
 	const weeks = listRecentWeeks(summary, lastDate, WEEK_COUNT)
 	const labels = formatWeekLabels(weeks)

@@ -8,9 +8,9 @@ import {
 } from "../../domain/points/classPointSummary"
 import type { AwardRequest } from "../../domain/points/pointAward"
 import type { EntryDiff } from "../../domain/points/pointSummary"
-import { getWeekStart, toCalendarDate } from "../../domain/time"
+import { getWeekStart } from "../../domain/time"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { useNow } from "../../hooks/useNow"
+import { useToday } from "../../hooks/useToday"
 import { usePendingWrites } from "../../hooks/usePendingWrites"
 import { useSubscription, type QueryResult } from "../../hooks/useSubscription"
 import { awardPointsWrite, revokeAwardWrite } from "../../services/points/outboxWrites"
@@ -33,7 +33,7 @@ function listActivePayloads(items: OutboxItem<AwardRequest>[]): AwardRequest[] {
 /** The teacher's totals: the server's summary with the outbox applied on top. Reads nothing for a parent. */
 export function useClassPoints(): ClassPoints {
 	const { classId, timeZone, isTeacher } = useCurrentClass()
-	const weekStart = getWeekStart(toCalendarDate(useNow(), timeZone))
+	const weekStart = getWeekStart(useToday())
 	const summary = useSubscription(classPointSummarySubscription, isTeacher ? { classId } : null)
 	const storedSummary = summary.data ?? EMPTY_CLASS_POINT_SUMMARY
 	const awardItems = usePendingWrites(awardPointsWrite, classId, storedSummary.recentAwardIds)

@@ -1,9 +1,8 @@
-import { useLinkTo } from "@react-navigation/native"
+import { CommonActions, StackActions, useNavigation } from "@react-navigation/native"
 import { sortBy, sumBy } from "es-toolkit"
 import type { ReactNode } from "react"
 import { formatClassName } from "../../domain/classes/schoolClass"
 import type { Membership } from "../../domain/classes/membership"
-import { getChildPagePath } from "../../domain/reports/reportScope"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useMemberStudents } from "../../hooks/useStudents"
 import { useSubscription } from "../../hooks/useSubscription"
@@ -18,15 +17,25 @@ function ClassChildChips({
 	selectedId: string
 }): ReactNode {
 	const { classId } = membership
-	const openPath = useLinkTo()
+	const navigation = useNavigation()
 	const isCurrentClass = useCurrentClass().classId === classId
 	const otherClass = useSubscription(classSubscription, isCurrentClass ? null : { classId }).data
+
+	function handleSelect(studentId: string): void {
+		// Changing classId on the same route would remount its tabs at the first one.
+		navigation.dispatch(
+			isCurrentClass
+				? CommonActions.setParams({ studentId })
+				: StackActions.replace("ClassHome", { classId, screen: "More", params: { studentId } }),
+		)
+	}
+
 	return useMemberStudents(membership).data?.map(({ id, label }) => (
 		<Chip
 			key={id}
 			label={otherClass ? `${label} · ${formatClassName(otherClass.name)}` : label}
 			isSelected={isCurrentClass && id === selectedId}
-			onPress={() => openPath(getChildPagePath({ classId, studentId: id }))}
+			onPress={() => handleSelect(id)}
 		/>
 	))
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react"
 import { listRangePresets, type LabeledDateRange } from "../../domain/reports/dateRange"
-import { addDays, toCalendarDate } from "../../domain/time"
-import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { useNow } from "../../hooks/useNow"
+import { addDays } from "../../domain/time"
+import { useToday } from "../../hooks/useToday"
 import { Chip, ChipScroller, DateTimeField } from "../ui"
 
 const CUSTOM_LABEL = "Custom dates"
@@ -15,7 +14,7 @@ interface DateRangePickerProps {
 }
 
 export function DateRangePicker({ range, onChange }: DateRangePickerProps): ReactNode {
-	const today = toCalendarDate(useNow(), useCurrentClass().timeZone)
+	const today = useToday()
 	const { startDate, endDate } = range ?? {
 		startDate: addDays(today, 1 - DEFAULT_CUSTOM_DAY_COUNT),
 		endDate: today,

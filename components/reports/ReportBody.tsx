@@ -5,9 +5,9 @@ import {
 	type TimelineFilter,
 	type TimelineItem,
 } from "../../domain/reports/timeline"
-import { toCalendarDate } from "../../domain/time"
+import { formatCount } from "../../helpers/formatText"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { useNow } from "../../hooks/useNow"
+import { useToday } from "../../hooks/useToday"
 import type { LabeledStudent } from "../../hooks/useStudents"
 import { useSubscription } from "../../hooks/useSubscription"
 import {
@@ -15,7 +15,7 @@ import {
 	sharedObservationSummarySubscription,
 } from "../../services/observations/summarySubscriptions"
 import { studentTermCommentSubscription } from "../../services/reports/termComments"
-import { EmptyState, ResultList } from "../ui"
+import { Banner, EmptyState, ResultList } from "../ui"
 import { ItemSharingToggle } from "./ItemSharingToggle"
 import { NewTag } from "./NewTag"
 import { RangeTotalCard } from "./RangeTotalCard"
@@ -57,8 +57,8 @@ export function ReportBody({
 	header,
 	onFilterChange,
 }: ReportBodyProps): ReactNode {
-	const { classId, timeZone } = useCurrentClass()
-	const today = toCalendarDate(useNow(), timeZone)
+	const { classId } = useCurrentClass()
+	const today = useToday()
 	const scope = { classId, studentId: student.id, audience }
 	const isParentView = audience === "parent"
 	const totalLabel = isParentView ? "Shared points" : "Points"
@@ -70,8 +70,10 @@ export function ReportBody({
 		{ classId, studentId: student.id },
 	).data
 	const sharedComment = useSubscription(studentTermCommentSubscription, isParentView ? scope : null).data?.[0]
-	const sharingTimes = timeline.data?.flatMap((day) => day.items.map((item) => item.sharedAt ?? 0)) ?? []
-	const isNew = useNewItemCheck(scope, Math.max(sharedComment?.editedAt ?? 0, ...sharingTimes))
+	const items = timeline.data?.flatMap((day) => day.items) ?? []
+	const sharingTimes = [sharedComment?.editedAt ?? 0, ...items.map((item) => item.sharedAt ?? 0)]
+	const isNew = useNewItemCheck(scope, Math.max(...sharingTimes))
+	const newCount = sharingTimes.filter(isNew).length
 
 	function renderTrailing(item: TimelineItem): ReactNode {
 		return isParentView ? isNew(item.sharedAt) && <NewTag /> : <ItemSharingToggle item={item} />
@@ -83,6 +85,9 @@ export function ReportBody({
 			header={
 				<>
 					{header}
+					{newCount > 0 && (
+						<Banner tone="primary" icon="sparkles" title={`${formatCount(newCount, "new update")} below`} />
+					)}
 					<ReportSummaryCard
 						student={student}
 						points={points}

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react"
+import { StyleSheet } from "react-native"
 import type { AreaSummary } from "../../domain/observations/observationSummary"
-import { Card, Chip, Row, Text } from "../ui"
+import { theme } from "../../helpers/theme"
+import { Card, Chip, ChipScroller, Text } from "../ui"
 
 interface SubjectCardProps {
 	areas: AreaSummary[]
@@ -12,11 +14,11 @@ interface SubjectCardProps {
 export function SubjectCard({ areas, selectedArea, onChange }: SubjectCardProps): ReactNode {
 	if (areas.length === 0) return null
 	return (
-		<Card>
-			<Text role="heading" variant="strong">
+		<Card style={styles.card}>
+			<Text role="heading" variant="strong" style={styles.title}>
 				Notes by subject
 			</Text>
-			<Row gap="sm" canWrap>
+			<ChipScroller>
 				{areas.map(({ area, noteCount }) => (
 					<Chip
 						key={area}
@@ -25,7 +27,13 @@ export function SubjectCard({ areas, selectedArea, onChange }: SubjectCardProps)
 						onPress={() => onChange(area === selectedArea ? null : area)}
 					/>
 				))}
-			</Row>
+			</ChipScroller>
 		</Card>
 	)
 }
+
+const styles = StyleSheet.create({
+	// The padding equals the gutter that the chips scroll under.
+	card: { gap: theme.spacing.sm, padding: theme.spacing.lg },
+	title: { paddingHorizontal: theme.spacing.xs },
+})

@@ -69,6 +69,11 @@ export function useCommentAutosave(studentId: string): CommentAutosave {
 		else scheduleSave.cancel()
 	}, [scheduleSave, draft, isDirty, validationError])
 
+	// Sharing, or another device, can save a later version before the draft is queued.
+	useEffect(() => {
+		if (draft && !isDirty && lastEditedAtRef.current <= draft.editedAt) setDraft(null)
+	}, [draft, isDirty, setDraft])
+
 	// Leaving the screen, or the app, saves without the delay.
 	useEffect(() => scheduleSave.flush, [scheduleSave, isScreenActive])
 

@@ -12,12 +12,12 @@ import { theme } from "../theme"
 
 const { colors } = theme
 
-const MAX_WEEK_COUNT = 22
+const MAX_WEEK_COUNT = 20
 const MAX_REASON_COUNT = 8
 const PLOT_HEIGHT_PT = 56
 
 export const CHART_STYLES = `
-.weeks { display: flex; text-align: center; font-size: 8pt; line-height: 12pt; }
+.weeks { display: flex; padding: 0 6pt; text-align: center; font-size: 8pt; line-height: 12pt; }
 .week { flex: 1; min-width: 0; max-width: 60pt; white-space: nowrap; }
 .week > div { display: flex; flex-direction: column; align-items: center; }
 .week .earned { justify-content: flex-end; border-bottom: 1px solid ${colors.chipBorder}; font-weight: 700; }

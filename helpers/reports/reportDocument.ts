@@ -17,6 +17,11 @@ const { colors } = theme
 
 const REPORT_STYLES = `
 body { font-size: 10.5pt; }
+table { table-layout: fixed; }
+tbody tr { break-inside: auto; }
+td { padding: 0; border: 0; }
+thead td.secondary { padding-bottom: 4pt; font-size: 8pt; text-align: right; }
+h2 { margin-top: 12pt; }
 header { display: flex; align-items: center; gap: 16pt; padding-bottom: 10pt; border-bottom: 2pt solid ${colors.primary}; }
 header > :first-child { flex: 1; min-width: 0; }
 h3 { margin: 8pt 0 2pt; font-size: 10.5pt; color: ${colors.violet}; break-after: avoid; }
@@ -117,10 +122,12 @@ function renderReport(options: DocumentOptions, report: PrintedReport): HtmlCont
 		renderNotes(report),
 		renderRecords(report),
 	]
-	return [
-		renderHeader(options, report),
-		sections.some(Boolean) ? sections : html`<p class="secondary">Nothing to show yet.</p>`,
-	]
+	const body = sections.some(Boolean) ? sections : html`<p class="secondary">Nothing to show yet.</p>`
+	// A table's head repeats on every sheet, so a second sheet cannot be handed to the wrong family.
+	return html`<table>
+		<thead><tr><td class="secondary">No. ${report.student.number} · <bdi>${report.student.name}</bdi></td></tr></thead>
+		<tbody><tr><td>${renderHeader(options, report)}${body}</td></tr></tbody>
+	</table>`
 }
 
 /** The HTML of the PDF. Each student starts on a new page. */

@@ -1,10 +1,12 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import { useState, type ReactNode } from "react"
+import { TeacherScreen } from "../../components/classes/TeacherScreen"
+import { FilterChip } from "../../components/observations/FilterChip"
 import { AwardCard } from "../../components/points/AwardCard"
 import { EntrySheet } from "../../components/points/EntrySheet"
 import { UnsentAwardList } from "../../components/points/UnsentAwardList"
 import { useClassPoints } from "../../components/points/useClassPoints"
-import { Chip, ChipScroller, EmptyState, ResultList, Screen, Text } from "../../components/ui"
+import { EmptyState, ResultList, Row, Text } from "../../components/ui"
 import type { EntryGroup } from "../../domain/points/pointAward"
 import type { PointEntry } from "../../domain/points/pointEntry"
 import type { ClassScope } from "../../domain/schemas"
@@ -14,7 +16,7 @@ import { useStudents } from "../../hooks/useStudents"
 import { pointAwardsSubscription } from "../../services/points/pointSubscriptions"
 
 export function PointHistoryScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
-	const { classId, className, canEdit } = useCurrentClass()
+	const { classId, canEdit } = useCurrentClass()
 	const roster = useStudents()
 	const students = roster.data ?? []
 	const [studentId, setStudentId] = useState<string | null>(null)
@@ -29,12 +31,16 @@ export function PointHistoryScreen(_props: StaticScreenProps<ClassScope>): React
 
 	const header = (
 		<>
-			<ChipScroller>
-				<Chip label="Everyone" isSelected={studentId === null} onPress={() => setStudentId(null)} />
-				{students.map(({ id, label }) => (
-					<Chip key={id} label={label} isSelected={id === studentId} onPress={() => setStudentId(id)} />
-				))}
-			</ChipScroller>
+			<Row>
+				<FilterChip
+					title="Student"
+					icon="person"
+					allLabel="All students"
+					options={students}
+					selectedId={studentId}
+					onChange={setStudentId}
+				/>
+			</Row>
 			<UnsentAwardList students={students} />
 			{canEdit && visibleAwards?.[0] && (
 				<Text variant="caption" color="secondaryText" isCentered>
@@ -45,7 +51,7 @@ export function PointHistoryScreen(_props: StaticScreenProps<ClassScope>): React
 	)
 
 	return (
-		<Screen title="Points history" subtitle={className}>
+		<TeacherScreen title="Points history">
 			<ResultList
 				result={{ ...awards, data: roster.data && visibleAwards, failure: awards.failure ?? roster.failure }}
 				header={header}
@@ -60,6 +66,6 @@ export function PointHistoryScreen(_props: StaticScreenProps<ClassScope>): React
 				}
 			/>
 			{editedGroup && <EntrySheet group={editedGroup} onClose={() => setEditedGroup(null)} />}
-		</Screen>
+		</TeacherScreen>
 	)
 }

@@ -1,5 +1,6 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
+import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { AwardPanel } from "../../components/points/AwardPanel"
 import { formatRecipients } from "../../components/points/formatRecipients"
 import { GridToolbar } from "../../components/points/GridToolbar"
@@ -11,7 +12,7 @@ import { useClassPoints } from "../../components/points/useClassPoints"
 import { PERIOD_LABELS, useGridOptions } from "../../components/points/useGridOptions"
 import { usePointPresets } from "../../components/points/usePointSettings"
 import { EmptyRoster } from "../../components/reports/EmptyRoster"
-import { Banner, Button, PageScroll, PendingState, Screen } from "../../components/ui"
+import { Banner, Button, IconButton, PageScroll, PendingState, Screen } from "../../components/ui"
 import { resolvePresets } from "../../domain/points/pointPreset"
 import type { ClassScope } from "../../domain/schemas"
 import { formatCount } from "../../helpers/formatText"
@@ -20,7 +21,7 @@ import { useStudents } from "../../hooks/useStudents"
 
 export function PointsScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 	const navigation = useNavigation()
-	const { classId, className, canEdit } = useCurrentClass()
+	const { classId, className, canEdit, isTeacher } = useCurrentClass()
 	const roster = useStudents()
 	const students = roster.data ?? []
 	const { summary, getTotals, awardItems, undoItems } = useClassPoints()
@@ -32,6 +33,7 @@ export function PointsScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 	const hasSelection = selectedIds.length > 0
 	const failedCount = [...awardItems, ...undoItems].filter((item) => item.status === "failed").length
 
+	if (!isTeacher) return <TeacherScreen title="Points">{null}</TeacherScreen>
 	if (students.length === 0) {
 		return (
 			<Screen title="Points" subtitle={className}>
@@ -49,11 +51,10 @@ export function PointsScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 	const selectionButtons = (
 		<>
 			{hasSelection && (
-				<Button
-					label="Clear"
-					accessibilityLabel="Clear selection"
-					variant="neutral"
-					isCompact
+				<IconButton
+					icon="close"
+					label="Clear selection"
+					background="neutralTint"
 					onPress={() => setSelectedIds([])}
 				/>
 			)}

@@ -2,7 +2,6 @@ import { awardRequestSchema, awardScopeSchema, type AwardRequest } from "../../d
 import { defineCommand } from "../callables"
 import type { Outbox } from "../outbox/outbox"
 import type { OutboxWrite } from "../outbox/outboxWrite"
-import { termCommentWrite } from "../reports/termComments"
 
 export const awardPointsWrite: OutboxWrite<AwardRequest> = {
 	kind: "awardPoints",
@@ -19,7 +18,7 @@ export const revokeAwardWrite: OutboxWrite<AwardRequest> = {
 	send: defineCommand("revokeAward", awardScopeSchema),
 }
 
-export const pointOutboxWrites: OutboxWrite[] = [awardPointsWrite, revokeAwardWrite, termCommentWrite]
+export const pointOutboxWrites: OutboxWrite[] = [awardPointsWrite, revokeAwardWrite]
 
 export async function undoAward(outbox: Outbox, award: AwardRequest): Promise<void> {
 	// A queued award may already be committed, so it is always revoked.

@@ -11,7 +11,7 @@ import { shareTextFile } from "../media/mediaFiles"
 import { fetchPrintedReport, fetchTabularReport } from "./fetchReports"
 
 /** Few enough that each request meets its timeout on a slow connection. */
-const CONCURRENT_STUDENT_COUNT = 4
+const CONCURRENT_STUDENT_COUNT = 10
 
 export interface ExportRequest extends ExportOptions {
 	format: "pdf" | "csv"

@@ -53,7 +53,7 @@ describe("report document", () => {
 		)
 
 		expect(document).not.toContain("<marquee>")
-		expect(document.split("&lt;marquee&gt;x")).toHaveLength(11)
+		expect(document.match(/&lt;marquee&gt;x/g)).toHaveLength(11)
 	})
 
 	it("sums the reasons beyond the chart's limit into one bar", () => {

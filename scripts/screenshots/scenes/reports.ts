@@ -1,3 +1,4 @@
+import type { Page } from "playwright-core"
 import { demoAccounts } from "../../../dev/accounts/demoAccounts"
 import type { Scene } from "../scene"
 
@@ -5,6 +6,10 @@ const { teacher, parent, twinsParent, unconfirmedParent } = demoAccounts
 const LIST_PATH = "/classes/class-3-2/reports"
 const REPORT_PATH = `${LIST_PATH}/minjun`
 const CHILD_PAGE_PATH = "/classes/class-3-2/more"
+
+function scrollToTimeline(page: Page): Promise<void> {
+	return page.getByText("Notes by subject").evaluate((element) => element.scrollIntoView())
+}
 
 export const reportScenes: Scene[] = [
 	{ name: "reports-teacher-list", account: teacher, path: LIST_PATH },
@@ -32,6 +37,8 @@ export const reportScenes: Scene[] = [
 		path: REPORT_PATH,
 		prepare: (page) => page.getByRole("button", { name: "View as parent" }).click(),
 	},
+	{ name: "reports-teacher-timeline", account: teacher, path: REPORT_PATH, prepare: scrollToTimeline },
+	{ name: "reports-parent-timeline", account: parent, path: CHILD_PAGE_PATH, prepare: scrollToTimeline },
 	{ name: "reports-teacher-comment", account: teacher, path: `${REPORT_PATH}/comment` },
 	{ name: "reports-parent-child", account: parent, path: CHILD_PAGE_PATH },
 	{
