@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import type { Role } from "../../domain/auth/user"
 import {
 	DEFAULT_TIMELINE_FILTER,
+	getItemFileIds,
 	type TimelineFilter,
 	type TimelineItem,
 } from "../../domain/reports/timeline"
@@ -26,6 +27,7 @@ import { TermCommentCard } from "./TermCommentCard"
 import { TimelineDayCard } from "./TimelineDayCard"
 import { TimelineFilterBar } from "./TimelineFilterBar"
 import { useNewItemCheck } from "./useNewItemCheck"
+import { useOlderDownloadEviction } from "./useOlderDownloadEviction"
 import { useReportTimeline } from "./useReportTimeline"
 import { useStudentPoints } from "./useStudentPoints"
 
@@ -74,6 +76,7 @@ export function ReportBody({
 	const sharingTimes = [sharedComment?.editedAt ?? 0, ...items.map((item) => item.sharedAt ?? 0)]
 	const isNew = useNewItemCheck(scope, Math.max(...sharingTimes))
 	const newCount = sharingTimes.filter(isNew).length
+	useOlderDownloadEviction(student.id, timeline.isLive ? items.flatMap(getItemFileIds) : null)
 
 	function renderTrailing(item: TimelineItem): ReactNode {
 		return isParentView ? isNew(item.sharedAt) && <NewTag /> : <ItemSharingToggle item={item} />

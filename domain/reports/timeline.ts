@@ -1,4 +1,5 @@
 import { groupBy, orderBy } from "es-toolkit"
+import { getAttachmentFileIds } from "../media/attachment"
 import type { ProgressNote } from "../notes/progressNote"
 import type { PointEntry } from "../points/pointEntry"
 import type { ClassRecord } from "../records/classRecord"
@@ -33,6 +34,12 @@ export interface TimelineDay {
 
 export function toPointsItem(entry: PointEntry, isQueued = false): TimelineItem {
 	return { ...entry, type: "points", createdAt: entry.awardedAt, isQueued }
+}
+
+export function getItemFileIds(item: TimelineItem): string[] {
+	if (item.type === "points") return []
+	const attachment = item.type === "note" ? item.photo : item.attachment
+	return attachment ? getAttachmentFileIds(attachment) : []
 }
 
 function sortNewestFirst(items: TimelineItem[]): TimelineItem[] {

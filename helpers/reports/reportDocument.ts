@@ -19,7 +19,7 @@ const REPORT_STYLES = `
 body { font-size: 10.5pt; }
 table { table-layout: fixed; }
 tbody tr { break-inside: auto; }
-td { padding: 0; border: 0; }
+td { padding: 0; border: 0; text-align: start; }
 thead td.secondary { padding-bottom: 4pt; font-size: 8pt; text-align: right; }
 h2 { margin-top: 12pt; }
 header { display: flex; align-items: center; gap: 16pt; padding-bottom: 10pt; border-bottom: 2pt solid ${colors.primary}; }

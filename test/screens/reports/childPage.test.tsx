@@ -3,8 +3,9 @@ import { seedClass, seedParentLink, seedStudent } from "../../../dev/seed/builde
 import { seedAttachment } from "../../../dev/seed/builders/media"
 import { seedNote, seedNotes } from "../../../dev/seed/builders/notes"
 import { seedPointAwards } from "../../../dev/seed/builders/points"
-import { seedRecord } from "../../../dev/seed/builders/records"
+import { seedRecord, seedRecords } from "../../../dev/seed/builders/records"
 import { seedTermComment } from "../../../dev/seed/builders/reports"
+import { REPORT_PAGE_SIZE } from "../../../domain/observations/observation"
 import { getClassCollection } from "../../../functions/src/admin"
 import { createLinkedParent, createTeacher, createTestClass } from "../../support/fixtures"
 import { invokeCallable } from "../../support/invokeCallable"
@@ -69,30 +70,49 @@ describe("an unshared item", () => {
 		await waitForRemoval(device, "A mixed term.")
 	})
 
-	it("has its downloaded photo deleted", async () => {
+	/** Opens the page and waits until it has downloaded the photo of the record "r1". */
+	async function downloadRecordPhoto() {
 		const content = Buffer.from("photo")
+		const photo = { kind: "photo", name: "Bridge.jpg", mime: "image/jpeg", content, thumbnail: content }
 		const attachment = await seedAttachment(
 			{ classId, itemCollection: "classRecords", itemId: "r1" },
 			teacher.id,
-			{
-				kind: "photo",
-				name: "Bridge.jpg",
-				mime: "image/jpeg",
-				content,
-				thumbnail: content,
-			},
+			photo,
 		)
-		await seedRecord(classId, { id: "r1", studentIds: [student.id], kind: "photo", attachment, shared: true })
-		const { deviceFiles } = await renderAppAs(parent, pagePath)
+		await seedRecord(classId, {
+			id: "r1",
+			studentIds: [student.id],
+			kind: "photo",
+			date: "2024-03-04",
+			attachment,
+			shared: true,
+		})
+		const device = await renderAppAs(parent, pagePath)
 		const findDownloads = () =>
 			Promise.all(
 				[attachment.fileId, attachment.thumbnailFileId].map((id) =>
-					deviceFiles.findFile({ area: "downloads", id }),
+					device.deviceFiles.findFile({ area: "downloads", id }),
 				),
 			)
 		await waitFor(async () => expect(await findDownloads()).not.toEqual([null, null]))
+		return { device, findDownloads }
+	}
+
+	it("has its downloaded photo deleted", async () => {
+		const { findDownloads } = await downloadRecordPhoto()
 
 		await unshareItem("classRecords", "r1")
+
+		await waitFor(async () => expect(await findDownloads()).toEqual([null, null]))
+	})
+
+	it("has its photo deleted at the next visit when it was beyond the first page", async () => {
+		await seedRecords(classId, Array(REPORT_PAGE_SIZE).fill({ studentIds: [student.id], shared: true }))
+		const { device, findDownloads } = await downloadRecordPhoto()
+		await restartApp(device, `/classes/${classId}/notices`)
+		await unshareItem("classRecords", "r1")
+
+		await restartApp(device, pagePath)
 
 		await waitFor(async () => expect(await findDownloads()).toEqual([null, null]))
 	})
