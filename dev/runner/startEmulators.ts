@@ -72,7 +72,11 @@ export async function startEmulators(host: string, portOffset: number): Promise<
 		stdio: ["ignore", "pipe", "pipe"],
 		// In its own process group, the CLI gets one SIGINT from this script and none from the terminal.
 		detached: true,
-		env: { ...process.env, FUNCTIONS_DISCOVERY_TIMEOUT: String(FUNCTIONS_DISCOVERY_TIMEOUT_SEC) },
+		env: {
+			...process.env,
+			FUNCTIONS_DISCOVERY_TIMEOUT: String(FUNCTIONS_DISCOVERY_TIMEOUT_SEC),
+			NODE_OPTIONS: `--require ${JSON.stringify(require.resolve("./disableKeepAlive"))}`,
+		},
 	})
 	await waitUntilReady(emulators, logPath)
 	return emulators
