@@ -1,6 +1,6 @@
 import { screen, waitFor, within } from "@testing-library/react-native"
 import { range } from "es-toolkit"
-import { openURL } from "expo-linking"
+import { Linking } from "react-native"
 import { seedNotice, seedNoticeReads, seedNotices } from "../../../dev/seed/builders/notices"
 import { getParentLinkId } from "../../../domain/roster/parentLink"
 import { getClassCollection } from "../../../functions/src/admin"
@@ -54,7 +54,7 @@ it("keeps the line breaks of the body and opens its link", async () => {
 
 	await pressControl("link", "https://example.org/map")
 
-	expect(openURL).toHaveBeenCalledWith("https://example.org/map")
+	expect(Linking.openURL).toHaveBeenCalledWith("https://example.org/map")
 	expect(screen.getByText(body, { normalizer: (text) => text })).toBeOnTheScreen()
 })
 
