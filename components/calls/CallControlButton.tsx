@@ -39,15 +39,16 @@ export function CallControlButton({
 				style={[
 					styles.circle,
 					!isSwitch && styles.largeCircle,
-					icon === "hang-up" && styles.turnedDown,
 					{ backgroundColor: theme.colors[isFilled ? color : "neutralTint"] },
 				]}
 			>
-				<Icon
-					name={icon === "hang-up" ? "call" : icon}
-					size={isSwitch ? 24 : 30}
-					color={isFilled ? "inverseText" : "text"}
-				/>
+				<View style={icon === "hang-up" && styles.turnedDown}>
+					<Icon
+						name={icon === "hang-up" ? "call" : icon}
+						size={isSwitch ? 24 : 30}
+						color={isFilled ? "inverseText" : "text"}
+					/>
+				</View>
 			</View>
 			<Text variant="label" isCentered maxFontSizeMultiplier={1.4}>
 				{label}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react"
-import { ScrollView, StyleSheet, View } from "react-native"
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { getFailureMessage } from "../../domain/failures"
 import { formatEndExplanation } from "../../helpers/formatCall"
@@ -12,6 +12,8 @@ import { CallStatus } from "./CallStatus"
 import { IncomingCallControls } from "./IncomingCallControls"
 import { RecordingIndicator } from "./RecordingIndicator"
 
+const MIN_TALL_WINDOW_HEIGHT = 780
+
 interface CallViewProps {
 	call: CurrentCall
 	controller: CallController
@@ -23,6 +25,8 @@ interface CallViewProps {
 export function CallView({ call, controller, canMinimize, onLeave }: CallViewProps): ReactNode {
 	const { top, bottom } = useSafeAreaInsets()
 	const { peer, phase, endReason, failure, recordingRequest } = call
+	const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT
+	const hasAvatar = isTallWindow || !recordingRequest
 	const explanation = endReason && !failure && formatEndExplanation(endReason, peer.name)
 
 	function renderControls(): ReactNode {
@@ -31,8 +35,14 @@ export function CallView({ call, controller, canMinimize, onLeave }: CallViewPro
 		return <CallControls call={call} controller={controller} />
 	}
 
+	// A browser focuses the first focusable element. Without tabIndex that is Decline, which a user who is
+	// typing would press.
 	return (
-		<View onAccessibilityEscape={onLeave} style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
+		<View
+			tabIndex={-1}
+			onAccessibilityEscape={onLeave}
+			style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}
+		>
 			<Column isFlexible style={styles.column}>
 				<Row gap="xs" justify="center" style={styles.header}>
 					<Icon name="lock-closed" size={14} color="secondaryText" />
@@ -49,11 +59,18 @@ export function CallView({ call, controller, canMinimize, onLeave }: CallViewPro
 					<RecordingIndicator call={call} request={recordingRequest} recording={controller.recording} />
 				)}
 				<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.details}>
-					<View style={[styles.outerRing, phase !== "ended" && styles.activeRing]}>
-						<View style={styles.innerRing}>
-							<Avatar id={peer.id} name={peer.name} photoFileId={peer.photoFileId} size={112} />
+					{hasAvatar && (
+						<View style={[styles.outerRing, phase !== "ended" && styles.activeRing]}>
+							<View style={styles.innerRing}>
+								<Avatar
+									id={peer.id}
+									name={peer.name}
+									photoFileId={peer.photoFileId}
+									size={isTallWindow ? 112 : 72}
+								/>
+							</View>
 						</View>
-					</View>
+					)}
 					<Column>
 						<Text role="heading" variant="display" isCentered>
 							{peer.name}
@@ -84,7 +101,13 @@ export function CallView({ call, controller, canMinimize, onLeave }: CallViewPro
 }
 
 const styles = StyleSheet.create({
-	screen: { flex: 1, justifyContent: "center", backgroundColor: theme.colors.background },
+	screen: {
+		flex: 1,
+		outlineStyle: "solid",
+		outlineWidth: 0,
+		justifyContent: "center",
+		backgroundColor: theme.colors.background,
+	},
 	column: {
 		width: "100%",
 		maxWidth: 420,

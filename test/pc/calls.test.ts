@@ -77,6 +77,9 @@ beforeAll(async () => {
 	parentPage = await openPageWithTone(fixture.parent, fixture.path, PARENT_TONE_HZ)
 
 	await teacherPage.getByRole("button", { name: "Call Sora Kim" }).click()
+	// A key that is pressed as the call arrives must not decline it.
+	await parentPage.locator('[role="dialog"] :focus').waitFor()
+	await parentPage.keyboard.press("Space")
 	await parentPage.getByRole("button", { name: "Accept" }).click()
 	await parentPage.getByRole("switch", { name: "Mute" }).click()
 	await recordAudio()
