@@ -54,7 +54,7 @@ module.exports = {
 	projects: [
 		defineNodeProject("node", ["domain", "helpers", "rules", "functions", "release"]),
 		definePhoneProject("ios", ["acceptance", "screens"]),
-		definePhoneProject("android", ["acceptance", "services", "adapters"]),
+		definePhoneProject("android", ["acceptance", "services", "adapters", "faults"]),
 		{ ...defineNodeProject("pc", ["pc"]), globalSetup: "<rootDir>/test/support/setupPcTests.ts" },
 	],
 	testTimeout: 90_000,
