@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { useState, type ReactNode } from "react"
+import { useWindowDimensions } from "react-native"
 import { CorrespondenceCard } from "../../components/correspondence/list/CorrespondenceCard"
 import { useFormLists } from "../../components/correspondence/list/useFormLists"
 import { Button, EmptyState, ResultList, Screen, SegmentedControl } from "../../components/ui"
@@ -7,6 +8,9 @@ import type { Correspondence } from "../../domain/correspondence/correspondence"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 
 type Status = Correspondence["status"]
+
+/** Below this width, the icon of the header button would truncate the title. */
+const MIN_WIDTH_WITH_ICON = 340
 
 const SEGMENT_TEXT = {
 	open: {
@@ -29,6 +33,7 @@ const SEGMENT_TEXT = {
 export function CorrespondenceListScreen(): ReactNode {
 	const navigation = useNavigation()
 	const { classId, className, canEdit } = useCurrentClass()
+	const isNarrow = useWindowDimensions().width < MIN_WIDTH_WITH_ICON
 	const [status, setStatus] = useState<Status>("open")
 	const lists = useFormLists(status === "closed")
 	const statuses: Status[] = canEdit ? ["open", "draft", "closed"] : ["open", "closed"]
@@ -52,7 +57,13 @@ export function CorrespondenceListScreen(): ReactNode {
 			subtitle={className}
 			action={
 				canEdit && (
-					<Button label="New" accessibilityLabel="New form" icon="add" isCompact onPress={handleCreate} />
+					<Button
+						label="New"
+						accessibilityLabel="New form"
+						icon={isNarrow ? undefined : "add"}
+						isCompact
+						onPress={handleCreate}
+					/>
 				)
 			}
 		>

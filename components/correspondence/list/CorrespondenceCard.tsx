@@ -1,4 +1,5 @@
 import type { ReactNode } from "react"
+import { StyleSheet } from "react-native"
 import { isFormClosed, type Correspondence } from "../../../domain/correspondence/correspondence"
 import { findSubmissionStatus, isAnsweredFor } from "../../../domain/correspondence/submissionStatus"
 import { getDueStatus, TYPE_APPEARANCES } from "../../../helpers/correspondence/formatCorrespondence"
@@ -49,7 +50,7 @@ function FamilyProgress({ form }: FormProps): ReactNode {
 	const unansweredColor = isFormClosed(form, useNow()) ? "secondaryText" : "primary"
 	return (
 		<StatusRow form={form}>
-			<Column gap="xs" isFlexible>
+			<Column gap="xs" style={styles.studentStatuses}>
 				{submissions &&
 					students?.map(({ id, label }) => {
 						const isAnswered = isAnsweredFor(
@@ -100,3 +101,5 @@ export function CorrespondenceCard({ form, onPress }: FormProps & { onPress: () 
 		</Card>
 	)
 }
+
+const styles = StyleSheet.create({ studentStatuses: { maxWidth: "100%" } })
