@@ -43,18 +43,21 @@ export function PhoneDateTimeInput({
 			>
 				{children}
 			</Pressable>
-			<DatePicker
-				modal
-				open={isOpen}
-				title={label}
-				mode={mode}
-				theme="light"
-				date={toDeviceDate(value, mode)}
-				minimumDate={minimum ? toDeviceDate(minimum, mode) : undefined}
-				maximumDate={maximum ? toDeviceDate(maximum, mode) : undefined}
-				onConfirm={handleConfirm}
-				onCancel={() => setIsOpen(false)}
-			/>
+			{/* On Android, each mounted picker removes the listeners of all others whenever it renders. */}
+			{isOpen && (
+				<DatePicker
+					modal
+					open
+					title={label}
+					mode={mode}
+					theme="light"
+					date={toDeviceDate(value, mode)}
+					minimumDate={minimum ? toDeviceDate(minimum, mode) : undefined}
+					maximumDate={maximum ? toDeviceDate(maximum, mode) : undefined}
+					onConfirm={handleConfirm}
+					onCancel={() => setIsOpen(false)}
+				/>
+			)}
 		</>
 	)
 }
