@@ -1,4 +1,4 @@
-import { Directory, File, FileMode, Paths } from "expo-file-system"
+import { Directory, File, FileMode, Paths, type FileHandle } from "expo-file-system"
 import { toSafeFileName, type LocalFile } from "../../domain/media/localFile"
 import type { DeviceFiles, FileKey, StorageArea } from "../deviceFiles"
 
@@ -31,15 +31,21 @@ async function moveIntoDirectory(source: File, key: FileKey, name: string): Prom
 	return toLocalFile(destination)
 }
 
+function accessFile<Result>(file: File, mode: FileMode, operation: (handle: FileHandle) => Result): Result {
+	const handle = file.open(mode)
+	try {
+		return operation(handle)
+	} finally {
+		handle.close()
+	}
+}
+
 export const phoneDeviceFiles: DeviceFiles = {
 	async readBytes(uri, offset, length) {
-		const handle = new File(uri).open(FileMode.ReadOnly)
-		try {
+		return accessFile(new File(uri), FileMode.ReadOnly, (handle) => {
 			handle.offset = offset
 			return handle.readBytes(length)
-		} finally {
-			handle.close()
-		}
+		})
 	},
 	getSizeBytes: async (uri) => new File(uri).size,
 	async findFile(key) {
@@ -51,7 +57,8 @@ export const phoneDeviceFiles: DeviceFiles = {
 		const partialFile = new File(getAreaDirectory(key.area), `${key.id}.partial`)
 		partialFile.create({ intermediates: true, overwrite: true })
 		return {
-			append: (bytes) => partialFile.write(bytes, { append: true }),
+			// On iOS, File.write with `append` raises an Objective-C exception when the disk is full.
+			append: (bytes) => accessFile(partialFile, FileMode.Append, (handle) => handle.writeBytes(bytes)),
 			commit: () => moveIntoDirectory(partialFile, key, name),
 		}
 	},

@@ -26,7 +26,10 @@ function toPermissionStatus(status: unknown): PermissionStatus {
 export const phonePermissions: Permissions = {
 	async getStatus(name) {
 		if (name === "microphone") return toPermissionStatus(await webRtcPermissions.query({ name }))
-		return toPermissionStatus((await EXPO_PERMISSIONS[name].query()).status)
+		const { status, granted, canAskAgain } = await EXPO_PERMISSIONS[name].query()
+		// From Android 13, expo-notifications reports "denied" before the first prompt.
+		if (name === "notifications" && !granted && canAskAgain) return "undetermined"
+		return toPermissionStatus(status)
 	},
 	async requestAccess(name) {
 		if (name === "microphone") return (await webRtcPermissions.request({ name })) === true
