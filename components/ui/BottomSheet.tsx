@@ -15,6 +15,7 @@ interface BottomSheetProps {
 	footer?: ReactNode
 	/** The user asks to close the sheet: by the scrim, the close button, Android back or Escape. */
 	onClose: () => void
+	onShown?: () => void
 	/** The sheet has left the screen. iOS cannot present another sheet or a picker before then. */
 	onHidden?: () => void
 	children: ReactNode
@@ -26,6 +27,7 @@ export function BottomSheet({
 	title,
 	footer,
 	onClose,
+	onShown,
 	onHidden,
 	children,
 }: BottomSheetProps): ReactNode {
@@ -46,9 +48,10 @@ export function BottomSheet({
 			statusBarTranslucent
 			navigationBarTranslucent
 			onRequestClose={onClose}
+			onShow={onShown}
 			onDismiss={onHidden}
 		>
-			<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+			<KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.scrim}>
 				<Pressable
 					aria-hidden
 					tabIndex={-1}

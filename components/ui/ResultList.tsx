@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list"
 import type { ReactElement, ReactNode } from "react"
-import { ActivityIndicator, StyleSheet, View } from "react-native"
+import { ActivityIndicator, Keyboard, StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
 import { useBottomInset } from "../../hooks/useBottomInset"
 import type { PagedResult } from "../../hooks/usePagedSubscription"
@@ -50,6 +50,8 @@ export function ResultList<Item extends { id: string }>({
 			// With the default, a row added at the top stays out of view.
 			maintainVisibleContentPosition={{ disabled: true }}
 			keyboardShouldPersistTaps="handled"
+			// The keyboard covers the last rows. In a browser, keyboardDismissMode also reacts to scrolling by code.
+			onScrollBeginDrag={Keyboard.dismiss}
 			contentContainerStyle={{ paddingTop: theme.spacing.lg, paddingBottom }}
 		/>
 	)

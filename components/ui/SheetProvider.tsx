@@ -12,11 +12,15 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
 	// The options outlast `isVisible`, so that the content stays in place while the sheet fades out.
 	const [options, setOptions] = useState<MenuOptions | ConfirmationOptions>({ title: "", actions: [] })
 	const [isVisible, setIsVisible] = useState(false)
+	const [sheetKey, setSheetKey] = useState(0)
+	const isPresentedRef = useRef(false)
 	const chosenActionRef = useRef<(() => void) | undefined>(undefined)
 
 	const sheets = useMemo((): Sheets => {
 		function showSheet(nextOptions: MenuOptions | ConfirmationOptions): void {
 			Keyboard.dismiss()
+			// iOS rejects the presentation while another modal is open, and a mounted Modal never retries it.
+			if (!isPresentedRef.current) setSheetKey((key) => key + 1)
 			setOptions(nextOptions)
 			setIsVisible(true)
 		}
@@ -28,7 +32,12 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
 		setIsVisible(false)
 	}
 
+	function handleShown(): void {
+		isPresentedRef.current = true
+	}
+
 	function handleHidden(): void {
+		isPresentedRef.current = false
 		const chosenAction = chosenActionRef.current
 		chosenActionRef.current = undefined
 		chosenAction?.()
@@ -49,10 +58,12 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
 		<SheetsContext value={sheets}>
 			{children}
 			<BottomSheet
+				key={sheetKey}
 				isVisible={isVisible}
 				title={options.title}
 				footer={confirmationButtons}
 				onClose={() => closeSheet()}
+				onShown={handleShown}
 				onHidden={handleHidden}
 			>
 				{options.message ? <Text color="secondaryText">{options.message}</Text> : null}
