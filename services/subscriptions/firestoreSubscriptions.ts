@@ -10,12 +10,8 @@ import {
 import { z } from "zod"
 import { parseDocument, parseDocuments } from "../../domain/documents"
 import type { ServiceContext } from "../context"
-import {
-	defineSubscription,
-	type SnapshotObserver,
-	type Subscription,
-	type SubscriptionOptions,
-} from "./subscription"
+import type { SnapshotObserver } from "./entryListener"
+import { defineSubscription, type Subscription, type SubscriptionOptions } from "./subscription"
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true }
 

@@ -1,22 +1,10 @@
-import { copyWithStructuralSharing } from "@reduxjs/toolkit/query"
-import { difference, invariant } from "es-toolkit"
+import { invariant } from "es-toolkit"
 import type { z } from "zod"
-import { toFailure, type Failure } from "../../domain/failures"
-import { logError } from "../../helpers/logError"
-import { REQUEST_TIMEOUT_MS } from "../../helpers/timeout"
 import { api } from "../../store/api"
 import { StoreServices, type AppThunk, type RootState } from "../../store/createAppStore"
 import { CACHE_KEY_PREFIX } from "../../store/queryCache"
-import { refreshMemberships } from "../classes/refreshMemberships"
 import type { ServiceContext } from "../context"
-
-export interface SubscriptionEntry<Data> {
-	/** Undefined until the disk or the server supplies a result. */
-	data: Data | undefined
-	/** Whether `data` came from the listener and not from disk. */
-	isLive: boolean
-	failure: Failure | null
-}
+import { EntryListener, type SnapshotObserver, type SubscriptionEntry } from "./entryListener"
 
 /** `userId` is part of every key, so that a late callback cannot write into another account's entry. */
 export interface SubscriptionKey<Parameters> {
@@ -30,12 +18,6 @@ export interface Subscription<Parameters, Data> {
 	createSelector: (
 		key: SubscriptionKey<Parameters>,
 	) => (state: RootState) => SubscriptionEntry<Data> | undefined
-}
-
-export interface SnapshotObserver<Data> {
-	/** `isConfirmed` is false while the data holds a local write or the connection is down. */
-	onData: (data: Data, isConfirmed: boolean) => void
-	onError: (error: unknown) => void
 }
 
 type OpenListener<Parameters, Data> = (
@@ -79,75 +61,20 @@ export function defineSubscription<Parameters, Data>(
 					key,
 					{ extra, cacheDataLoaded, cacheEntryRemoved, getCacheEntry, updateCachedData },
 				) {
-					const { dependencies, queryCache, failedListeners } = getStoreServices(extra)
-					const context = { ...dependencies, userId: key.userId }
-					const cacheKey = getCacheKey(key)
+					const services = getStoreServices(extra)
+					const context = { ...services.dependencies, userId: key.userId }
+					const listener = new EntryListener<Data>(context, services, {
+						cacheKey: getCacheKey(key),
+						isPersisted: isPersisted(key.parameters),
+						getFileIds,
+						getEntry: () => getCacheEntry().data,
+						setEntry: (entry) => updateCachedData(() => entry),
+						subscribe: (observer) => openListener(context, key.parameters, observer),
+					})
 					await cacheDataLoaded
-
-					function updateEntry(changes: Partial<SubscriptionEntry<Data>>): void {
-						const entry = getCacheEntry().data
-						if (entry) updateCachedData(() => copyWithStructuralSharing(entry, { ...entry, ...changes }))
-					}
-
-					function deleteRemovedDownloads(remainingFileIds: string[]): void {
-						const previousData = getCacheEntry().data?.data
-						if (previousData === undefined) return
-						for (const id of difference(getFileIds(previousData), remainingFileIds)) {
-							dependencies.deviceFiles.deleteFile({ area: "downloads", id }).catch(logError)
-						}
-					}
-
-					function handleTimeout(): void {
-						if (getCacheEntry().data?.data === undefined) updateEntry({ failure: { reason: "timeout" } })
-						failedListeners.add(restartListener)
-					}
-
-					function handleData(data: Data, isConfirmed: boolean): void {
-						clearTimeout(timer)
-						failedListeners.delete(restartListener)
-						deleteRemovedDownloads(getFileIds(data))
-						updateEntry({ data, isLive: true, failure: null })
-						if (isConfirmed && isPersisted(key.parameters))
-							queryCache.writeEntry(cacheKey, data).catch(logError)
-					}
-
-					function handleError(error: unknown): void {
-						clearTimeout(timer)
-						failedListeners.add(restartListener)
-						const failure = toFailure(error)
-						if (failure.reason === "unknown") logError(error)
-						if (failure.reason === "permission-denied") {
-							queryCache.evictEntries((candidate) => candidate === cacheKey).catch(logError)
-							deleteRemovedDownloads([])
-							refreshMemberships(context).catch(logError)
-						}
-						updateEntry({ data: undefined, isLive: false, failure })
-					}
-
-					function startListener(): () => void {
-						timer = setTimeout(handleTimeout, REQUEST_TIMEOUT_MS)
-						return openListener(context, key.parameters, {
-							onData: handleData,
-							onError: handleError,
-						})
-					}
-
-					function stopListener(): void {
-						clearTimeout(timer)
-						failedListeners.delete(restartListener)
-						unsubscribe()
-					}
-
-					function restartListener(): void {
-						stopListener()
-						updateEntry({ failure: null })
-						unsubscribe = startListener()
-					}
-
-					let timer: ReturnType<typeof setTimeout> | undefined
-					let unsubscribe = startListener()
+					listener.start()
 					await cacheEntryRemoved
-					stopListener()
+					listener.stop()
 				},
 			}),
 		}),

@@ -1,0 +1,107 @@
+import { copyWithStructuralSharing } from "@reduxjs/toolkit/query"
+import { difference, noop } from "es-toolkit"
+import { toFailure, type Failure } from "../../domain/failures"
+import { logError } from "../../helpers/logError"
+import { REQUEST_TIMEOUT_MS } from "../../helpers/timeout"
+import type { StoreServices } from "../../store/createAppStore"
+import { refreshMemberships } from "../classes/refreshMemberships"
+import type { ServiceContext } from "../context"
+
+export interface SubscriptionEntry<Data> {
+	/** Undefined until the disk or the server supplies a result. */
+	data: Data | undefined
+	/** Whether `data` came from the listener and not from disk. */
+	isLive: boolean
+	failure: Failure | null
+}
+
+export interface SnapshotObserver<Data> {
+	/** `isConfirmed` is false while the data holds a local write or the connection is down. */
+	onData: (data: Data, isConfirmed: boolean) => void
+	onError: (error: unknown) => void
+}
+
+interface EntryListenerOptions<Data> {
+	cacheKey: string
+	isPersisted: boolean
+	getFileIds: (data: Data) => string[]
+	getEntry: () => SubscriptionEntry<Data> | undefined
+	setEntry: (entry: SubscriptionEntry<Data>) => void
+	/** Returns the unsubscribe function. */
+	subscribe: (observer: SnapshotObserver<Data>) => () => void
+}
+
+/** Applies the results and errors of one listener to its store entry, its saved result and its downloads. */
+export class EntryListener<Data> {
+	private timer: ReturnType<typeof setTimeout> | undefined
+	private unsubscribe = noop
+
+	constructor(
+		private readonly context: ServiceContext,
+		private readonly services: StoreServices,
+		private readonly options: EntryListenerOptions<Data>,
+	) {}
+
+	start(): void {
+		this.timer = setTimeout(() => this.handleTimeout(), REQUEST_TIMEOUT_MS)
+		this.unsubscribe = this.options.subscribe({
+			onData: (data, isConfirmed) => this.handleData(data, isConfirmed),
+			onError: (error) => this.handleError(error),
+		})
+	}
+
+	stop(): void {
+		clearTimeout(this.timer)
+		this.services.failedListeners.delete(this.restartListener)
+		this.unsubscribe()
+	}
+
+	// A property, because `failedListeners` holds it by identity.
+	private readonly restartListener = (): void => {
+		this.stop()
+		this.updateEntry({ failure: null })
+		this.start()
+	}
+
+	private handleData(data: Data, isConfirmed: boolean): void {
+		const { cacheKey, isPersisted, getFileIds } = this.options
+		clearTimeout(this.timer)
+		this.services.failedListeners.delete(this.restartListener)
+		this.deleteRemovedDownloads(getFileIds(data))
+		this.updateEntry({ data, isLive: true, failure: null })
+		if (isConfirmed && isPersisted) this.services.queryCache.writeEntry(cacheKey, data).catch(logError)
+	}
+
+	private handleTimeout(): void {
+		if (this.options.getEntry()?.data === undefined) this.updateEntry({ failure: { reason: "timeout" } })
+		this.services.failedListeners.add(this.restartListener)
+	}
+
+	private handleError(error: unknown): void {
+		clearTimeout(this.timer)
+		this.services.failedListeners.add(this.restartListener)
+		const failure = toFailure(error)
+		if (failure.reason === "unknown") logError(error)
+		if (failure.reason === "permission-denied") this.handleAccessLoss()
+		this.updateEntry({ data: undefined, isLive: false, failure })
+	}
+
+	private handleAccessLoss(): void {
+		this.services.queryCache.evictEntries((key) => key === this.options.cacheKey).catch(logError)
+		this.deleteRemovedDownloads([])
+		refreshMemberships(this.context).catch(logError)
+	}
+
+	private updateEntry(changes: Partial<SubscriptionEntry<Data>>): void {
+		const entry = this.options.getEntry()
+		if (entry) this.options.setEntry(copyWithStructuralSharing(entry, { ...entry, ...changes }))
+	}
+
+	private deleteRemovedDownloads(remainingFileIds: string[]): void {
+		const previousData = this.options.getEntry()?.data
+		if (previousData === undefined) return
+		for (const id of difference(this.options.getFileIds(previousData), remainingFileIds)) {
+			this.context.deviceFiles.deleteFile({ area: "downloads", id }).catch(logError)
+		}
+	}
+}
