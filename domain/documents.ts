@@ -34,3 +34,8 @@ export function parseDocument<Data>(schema: z.ZodType<Data>, snapshot: SnapshotL
 export function parseDocuments<Data>(schema: z.ZodType<Data>, snapshot: { docs: SnapshotLike[] }): Data[] {
 	return snapshot.docs.map((document) => parseDocument(schema, document))
 }
+
+/** The value that stores a nullable instant as a Firestore timestamp. */
+export function toNullableDate(instantMs: number | null): Date | null {
+	return instantMs === null ? null : new Date(instantMs)
+}

@@ -19,6 +19,12 @@ const ERROR_CODES: Partial<Record<FailureReason, FunctionsErrorCode>> = {
 	"invalid-input": "invalid-argument",
 }
 
+type AuthData = NonNullable<CallableRequest["auth"]>
+
+export function assertAuthenticated(auth: AuthData | undefined): asserts auth is AuthData {
+	if (!auth) throw new AppError("unauthenticated", "the request has no ID token")
+}
+
 /** A callable that needs no profile. It validates the input and sends an AppError's reason to the client. */
 export function definePublicCallable<Input, Output>(
 	inputSchema: z.ZodType<Input>,
@@ -50,7 +56,7 @@ export function defineCallable<Input, Output>(
 	return definePublicCallable(
 		inputSchema,
 		async (input, { auth }) => {
-			if (!auth) throw new AppError("unauthenticated", "the request has no ID token")
+			assertAuthenticated(auth)
 			const user = await findDocument(userSchema, getUserRef(auth.uid))
 			if (!user || user.deletionRequestedAt !== null)
 				throw new AppError("permission-denied", `user ${auth.uid} has no active profile`)

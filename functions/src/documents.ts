@@ -1,5 +1,11 @@
 import { chunk } from "es-toolkit"
-import { GrpcStatus, type DocumentData, type DocumentReference, type Query } from "firebase-admin/firestore"
+import {
+	GrpcStatus,
+	type DocumentData,
+	type DocumentReference,
+	type DocumentSnapshot,
+	type Query,
+} from "firebase-admin/firestore"
 import { z } from "zod"
 import { parseDocument } from "../../domain/documents"
 import { AppError } from "../../domain/failures"
@@ -7,12 +13,23 @@ import { firestore } from "./admin"
 
 const DELETE_BATCH_SIZE = 400
 
+/** Null when the document does not exist. */
+export function parseOptionalDocument<Data>(
+	schema: z.ZodType<Data>,
+	snapshot: DocumentSnapshot | undefined,
+): Data | null {
+	return snapshot?.exists ? parseDocument(schema, snapshot) : null
+}
+
+export function parseExistingDocuments<Data>(schema: z.ZodType<Data>, snapshots: DocumentSnapshot[]): Data[] {
+	return snapshots.filter((snapshot) => snapshot.exists).map((snapshot) => parseDocument(schema, snapshot))
+}
+
 export async function findDocument<Data>(
 	schema: z.ZodType<Data>,
 	reference: DocumentReference,
 ): Promise<Data | null> {
-	const snapshot = await reference.get()
-	return snapshot.exists ? parseDocument(schema, snapshot) : null
+	return parseOptionalDocument(schema, await reference.get())
 }
 
 /** Rejects with reason "not-found" when the document does not exist. */

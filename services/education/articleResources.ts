@@ -1,11 +1,10 @@
 import { Nunito_400Regular } from "@expo-google-fonts/nunito/400Regular"
 import { Nunito_700Bold } from "@expo-google-fonts/nunito/700Bold"
-import { fromByteArray } from "base64-js"
 import { withTimeout } from "es-toolkit"
 import { Asset } from "expo-asset"
 import type { ArticleResources } from "../../helpers/articleDocument"
 import type { ServiceContext } from "../context"
-import { getMediaUri } from "../media/mediaFiles"
+import { getMediaUri, readDataUri } from "../media/mediaFiles"
 
 /** The text waits this long for its resources. Adding one later would reload the page under the reader. */
 const RESOURCE_TIMEOUT_MS = 1500
@@ -16,11 +15,6 @@ const FONT_MODULES = [
 ]
 
 let cachedFontFaces: ArticleResources["fontFaces"] | undefined
-
-async function readDataUri({ deviceFiles }: ServiceContext, uri: string, mime: string): Promise<string> {
-	const bytes = await deviceFiles.readBytes(uri, 0, await deviceFiles.getSizeBytes(uri))
-	return `data:${mime};base64,${fromByteArray(bytes)}`
-}
 
 /** A web view cannot use the fonts that the app has loaded. */
 async function loadFontFaces(context: ServiceContext): Promise<ArticleResources["fontFaces"]> {

@@ -1,3 +1,4 @@
+import { fromByteArray } from "base64-js"
 import type { Attachment } from "../../domain/media/attachment"
 import { createId } from "../../lib/createId"
 import type { ServiceContext } from "../context"
@@ -26,4 +27,14 @@ export async function shareTextFile(
 	const writer = deviceFiles.createWriter({ area: "downloads", id: createId() }, { name, mime })
 	writer.append(new TextEncoder().encode(text))
 	await sharing.shareFile({ ...(await writer.commit()), mime })
+}
+
+/** Inlines a local file, for an HTML document that may load nothing else. */
+export async function readDataUri(
+	{ deviceFiles }: ServiceContext,
+	uri: string,
+	mime: string,
+): Promise<string> {
+	const bytes = await deviceFiles.readBytes(uri, 0, await deviceFiles.getSizeBytes(uri))
+	return `data:${mime};base64,${fromByteArray(bytes)}`
 }

@@ -1,4 +1,5 @@
 import { serverTimestamp, setDoc, type DocumentData, type DocumentReference } from "firebase/firestore"
+import { toNullableDate } from "../../domain/documents"
 import type { Observation, ObservationKey } from "../../domain/observations/observation"
 import type { ServiceContext } from "../context"
 import { getClassDocument } from "../references"
@@ -22,7 +23,7 @@ export function toObservationDocument({ id, createdAt, sharedAt, ...fields }: Ob
 	return {
 		...fields,
 		createdAt: new Date(createdAt),
-		sharedAt: sharedAt === null ? null : new Date(sharedAt),
+		sharedAt: toNullableDate(sharedAt),
 	}
 }
 

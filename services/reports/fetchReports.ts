@@ -1,4 +1,3 @@
-import { fromByteArray } from "base64-js"
 import { compact } from "es-toolkit"
 import { getDocFromServer, getDocsFromServer, limit, query, startAfter, type Query } from "firebase/firestore"
 import type { z } from "zod"
@@ -20,7 +19,7 @@ import { termCommentSchema } from "../../domain/reports/termComment"
 import type { Student } from "../../domain/roster/student"
 import { applyRequestTimeout } from "../../helpers/timeout"
 import type { ServiceContext } from "../context"
-import { getMediaUri } from "../media/mediaFiles"
+import { getMediaUri, readDataUri } from "../media/mediaFiles"
 import { buildSharedStudentNotesQuery, buildStudentNotesQuery } from "../notes/noteSubscriptions"
 import { buildEntriesQuery, getPointSummaryRef } from "../points/studentPoints"
 import { buildSharedStudentRecordsQuery, buildStudentRecordsQuery } from "../records/recordSubscriptions"
@@ -64,10 +63,7 @@ async function fetchSummary(context: ServiceContext, scope: ExportScope): Promis
 }
 
 async function fetchThumbnailUri(context: ServiceContext, fileId: string): Promise<[string, string]> {
-	const { deviceFiles } = context
-	const uri = await getMediaUri(context, fileId)
-	const bytes = await deviceFiles.readBytes(uri, 0, await deviceFiles.getSizeBytes(uri))
-	return [fileId, `data:image/jpeg;base64,${fromByteArray(bytes)}`]
+	return [fileId, await readDataUri(context, await getMediaUri(context, fileId), "image/jpeg")]
 }
 
 export async function fetchPrintedReport(

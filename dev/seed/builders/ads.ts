@@ -1,28 +1,26 @@
-import { chunk, range, sum } from "es-toolkit"
+import { range, sum } from "es-toolkit"
 import { randomUUID } from "node:crypto"
 import type { AdReport } from "../../../domain/ads/adReport"
 import { getCampaignMediaItem, type AdCampaign } from "../../../domain/ads/campaign"
 import type { AdCreative } from "../../../domain/ads/creative"
 import { toAdContent } from "../../../domain/ads/serving"
 import { sumDeliveries, type DailyStatistic } from "../../../domain/ads/statistics"
-import { firestore } from "../../../functions/src/admin"
 import { getAdReportRef, getCampaignRef, getStatisticRef } from "../../../functions/src/ads/references"
 import { rebuildServingIndex } from "../../../functions/src/ads/servingIndex"
 import { writeMediaFile } from "../../../functions/src/media/fileContent"
 import { demoAccounts } from "../../accounts/demoAccounts"
 import { AD_IMAGES } from "../demo/adImages"
 import { buildCampaign, buildCreative } from "./campaignFields"
-
-const BATCH_SIZE = 400
+import { writeDocuments } from "./writeDocuments"
 
 /** Writes the campaigns and adds them to the serving index. */
 export async function seedCampaigns(campaigns: AdCampaign[]): Promise<void> {
-	for (const batchCampaigns of chunk(campaigns, BATCH_SIZE)) {
-		const batch = firestore.batch()
-		for (const { id, startAt, endAt, ...fields } of batchCampaigns)
-			batch.set(getCampaignRef(id), { ...fields, startAt: new Date(startAt), endAt: new Date(endAt) })
-		await batch.commit()
-	}
+	await writeDocuments(
+		campaigns.map(({ id, startAt, endAt, ...fields }) => [
+			getCampaignRef(id),
+			{ ...fields, startAt: new Date(startAt), endAt: new Date(endAt) },
+		]),
+	)
 	await rebuildServingIndex(Date.now())
 }
 
@@ -32,9 +30,10 @@ export async function seedCampaign(
 	statistics: DailyStatistic[] = [],
 ): Promise<AdCampaign> {
 	const campaign = buildCampaign({ ...sumDeliveries(statistics), ...overrides })
-	const batch = firestore.batch()
-	for (const statistic of statistics) batch.set(getStatisticRef(campaign.id, statistic.date), statistic)
-	await Promise.all([batch.commit(), seedCampaigns([campaign])])
+	await Promise.all([
+		writeDocuments(statistics.map((statistic) => [getStatisticRef(campaign.id, statistic.date), statistic])),
+		seedCampaigns([campaign]),
+	])
 	return campaign
 }
 

@@ -1,12 +1,11 @@
-import { chunk, range } from "es-toolkit"
+import { range } from "es-toolkit"
 import { randomUUID } from "node:crypto"
 import type { Album } from "../../../domain/albums/album"
 import { getPhotoMediaItem, type Photo } from "../../../domain/albums/photo"
-import { firestore, getClassCollection } from "../../../functions/src/admin"
+import { getClassCollection } from "../../../functions/src/admin"
 import { refreshAlbumSummary } from "../../../functions/src/albums/refreshAlbumSummary"
 import { seedAttachment, type AttachmentContent } from "./media"
-
-const WRITE_BATCH_SIZE = 400
+import { writeDocuments } from "./writeDocuments"
 
 type PhotoFile = Pick<Photo, "id" | "attachment">
 
@@ -31,13 +30,12 @@ async function writePhotos(classId: string, albumId: string, files: PhotoFile[])
 		sortKey: uploadedAt - index,
 		uploadedAt,
 	}))
-	for (const batchPhotos of chunk(photos, WRITE_BATCH_SIZE)) {
-		const batch = firestore.batch()
-		for (const { id, ...photo } of batchPhotos) {
-			batch.set(getClassCollection(classId, "photos").doc(id), { ...photo, uploadedAt: new Date(uploadedAt) })
-		}
-		await batch.commit()
-	}
+	await writeDocuments(
+		photos.map(({ id, ...photo }) => [
+			getClassCollection(classId, "photos").doc(id),
+			{ ...photo, uploadedAt: new Date(uploadedAt) },
+		]),
+	)
 	await refreshAlbumSummary({ classId, albumId })
 	return photos
 }

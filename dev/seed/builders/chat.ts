@@ -1,14 +1,11 @@
-import { chunk } from "es-toolkit"
 import { randomUUID } from "node:crypto"
 import type { Message } from "../../../domain/chat/message"
 import { getThreadId, type ThreadScope } from "../../../domain/chat/thread"
 import { getParentLinkId } from "../../../domain/roster/parentLink"
-import { firestore } from "../../../functions/src/admin"
 import { syncThread } from "../../../functions/src/chat/syncThreads"
 import { getThreadRef } from "../../../functions/src/chat/threads"
 import { refreshThreadSummary } from "../../../functions/src/chat/threadSummary"
-
-const BATCH_SIZE = 500
+import { writeDocuments } from "./writeDocuments"
 
 export type MessageSeed = Pick<Message, "senderId"> & Partial<Message>
 
@@ -26,18 +23,12 @@ export async function seedThread(
 export async function seedMessages(scope: ThreadScope, messages: MessageSeed[]): Promise<void> {
 	const firstSentAt = Date.now() - messages.length * 1000
 	const datedMessages = messages.map((message, index) => ({ sentAt: firstSentAt + index * 1000, ...message }))
-	for (const batchMessages of chunk(datedMessages, BATCH_SIZE)) {
-		const batch = firestore.batch()
-		for (const { id = randomUUID(), sentAt, ...fields } of batchMessages) {
-			batch.set(getThreadRef(scope).collection("messages").doc(id), {
-				text: "",
-				photo: null,
-				...fields,
-				sentAt: new Date(sentAt),
-			})
-		}
-		await batch.commit()
-	}
+	await writeDocuments(
+		datedMessages.map(({ id = randomUUID(), sentAt, ...fields }) => [
+			getThreadRef(scope).collection("messages").doc(id),
+			{ text: "", photo: null, ...fields, sentAt: new Date(sentAt) },
+		]),
+	)
 	await refreshThreadSummary(scope)
 }
 

@@ -6,16 +6,12 @@ import type { SchoolClass } from "../../../domain/classes/schoolClass"
 import { getParentLinkId, type ParentLink } from "../../../domain/roster/parentLink"
 import type { Student } from "../../../domain/roster/student"
 import { DAY_MS } from "../../../domain/time"
-import {
-	firestore,
-	getClassCollection,
-	getClassRef,
-	getMembershipRef,
-	getUserRef,
-} from "../../../functions/src/admin"
+import { firestore, getClassRef, getMembershipRef, getUserRef } from "../../../functions/src/admin"
 import { generateCode, getClassInviteRef, getInviteCodeRef } from "../../../functions/src/classes/inviteCodes"
-import { getBlockedAccountRef } from "../../../functions/src/roster/parentLinks"
+import { getBlockedAccountRef, getLinkRef } from "../../../functions/src/roster/parentLinks"
+import { getStudentRef } from "../../../functions/src/roster/students"
 import type { Account } from "../../accounts/demoAccounts"
+import { writeDocuments } from "./writeDocuments"
 
 export async function seedUser(
 	account: Account,
@@ -78,15 +74,12 @@ export async function seedStudent(
 	{ id = randomUUID(), ...fields }: Pick<Student, "name" | "number"> & Partial<Student>,
 ): Promise<Student> {
 	const student = { archived: false, ...fields }
-	await getClassCollection(classId, "students").doc(id).set(student)
+	await getStudentRef(classId, id).set(student)
 	return { id, ...student }
 }
 
 export async function seedStudents(classId: string, students: Student[]): Promise<void> {
-	const batch = firestore.batch()
-	for (const { id, ...student } of students)
-		batch.set(getClassCollection(classId, "students").doc(id), student)
-	await batch.commit()
+	await writeDocuments(students.map(({ id, ...student }) => [getStudentRef(classId, id), student]))
 }
 
 /** Links a parent to a student and updates the parent's membership. */
@@ -118,7 +111,7 @@ export async function seedParentLink(
 	}
 	await firestore
 		.batch()
-		.set(getClassCollection(classId, "parentLinks").doc(getParentLinkId(parent.id, studentId)), link)
+		.set(getLinkRef(classId, getParentLinkId(parent.id, studentId)), link)
 		.set(getMembershipRef(classId, parent.id), membership, { merge: true })
 		.commit()
 }

@@ -1,12 +1,17 @@
-import { chunk } from "es-toolkit"
 import type { DocumentData } from "firebase-admin/firestore"
 import { randomUUID } from "node:crypto"
+import { toNullableDate } from "../../../domain/documents"
 import type { Notice } from "../../../domain/notices/notice"
 import type { NoticeDraft } from "../../../domain/notices/noticeDraft"
 import { getNoticeReadId } from "../../../domain/notices/noticeRead"
 import { firestore, getClassCollection } from "../../../functions/src/admin"
+import {
+	getNoticeDraftRef,
+	getNoticeReadSummaryRef,
+	getNoticeRef,
+} from "../../../functions/src/notices/references"
+import { writeDocuments } from "./writeDocuments"
 
-const BATCH_SIZE = 400
 const DEFAULT_CONTENT = {
 	title: "Library day moves",
 	body: "From next week, library day is Wednesday.",
@@ -25,7 +30,7 @@ function buildNoticeData({
 		isPinned: false,
 		publishedAt: new Date(publishedAt),
 		notifiedAt: new Date(notifiedAt),
-		editedAt: editedAt === null ? null : new Date(editedAt),
+		editedAt: toNullableDate(editedAt),
 		...fields,
 	}
 }
@@ -35,19 +40,15 @@ export async function seedNotice(
 	classId: string,
 	{ id = randomUUID(), ...fields }: Partial<Notice> = {},
 ): Promise<string> {
-	await getClassCollection(classId, "notices").doc(id).set(buildNoticeData(fields))
+	await getNoticeRef(classId, id).set(buildNoticeData(fields))
 	return id
 }
 
 /** Writes any number of published notices in batches. */
 export async function seedNotices(classId: string, notices: Partial<Notice>[]): Promise<void> {
-	for (const batchNotices of chunk(notices, BATCH_SIZE)) {
-		const batch = firestore.batch()
-		for (const { id = randomUUID(), ...fields } of batchNotices) {
-			batch.set(getClassCollection(classId, "notices").doc(id), buildNoticeData(fields))
-		}
-		await batch.commit()
-	}
+	await writeDocuments(
+		notices.map(({ id = randomUUID(), ...fields }) => [getNoticeRef(classId, id), buildNoticeData(fields)]),
+	)
 }
 
 /** Writes a draft, or a scheduled notice when `scheduledAt` is given, and returns its ID. */
@@ -55,23 +56,19 @@ export async function seedNoticeDraft(
 	classId: string,
 	{ id = randomUUID(), scheduledAt = null, updatedAt = Date.now(), ...fields }: Partial<NoticeDraft> = {},
 ): Promise<string> {
-	await getClassCollection(classId, "noticeDrafts")
-		.doc(id)
-		.set({
-			...DEFAULT_CONTENT,
-			otherClassIds: [],
-			scheduledAt: scheduledAt === null ? null : new Date(scheduledAt),
-			updatedAt: new Date(updatedAt),
-			...fields,
-		})
+	await getNoticeDraftRef(classId, id).set({
+		...DEFAULT_CONTENT,
+		otherClassIds: [],
+		scheduledAt: toNullableDate(scheduledAt),
+		updatedAt: new Date(updatedAt),
+		...fields,
+	})
 	return id
 }
 
 /** Writes reads of version 1 with their summary. */
 export async function seedNoticeReads(classId: string, noticeId: string, readerIds: string[]): Promise<void> {
-	const batch = firestore
-		.batch()
-		.set(getClassCollection(classId, "noticeReadSummaries").doc(noticeId), { version: 1, readerIds })
+	const batch = firestore.batch().set(getNoticeReadSummaryRef(classId, noticeId), { version: 1, readerIds })
 	for (const userId of readerIds) {
 		batch.set(getClassCollection(classId, "noticeReads").doc(getNoticeReadId(noticeId, userId)), {
 			noticeId,

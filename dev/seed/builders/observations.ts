@@ -1,11 +1,12 @@
-import { chunk, uniq } from "es-toolkit"
+import { uniq } from "es-toolkit"
 import { randomUUID } from "node:crypto"
+import { toNullableDate } from "../../../domain/documents"
 import type { Observation, ObservationKey } from "../../../domain/observations/observation"
 import { toCalendarDate } from "../../../domain/time"
-import { firestore, getClassCollection } from "../../../functions/src/admin"
+import { getClassCollection } from "../../../functions/src/admin"
 import { refreshObservationSummaries } from "../../../functions/src/observations/observationSummaries"
+import { writeDocuments } from "./writeDocuments"
 
-const BATCH_SIZE = 400
 /** The time zone that `seedClass` gives a class by default. */
 const DEFAULT_TIME_ZONE = "Asia/Seoul"
 
@@ -26,16 +27,11 @@ export async function writeObservations(
 	observations: Observation[],
 	studentIds: string[],
 ): Promise<void> {
-	for (const batchItems of chunk(observations, BATCH_SIZE)) {
-		const batch = firestore.batch()
-		for (const { id, createdAt, sharedAt, ...fields } of batchItems) {
-			batch.set(getClassCollection(classId, itemCollection).doc(id), {
-				...fields,
-				createdAt: new Date(createdAt),
-				sharedAt: sharedAt === null ? null : new Date(sharedAt),
-			})
-		}
-		await batch.commit()
-	}
+	await writeDocuments(
+		observations.map(({ id, createdAt, sharedAt, ...fields }) => [
+			getClassCollection(classId, itemCollection).doc(id),
+			{ ...fields, createdAt: new Date(createdAt), sharedAt: toNullableDate(sharedAt) },
+		]),
+	)
 	await Promise.all(uniq(studentIds).map((studentId) => refreshObservationSummaries(classId, studentId)))
 }

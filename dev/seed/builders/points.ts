@@ -1,5 +1,5 @@
-import { chunk, groupBy } from "es-toolkit"
-import type { DocumentData, DocumentReference } from "firebase-admin/firestore"
+import { groupBy } from "es-toolkit"
+import type { DocumentData } from "firebase-admin/firestore"
 import { randomUUID } from "node:crypto"
 import { schoolClassSchema } from "../../../domain/classes/schoolClass"
 import { toStudentTotal } from "../../../domain/points/classPointSummary"
@@ -8,15 +8,14 @@ import type { PointEntry } from "../../../domain/points/pointEntry"
 import type { PointPreset } from "../../../domain/points/pointPreset"
 import { summarizeEntries, type StudentPointSummary } from "../../../domain/points/pointSummary"
 import type { StudentGroup } from "../../../domain/points/studentGroup"
-import { firestore, getClassCollection, getClassRef } from "../../../functions/src/admin"
+import { getClassCollection, getClassRef } from "../../../functions/src/admin"
 import { readDocument } from "../../../functions/src/documents"
 import {
 	getClassSummaryRef,
 	toAwardDocument,
 	toEntryDocument,
 } from "../../../functions/src/points/pointDocuments"
-
-const BATCH_SIZE = 400
+import { writeDocuments, type DocumentWrite } from "./writeDocuments"
 
 export type SeedAward = Pick<AwardRequest, "studentIds"> & Partial<Omit<AwardRequest, "classId">>
 
@@ -45,7 +44,7 @@ export async function seedPointAwards(classId: string, awards: SeedAward[]): Pro
 	const { timeZone } = await readDocument(schoolClassSchema, getClassRef(classId))
 	const requests = awards.map((award) => buildAwardRequest(classId, award))
 	const entries: PointEntry[] = []
-	const writes: [DocumentReference, DocumentData][] = []
+	const writes: DocumentWrite[] = []
 	const addWrite = (collectionName: string, id: string, data: DocumentData): void =>
 		void writes.push([getClassCollection(classId, collectionName).doc(id), data])
 
@@ -61,11 +60,7 @@ export async function seedPointAwards(classId: string, awards: SeedAward[]): Pro
 	for (const summary of sharedSummaries) addWrite("sharedPointSummaries", summary.studentId, summary)
 	writes.push([getClassSummaryRef(classId), { totals: summaries.map(toStudentTotal), recentAwardIds: [] }])
 
-	for (const batchWrites of chunk(writes, BATCH_SIZE)) {
-		const batch = firestore.batch()
-		for (const [reference, data] of batchWrites) batch.set(reference, data)
-		await batch.commit()
-	}
+	await writeDocuments(writes)
 	return requests
 }
 

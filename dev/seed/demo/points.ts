@@ -1,5 +1,5 @@
+import { hash } from "node:crypto"
 import { range } from "es-toolkit"
-import { createHash } from "node:crypto"
 import { resolvePresets } from "../../../domain/points/pointPreset"
 import type { StudentGroup } from "../../../domain/points/studentGroup"
 import { toWallClock } from "../../../domain/time"
@@ -22,7 +22,7 @@ const TEAMWORK_PROBABILITY = 0.13
 
 /** A fraction from 0 to 1 that depends only on `keys`, so that the demo is the same on every run. */
 function hashToFraction(...keys: (string | number)[]): number {
-	return createHash("sha256").update(keys.join("/")).digest().readUInt32BE() / 2 ** 32
+	return hash("sha256", keys.join("/"), "buffer").readUInt32BE() / 2 ** 32
 }
 
 function buildGroups({ students }: DemoClass): StudentGroup[] {

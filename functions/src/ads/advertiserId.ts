@@ -1,9 +1,9 @@
-import { createHash } from "node:crypto"
+import { hash } from "node:crypto"
 
 const ID_LENGTH = 16
 
 /** Equal for names that differ only in case, spacing or Unicode form. */
 export function deriveAdvertiserId(advertiserName: string): string {
 	const normalizedName = advertiserName.normalize("NFKC").toLowerCase().replace(/\s/g, "")
-	return createHash("sha256").update(normalizedName).digest("hex").slice(0, ID_LENGTH)
+	return hash("sha256", normalizedName).slice(0, ID_LENGTH)
 }

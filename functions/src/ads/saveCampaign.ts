@@ -1,4 +1,3 @@
-import { difference } from "es-toolkit"
 import {
 	adCampaignSchema,
 	getCampaignFileIds,
@@ -46,7 +45,8 @@ export const saveCampaign = defineCallable(
 			await campaignRef.update(fields)
 			await deleteDetachedFiles(
 				getCampaignMediaItem(campaignId),
-				difference(getCampaignFileIds(previous), getCampaignFileIds(content)),
+				getCampaignFileIds(previous),
+				getCampaignFileIds(content),
 			)
 		} else {
 			await createIfAbsent(campaignRef, { ...INITIAL_FIELDS, ...fields })

@@ -2,9 +2,9 @@ import { adCampaignSchema, type AdCampaign } from "../../../domain/ads/campaign"
 import { selectAd, shortlistCampaigns } from "../../../domain/ads/selection"
 import { adRequestSchema, toAdContent, type AdRequest, type ServedAd } from "../../../domain/ads/serving"
 import type { User } from "../../../domain/auth/user"
-import { parseDocuments } from "../../../domain/documents"
 import { firestore } from "../admin"
 import { defineCallable } from "../callable"
+import { parseExistingDocuments } from "../documents"
 import { consumeAdQuota } from "./adRateLimits"
 import { createImpressionToken } from "./impressionTokens"
 import { getCampaignRef } from "./references"
@@ -15,7 +15,7 @@ async function readShortlistedCampaigns(request: AdRequest, nowMs: number): Prom
 	const shortlist = shortlistCampaigns(await readServingIndex(), request, nowMs, Math.random)
 	if (shortlist.length === 0) return []
 	const snapshots = await firestore.getAll(...shortlist.map(({ id }) => getCampaignRef(id)))
-	return parseDocuments(adCampaignSchema, { docs: snapshots.filter((snapshot) => snapshot.exists) })
+	return parseExistingDocuments(adCampaignSchema, snapshots)
 }
 
 /** `user` decides only the rate limit and whether the token counts; selection never receives it. */

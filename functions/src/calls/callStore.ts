@@ -8,33 +8,29 @@ import {
 	type CallLog,
 	type CallScope,
 } from "../../../domain/calls/callLog"
-import { parseDocument } from "../../../domain/documents"
+import { parseDocument, toNullableDate } from "../../../domain/documents"
 import { firestore } from "../admin"
+import { parseOptionalDocument } from "../documents"
 
 export const activeCalls = firestore.collection("activeCalls")
-
-function toDate(instantMs: number | null): Date | null {
-	return instantMs === null ? null : new Date(instantMs)
-}
 
 export function toCallDocument({ id, ...call }: CallLog): DocumentData {
 	return {
 		...call,
-		startedAt: toDate(call.startedAt),
-		connectedAt: toDate(call.connectedAt),
-		endedAt: toDate(call.endedAt),
-		expiresAt: toDate(call.expiresAt),
+		startedAt: new Date(call.startedAt),
+		connectedAt: toNullableDate(call.connectedAt),
+		endedAt: toNullableDate(call.endedAt),
+		expiresAt: toNullableDate(call.expiresAt),
 		recordings: call.recordings.map((recording) => ({
 			...recording,
-			startedAt: toDate(recording.startedAt),
-			endedAt: toDate(recording.endedAt),
+			startedAt: new Date(recording.startedAt),
+			endedAt: toNullableDate(recording.endedAt),
 		})),
 	}
 }
 
 export async function findCall(transaction: Transaction, scope: CallScope): Promise<CallLog | null> {
-	const snapshot = await transaction.get(firestore.doc(getCallPath(scope)))
-	return snapshot.exists ? parseDocument(callLogSchema, snapshot) : null
+	return parseOptionalDocument(callLogSchema, await transaction.get(firestore.doc(getCallPath(scope))))
 }
 
 export async function findUserCall(transaction: Transaction, userId: string): Promise<CallLog | null> {

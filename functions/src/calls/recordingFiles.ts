@@ -1,4 +1,4 @@
-import { createHash } from "node:crypto"
+import { hash } from "node:crypto"
 import { WaveFile } from "wavefile"
 import { getCallPath, type CallScope } from "../../../domain/calls/callLog"
 import {
@@ -14,9 +14,7 @@ import { mediaFiles } from "../media/mediaFiles"
 
 /** Each mix has its own ID, because a device caches a file by ID. */
 export function getMixFileId(scope: CallScope, recordingId: string, trackCount: number): string {
-	return createHash("sha256")
-		.update(`${getCallPath(scope)}/${recordingId}/${trackCount}`)
-		.digest("hex")
+	return hash("sha256", `${getCallPath(scope)}/${recordingId}/${trackCount}`)
 }
 
 /** Resolves with no samples unless the file is its uploader's, in this thread and within the length limit. */

@@ -20,10 +20,11 @@ import { getPeerId } from "../../../domain/chat/thread"
 import { schoolClassSchema } from "../../../domain/classes/schoolClass"
 import { AppError } from "../../../domain/failures"
 import { studentSchema } from "../../../domain/roster/student"
-import { firestore, getClassCollection, getClassRef } from "../admin"
+import { firestore, getClassRef } from "../admin"
 import { defineCallable } from "../callable"
 import { assertThreadParticipant } from "../chat/threads"
 import { readDocument } from "../documents"
+import { getStudentRef } from "../roster/students"
 import { findCall, findUserCall, insertCall, saveCall } from "./callStore"
 import { readIceServers } from "./iceServers"
 
@@ -68,7 +69,7 @@ export async function placeCall(scope: CallScope, callerId: string, nowMs: numbe
 	const thread = await assertThreadParticipant(callerId, scope)
 	const [schoolClass, student] = await Promise.all([
 		readDocument(schoolClassSchema, getClassRef(scope.classId)),
-		readDocument(studentSchema, getClassCollection(scope.classId, "students").doc(thread.studentId)),
+		readDocument(studentSchema, getStudentRef(scope.classId, thread.studentId)),
 	])
 	const calleeId = getPeerId(thread, callerId)
 	const ringingCall = createRingingCall(scope, { callerId, calleeId }, nowMs)

@@ -5,6 +5,7 @@ import { parseDocument, parseDocuments } from "../../../domain/documents"
 import { getParentLinkId, parentLinkSchema } from "../../../domain/roster/parentLink"
 import { firestore, getClassCollection, getClassRef } from "../admin"
 import { findDocument } from "../documents"
+import { getLinkRef } from "../roster/parentLinks"
 import { getThreadRef } from "./threads"
 
 const EMPTY_SUMMARY = { lastMessage: null, teacherUnreadCount: 0, parentUnreadCount: 0 }
@@ -14,7 +15,7 @@ export function syncThread(classId: string, linkId: string): Promise<void> {
 	return firestore.runTransaction(async (transaction) => {
 		const [classSnapshot, linkSnapshot] = await transaction.getAll(
 			getClassRef(classId),
-			getClassCollection(classId, "parentLinks").doc(linkId),
+			getLinkRef(classId, linkId),
 		)
 		if (!classSnapshot?.exists) return
 		const { teacherId } = parseDocument(schoolClassSchema, classSnapshot)

@@ -1,4 +1,4 @@
-import { difference, isEqual } from "es-toolkit"
+import { isEqual } from "es-toolkit"
 import {
 	correspondenceContentSchema,
 	correspondenceSchema,
@@ -20,12 +20,11 @@ import { getAttachmentFileIds } from "../../../domain/media/attachment"
 import { firestore, getClassRef } from "../admin"
 import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
-import { createIfAbsent, readDocument } from "../documents"
+import { createIfAbsent, parseOptionalDocument, readDocument } from "../documents"
 import { copyAttachment } from "../media/fileContent"
 import { deleteDetachedFiles } from "../media/mediaFiles"
 import { notifyUnansweredParents } from "./formNotifications"
 import { getCorrespondenceRef } from "./references"
-import { parseOptionalDocument } from "./responseCommit"
 import { serializeCorrespondence } from "./storedDocuments"
 
 /** Creates or replaces a draft, and publishes it when `isPublishing` is set. */
@@ -58,10 +57,8 @@ export const saveCorrespondence = defineCallable(saveCorrespondenceSchema, async
 		await notifyUnansweredParents(classId, form, { id: `form_${form.id}`, heading: "New form" })
 	await deleteDetachedFiles(
 		getCorrespondenceMediaItem(input),
-		difference(
-			previousAttachments.flatMap(getAttachmentFileIds),
-			form.attachments.flatMap(getAttachmentFileIds),
-		),
+		previousAttachments.flatMap(getAttachmentFileIds),
+		form.attachments.flatMap(getAttachmentFileIds),
 	)
 })
 

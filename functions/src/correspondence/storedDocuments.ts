@@ -1,5 +1,5 @@
+import { hash } from "node:crypto"
 import { FieldValue, type DocumentData, type WriteBatch } from "firebase-admin/firestore"
-import { createHash } from "node:crypto"
 import type { Correspondence } from "../../../domain/correspondence/correspondence"
 import {
 	hasAnswer,
@@ -8,39 +8,34 @@ import {
 	type ResponseRevision,
 } from "../../../domain/correspondence/response"
 import { serializeSignedContent } from "../../../domain/correspondence/revisions"
+import { toNullableDate } from "../../../domain/documents"
 import { getClassCollection } from "../admin"
 import { getSubmissionSummaryRef } from "./references"
-
-function toDate(instantMs: number | null): Date | null {
-	return instantMs === null ? null : new Date(instantMs)
-}
 
 export function serializeCorrespondence({ id, ...form }: Correspondence): DocumentData {
 	return {
 		...form,
-		slots: form.slots.map((slot) => ({ ...slot, startAt: toDate(slot.startAt) })),
-		opensAt: toDate(form.opensAt),
-		dueAt: toDate(form.dueAt),
-		remindAt: toDate(form.remindAt),
+		slots: form.slots.map((slot) => ({ ...slot, startAt: new Date(slot.startAt) })),
+		opensAt: toNullableDate(form.opensAt),
+		dueAt: new Date(form.dueAt),
+		remindAt: toNullableDate(form.remindAt),
 	}
 }
 
 export function serializeResponse(response: CorrespondenceResponse): DocumentData {
 	return {
 		...response,
-		slotRemindAt: toDate(response.slotRemindAt),
-		submittedAt: toDate(response.submittedAt),
+		slotRemindAt: toNullableDate(response.slotRemindAt),
+		submittedAt: new Date(response.submittedAt),
 	}
 }
 
 export function serializeRevision({ id, ...revision }: ResponseRevision): DocumentData {
-	return { ...revision, createdAt: toDate(revision.createdAt) }
+	return { ...revision, createdAt: new Date(revision.createdAt) }
 }
 
 export function hashSignedContent(form: Correspondence, studentId: string, content: ResponseContent): string {
-	return createHash("sha256")
-		.update(serializeSignedContent(form, studentId, content))
-		.digest("hex")
+	return hash("sha256", serializeSignedContent(form, studentId, content))
 }
 
 /** Writes what is derived from a response: the parents' status and the teacher's summary. */
@@ -51,7 +46,7 @@ export function writeDerivedDocuments(
 ): void {
 	const { correspondenceId, studentId, parentId, isConfirmed, submittedAt } = response
 	const status = hasAnswer(response)
-		? { parentId, isConfirmed, submittedAt: toDate(submittedAt) }
+		? { parentId, isConfirmed, submittedAt: new Date(submittedAt) }
 		: FieldValue.delete()
 	const studentIds = hasAnswer(response)
 		? FieldValue.arrayUnion(studentId)

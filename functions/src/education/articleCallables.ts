@@ -1,4 +1,3 @@
-import { difference } from "es-toolkit"
 import {
 	articleSchema,
 	articleScopeSchema,
@@ -22,7 +21,8 @@ export const saveArticle = defineCallable(saveArticleSchema, async ({ articleId,
 	if (previous) {
 		await deleteDetachedFiles(
 			getArticleMediaItem(articleId),
-			difference(getArticleFileIds(previous), getArticleFileIds(content)),
+			getArticleFileIds(previous),
+			getArticleFileIds(content),
 		)
 	}
 })

@@ -1,4 +1,5 @@
 import type { DocumentReference } from "firebase-admin/firestore"
+import { toNullableDate } from "../../../domain/documents"
 import { estimateReadingMinutes, type Article } from "../../../domain/education/article"
 import { firestore } from "../admin"
 
@@ -18,7 +19,7 @@ export async function writeArticle({
 	publishedAt,
 	...fields
 }: Article): Promise<void> {
-	const commonFields = { ...fields, publishedAt: publishedAt === null ? null : new Date(publishedAt) }
+	const commonFields = { ...fields, publishedAt: toNullableDate(publishedAt) }
 	await firestore
 		.batch()
 		.set(getArticleRef(id), { ...commonFields, body, attachments })

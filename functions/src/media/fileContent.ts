@@ -1,6 +1,6 @@
+import { hash } from "node:crypto"
 import { range } from "es-toolkit"
 import { FieldValue } from "firebase-admin/firestore"
-import { createHash } from "node:crypto"
 import { z } from "zod"
 import { AppError } from "../../../domain/failures"
 import type { Attachment } from "../../../domain/media/attachment"
@@ -55,9 +55,7 @@ async function copyMediaFile(fileId: string, source: MediaItem, destination: Med
 		throw new AppError("permission-denied", `file ${fileId} does not belong to ${getItemPath(source)}`)
 	}
 	// The derived ID makes a repeated copy overwrite the first.
-	const id = createHash("sha256")
-		.update(`${fileId}/${getItemPath(destination)}`)
-		.digest("hex")
+	const id = hash("sha256", `${fileId}/${getItemPath(destination)}`)
 	await writeMediaFile({ ...file, id, item: destination }, await readFileContent(file))
 	return id
 }

@@ -1,3 +1,4 @@
+import { difference } from "es-toolkit"
 import type { DocumentReference, Query } from "firebase-admin/firestore"
 import { getItemPath, mediaFileSchema, type MediaItem } from "../../../domain/media/mediaFile"
 import { firestore } from "../admin"
@@ -25,9 +26,16 @@ export function deleteItemFiles({ classId, itemCollection, itemId }: MediaItem):
 	)
 }
 
-/** Deletes those of `fileIds` that name `item`. An ID found in an item may belong to someone else's file. */
-export async function deleteDetachedFiles(item: MediaItem, fileIds: string[]): Promise<void> {
-	for (const fileId of fileIds) {
+/**
+ * Deletes the files in `previousFileIds` that are not in `currentFileIds` and that name `item`. An ID found
+ * in an item may belong to someone else's file.
+ */
+export async function deleteDetachedFiles(
+	item: MediaItem,
+	previousFileIds: string[],
+	currentFileIds: string[] = [],
+): Promise<void> {
+	for (const fileId of difference(previousFileIds, currentFileIds)) {
 		const file = await findDocument(mediaFileSchema, mediaFiles.doc(fileId))
 		if (file && getItemPath(file) === getItemPath(item)) await deleteMediaFile(mediaFiles.doc(fileId))
 	}

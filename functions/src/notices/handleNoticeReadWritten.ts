@@ -3,7 +3,9 @@ import { onDocumentWritten } from "firebase-functions/firestore"
 import { parseDocument } from "../../../domain/documents"
 import { noticeSchema } from "../../../domain/notices/notice"
 import { getReaderIds, noticeReadSchema, noticeReadSummarySchema } from "../../../domain/notices/noticeRead"
-import { firestore, getClassCollection } from "../admin"
+import { firestore } from "../admin"
+import { parseOptionalDocument } from "../documents"
+import { getNoticeReadSummaryRef, getNoticeRef } from "./references"
 
 /** Adds the reader to the teacher's summary, unless the read or the notice has since been deleted or superseded. */
 export const handleNoticeReadWritten = onDocumentWritten(
@@ -11,8 +13,8 @@ export const handleNoticeReadWritten = onDocumentWritten(
 	async ({ data, params: { classId } }) => {
 		if (!data?.after.exists) return
 		const { noticeId, userId, version } = parseDocument(noticeReadSchema, data.after)
-		const noticeRef = getClassCollection(classId, "notices").doc(noticeId)
-		const summaryRef = getClassCollection(classId, "noticeReadSummaries").doc(noticeId)
+		const noticeRef = getNoticeRef(classId, noticeId)
+		const summaryRef = getNoticeReadSummaryRef(classId, noticeId)
 		await firestore.runTransaction(async (transaction) => {
 			const [readSnapshot, noticeSnapshot, summarySnapshot] = await transaction.getAll(
 				data.after.ref,
@@ -20,9 +22,9 @@ export const handleNoticeReadWritten = onDocumentWritten(
 				summaryRef,
 			)
 			if (!readSnapshot?.exists) return
-			const notice = noticeSnapshot?.exists ? parseDocument(noticeSchema, noticeSnapshot) : null
+			const notice = parseOptionalDocument(noticeSchema, noticeSnapshot)
 			if (notice?.version !== version) return
-			const summary = summarySnapshot?.exists ? parseDocument(noticeReadSummarySchema, summarySnapshot) : null
+			const summary = parseOptionalDocument(noticeReadSummarySchema, summarySnapshot)
 			transaction.set(
 				summaryRef,
 				{ version, readerIds: union(getReaderIds(notice, summary), [userId]) },

@@ -2,16 +2,17 @@ import { onDocumentWritten } from "firebase-functions/firestore"
 import { parseDocument } from "../../../domain/documents"
 import { getNoticeMediaItem, noticeSchema, type NoticeScope } from "../../../domain/notices/notice"
 import { getClassCollection } from "../admin"
-import { deleteMatchingDocuments } from "../documents"
+import { deleteMatchingDocuments, parseOptionalDocument } from "../documents"
 import { deleteItemFiles } from "../media/mediaFiles"
 import { listParentIds } from "../notifications/sendNotifications"
 import { deleteUnusedNoticeFiles } from "./deleteUnusedNoticeFiles"
+import { getNoticeDraftRef, getNoticeReadSummaryRef } from "./references"
 import { sendNoticeNotifications } from "./sendNoticeNotifications"
 
 async function deleteNoticeData({ classId, noticeId }: NoticeScope): Promise<void> {
 	await Promise.all([
 		deleteMatchingDocuments(getClassCollection(classId, "noticeReads").where("noticeId", "==", noticeId)),
-		getClassCollection(classId, "noticeReadSummaries").doc(noticeId).delete(),
+		getNoticeReadSummaryRef(classId, noticeId).delete(),
 		deleteItemFiles(getNoticeMediaItem({ classId, noticeId })),
 	])
 }
@@ -22,7 +23,7 @@ export const handleNoticeWritten = onDocumentWritten(
 		if (!data?.after.exists) return deleteNoticeData(params)
 		const { classId } = params
 		const notice = parseDocument(noticeSchema, data.after)
-		const previous = data.before.exists ? parseDocument(noticeSchema, data.before) : null
+		const previous = parseOptionalDocument(noticeSchema, data.before)
 		if (notice.version !== previous?.version) {
 			await sendNoticeNotifications(await listParentIds(classId), {
 				classId,
@@ -32,6 +33,6 @@ export const handleNoticeWritten = onDocumentWritten(
 			})
 		}
 		if (previous) await deleteUnusedNoticeFiles(params, previous.attachments)
-		else await getClassCollection(classId, "noticeDrafts").doc(notice.id).delete()
+		else await getNoticeDraftRef(classId, notice.id).delete()
 	},
 )

@@ -6,10 +6,11 @@ import { AppError } from "../../../domain/failures"
 import type { Attachment } from "../../../domain/media/attachment"
 import { buildNewNoticeData, getNoticeMediaItem, type NoticeScope } from "../../../domain/notices/notice"
 import { noticeDraftSchema, type NoticeDraft } from "../../../domain/notices/noticeDraft"
-import { firestore, getClassCollection, getClassRef } from "../admin"
+import { firestore, getClassRef } from "../admin"
 import { findDocument } from "../documents"
 import { copyAttachment } from "../media/fileContent"
 import { sendNotifications } from "../notifications/sendNotifications"
+import { getNoticeDraftRef, getNoticeRef } from "./references"
 
 interface NoticeTarget {
 	classId: string
@@ -23,7 +24,7 @@ async function prepareOtherTargets(source: SchoolClass, draft: NoticeDraft): Pro
 	for (const classId of without(uniq(draft.otherClassIds), source.id)) {
 		const schoolClass = await findDocument(schoolClassSchema, getClassRef(classId))
 		if (schoolClass?.teacherId !== source.teacherId || schoolClass.archived) continue
-		if ((await getClassCollection(classId, "notices").doc(draft.id).get()).exists) continue
+		if ((await getNoticeRef(classId, draft.id).get()).exists) continue
 		const attachments: Attachment[] = []
 		for (const attachment of draft.attachments) {
 			attachments.push(await copyAttachment(attachment, sourceItem, { ...sourceItem, classId }))
@@ -35,18 +36,15 @@ async function prepareOtherTargets(source: SchoolClass, draft: NoticeDraft): Pro
 
 /** Atomically replaces the draft with its notices, unless it was edited, deleted or published meanwhile. */
 function commitNotices(classId: string, draft: NoticeDraft, otherTargets: NoticeTarget[]): Promise<void> {
-	const draftRef = getClassCollection(classId, "noticeDrafts").doc(draft.id)
+	const draftRef = getNoticeDraftRef(classId, draft.id)
 	return firestore.runTransaction(async (transaction) => {
-		const [currentDraft, notice] = await transaction.getAll(
-			draftRef,
-			getClassCollection(classId, "notices").doc(draft.id),
-		)
+		const [currentDraft, notice] = await transaction.getAll(draftRef, getNoticeRef(classId, draft.id))
 		if (!currentDraft?.exists || !isEqual(parseDocument(noticeDraftSchema, currentDraft), draft)) return
 		transaction.delete(draftRef)
 		if (notice?.exists) return
 		for (const target of [{ classId, attachments: draft.attachments }, ...otherTargets]) {
 			transaction.create(
-				getClassCollection(target.classId, "notices").doc(draft.id),
+				getNoticeRef(target.classId, draft.id),
 				buildNewNoticeData({ ...draft, attachments: target.attachments }, FieldValue.serverTimestamp()),
 			)
 		}
@@ -57,7 +55,7 @@ async function cancelSchedule(
 	{ id: classId, name, teacherId }: SchoolClass,
 	draft: NoticeDraft,
 ): Promise<void> {
-	await getClassCollection(classId, "noticeDrafts").doc(draft.id).update({ scheduledAt: null })
+	await getNoticeDraftRef(classId, draft.id).update({ scheduledAt: null })
 	await sendNotifications([teacherId], {
 		id: `noticeUnsent_${draft.id}_${draft.updatedAt}`,
 		classId,
@@ -73,7 +71,7 @@ async function cancelSchedule(
 export async function publishNoticeDraft({ classId, noticeId }: NoticeScope, nowMs: number): Promise<void> {
 	const [schoolClass, draft] = await Promise.all([
 		findDocument(schoolClassSchema, getClassRef(classId)),
-		findDocument(noticeDraftSchema, getClassCollection(classId, "noticeDrafts").doc(noticeId)),
+		findDocument(noticeDraftSchema, getNoticeDraftRef(classId, noticeId)),
 	])
 	if (!schoolClass || !draft || draft.scheduledAt === null || draft.scheduledAt > nowMs) return
 	if (schoolClass.archived) return cancelSchedule(schoolClass, draft)

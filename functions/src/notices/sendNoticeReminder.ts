@@ -13,6 +13,7 @@ import { getClassCollection } from "../admin"
 import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
 import { readDocument } from "../documents"
+import { getNoticeReadSummaryRef, getNoticeRef } from "./references"
 import { sendNoticeNotifications } from "./sendNoticeNotifications"
 
 export const sendNoticeReminder = defineCallable(
@@ -20,7 +21,7 @@ export const sendNoticeReminder = defineCallable(
 	async ({ classId, noticeId, reminderId }, user) => {
 		await assertClassTeacher(user.id, classId)
 		const [notice, students, links, reads] = await Promise.all([
-			readDocument(noticeSchema, getClassCollection(classId, "notices").doc(noticeId)),
+			readDocument(noticeSchema, getNoticeRef(classId, noticeId)),
 			getClassCollection(classId, "students").where("archived", "==", false).get(),
 			getClassCollection(classId, "parentLinks").get(),
 			// The summary may lag behind the reads.
@@ -41,9 +42,10 @@ export const sendNoticeReminder = defineCallable(
 			eventId: reminderId,
 			heading: "Please read",
 		})
-		await getClassCollection(classId, "noticeReadSummaries")
-			.doc(noticeId)
-			.set({ remindedAt: FieldValue.serverTimestamp() }, { merge: true })
+		await getNoticeReadSummaryRef(classId, noticeId).set(
+			{ remindedAt: FieldValue.serverTimestamp() },
+			{ merge: true },
+		)
 		return { recipientCount: recipientIds.length }
 	},
 )

@@ -1,6 +1,5 @@
 import { differenceBy, differenceWith, isEqual, uniq } from "es-toolkit"
 import type { CollectionReference, Transaction } from "firebase-admin/firestore"
-import { parseDocument } from "../../../domain/documents"
 import {
 	classPointSummarySchema,
 	EMPTY_CLASS_POINT_SUMMARY,
@@ -17,6 +16,7 @@ import {
 	type StudentPointSummary,
 } from "../../../domain/points/pointSummary"
 import { firestore, getClassCollection } from "../admin"
+import { parseOptionalDocument } from "../documents"
 import { getClassSummaryRef, toAwardDocument, toEntryDocument } from "./pointDocuments"
 
 /** Maps an award's entries, or null if its ID is new, to its next entries. */
@@ -35,7 +35,7 @@ async function readNextSummaries(
 	if (studentIds.length === 0) return []
 	const snapshots = await transaction.getAll(...studentIds.map((studentId) => collection.doc(studentId)))
 	return snapshots.map((snapshot) => {
-		const summary = snapshot.exists ? parseDocument(studentPointSummarySchema, snapshot) : EMPTY_POINT_SUMMARY
+		const summary = parseOptionalDocument(studentPointSummarySchema, snapshot) ?? EMPTY_POINT_SUMMARY
 		const studentDiff = filterEntryDiff(diff, (entry) => entry.studentId === snapshot.id)
 		return { studentId: snapshot.id, ...applyEntryDiff(summary, studentDiff) }
 	})
@@ -75,9 +75,7 @@ export function changeAward(
 
 	return firestore.runTransaction(async (transaction) => {
 		const [awardSnapshot, classSnapshot] = await transaction.getAll(awardRef, classSummaryRef)
-		const storedEntries = awardSnapshot?.exists
-			? parseDocument(pointAwardSchema, awardSnapshot).entries
-			: null
+		const storedEntries = parseOptionalDocument(pointAwardSchema, awardSnapshot)?.entries ?? null
 		const entries = await getNextEntries(storedEntries, transaction)
 		const diff = {
 			removedEntries: differenceWith(storedEntries ?? [], entries, isEqual),
@@ -89,9 +87,8 @@ export function changeAward(
 			readNextSummaries(transaction, summaryCollection, diff),
 			readNextSummaries(transaction, sharedSummaryCollection, sharedDiff),
 		])
-		const classSummary = classSnapshot?.exists
-			? parseDocument(classPointSummarySchema, classSnapshot)
-			: EMPTY_CLASS_POINT_SUMMARY
+		const classSummary =
+			parseOptionalDocument(classPointSummarySchema, classSnapshot) ?? EMPTY_CLASS_POINT_SUMMARY
 
 		transaction.set(awardRef, toAwardDocument(entries))
 		transaction.set(classSummaryRef, updateClassSummary(classSummary, { id: awardId, entries }, summaries))

@@ -8,6 +8,7 @@ import { toCalendarDate } from "../../../domain/time"
 import { getClassCollection } from "../admin"
 import { findDocument } from "../documents"
 import { sendNotifications } from "../notifications/sendNotifications"
+import { getStudentRef } from "../roster/students"
 
 async function notifyConfirmedParents(
 	schoolClass: SchoolClass,
@@ -16,7 +17,7 @@ async function notifyConfirmedParents(
 ): Promise<void> {
 	const classId = schoolClass.id
 	const [student, links] = await Promise.all([
-		findDocument(studentSchema, getClassCollection(classId, "students").doc(studentId)),
+		findDocument(studentSchema, getStudentRef(classId, studentId)),
 		getClassCollection(classId, "parentLinks")
 			.where("studentId", "==", studentId)
 			.where("status", "==", "confirmed")

@@ -1,4 +1,5 @@
 import type { DocumentData, DocumentReference } from "firebase-admin/firestore"
+import { toNullableDate } from "../../../domain/documents"
 import { CLASS_POINT_SUMMARY_ID } from "../../../domain/points/classPointSummary"
 import type { PointEntry } from "../../../domain/points/pointEntry"
 import { getClassCollection } from "../admin"
@@ -11,7 +12,7 @@ export function toEntryDocument({ id, awardedAt, sharedAt, ...fields }: PointEnt
 	return {
 		...fields,
 		awardedAt: new Date(awardedAt),
-		sharedAt: sharedAt === null ? null : new Date(sharedAt),
+		sharedAt: toNullableDate(sharedAt),
 	}
 }
 

@@ -1,7 +1,7 @@
 import { compact } from "es-toolkit"
 import type { Transaction } from "firebase-admin/firestore"
 import { userSchema } from "../../../domain/auth/user"
-import { parseDocument, parseDocuments } from "../../../domain/documents"
+import { parseDocuments } from "../../../domain/documents"
 import { parentLinkSchema, type ParentLink } from "../../../domain/roster/parentLink"
 import {
 	assertClassSize,
@@ -12,6 +12,7 @@ import { firestore, getClassCollection, getUserRef } from "../admin"
 import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
 import { releaseStudentBookings } from "../correspondence/lifecycle"
+import { parseOptionalDocument } from "../documents"
 import {
 	applyLinkChanges,
 	getArchivedLinkRef,
@@ -40,8 +41,7 @@ export const archiveStudent = defineCallable(
 
 /** The link with its parent's current name and photo, or null when that account has been deleted. */
 async function refreshLink(transaction: Transaction, link: ParentLink): Promise<ParentLink | null> {
-	const snapshot = await transaction.get(getUserRef(link.parentId))
-	const parent = snapshot.exists ? parseDocument(userSchema, snapshot) : null
+	const parent = parseOptionalDocument(userSchema, await transaction.get(getUserRef(link.parentId)))
 	return parent?.deletionRequestedAt === null ? { ...link, ...getParentFields(parent) } : null
 }
 

@@ -1,10 +1,10 @@
-import { parseDocuments } from "../../../domain/documents"
 import { confirmParentLinksSchema } from "../../../domain/roster/linkChanges"
 import { parentLinkSchema, type ParentLink } from "../../../domain/roster/parentLink"
 import { firestore } from "../admin"
 import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
 import { confirmParentResponses } from "../correspondence/lifecycle"
+import { parseExistingDocuments } from "../documents"
 import { applyLinkChanges, getLinkRef } from "./parentLinks"
 
 /** Takes explicit IDs, so that a link made after the teacher reviewed the list stays unconfirmed. */
@@ -14,9 +14,7 @@ export const confirmParentLinks = defineCallable(
 		await assertClassTeacher(user.id, classId)
 		const confirmedLinks = await firestore.runTransaction(async (transaction) => {
 			const snapshots = await transaction.getAll(...linkIds.map((linkId) => getLinkRef(classId, linkId)))
-			const links = parseDocuments(parentLinkSchema, {
-				docs: snapshots.filter((snapshot) => snapshot.exists),
-			})
+			const links = parseExistingDocuments(parentLinkSchema, snapshots)
 			const savedLinks = links.map((link): ParentLink => ({ ...link, status: "confirmed" }))
 			await applyLinkChanges(transaction, classId, { savedLinks })
 			return savedLinks
