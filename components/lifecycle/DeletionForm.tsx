@@ -72,7 +72,7 @@ export function DeletionForm({ memberships }: { memberships: Membership[] }): Re
 					tone="blue"
 					icon="time"
 					title="Hidden at once, erased within 30 days"
-					message="You're signed out on every device. This can't be undone."
+					message="You'll be signed out on every device, and this can't be undone."
 				/>
 			)}
 			{archivedClasses.length > 0 && (

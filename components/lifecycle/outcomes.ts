@@ -3,8 +3,8 @@ import type { Outcome } from "./OutcomeCard"
 
 const CLASS_CONTENTS = [
 	"Students and their linked parents",
-	"Notices, forms with their answers, and albums",
-	"Notes, points and records, private ones too",
+	"Notices, forms, answers and albums",
+	"All notes, points and records, including the private ones",
 ]
 
 export const GIVING_TEACHER_OUTCOMES: Outcome[] = [
@@ -29,7 +29,7 @@ export const ACCEPTING_TEACHER_OUTCOMES: Outcome[] = [
 		title: "What changes",
 		items: [
 			"The current teacher loses access. Their chats and call recordings stay private.",
-			"Parents are told, and get a new chat with you.",
+			"Parents are told and get new chats.",
 			"Scheduled notices wait for you in drafts.",
 		],
 	},
@@ -53,7 +53,7 @@ export const DELETION_OUTCOMES: Record<Role, Outcome[]> = {
 		[
 			"Your child's place in the class",
 			"The teacher's notes, points and records",
-			"Another parent's account, answers and chats",
+			"Another parent's answers and chats",
 		],
 	),
 	teacher: buildDeletionOutcomes(

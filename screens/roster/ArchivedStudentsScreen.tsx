@@ -27,7 +27,7 @@ export function ArchivedStudentsScreen({ route }: StaticScreenProps<ClassScope>)
 								tone="blue"
 								icon="archive"
 								title="Their records are kept until you erase them"
-								message="Restoring a student brings back their notes, points and records, and links their parents again."
+								message="Restoring a student brings back their notes, points, records and linked parents."
 							/>
 							<ListCard>
 								{sortBy(students, ["number"]).map((student) => (

@@ -34,12 +34,15 @@ export const handleClassTransferred = onDocumentUpdated(
 		const id = `transfer_${classId}_${data.after.updateTime.toMillis()}`
 		const notification = { id, classId, senderId: teacherId, channel: "notices" as const }
 		await deleteClassNotifications(previousTeacherId, classId, id)
-		await sendNotifications([previousTeacherId], {
-			...notification,
-			title: `Class transferred · ${formatClassName(name)}`,
-			body: `${teacherName} has taken over this class.`,
-			path: "/",
-		})
+		// A late event must not write under a profile that has been purged.
+		if ((await getUserRef(previousTeacherId).get()).exists) {
+			await sendNotifications([previousTeacherId], {
+				...notification,
+				title: `Class transferred · ${formatClassName(name)}`,
+				body: `${teacherName} has taken over this class.`,
+				path: "/",
+			})
+		}
 		await sendNotifications(await listParentIds(classId), {
 			...notification,
 			title: `New teacher · ${formatClassName(name)}`,

@@ -1,10 +1,20 @@
 import { countBy, difference } from "es-toolkit"
 import { getAuth } from "firebase-admin/auth"
 import { logger } from "firebase-functions"
+import { seedNotice, seedNoticeReads } from "../../../dev/seed/builders/notices"
+import { seedTransferCode } from "../../../dev/seed/builders/transfers"
 import { DAY_MS } from "../../../domain/time"
-import { adminApp, getUserRef } from "../../../functions/src/admin"
+import { adminApp, getClassCollection, getClassRef, getUserRef } from "../../../functions/src/admin"
+import { handleClassTransferred } from "../../../functions/src/lifecycle/handleClassTransferred"
 import { purgeDeletedAccounts } from "../../../functions/src/lifecycle/purgeAccount"
-import { createParent, readNotifications } from "../../support/fixtures"
+import { handleNoticeReadWritten } from "../../../functions/src/notices/handleNoticeReadWritten"
+import {
+	createParent,
+	createTeacher,
+	createTestClass,
+	readAll,
+	readNotifications,
+} from "../../support/fixtures"
 import { invokeCallable } from "../../support/invokeCallable"
 import {
 	filterDocuments,
@@ -120,6 +130,38 @@ describe("a database with every collection filled", () => {
 		it("is otherwise unchanged", () => {
 			expect(listPaths(findUnrelatedChanges(before, after, terms))).toEqual([])
 		})
+	})
+})
+
+describe("an event that is delivered after the purge", () => {
+	it("does not restore the parent as a notice's reader", async () => {
+		const { classId, parent } = await createTestClass()
+		await seedNoticeReads(classId, await seedNotice(classId), [parent.id])
+		const [after] = (await getClassCollection(classId, "noticeReads").get()).docs
+		await requestDeletion(parent)
+		await purgeDeletedAccounts(Date.now())
+
+		await handleNoticeReadWritten.run({ data: { after }, params: { classId } })
+
+		expect(await readAll(getClassCollection(classId, "noticeReadSummaries"))).toMatchObject([
+			{ readerIds: [] },
+		])
+	})
+
+	it("does not notify the previous teacher of a transfer", async () => {
+		const { classId, teacher } = await createTestClass()
+		const before = await getClassRef(classId).get()
+		await invokeCallable(await createTeacher(), "acceptTransfer", {
+			classId,
+			code: await seedTransferCode(classId),
+		})
+		await waitUntil(async () => expect(await readNotifications(teacher)).toHaveLength(1))
+		await requestDeletion(teacher)
+		await purgeDeletedAccounts(Date.now())
+
+		await handleClassTransferred.run({ data: { before, after: await before.ref.get() }, params: { classId } })
+
+		expect(await readNotifications(teacher)).toEqual([])
 	})
 })
 
