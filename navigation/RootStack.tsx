@@ -37,7 +37,8 @@ function renderRouteLayout({ route: { params }, children }: RouteLayoutProps): R
 }
 
 export const RootStack = createNativeStackNavigator({
-	screenOptions: { headerShown: false },
+	// From iOS 26, swipe-back starts anywhere by default and would take drags from a seek bar or signature pad.
+	screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
 	layout: ({ children }) => <NotificationLinks>{children}</NotificationLinks>,
 	screenLayout: renderRouteLayout,
 	// A link that arrives while signed out opens after sign-in.

@@ -2,6 +2,7 @@ import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import type { IconName } from "../../helpers/iconName"
 import { getTintColor, theme, type Tone } from "../../helpers/theme"
+import { useVoiceOverAnnouncement } from "../../hooks/useVoiceOverAnnouncement"
 import { Icon } from "./Icon"
 import { Column, Row } from "./Stack"
 import { Text } from "./Text"
@@ -23,6 +24,7 @@ export function Banner({
 	icon = "alert-circle",
 	action,
 }: BannerProps): ReactNode {
+	useVoiceOverAnnouncement(tone === "danger" ? title : undefined)
 	return (
 		<Row
 			gap="md"

@@ -1,6 +1,7 @@
 import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from "react"
 import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
+import { useVoiceOverAnnouncement } from "../../hooks/useVoiceOverAnnouncement"
 import { ScrollToViewContext } from "./FormBody"
 import { Icon } from "./Icon"
 import { Row } from "./Stack"
@@ -20,6 +21,7 @@ export interface FieldProps {
 export function Field({ label, isOptional = false, hint, error, focusRef, children }: FieldProps): ReactNode {
 	const viewRef = useRef<View>(null)
 	const scrollToView = use(ScrollToViewContext)
+	useVoiceOverAnnouncement(error)
 	useImperativeHandle(focusRef, () => ({ focus: () => viewRef.current && scrollToView?.(viewRef.current) }), [
 		scrollToView,
 	])

@@ -15,6 +15,7 @@ export function ProgressBar({ fraction, label, tone = "primary" }: ProgressBarPr
 	const progress = clamp(fraction || 0, 0, 1)
 	return (
 		<View
+			accessible
 			role="progressbar"
 			aria-label={label}
 			aria-valuemin={0}

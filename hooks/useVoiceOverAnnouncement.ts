@@ -1,0 +1,10 @@
+import { useEffect } from "react"
+import { AccessibilityInfo, Platform } from "react-native"
+
+/** Announces `message` when it appears or changes. Only iOS needs it, because it ignores `aria-live`. */
+export function useVoiceOverAnnouncement(message: string | undefined): void {
+	useEffect(() => {
+		if (message && Platform.OS === "ios")
+			AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true })
+	}, [message])
+}
