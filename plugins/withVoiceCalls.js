@@ -1,7 +1,7 @@
 const { AndroidConfig, withAndroidManifest, withInfoPlist, withPlugins } = require("expo/config-plugins")
 
-// @fishjam-cloud/react-native-webrtc has an empty manifest and no config plugin of its own.
-const SERVICE_NAME = "com.oney.WebRTCModule.foregroundService.WebRTCForegroundService"
+// Neither the WebRTC library nor react-native-background-actions has a config plugin of its own.
+const SERVICE_NAME = "com.asterinet.react.bgactions.RNBackgroundActionsTask"
 
 const ANDROID_PERMISSIONS = [
 	"android.permission.ACCESS_NETWORK_STATE",
@@ -9,6 +9,7 @@ const ANDROID_PERMISSIONS = [
 	"android.permission.FOREGROUND_SERVICE_MICROPHONE",
 	"android.permission.MODIFY_AUDIO_SETTINGS",
 	"android.permission.RECORD_AUDIO",
+	"android.permission.WAKE_LOCK",
 ]
 
 function withForegroundService(config) {

@@ -3,7 +3,6 @@ import {
 	mediaDevices,
 	RTCPeerConnection,
 	startAudioExtraction,
-	useForegroundService,
 	type AudioExtractionOptions,
 } from "@fishjam-cloud/react-native-webrtc"
 import { invariant } from "es-toolkit"
@@ -11,6 +10,7 @@ import { Platform } from "react-native"
 import type { IceServer } from "../../domain/calls/callRequests"
 import { TRACK_SAMPLE_RATE_HZ } from "../../domain/calls/recordingTrack"
 import type { MediaSession, WebRtcPlatform } from "../webrtc/webRtcPlatform"
+import { AndroidCallService } from "./AndroidCallService"
 
 const EXTRACTION_OPTIONS: AudioExtractionOptions = {
 	sampleRate: TRACK_SAMPLE_RATE_HZ,
@@ -59,17 +59,8 @@ async function setSpeaker(isOn: boolean): Promise<void> {
 	if (output) await AudioOutputManager.android.selectAudioOutput(output.id)
 }
 
-/** Android gives a background app no microphone input without a foreground service. The hook does nothing on iOS. */
-function BackgroundService(): null {
-	useForegroundService({
-		enableMicrophone: true,
-		channelId: "ongoing-call",
-		channelName: "Ongoing call",
-		importance: "low",
-		notificationTitle: "Bellpost call in progress",
-		notificationContent: "Tap to return to the call.",
-	})
-	return null
+export const phoneWebRtcPlatform: WebRtcPlatform = {
+	openMediaSession,
+	setSpeaker,
+	BackgroundService: Platform.OS === "android" ? AndroidCallService : null,
 }
-
-export const phoneWebRtcPlatform: WebRtcPlatform = { openMediaSession, setSpeaker, BackgroundService }

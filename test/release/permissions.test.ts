@@ -41,6 +41,7 @@ it("requests only the Android permissions that features need", () => {
 		"RECEIVE_BOOT_COMPLETED",
 		"RECORD_AUDIO",
 		"VIBRATE",
+		"WAKE_LOCK",
 		"WRITE_EXTERNAL_STORAGE",
 	])
 })

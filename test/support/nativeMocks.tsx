@@ -2,6 +2,7 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"))
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"))
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default)
+jest.mock("react-native-background-actions", () => ({ start: jest.fn(async () => {}) }))
 jest.mock("react-native-date-picker", () => "DatePicker")
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }))
 jest.mock("expo-font", () => ({
