@@ -7,8 +7,15 @@ dayjs.extend(utc)
 export const MINUTE_MS = 60_000
 export const HOUR_MS = 60 * MINUTE_MS
 export const DAY_MS = 24 * HOUR_MS
+export const DAYS_PER_WEEK = 7
 
 const CALENDAR_DATE_FORMAT = "YYYY-MM-DD"
+
+/** Calendar dates; both ends are included. */
+export interface DateRange {
+	startDate: string
+	endDate: string
+}
 
 // Zones are applied with Intl because the dayjs timezone plugin gives wrong results on Hermes.
 const getZoneFormatter = memoize(
@@ -73,4 +80,9 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 /** The Monday of the week that contains `calendarDate`. */
 export function getWeekStart(calendarDate: string): string {
 	return addDays(calendarDate, -((parseWallClock(calendarDate).day() + 6) % 7))
+}
+
+/** In calendar days of `timeZone`: 0 for today and 1 for tomorrow. */
+export function countDaysUntil(instantMs: number, timeZone: string, nowMs: number): number {
+	return countDaysBetween(toCalendarDate(nowMs, timeZone), toCalendarDate(instantMs, timeZone))
 }

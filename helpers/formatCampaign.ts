@@ -1,7 +1,6 @@
-import type { DateRange } from "../domain/ads/campaignReport"
 import { toDecimalText, type Currency } from "../domain/ads/money"
 import type { EventCounts } from "../domain/ads/statistics"
-import { parseWallClock } from "../domain/time"
+import { parseWallClock, type DateRange } from "../domain/time"
 import { formatFullDate } from "./formatDate"
 
 /** 125000 in USD becomes "$1,250.00". */

@@ -1,6 +1,6 @@
 import dayjs from "dayjs"
 import type { OfficeHours } from "../domain/chat/officeHours"
-import { countDaysBetween, toCalendarDate, toWallClock } from "../domain/time"
+import { countDaysUntil, toWallClock } from "../domain/time"
 import { formatClockTime, formatTime } from "./formatDate"
 
 /** Days of the week in display order, with 0 for Sunday. */
@@ -26,7 +26,7 @@ export function formatOfficeHours({
 
 /** "Back tomorrow at 8:30 AM". `startMs` is at most seven days after `nowMs`. */
 export function formatReturnTime(startMs: number, timeZone: string, nowMs: number): string {
-	const dayCount = countDaysBetween(toCalendarDate(nowMs, timeZone), toCalendarDate(startMs, timeZone))
+	const dayCount = countDaysUntil(startMs, timeZone, nowMs)
 	const weekday = toWallClock(startMs, timeZone).format("dddd")
 	const dayNames: Record<number, string> = { 0: "today", 1: "tomorrow", 7: `next ${weekday}` }
 	return `Back ${dayNames[dayCount] ?? weekday} at ${formatTime(startMs, timeZone)}`

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { StyleSheet, useWindowDimensions } from "react-native"
-import { appendSentence } from "../../domain/reports/termComment"
+import { appendPhrase } from "../../domain/notes/noteList"
 import { theme } from "../../helpers/theme"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useIsOnline } from "../../hooks/useStore"
@@ -65,7 +65,7 @@ export function TermCommentEditor({ student }: { student: LabeledStudent }): Rea
 			<InsertableNoteList
 				student={student}
 				commentText={comment.text}
-				onInsert={(noteText) => setText(appendSentence(comment.text, noteText))}
+				onInsert={(noteText) => setText(appendPhrase(comment.text, noteText))}
 			/>
 		</>
 	)

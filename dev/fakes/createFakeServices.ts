@@ -1,6 +1,6 @@
 import type { Backend, DeviceAdapters, ServiceAdapters } from "../../adapters/dependencies"
 import { createFakeAdSlot } from "./fakeAdSlot"
-import { createFakeCallTransport } from "./fakeCallTransport"
+import { FakeCallTransport } from "./fakeCallTransport"
 import { FakeMediaStore } from "./fakeMediaStore"
 import { FakePushGateway } from "./fakePushGateway"
 
@@ -10,7 +10,7 @@ export function createFakeServices({
 	return {
 		mediaStore: new FakeMediaStore(deviceFiles),
 		pushGateway: new FakePushGateway(),
-		callTransport: createFakeCallTransport(deviceFiles),
+		callTransport: new FakeCallTransport(deviceFiles),
 		adSlot: createFakeAdSlot(),
 	}
 }

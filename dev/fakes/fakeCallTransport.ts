@@ -66,7 +66,3 @@ export class FakeCallTransport implements CallTransport {
 		this.handleSamples?.(samples)
 	}
 }
-
-export function createFakeCallTransport(deviceFiles: DeviceFiles): CallTransport {
-	return new FakeCallTransport(deviceFiles)
-}

@@ -1,5 +1,5 @@
 import { range } from "es-toolkit"
-import { addDays, countDaysBetween, toCalendarDate } from "../time"
+import { addDays, countDaysBetween, toCalendarDate, type DateRange } from "../time"
 import type { AdCampaign, Booking } from "./campaign"
 import { getElapsedFraction } from "./selection"
 import { EMPTY_DELIVERY, type DailyStatistic, type EventCounts } from "./statistics"
@@ -8,12 +8,6 @@ const IMPRESSIONS_PER_CPM = 1000
 const REPORT_DAY_COUNT = 31
 /** As a fraction of the goal. */
 const PACE_TOLERANCE = 0.05
-
-export interface DateRange {
-	startDate: string
-	/** Inclusive. */
-	endDate: string
-}
 
 export interface CreativeTotal extends EventCounts {
 	id: string

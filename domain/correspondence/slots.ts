@@ -46,12 +46,12 @@ export function getSlotEndAt({ startAt, durationMin }: Slot): number {
 	return startAt + durationMin * MINUTE_MS
 }
 
-export function doSlotsOverlap(first: Slot, second: Slot): boolean {
+export function hasSlotOverlap(first: Slot, second: Slot): boolean {
 	return first.startAt < getSlotEndAt(second) && second.startAt < getSlotEndAt(first)
 }
 
 export function hasOverlappingSlots(slots: Slot[]): boolean {
-	return slots.some((slot, index) => slots.slice(index + 1).some((other) => doSlotsOverlap(slot, other)))
+	return slots.some((slot, index) => slots.slice(index + 1).some((other) => hasSlotOverlap(slot, other)))
 }
 
 function generateDaySlots(plan: SlotPlan, date: string, timeZone: string): Slot[] {

@@ -1,9 +1,8 @@
 import { range } from "es-toolkit"
-import { addDays, getWeekStart, toCalendarDate, toInstant } from "../time"
+import { addDays, DAYS_PER_WEEK, getWeekStart, toCalendarDate, toInstant } from "../time"
 import type { CorrespondenceContent, Course, Question } from "./correspondence"
 import { DEFAULT_SLOT_PLAN, generateSlots } from "./slots"
 
-const DAYS_PER_WEEK = 7
 const SCHOOL_DAYS_PER_WEEK = 5
 export const DEFAULT_CAPACITY = 12
 

@@ -45,6 +45,7 @@ export function buildListEntrySchema(
 		.refine(() => otherEntries.length < maxCount, `A class can have up to ${maxCount} ${noun}s`)
 }
 
+/** Continues the last paragraph of `text` with `phrase`. */
 export function appendPhrase(text: string, phrase: string): string {
 	return /\S$/.test(text) ? `${text} ${phrase}` : `${text}${phrase}`
 }

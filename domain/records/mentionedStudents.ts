@@ -17,12 +17,12 @@ function listNameForms(name: string): string[] {
 		.flatMap((word) => [capitalize(word), upperFirst(word), word.toUpperCase()])
 }
 
-function containsWord(text: string, word: string): boolean {
+function hasWord(text: string, word: string): boolean {
 	return new RegExp(`(^|[^${CASED_LETTER}])${escapeRegExp(word)}($|[^${CASED_LETTER}])`, "u").test(text)
 }
 
 /** The students of whose name at least one word appears in `text`. */
 export function findMentionedStudents<Item extends Student>(text: string, students: Item[]): Item[] {
 	const normalizedText = text.normalize()
-	return students.filter(({ name }) => listNameForms(name).some((word) => containsWord(normalizedText, word)))
+	return students.filter(({ name }) => listNameForms(name).some((word) => hasWord(normalizedText, word)))
 }

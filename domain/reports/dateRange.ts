@@ -1,10 +1,4 @@
-import { addDays, getWeekStart } from "../time"
-
-/** Calendar dates; both ends are included. */
-export interface DateRange {
-	startDate: string
-	endDate: string
-}
+import { addDays, getWeekStart, type DateRange } from "../time"
 
 export interface LabeledDateRange extends DateRange {
 	label: string

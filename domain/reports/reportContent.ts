@@ -4,7 +4,7 @@ import type { PointEntry } from "../points/pointEntry"
 import type { PointSummary } from "../points/pointSummary"
 import type { ClassRecord } from "../records/classRecord"
 import type { Student } from "../roster/student"
-import type { DateRange } from "./dateRange"
+import type { DateRange } from "../time"
 import type { TermComment } from "./termComment"
 
 export interface ExportOptions {

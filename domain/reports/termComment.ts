@@ -31,8 +31,3 @@ export function getNextEditTime(previous: TermComment, nowMs: number): number {
 export function selectLatestComments(versions: TermComment[]): TermComment[] {
 	return uniqBy(orderBy(versions, ["editedAt"], ["desc"]), (comment) => comment.studentId)
 }
-
-/** Continues the last paragraph of `text` with `addition`. */
-export function appendSentence(text: string, addition: string): string {
-	return /\S$/.test(text) ? `${text} ${addition}` : text + addition
-}

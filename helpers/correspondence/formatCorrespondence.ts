@@ -5,22 +5,16 @@ import {
 	type CorrespondenceType,
 } from "../../domain/correspondence/correspondence"
 import type { ResponseRevision } from "../../domain/correspondence/response"
-import { countDaysBetween, toCalendarDate, toWallClock } from "../../domain/time"
+import { countDaysUntil, DAYS_PER_WEEK, toCalendarDate, toWallClock } from "../../domain/time"
 import { formatShortDate, formatTime } from "../formatDate"
 import { formatParentName } from "../formatParentNames"
 import type { IconName } from "../iconName"
 import type { Tone } from "../theme"
 
-const DAYS_PER_WEEK = 7
-
 export const TYPE_APPEARANCES: Record<CorrespondenceType, { label: string; icon: IconName; tone: Tone }> = {
 	survey: { label: "Survey", icon: "create", tone: "violet" },
 	consultation: { label: "Consultation", icon: "calendar", tone: "blue" },
 	afterschool: { label: "After-school", icon: "football", tone: "success" },
-}
-
-function countDaysUntil(instantMs: number, timeZone: string, nowMs: number): number {
-	return countDaysBetween(toCalendarDate(nowMs, timeZone), toCalendarDate(instantMs, timeZone))
 }
 
 /** For use within a sentence: "today", "Fri" for the coming week, or "Jan 22". */

@@ -1,4 +1,4 @@
-import type { DateRange } from "../../domain/reports/dateRange"
+import type { DateRange } from "../../domain/time"
 import { formatFullDate } from "../formatDate"
 
 /** "Jan 4, 2027 – Jan 8, 2027", or the one date of a one-day range. */

@@ -1,8 +1,8 @@
 import { collection, doc, limit, orderBy, query, where } from "firebase/firestore"
 import { adReportSchema } from "../../domain/ads/adReport"
 import { adCampaignSchema, type CampaignScope } from "../../domain/ads/campaign"
-import type { DateRange } from "../../domain/ads/campaignReport"
 import { dailyStatisticSchema } from "../../domain/ads/statistics"
+import type { DateRange } from "../../domain/time"
 import {
 	defineDocumentSubscription,
 	defineListSubscription,

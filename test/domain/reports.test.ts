@@ -1,6 +1,7 @@
 import fc from "fast-check"
+import { appendPhrase } from "../../domain/notes/noteList"
 import { isDateInRange, listRangePresets } from "../../domain/reports/dateRange"
-import { appendSentence, getNextEditTime } from "../../domain/reports/termComment"
+import { getNextEditTime } from "../../domain/reports/termComment"
 import { groupByDay, mergeSources } from "../../domain/reports/timeline"
 import { addDays } from "../../domain/time"
 
@@ -80,7 +81,7 @@ describe("term comments", () => {
 		["A good term.", "A good term. Reads well."],
 		["A good term.\n", "A good term.\nReads well."],
 	])("appends a note to %j", (text, expected) => {
-		expect(appendSentence(text, "Reads well.")).toBe(expected)
+		expect(appendPhrase(text, "Reads well.")).toBe(expected)
 	})
 
 	it("orders an edit after a save from a clock that runs ahead", () => {

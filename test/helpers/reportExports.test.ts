@@ -68,7 +68,7 @@ describe("report document", () => {
 		)
 	})
 
-	it("says so when a student has no items", () => {
+	it("prints an empty-state message for a student without items", () => {
 		expect(buildDocument({})).toContain("Nothing to show yet.")
 	})
 })

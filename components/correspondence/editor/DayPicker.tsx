@@ -1,9 +1,7 @@
 import { range, xor } from "es-toolkit"
 import { useState, type ReactNode } from "react"
-import { addDays, getWeekStart, parseWallClock } from "../../../domain/time"
+import { addDays, DAYS_PER_WEEK, getWeekStart, parseWallClock } from "../../../domain/time"
 import { Chip, Column, IconButton, layoutStyles, Row, Text } from "../../ui"
-
-const DAYS_PER_WEEK = 7
 
 interface DayPickerProps {
 	today: string

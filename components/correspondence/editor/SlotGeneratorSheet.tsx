@@ -4,7 +4,7 @@ import { Controller, useController, useForm, type Control, type FieldPathByValue
 import type { Slot } from "../../../domain/correspondence/correspondence"
 import {
 	DEFAULT_SLOT_PLAN,
-	doSlotsOverlap,
+	hasSlotOverlap,
 	generateSlots,
 	MAX_BREAK_MIN,
 	MAX_SLOT_COUNT,
@@ -96,7 +96,7 @@ export function SlotGeneratorSheet({
 	const { control } = form
 	const plan = form.watch()
 	const slots = generateSlots(plan, timeZone).filter(
-		(slot) => slot.startAt > nowMs && !existingSlots.some((existing) => doSlotsOverlap(existing, slot)),
+		(slot) => slot.startAt > nowMs && !existingSlots.some((existing) => hasSlotOverlap(existing, slot)),
 	)
 	const planError = form.formState.errors.root?.message
 

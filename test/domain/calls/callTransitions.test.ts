@@ -54,7 +54,7 @@ it("keeps the first answerId when a second device answers", () => {
 	expect(applyActions(connectedCall, [["callee", { kind: "answer", answerId: "a2" }]]).answerId).toBe("a1")
 })
 
-it("fails a connected call whose requested heartbeat does not come", () => {
+it("fails a connected call whose requested heartbeat times out", () => {
 	expect(applyExpiry(requestHeartbeat(connectedCall, 60_000), 120_000).status).toBe("failed")
 })
 

@@ -88,7 +88,7 @@ describe("startCall", () => {
 		expect(await readCalls(scope)).toMatchObject([{ status: "ringing" }])
 	})
 
-	it("logs a call to a busy user as missed and leaves their call alone", async () => {
+	it("logs a call to a busy user as missed and leaves their call unchanged", async () => {
 		const fixture = await createTestThread()
 		const { father, fatherScope } = await createFatherThread(fixture)
 		const call = await createConnectedCall(fixture)

@@ -37,7 +37,7 @@ describe("voidParentResponses", () => {
 		expect(await readBookedSlotIds()).toEqual([])
 	})
 
-	it("keeps the other parent's newer answer and forgets the disagreement", async () => {
+	it("keeps the other parent's newer answer and removes the voided parent's choices", async () => {
 		const { classId, family, addSecondParent, submit, readResponse } = await createFormFixture()
 		const father = await addSecondParent("unconfirmed")
 		await submit(father, { values: ["No"] })

@@ -129,7 +129,7 @@ describe("amendCorrespondence", () => {
 		])
 	})
 
-	it("tells a family for whom no time worked about added slots", async () => {
+	it("notifies a parent who declined every slot of added slots", async () => {
 		const fixture = await createFormFixture({ ...CONSULTATION, slots: [SLOTS[0]] })
 		await fixture.submit(fixture.family, { isDeclined: true })
 

@@ -26,7 +26,7 @@ function remindParents({ teacher, scope }) {
 }
 
 describe("remindUnansweredParents", () => {
-	it("reaches only the parents who have not submitted, once for each reminderId", async () => {
+	it("notifies only the parents who have not submitted, once for each reminderId", async () => {
 		const fixture = await createFormFixture()
 		await fixture.submit(fixture.family, { values: ["Yes"] })
 
@@ -37,7 +37,7 @@ describe("remindUnansweredParents", () => {
 		expect(await readNotificationTitles(fixture.otherFamily)).toEqual(["Please answer · Class 3-2"])
 	})
 
-	it("still reaches a parent whose child was answered for by an unconfirmed account", async () => {
+	it("still notifies a parent whose child was answered for by an unconfirmed account", async () => {
 		const fixture = await createFormFixture()
 		const father = await fixture.addSecondParent("unconfirmed")
 		await fixture.submit(father, { values: ["Yes"] })

@@ -94,7 +94,7 @@ describe("publishDueNotices", () => {
 		expect(await readDrafts(classId)).toMatchObject([{ scheduledAt: null }])
 	})
 
-	it("copies no file of another item, and tells the teacher that the notice was not published", async () => {
+	it("copies no file of another item, and notifies the teacher that the notice was not published", async () => {
 		const { classId, teacher } = await createTestClass()
 		const otherClassId = await seedClass(teacher)
 		const foreignFile = await seedNoticeFile(await seedClass(await createTeacher()), "private", "Private.pdf")

@@ -91,7 +91,7 @@ describe("blockParent", () => {
 		expect(await readInviteCode(classId)).toBe(renewedCode)
 	})
 
-	it("keeps the account out when its archived child is restored", async () => {
+	it("keeps the account blocked when its archived child is restored", async () => {
 		const { classId, teacher, parent, student, parentScope } = await createSiblingFixture()
 		await invokeCallable(teacher, "archiveStudent", { classId, studentId: student.id })
 		await invokeCallable(teacher, "blockParent", parentScope)
