@@ -16,7 +16,7 @@ export function NoteListEditor({
 	listName: NoteListName
 	entries: string[]
 }): ReactNode {
-	const { classId, canEdit } = useCurrentClass()
+	const { classId } = useCurrentClass()
 	const { showMenu } = useSheets()
 	const { noun, minCount } = NOTE_LISTS[listName]
 	const [sheet, setSheet] = useState<{ previousEntry: string | null } | null>(null)
@@ -58,16 +58,14 @@ export function NoteListEditor({
 						<ListRow
 							key={entry}
 							title={entry}
-							trailing={canEdit && <Icon name="ellipsis-vertical" color="secondaryText" />}
+							trailing={<Icon name="ellipsis-vertical" color="secondaryText" />}
 							hasChevron={false}
-							onPress={canEdit ? () => handleOpenMenu(entry) : undefined}
+							onPress={() => handleOpenMenu(entry)}
 						/>
 					))}
 				</ListCard>
 			)}
-			{canEdit && (
-				<Button label={`Add a ${noun}`} icon="add" onPress={() => setSheet({ previousEntry: null })} />
-			)}
+			<Button label={`Add a ${noun}`} icon="add" onPress={() => setSheet({ previousEntry: null })} />
 			{sheet && (
 				<ListEntrySheet
 					listName={listName}

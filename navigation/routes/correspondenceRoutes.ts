@@ -7,24 +7,49 @@ import { CorrespondenceTemplatesScreen } from "../../screens/correspondence/Corr
 import { PaperResponseScreen } from "../../screens/correspondence/PaperResponseScreen"
 import { ResponseReceiptScreen } from "../../screens/correspondence/ResponseReceiptScreen"
 import { StudentResponseScreen } from "../../screens/correspondence/StudentResponseScreen"
+import { renderTeacherLayout, renderTeacherWriteLayout } from "../routeLayouts"
 
 const LIST_PATH = "classes/:classId/correspondence"
 const FORM_PATH = `${LIST_PATH}/:correspondenceId`
 const STUDENT_PATH = `${FORM_PATH}/students/:studentId`
 
 export const correspondenceRoutes = {
-	CorrespondenceTemplates: { screen: CorrespondenceTemplatesScreen, linking: `${LIST_PATH}/new` },
-	CorrespondenceCompose: { screen: CorrespondenceComposeScreen, linking: `${LIST_PATH}/new/:templateId` },
+	CorrespondenceTemplates: {
+		screen: CorrespondenceTemplatesScreen,
+		layout: renderTeacherWriteLayout,
+		linking: `${LIST_PATH}/new`,
+	},
+	CorrespondenceCompose: {
+		screen: CorrespondenceComposeScreen,
+		layout: renderTeacherWriteLayout,
+		linking: `${LIST_PATH}/new/:templateId`,
+	},
 	CorrespondenceDetail: {
 		screen: CorrespondenceDetailScreen,
 		linking: FORM_PATH,
 		// From iOS 26, swipe-back starts anywhere on the screen by default, which includes the signature pad.
 		options: { fullScreenGestureEnabled: false },
 	},
-	CorrespondenceDraft: { screen: CorrespondenceDraftScreen, linking: `${FORM_PATH}/edit` },
-	CorrespondenceAmend: { screen: CorrespondenceAmendScreen, linking: `${FORM_PATH}/amend` },
-	CorrespondencePreview: { screen: CorrespondencePreviewScreen, linking: `${FORM_PATH}/preview` },
-	StudentResponse: { screen: StudentResponseScreen, linking: STUDENT_PATH },
-	PaperResponse: { screen: PaperResponseScreen, linking: `${STUDENT_PATH}/paper` },
+	CorrespondenceDraft: {
+		screen: CorrespondenceDraftScreen,
+		layout: renderTeacherWriteLayout,
+		linking: `${FORM_PATH}/edit`,
+	},
+	CorrespondenceAmend: {
+		screen: CorrespondenceAmendScreen,
+		layout: renderTeacherWriteLayout,
+		linking: `${FORM_PATH}/amend`,
+	},
+	CorrespondencePreview: {
+		screen: CorrespondencePreviewScreen,
+		layout: renderTeacherLayout,
+		linking: `${FORM_PATH}/preview`,
+	},
+	StudentResponse: { screen: StudentResponseScreen, layout: renderTeacherLayout, linking: STUDENT_PATH },
+	PaperResponse: {
+		screen: PaperResponseScreen,
+		layout: renderTeacherWriteLayout,
+		linking: `${STUDENT_PATH}/paper`,
+	},
 	ResponseReceipt: { screen: ResponseReceiptScreen, linking: `${STUDENT_PATH}/revisions/:revisionId` },
 }

@@ -1,4 +1,3 @@
-import { renderOperatorLayout as layout } from "../../components/operator/OperatorGuard"
 import { AdReportListScreen } from "../../screens/operator/AdReportListScreen"
 import { ArticleCreateScreen } from "../../screens/operator/ArticleCreateScreen"
 import { ArticleEditScreen } from "../../screens/operator/ArticleEditScreen"
@@ -7,6 +6,7 @@ import { CampaignCreateScreen } from "../../screens/operator/CampaignCreateScree
 import { CampaignEditScreen } from "../../screens/operator/CampaignEditScreen"
 import { CampaignListScreen } from "../../screens/operator/CampaignListScreen"
 import { CampaignReportScreen } from "../../screens/operator/CampaignReportScreen"
+import { renderOperatorLayout as layout } from "../routeLayouts"
 
 export const operatorRoutes = {
 	CampaignList: { screen: CampaignListScreen, layout, linking: "operator/campaigns" },

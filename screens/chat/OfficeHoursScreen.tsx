@@ -5,7 +5,6 @@ import { Controller, useForm, useWatch } from "react-hook-form"
 import { OfficeHoursFields } from "../../components/chat/OfficeHoursFields"
 import {
 	Card,
-	EmptyState,
 	FormBody,
 	GroupTitle,
 	IconBadge,
@@ -24,7 +23,7 @@ import { saveOfficeHours } from "../../services/chat/chatOperations"
 
 export function OfficeHoursScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 	const closeScreen = useCloseScreen()
-	const { classId, className, schoolClass, canEdit } = useCurrentClass()
+	const { classId, className, schoolClass } = useCurrentClass()
 	const { control, handleSubmit } = useForm<OfficeHoursForm>({
 		resolver: zodResolver(officeHoursFormSchema),
 		values: {
@@ -47,18 +46,6 @@ export function OfficeHoursScreen(_props: StaticScreenProps<ClassScope>): ReactN
 			save.run({ classId, officeHoursStart: null, officeHoursEnd: null, officeDays: schoolClass.officeDays })
 	}
 
-	if (!canEdit) {
-		return (
-			<Screen title="Office hours" subtitle={className}>
-				<EmptyState
-					icon="lock-closed"
-					tone="blue"
-					title="These can't be changed"
-					message="Only the teacher of an active class sets office hours."
-				/>
-			</Screen>
-		)
-	}
 	return (
 		<Screen title="Office hours" subtitle={className}>
 			<FormBody

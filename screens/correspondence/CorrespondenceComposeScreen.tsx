@@ -1,8 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import { useMemo, type ReactNode } from "react"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { CorrespondenceEditor } from "../../components/correspondence/editor/CorrespondenceEditor"
-import { ResultView } from "../../components/ui"
+import { ResultView, Screen } from "../../components/ui"
 import { buildTemplateContent, findTemplate } from "../../domain/correspondence/templates"
 import type { ClassScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
@@ -11,14 +10,14 @@ export function CorrespondenceComposeScreen({
 	route,
 }: StaticScreenProps<ClassScope & { templateId: string }>): ReactNode {
 	const { templateId } = route.params
-	const { timeZone } = useCurrentClass()
+	const { timeZone, className } = useCurrentClass()
 	const template = findTemplate(templateId)
 	const content = useMemo(
 		() => (template ? buildTemplateContent(template, Date.now(), timeZone) : null),
 		[template, timeZone],
 	)
 	return (
-		<TeacherScreen title={template?.name ?? "New form"}>
+		<Screen title={template?.name ?? "New form"} subtitle={className}>
 			<ResultView result={{ data: content, failure: null }}>
 				{(data) => (
 					<CorrespondenceEditor
@@ -29,6 +28,6 @@ export function CorrespondenceComposeScreen({
 					/>
 				)}
 			</ResultView>
-		</TeacherScreen>
+		</Screen>
 	)
 }

@@ -1,20 +1,25 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { CorrespondenceEditor } from "../../components/correspondence/editor/CorrespondenceEditor"
 import { FormMenuButton } from "../../components/correspondence/results/FormMenuButton"
 import { useCorrespondence } from "../../components/correspondence/useCorrespondence"
-import { ResultView } from "../../components/ui"
+import { ResultView, Screen } from "../../components/ui"
 import type { CorrespondenceScope } from "../../domain/correspondence/correspondence"
+import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useIsOnline } from "../../hooks/useStore"
 
 export function CorrespondenceDraftScreen({ route }: StaticScreenProps<CorrespondenceScope>): ReactNode {
+	const { className } = useCurrentClass()
 	const isOnline = useIsOnline()
 	const form = useCorrespondence(route.params.correspondenceId)
 	// The editor copies the draft once, so a saved copy would overwrite edits made on another device.
 	const latestForm = form.isLive || !isOnline ? form : { ...form, data: undefined }
 	return (
-		<TeacherScreen title="Draft" action={form.data && <FormMenuButton form={form.data} canDelete />}>
+		<Screen
+			title="Draft"
+			subtitle={className}
+			action={form.data && <FormMenuButton form={form.data} canDelete />}
+		>
 			<ResultView result={latestForm}>
 				{(data) => (
 					<CorrespondenceEditor
@@ -25,6 +30,6 @@ export function CorrespondenceDraftScreen({ route }: StaticScreenProps<Correspon
 					/>
 				)}
 			</ResultView>
-		</TeacherScreen>
+		</Screen>
 	)
 }

@@ -34,9 +34,11 @@ export function CorrespondenceListScreen(): ReactNode {
 	const navigation = useNavigation()
 	const { classId, className, canEdit } = useCurrentClass()
 	const isNarrow = useWindowDimensions().width < MIN_WIDTH_WITH_ICON
-	const [status, setStatus] = useState<Status>("open")
-	const lists = useFormLists(status === "closed")
+	const [chosenStatus, setChosenStatus] = useState<Status>("open")
 	const statuses: Status[] = canEdit ? ["open", "draft", "closed"] : ["open", "closed"]
+	// Archiving the class removes Drafts while this tab stays mounted.
+	const status = statuses.includes(chosenStatus) ? chosenStatus : "closed"
+	const lists = useFormLists(status === "closed")
 	const isCreationOffered = canEdit && status === "open"
 	const handleCreate = (): void => navigation.navigate("CorrespondenceTemplates", { classId })
 
@@ -73,7 +75,7 @@ export function CorrespondenceListScreen(): ReactNode {
 					<SegmentedControl
 						segments={statuses.map((value) => ({ value, label: formatSegmentLabel(value) }))}
 						value={status}
-						onChange={setStatus}
+						onChange={setChosenStatus}
 					/>
 				}
 				renderItem={(form) => <CorrespondenceCard form={form} onPress={() => openForm(form)} />}

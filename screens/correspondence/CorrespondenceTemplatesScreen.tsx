@@ -1,8 +1,7 @@
 import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { TypeBadge } from "../../components/correspondence/TypeBadge"
-import { GroupTitle, ListCard, ListRow, PageScroll } from "../../components/ui"
+import { GroupTitle, ListCard, ListRow, PageScroll, Screen } from "../../components/ui"
 import {
 	BLANK_TEMPLATES,
 	READY_TEMPLATES,
@@ -13,7 +12,7 @@ import { useCurrentClass } from "../../hooks/useCurrentClass"
 
 export function CorrespondenceTemplatesScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 	const navigation = useNavigation()
-	const { classId } = useCurrentClass()
+	const { classId, className } = useCurrentClass()
 
 	function renderTemplate({ id, name, description, content }: CorrespondenceTemplate): ReactNode {
 		return (
@@ -30,13 +29,13 @@ export function CorrespondenceTemplatesScreen(_props: StaticScreenProps<ClassSco
 	}
 
 	return (
-		<TeacherScreen title="New form">
+		<Screen title="New form" subtitle={className}>
 			<PageScroll>
 				<GroupTitle title="Start from a template" />
 				<ListCard>{READY_TEMPLATES.map(renderTemplate)}</ListCard>
 				<GroupTitle title="Start from a blank form" />
 				<ListCard>{BLANK_TEMPLATES.map(renderTemplate)}</ListCard>
 			</PageScroll>
-		</TeacherScreen>
+		</Screen>
 	)
 }

@@ -1,12 +1,11 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import { useState, type ReactNode } from "react"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { FilterChip } from "../../components/observations/FilterChip"
 import { AwardCard } from "../../components/points/AwardCard"
 import { EntrySheet } from "../../components/points/EntrySheet"
 import { UnsentAwardList } from "../../components/points/UnsentAwardList"
 import { useClassPoints } from "../../components/points/useClassPoints"
-import { EmptyState, ResultList, Row, Text } from "../../components/ui"
+import { EmptyState, ResultList, Row, Screen, Text } from "../../components/ui"
 import type { EntryGroup } from "../../domain/points/pointAward"
 import type { PointEntry } from "../../domain/points/pointEntry"
 import type { ClassScope } from "../../domain/schemas"
@@ -16,7 +15,7 @@ import { useStudents } from "../../hooks/useStudents"
 import { pointAwardsSubscription } from "../../services/points/pointSubscriptions"
 
 export function PointHistoryScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
-	const { classId, canEdit } = useCurrentClass()
+	const { classId, className, canEdit } = useCurrentClass()
 	const roster = useStudents()
 	const students = roster.data ?? []
 	const [studentId, setStudentId] = useState<string | null>(null)
@@ -51,7 +50,7 @@ export function PointHistoryScreen(_props: StaticScreenProps<ClassScope>): React
 	)
 
 	return (
-		<TeacherScreen title="Points history">
+		<Screen title="Points history" subtitle={className}>
 			<ResultList
 				result={{ ...awards, data: roster.data && visibleAwards, failure: awards.failure ?? roster.failure }}
 				header={header}
@@ -66,6 +65,6 @@ export function PointHistoryScreen(_props: StaticScreenProps<ClassScope>): React
 				}
 			/>
 			{editedGroup && <EntrySheet group={editedGroup} onClose={() => setEditedGroup(null)} />}
-		</TeacherScreen>
+		</Screen>
 	)
 }

@@ -1,16 +1,16 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import { useState, type ReactNode } from "react"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { formatRecipients } from "../../components/points/formatRecipients"
 import { GroupSheet } from "../../components/points/GroupSheet"
 import { PresetSheet } from "../../components/points/PresetSheet"
 import { usePointPresets, useStudentGroups } from "../../components/points/usePointSettings"
 import { SharingTag } from "../../components/students/SharingTag"
-import { GroupTitle, IconBadge, ListCard, ListRow, PageScroll, ResultView } from "../../components/ui"
+import { GroupTitle, IconBadge, ListCard, ListRow, PageScroll, ResultView, Screen } from "../../components/ui"
 import { buildNewPreset, type PointPreset } from "../../domain/points/pointPreset"
 import type { StudentGroup } from "../../domain/points/studentGroup"
 import type { ClassScope } from "../../domain/schemas"
 import { formatAmount } from "../../helpers/formatPoints"
+import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useStudents } from "../../hooks/useStudents"
 import { deriveResult } from "../../hooks/useSubscription"
 import { createId } from "../../lib/createId"
@@ -28,6 +28,7 @@ function AddRow({ title, onPress }: { title: string; onPress: () => void }): Rea
 }
 
 export function PointSettingsScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
+	const { className } = useCurrentClass()
 	const students = useStudents().data ?? []
 	const presets = usePointPresets()
 	const groups = useStudentGroups()
@@ -36,7 +37,7 @@ export function PointSettingsScreen(_props: StaticScreenProps<ClassScope>): Reac
 	const settings = presets.data && groups.data && { presets: presets.data, groups: groups.data }
 
 	return (
-		<TeacherScreen title="Presets and groups">
+		<Screen title="Presets and groups" subtitle={className}>
 			<ResultView result={deriveResult([presets, groups], settings)}>
 				{(data) => (
 					<PageScroll>
@@ -85,6 +86,6 @@ export function PointSettingsScreen(_props: StaticScreenProps<ClassScope>): Reac
 			</ResultView>
 			{presetEditor && <PresetSheet {...presetEditor} onClose={() => setPresetEditor(null)} />}
 			{groupEditor && <GroupSheet {...groupEditor} onClose={() => setGroupEditor(null)} />}
-		</TeacherScreen>
+		</Screen>
 	)
 }

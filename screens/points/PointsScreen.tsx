@@ -1,6 +1,5 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { AwardPanel } from "../../components/points/AwardPanel"
 import { formatRecipients } from "../../components/points/formatRecipients"
 import { GridToolbar } from "../../components/points/GridToolbar"
@@ -21,7 +20,7 @@ import { useStudents } from "../../hooks/useStudents"
 
 export function PointsScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 	const navigation = useNavigation()
-	const { classId, className, canEdit, isTeacher } = useCurrentClass()
+	const { classId, className, canEdit } = useCurrentClass()
 	const roster = useStudents()
 	const students = roster.data ?? []
 	const { summary, getTotals, awardItems, undoItems } = useClassPoints()
@@ -33,7 +32,6 @@ export function PointsScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 	const hasSelection = selectedIds.length > 0
 	const failedCount = [...awardItems, ...undoItems].filter((item) => item.status === "failed").length
 
-	if (!isTeacher) return <TeacherScreen title="Points">{null}</TeacherScreen>
 	if (students.length === 0) {
 		return (
 			<Screen title="Points" subtitle={className}>

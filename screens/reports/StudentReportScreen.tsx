@@ -1,6 +1,5 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { useState, type ReactNode } from "react"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { ExportButton } from "../../components/reports/ExportButton"
 import { ReportBody } from "../../components/reports/ReportBody"
 import { StudentPager } from "../../components/reports/StudentPager"
@@ -13,7 +12,7 @@ import { useCurrentClass } from "../../hooks/useCurrentClass"
 export function StudentReportScreen({ route }: StaticScreenProps<ReportStudentScope>): ReactNode {
 	const { classId, studentId } = route.params
 	const navigation = useNavigation()
-	const { className, isTeacher } = useCurrentClass()
+	const { className } = useCurrentClass()
 	const { student, students } = useRosterStudent(studentId)
 	const [filter, setFilter] = useState(DEFAULT_TIMELINE_FILTER)
 	const [isParentView, setIsParentView] = useState(false)
@@ -29,7 +28,6 @@ export function StudentReportScreen({ route }: StaticScreenProps<ReportStudentSc
 		setIsParentView(!isParentView)
 	}
 
-	if (!isTeacher) return <TeacherScreen title="Student report">{null}</TeacherScreen>
 	return (
 		<Screen
 			title="Student report"

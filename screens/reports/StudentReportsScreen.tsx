@@ -1,6 +1,5 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { CommentProgressCard } from "../../components/reports/CommentProgressCard"
 import { EmptyRoster } from "../../components/reports/EmptyRoster"
 import { ExportButton } from "../../components/reports/ExportButton"
@@ -18,7 +17,7 @@ function formatCommentStatus(comment: TermComment | undefined): string {
 
 export function StudentReportsScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 	const navigation = useNavigation()
-	const { classId, className, isTeacher } = useCurrentClass()
+	const { classId, className } = useCurrentClass()
 	const roster = useStudents()
 	const comments = useTermComments()
 
@@ -44,7 +43,6 @@ export function StudentReportsScreen(_props: StaticScreenProps<ClassScope>): Rea
 		)
 	}
 
-	if (!isTeacher) return <TeacherScreen title="Student reports">{null}</TeacherScreen>
 	return (
 		<Screen
 			title="Student reports"

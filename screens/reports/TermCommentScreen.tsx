@@ -2,7 +2,6 @@ import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { Keyboard } from "react-native"
 import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { StudentPager } from "../../components/reports/StudentPager"
 import { TermCommentEditor } from "../../components/reports/TermCommentEditor"
 import { useRosterStudent } from "../../components/reports/useRosterStudent"
@@ -15,13 +14,12 @@ import { deriveResult } from "../../hooks/useSubscription"
 export function TermCommentScreen({ route }: StaticScreenProps<ReportStudentScope>): ReactNode {
 	const { classId, studentId } = route.params
 	const navigation = useNavigation()
-	const { className, isTeacher } = useCurrentClass()
+	const { className } = useCurrentClass()
 	const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
 	const { student, students } = useRosterStudent(studentId)
 	const comments = useTermComments()
 	const progress = `${comments.listWrittenComments(students).length}/${students.length} written`
 
-	if (!isTeacher) return <TeacherScreen title="Term comment">{null}</TeacherScreen>
 	return (
 		<Screen
 			title="Term comment"

@@ -1,16 +1,17 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { BlockedAccountRow } from "../../components/roster/BlockedAccountRow"
-import { Banner, EmptyState, ListCard, PageScroll, ResultView } from "../../components/ui"
+import { Banner, EmptyState, ListCard, PageScroll, ResultView, Screen } from "../../components/ui"
 import type { ClassScope } from "../../domain/schemas"
+import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useSubscription } from "../../hooks/useSubscription"
 import { blockedAccountsSubscription } from "../../services/roster/rosterSubscriptions"
 
 export function BlockedAccountsScreen({ route }: StaticScreenProps<ClassScope>): ReactNode {
+	const { className } = useCurrentClass()
 	const result = useSubscription(blockedAccountsSubscription, { classId: route.params.classId })
 	return (
-		<TeacherScreen title="Blocked accounts">
+		<Screen title="Blocked accounts" subtitle={className}>
 			<ResultView result={result}>
 				{(accounts) =>
 					accounts.length === 0 ? (
@@ -37,6 +38,6 @@ export function BlockedAccountsScreen({ route }: StaticScreenProps<ClassScope>):
 					)
 				}
 			</ResultView>
-		</TeacherScreen>
+		</Screen>
 	)
 }

@@ -2,10 +2,19 @@ import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { InviteCodeText } from "../../components/classes/InviteCodeText"
 import { QrCode } from "../../components/classes/QrCode"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { useClassInvite } from "../../components/classes/useClassInvite"
 import { useInviteActions } from "../../components/classes/useInviteActions"
-import { Button, Card, Column, EmptyState, PageScroll, PendingState, Tag, Text } from "../../components/ui"
+import {
+	Button,
+	Card,
+	Column,
+	EmptyState,
+	PageScroll,
+	PendingState,
+	Screen,
+	Tag,
+	Text,
+} from "../../components/ui"
 import { buildJoinUrl, INVITE_CODE_LIFETIME_DAYS } from "../../domain/classes/inviteCode"
 import type { ClassScope } from "../../domain/schemas"
 import { formatExpiryDate } from "../../helpers/invitation"
@@ -16,7 +25,7 @@ import { useSheets } from "../../hooks/useSheets"
 export function InvitationScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 	const { webAppUrl } = useDependencies()
 	const { showConfirmation } = useSheets()
-	const { classId, schoolClass } = useCurrentClass()
+	const { classId, className, schoolClass } = useCurrentClass()
 	const { data: invite, failure, isExpired } = useClassInvite(classId)
 	const { shareInvite, printInvite, renewInvite, isRenewing } = useInviteActions()
 
@@ -31,7 +40,7 @@ export function InvitationScreen(_props: StaticScreenProps<ClassScope>): ReactNo
 	}
 
 	return (
-		<TeacherScreen title="Invite parents">
+		<Screen title="Invite parents" subtitle={className}>
 			<PageScroll>
 				{invite === undefined && <PendingState failure={failure} />}
 				{isExpired && (
@@ -71,6 +80,6 @@ export function InvitationScreen(_props: StaticScreenProps<ClassScope>): ReactNo
 					</>
 				)}
 			</PageScroll>
-		</TeacherScreen>
+		</Screen>
 	)
 }

@@ -2,10 +2,9 @@ import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { useCallback, type ReactNode } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { z } from "zod"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { RosterPreviewForm } from "../../components/roster/RosterPreviewForm"
 import { RosterSourceForm } from "../../components/roster/RosterSourceForm"
-import { Button, ResultView } from "../../components/ui"
+import { Button, ResultView, Screen } from "../../components/ui"
 import {
 	buildRosterPreview,
 	rosterPreviewSchema,
@@ -14,6 +13,7 @@ import {
 import type { ClassScope } from "../../domain/schemas"
 import { formatCount } from "../../helpers/formatText"
 import { useCloseScreen } from "../../hooks/useCloseScreen"
+import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useFormDraft } from "../../hooks/useFormDraft"
 import { useSheets } from "../../hooks/useSheets"
 import { useStudents } from "../../hooks/useStudents"
@@ -22,6 +22,7 @@ import { createId } from "../../lib/createId"
 const draftSchema = z.object({ text: z.string(), preview: rosterPreviewSchema.nullable() })
 
 export function RosterImportScreen({ route }: StaticScreenProps<ClassScope>): ReactNode {
+	const { className } = useCurrentClass()
 	const navigation = useNavigation()
 	const closeScreen = useCloseScreen()
 	const { showConfirmation } = useSheets()
@@ -56,7 +57,11 @@ export function RosterImportScreen({ route }: StaticScreenProps<ClassScope>): Re
 		? { label: "Start over", onPress: handleStartOver }
 		: { label: "Later", onPress: navigation.goBack }
 	return (
-		<TeacherScreen title="Add students" action={<Button {...headerAction} variant="text" isCompact />}>
+		<Screen
+			title="Add students"
+			subtitle={className}
+			action={<Button {...headerAction} variant="text" isCompact />}
+		>
 			<ResultView result={students}>
 				{(roster) =>
 					preview ? (
@@ -78,6 +83,6 @@ export function RosterImportScreen({ route }: StaticScreenProps<ClassScope>): Re
 					)
 				}
 			</ResultView>
-		</TeacherScreen>
+		</Screen>
 	)
 }

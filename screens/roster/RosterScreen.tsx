@@ -1,12 +1,11 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { InviteCodeCard } from "../../components/classes/InviteCodeCard"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { RemovedMembersCard } from "../../components/roster/RemovedMembersCard"
 import { RosterRow } from "../../components/roster/RosterRow"
 import { UnconfirmedLinkList } from "../../components/roster/UnconfirmedLinkList"
 import { useRoster, type RosterStudent } from "../../components/roster/useRoster"
-import { Button, EmptyState, GroupTitle, ListCard, PageScroll, ResultView } from "../../components/ui"
+import { Button, EmptyState, GroupTitle, ListCard, PageScroll, ResultView, Screen } from "../../components/ui"
 import type { ClassScope } from "../../domain/schemas"
 import { formatCount } from "../../helpers/formatText"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
@@ -20,7 +19,7 @@ function formatRosterSummary(roster: RosterStudent[]): string {
 export function RosterScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 	const navigation = useNavigation()
 	const { showMenu } = useSheets()
-	const { classId, canEdit } = useCurrentClass()
+	const { classId, className, canEdit } = useCurrentClass()
 	const result = useRoster()
 	const handleImport = (): void => navigation.navigate("RosterImport", { classId })
 
@@ -39,10 +38,13 @@ export function RosterScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 	}
 
 	return (
-		<TeacherScreen
+		<Screen
 			title="Roster"
+			subtitle={className}
 			action={
-				<Button label="Add" accessibilityLabel="Add students" icon="add" isCompact onPress={handleAdd} />
+				canEdit && (
+					<Button label="Add" accessibilityLabel="Add students" icon="add" isCompact onPress={handleAdd} />
+				)
 			}
 		>
 			<ResultView result={result}>
@@ -75,6 +77,6 @@ export function RosterScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 					</PageScroll>
 				)}
 			</ResultView>
-		</TeacherScreen>
+		</Screen>
 	)
 }

@@ -1,6 +1,5 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { ParentLinkRow } from "../../components/roster/ParentLinkRow"
 import { useRoster } from "../../components/roster/useRoster"
 import { useStudentArchive } from "../../components/roster/useStudentArchive"
@@ -17,6 +16,7 @@ import {
 	PageScroll,
 	ResultView,
 	Row,
+	Screen,
 	Text,
 } from "../../components/ui"
 import { isLinkUnconfirmed } from "../../domain/roster/linkChanges"
@@ -26,15 +26,17 @@ import { useCurrentClass } from "../../hooks/useCurrentClass"
 export function StudentDetailScreen({ route }: StaticScreenProps<RosterStudentScope>): ReactNode {
 	const { classId, studentId } = route.params
 	const navigation = useNavigation()
-	const { canEdit } = useCurrentClass()
+	const { canEdit, className } = useCurrentClass()
 	const { data: roster, failure } = useRoster()
 	const { requestArchive, isPending } = useStudentArchive()
 	const data = roster && !isPending ? (roster.find(({ id }) => id === studentId) ?? null) : undefined
 
 	return (
-		<TeacherScreen
+		<Screen
 			title="Student"
+			subtitle={className}
 			action={
+				canEdit &&
 				data && (
 					<Button
 						label="Edit"
@@ -93,6 +95,6 @@ export function StudentDetailScreen({ route }: StaticScreenProps<RosterStudentSc
 					</PageScroll>
 				)}
 			</ResultView>
-		</TeacherScreen>
+		</Screen>
 	)
 }
