@@ -12,7 +12,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
 	// The options outlast `isVisible`, so that the content stays in place while the sheet fades out.
 	const [options, setOptions] = useState<MenuOptions | ConfirmationOptions>({ title: "", actions: [] })
 	const [isVisible, setIsVisible] = useState(false)
-	const [sheetKey, setSheetKey] = useState(0)
+	const [mountCount, setMountCount] = useState(0)
 	const isPresentedRef = useRef(false)
 	const chosenActionRef = useRef<(() => void) | undefined>(undefined)
 
@@ -20,7 +20,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
 		function showSheet(nextOptions: MenuOptions | ConfirmationOptions): void {
 			Keyboard.dismiss()
 			// iOS rejects the presentation while another modal is open, and a mounted Modal never retries it.
-			if (!isPresentedRef.current) setSheetKey((key) => key + 1)
+			if (!isPresentedRef.current) setMountCount((count) => count + 1)
 			setOptions(nextOptions)
 			setIsVisible(true)
 		}
@@ -58,7 +58,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
 		<SheetsContext value={sheets}>
 			{children}
 			<BottomSheet
-				key={sheetKey}
+				key={`sheet-${mountCount}`}
 				isVisible={isVisible}
 				title={options.title}
 				footer={confirmationButtons}
