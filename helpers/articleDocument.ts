@@ -13,7 +13,7 @@ export interface ArticleResources {
 	fontFaces: { weight: number; uri: string }[]
 }
 
-export interface ArticleLayout {
+interface ArticleLayout {
 	/** The system's text size multiplier. */
 	fontScale: number
 	bottomInset: number

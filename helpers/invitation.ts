@@ -8,7 +8,7 @@ import { html } from "./html"
 import { buildPrintDocument } from "./printDocument"
 import { theme } from "./theme"
 
-export interface Invitation {
+interface Invitation {
 	schoolClass: Pick<SchoolClass, "name" | "school" | "teacherName" | "timeZone">
 	invite: ClassInvite
 	webAppUrl: string

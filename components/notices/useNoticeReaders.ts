@@ -6,7 +6,7 @@ import { useParentLinks, useStudents, type LabeledStudent } from "../../hooks/us
 import { deriveResult, useSubscription, type QueryResult } from "../../hooks/useSubscription"
 import { noticeReadSummarySubscription } from "../../services/notices/noticeSubscriptions"
 
-export interface NoticeReaders {
+interface NoticeReaders {
 	readStudents: LabeledStudent[]
 	unreadStudents: LabeledStudent[]
 	readerIds: string[]

@@ -7,7 +7,7 @@ import { Text } from "./Text"
 const PLOT_HEIGHT = 72
 const LABEL_HEIGHT = 18
 
-export interface ChartBar {
+interface ChartBar {
 	id: string
 	/** Axis label. Leave it empty on some bars of a dense chart. */
 	label: string

@@ -9,7 +9,7 @@ import { OfflineBar } from "./OfflineBar"
 import { Column, Row } from "./Stack"
 import { Text } from "./Text"
 
-export interface ScreenProps {
+interface ScreenProps {
 	title: string
 	subtitle?: string
 	/** Controls at the right of the header, of which at most one is pink. */

@@ -1,6 +1,6 @@
 export { Avatar } from "./Avatar"
 export { Banner } from "./Banner"
-export { BarChart, type ChartBar } from "./BarChart"
+export { BarChart } from "./BarChart"
 export { BottomSheet } from "./BottomSheet"
 export { Button, type ButtonProps } from "./Button"
 export { Card } from "./Card"

@@ -6,7 +6,7 @@ export interface Account {
 	role: Role
 }
 
-export interface DemoAccount extends Account {
+interface DemoAccount extends Account {
 	description: string
 }
 

@@ -65,7 +65,7 @@ export const campaignContentSchema = z.object({
 		.max(MAX_CREATIVE_COUNT)
 		.refine((creatives) => uniqBy(creatives, ({ id }) => id).length === creatives.length),
 })
-export type CampaignContent = z.infer<typeof campaignContentSchema>
+type CampaignContent = z.infer<typeof campaignContentSchema>
 
 export const saveCampaignSchema = campaignContentSchema
 	.extend({ campaignId: idSchema, isLaunching: z.boolean() })

@@ -9,7 +9,7 @@ const REPORT_DAY_COUNT = 31
 /** As a fraction of the goal. */
 const PACE_TOLERANCE = 0.05
 
-export interface CreativeTotal extends EventCounts {
+interface CreativeTotal extends EventCounts {
 	id: string
 	headline: string
 }

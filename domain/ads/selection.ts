@@ -21,7 +21,7 @@ export const adCandidateSchema = adCampaignSchema.pick({
 export type AdCandidate = z.infer<typeof adCandidateSchema>
 
 /** Returns a number from 0, inclusive, to 1, exclusive. */
-export type RandomSource = () => number
+type RandomSource = () => number
 
 /** The fraction of the campaign's dates that has passed, from 0 to 1. */
 export function getElapsedFraction({ startAt, endAt }: AdCandidate, nowMs: number): number {

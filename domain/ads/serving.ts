@@ -26,7 +26,7 @@ export const adContentSchema = z.object({
 	creative: adCreativeSchema,
 	destinationUrl: z.string().startsWith("https://"),
 })
-export type AdContent = z.infer<typeof adContentSchema>
+type AdContent = z.infer<typeof adContentSchema>
 
 export function toAdContent(
 	{ id, advertiserId, advertiserName, destinationUrl }: AdCampaign,

@@ -9,7 +9,7 @@ export const deliverySchema = eventCountsSchema.extend({
 	/** By creative ID. The headline is kept so that a removed creative stays in the report. */
 	creativeCounts: z.record(idSchema, eventCountsSchema.extend({ headline: z.string() })),
 })
-export type Delivery = z.infer<typeof deliverySchema>
+type Delivery = z.infer<typeof deliverySchema>
 
 export const EMPTY_DELIVERY: Delivery = { impressionCount: 0, clickCount: 0, creativeCounts: {} }
 

@@ -2,7 +2,7 @@ export const MIN_VIEW_DURATION_MS = 1000
 const MIN_VISIBLE_FRACTION = 0.5
 
 /** In window coordinates. The list scrolls only vertically. */
-export interface VerticalBounds {
+interface VerticalBounds {
 	top: number
 	height: number
 }

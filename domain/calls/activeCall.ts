@@ -17,4 +17,3 @@ export const activeCallSchema = callScopeSchema.extend({
 	/** Set for the callee while the call rings. */
 	incomingCaller: peerSchema.nullable(),
 })
-export type ActiveCall = z.infer<typeof activeCallSchema>

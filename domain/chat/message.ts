@@ -27,7 +27,7 @@ export type OutgoingMessage = z.infer<typeof outgoingMessageSchema>
 
 /** `lastReadAt` is the time of the newest message or missed call that the user has seen. */
 export const readCursorSchema = z.object({ userId: idSchema, lastReadAt: instantSchema })
-export type ReadCursor = z.infer<typeof readCursorSchema>
+type ReadCursor = z.infer<typeof readCursorSchema>
 
 export function getLastReadAt(cursors: ReadCursor[], userId: string): number {
 	return cursors.find((cursor) => cursor.userId === userId)?.lastReadAt ?? 0

@@ -27,4 +27,3 @@ export const childSelectionSchema = z.object({
 export type ChildSelection = z.infer<typeof childSelectionSchema>
 
 export const joinClassSchema = childSelectionSchema.extend({ target: joinTargetSchema })
-export type JoinClassInput = z.infer<typeof joinClassSchema>

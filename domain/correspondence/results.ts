@@ -5,7 +5,7 @@ import { formatSlot } from "./slots"
 export const DECLINED_SLOT_LABEL = "None of these times work"
 export const DECLINED_COURSES_LABEL = "No classes this time"
 
-export interface AnswerLine {
+interface AnswerLine {
 	label: string
 	/** Empty when unanswered. */
 	values: string[]

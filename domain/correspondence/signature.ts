@@ -7,7 +7,7 @@ import { correspondenceFailureMessages } from "./failureMessages"
 export const SIGNATURE_WIDTH = 600
 export const SIGNATURE_HEIGHT = 280
 export const SIGNATURE_STROKE_WIDTH = 5
-export const MAX_SIGNATURE_POINT_COUNT = 5000
+const MAX_SIGNATURE_POINT_COUNT = 5000
 
 /** A finger that rests on the pad drifts by less than this. */
 const MIN_STROKE_EXTENT = 24
@@ -37,7 +37,7 @@ function parseStroke(stroke: string): Point[] {
 	})
 }
 
-export function countPoints(strokes: string[]): number {
+function countPoints(strokes: string[]): number {
 	return sumBy(strokes, (stroke) => stroke.split(" ").length)
 }
 

@@ -4,7 +4,7 @@ import type { CorrespondenceContent, Course, Question } from "./correspondence"
 import { DEFAULT_SLOT_PLAN, generateSlots } from "./slots"
 
 const SCHOOL_DAYS_PER_WEEK = 5
-export const DEFAULT_CAPACITY = 12
+const DEFAULT_CAPACITY = 12
 
 export interface CorrespondenceTemplate {
 	id: string

@@ -10,7 +10,7 @@ import {
 	MAX_TITLE_LENGTH,
 } from "../schemas"
 
-export const MAX_ARTICLE_LENGTH = 20_000
+const MAX_ARTICLE_LENGTH = 20_000
 const WORDS_PER_MINUTE = 200
 // Chinese and Japanese have no spaces, so two of their characters count as one word.
 const WORD_PATTERN = /[\u3040-\u30ff\u4e00-\u9fff]{1,2}|[^\s\u3040-\u30ff\u4e00-\u9fff]+/g

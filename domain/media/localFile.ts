@@ -3,7 +3,7 @@ import type { MediaKind } from "./attachment"
 
 const MEGABYTE = 1024 * 1024
 
-export const MAX_SIZE_BYTES = {
+const MAX_SIZE_BYTES = {
 	photo: 20 * MEGABYTE,
 	document: 20 * MEGABYTE,
 	video: 300 * MEGABYTE,

@@ -12,7 +12,7 @@ export const noticeReadSchema = z.object({
 	version: z.int(),
 	readAt: instantSchema,
 })
-export type NoticeRead = z.infer<typeof noticeReadSchema>
+type NoticeRead = z.infer<typeof noticeReadSchema>
 
 /** Created by the first read or the first reminder, each of which writes only its own fields. */
 export const noticeReadSummarySchema = z.object({
@@ -20,7 +20,7 @@ export const noticeReadSummarySchema = z.object({
 	readerIds: z.array(idSchema).default([]),
 	remindedAt: instantSchema.nullable().default(null),
 })
-export type NoticeReadSummary = z.infer<typeof noticeReadSummarySchema>
+type NoticeReadSummary = z.infer<typeof noticeReadSummarySchema>
 
 /** `reminderId` is the idempotency key. */
 export const sendNoticeReminderSchema = noticeScopeSchema.extend({ reminderId: z.uuid() })

@@ -17,7 +17,6 @@ export const presetIconSchema = z.enum([
 	"time",
 	"alert-circle",
 ])
-export type PresetIcon = z.infer<typeof presetIconSchema>
 
 export const pointPresetSchema = pointDetailsSchema.extend({
 	id: idSchema,

@@ -7,7 +7,7 @@ import { LOOPBACK_HOST } from "../../dev/emulators/environment"
 
 const EXPORT_DIRECTORY = "dev/dist"
 
-export interface WebAppServer {
+interface WebAppServer {
 	url: string
 	close: () => void
 }

@@ -12,7 +12,7 @@ interface Rename {
 	nextEntry: string
 }
 
-export interface NoteListUpdate extends ClassScope {
+interface NoteListUpdate extends ClassScope {
 	listName: NoteListName
 	entries: string[]
 	rename?: Rename

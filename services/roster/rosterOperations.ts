@@ -35,7 +35,7 @@ export const unblockParent = defineCommand("unblockParent", parentScopeSchema)
 
 const parseRosterFile = defineRequest("parseRosterFile", parseRosterFileSchema, parsedRosterSchema)
 
-export type StudentInput = RosterStudentScope & StudentDetails
+type StudentInput = RosterStudentScope & StudentDetails
 
 export async function addStudent(
 	context: ServiceContext,

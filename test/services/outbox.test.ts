@@ -12,7 +12,7 @@ function createLocalDevice() {
 /** A write whose `send` appends the payload's text to `sentTexts`, after `beforeSend` resolves. */
 function createRecordingWrite(beforeSend = async (_text) => {}, overrides = {}) {
 	const sentTexts = []
-	async function send(_context, { text }) {
+	async function sendText(_context, { text }) {
 		await beforeSend(text)
 		sentTexts.push(text)
 	}
@@ -20,7 +20,7 @@ function createRecordingWrite(beforeSend = async (_text) => {}, overrides = {}) 
 		kind: "text",
 		partition: "text",
 		schema: z.object({ classId: z.string(), text: z.string() }),
-		send,
+		send: sendText,
 		sentTexts,
 		...overrides,
 	}

@@ -14,7 +14,7 @@ import { buildCampaign, buildCreative } from "./campaignFields"
 import { writeDocuments } from "./writeDocuments"
 
 /** Writes the campaigns and adds them to the serving index. */
-export async function seedCampaigns(campaigns: AdCampaign[]): Promise<void> {
+async function seedCampaigns(campaigns: AdCampaign[]): Promise<void> {
 	await writeDocuments(
 		campaigns.map(({ id, startAt, endAt, ...fields }) => [
 			getCampaignRef(id),

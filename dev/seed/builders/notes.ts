@@ -3,7 +3,7 @@ import { buildObservationFields, writeObservations } from "./observations"
 
 export type NoteFields = Pick<ProgressNote, "studentId"> & Partial<ProgressNote>
 
-export function buildNote(fields: NoteFields): ProgressNote {
+function buildNote(fields: NoteFields): ProgressNote {
 	return {
 		area: "Reading",
 		text: "Read a full page aloud without stopping.",

@@ -3,7 +3,7 @@ import { buildObservationFields, writeObservations } from "./observations"
 
 export type RecordFields = Pick<ClassRecord, "studentIds"> & Partial<ClassRecord>
 
-export function buildRecord(fields: RecordFields): ClassRecord {
+function buildRecord(fields: RecordFields): ClassRecord {
 	return {
 		kind: "note",
 		text: "Built a paper bridge that held twelve coins.",

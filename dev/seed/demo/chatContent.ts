@@ -5,7 +5,7 @@ export type DemoLine = [
 	text: string,
 ]
 
-export interface DemoConversation {
+interface DemoConversation {
 	parentName: string
 	studentId: string
 	/** How many of the last lines their recipient has not read. */

@@ -2,7 +2,7 @@ import { z } from "zod"
 import { AppError } from "../../failures"
 import { classScopeSchema } from "../../schemas"
 
-export const MAX_ROSTER_FILE_BYTES = 1024 * 1024
+const MAX_ROSTER_FILE_BYTES = 1024 * 1024
 export const MAX_UNPACKED_ROSTER_BYTES = 20 * MAX_ROSTER_FILE_BYTES
 export const MAX_ROSTER_CELL_COUNT = 2_000_000
 
