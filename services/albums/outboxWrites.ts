@@ -1,9 +1,9 @@
-import { serverTimestamp } from "firebase/firestore"
+import { serverTimestamp } from "firebase/firestore/lite"
 import { getPhotoMediaItem, photoUploadSchema, type PhotoUpload } from "../../domain/albums/photo"
+import { getItemPath } from "../../domain/media/mediaFile"
 import { releaseAttachment, uploadAttachment } from "../media/attachments"
 import { createIfAbsent } from "../outbox/createIfAbsent"
 import type { OutboxWrite } from "../outbox/outboxWrite"
-import { getClassDocument } from "../references"
 
 export const photoUploadWrite: OutboxWrite<PhotoUpload> = {
 	kind: "albumPhoto",
@@ -13,7 +13,7 @@ export const photoUploadWrite: OutboxWrite<PhotoUpload> = {
 	upload: (context, { classId, id, attachment }, onProgress) =>
 		uploadAttachment(context, attachment, getPhotoMediaItem(classId, id), onProgress),
 	send: (context, { classId, id, ...photo }) =>
-		createIfAbsent(getClassDocument(context, classId, "photos", id), {
+		createIfAbsent(context, getItemPath(getPhotoMediaItem(classId, id)), {
 			...photo,
 			uploadedAt: serverTimestamp(),
 		}),

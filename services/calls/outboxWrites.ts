@@ -1,4 +1,4 @@
-import { doc, getDocFromServer, type DocumentReference } from "firebase/firestore"
+import { doc, getDoc } from "firebase/firestore/lite"
 import { getCallPath } from "../../domain/calls/callLog"
 import { callUpdateSchema, type CallUpdate } from "../../domain/calls/callRequests"
 import { getRecordingTrackId, trackUploadSchema, type TrackUpload } from "../../domain/calls/recordingTrack"
@@ -18,13 +18,8 @@ export const endCallWrite: OutboxWrite<CallUpdate> = {
 	send: updateCall,
 }
 
-function getTrackRef({ firestore, userId }: ServiceContext, upload: TrackUpload): DocumentReference {
-	return doc(
-		firestore,
-		getCallPath(upload),
-		"recordingTracks",
-		getRecordingTrackId(upload.recordingId, userId),
-	)
+function getTrackPath({ userId }: ServiceContext, upload: TrackUpload): string {
+	return `${getCallPath(upload)}/recordingTracks/${getRecordingTrackId(upload.recordingId, userId)}`
 }
 
 export const uploadTrackWrite: OutboxWrite<TrackUpload> = {
@@ -32,12 +27,13 @@ export const uploadTrackWrite: OutboxWrite<TrackUpload> = {
 	partition: "callRecordings",
 	schema: trackUploadSchema,
 	async upload(context, upload, onProgress) {
+		const trackRef = doc(context.restFirestore, getTrackPath(context, upload))
 		// The server deletes a track's file once it is mixed, so a replay must not upload it again.
-		if ((await applyRequestTimeout(getDocFromServer(getTrackRef(context, upload)))).exists()) return
+		if ((await applyRequestTimeout(getDoc(trackRef))).exists()) return
 		await uploadAttachment(context, upload.track, getThreadMediaItem(upload), onProgress)
 	},
 	send: (context, upload) =>
-		createIfAbsent(getTrackRef(context, upload), {
+		createIfAbsent(context, getTrackPath(context, upload), {
 			recordingId: upload.recordingId,
 			userId: context.userId,
 			fileId: upload.track.fileId,

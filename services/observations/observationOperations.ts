@@ -15,10 +15,6 @@ export function buildSharingFields(shared: boolean): DocumentData {
 	return { shared, sharedAt: shared ? serverTimestamp() : null }
 }
 
-export function buildTombstone(): DocumentData {
-	return { deletedAt: serverTimestamp() }
-}
-
 export function toObservationDocument({ id, createdAt, sharedAt, ...fields }: Observation): DocumentData {
 	return {
 		...fields,
@@ -29,7 +25,7 @@ export function toObservationDocument({ id, createdAt, sharedAt, ...fields }: Ob
 
 /** Leaves a tombstone, so that a replay from an outbox cannot create the observation again. */
 export function deleteObservation(context: ServiceContext, key: ObservationKey): Promise<void> {
-	return setDoc(getObservationRef(context, key), buildTombstone())
+	return setDoc(getObservationRef(context, key), { deletedAt: serverTimestamp() })
 }
 
 /** Undoes a deletion by writing back the copy that the screen still holds. */

@@ -1,5 +1,4 @@
-import { runTransaction } from "firebase/firestore"
-import { doc, getDoc } from "firebase/firestore/lite"
+import { doc, getDoc, serverTimestamp, setDoc } from "firebase/firestore/lite"
 import { z } from "zod"
 import type { Attachment } from "../../domain/media/attachment"
 import { getItemPath } from "../../domain/media/mediaFile"
@@ -15,12 +14,7 @@ import { releaseAttachment, uploadAttachment } from "../media/attachments"
 import { createIfAbsent } from "../outbox/createIfAbsent"
 import type { Outbox } from "../outbox/outbox"
 import type { OutboxWrite } from "../outbox/outboxWrite"
-import {
-	buildSharingFields,
-	buildTombstone,
-	getObservationRef,
-	toObservationDocument,
-} from "./observationOperations"
+import { toObservationDocument } from "./observationOperations"
 
 export interface ObservationPayload<Item> extends ClassScope {
 	observation: Item
@@ -50,9 +44,9 @@ export function defineObservationWrite<Item extends Observation>(
 			if (!snapshot.exists()) await uploadAttachment(context, attachment, getKey(payload), onProgress)
 		},
 		send: (context, payload) =>
-			createIfAbsent(getObservationRef(context, getKey(payload)), {
+			createIfAbsent(context, getItemPath(getKey(payload)), {
 				...toObservationDocument(payload.observation),
-				...buildSharingFields(payload.observation.shared),
+				sharedAt: payload.observation.shared ? serverTimestamp() : null,
 			}),
 		async release(context, { observation }) {
 			const attachment = getAttachment(observation)
@@ -65,15 +59,9 @@ export const tombstoneWrite: OutboxWrite<ObservationKey> = {
 	kind: "observations/tombstone",
 	partition: "observationTombstones",
 	schema: observationKeySchema,
-	// Unlike setDoc, a transaction fails without a connection and does not wait in the SDK's own queue.
-	send: (context, key) =>
-		runTransaction(
-			context.firestore,
-			async (transaction) => {
-				transaction.set(getObservationRef(context, key), buildTombstone())
-			},
-			{ maxAttempts: 1 },
-		),
+	// The REST client fails without a connection and has no offline queue of its own.
+	send: ({ restFirestore }, key) =>
+		setDoc(doc(restFirestore, getItemPath(key)), { deletedAt: serverTimestamp() }),
 }
 
 /** A queued observation may already be committed, so deleting it also queues a tombstone. */

@@ -1,16 +1,14 @@
-import { runTransaction, type DocumentData, type DocumentReference } from "firebase/firestore"
+import { doc, type DocumentData } from "firebase/firestore/lite"
+import type { ServiceContext } from "../context"
+import { runRestTransaction } from "./runRestTransaction"
 
 /**
- * Creates a document once. A replayed setDoc would overwrite later edits or a tombstone, and offline it
- * would wait in the SDK's own queue, where it cannot be discarded.
+ * Creates a document once. A replayed setDoc would overwrite later edits or a tombstone.
+ * A server timestamp in `data` must come from firebase/firestore/lite.
  */
-export function createIfAbsent(reference: DocumentReference, data: DocumentData): Promise<void> {
-	return runTransaction(
-		reference.firestore,
-		async (transaction) => {
-			if (!(await transaction.get(reference)).exists()) transaction.set(reference, data)
-		},
-		// The second attempt covers a race with an earlier send; the outbox retries network failures.
-		{ maxAttempts: 2 },
-	)
+export function createIfAbsent(context: ServiceContext, path: string, data: DocumentData): Promise<void> {
+	const reference = doc(context.restFirestore, path)
+	return runRestTransaction(context, async (transaction) => {
+		if (!(await transaction.get(reference)).exists()) transaction.set(reference, data)
+	})
 }

@@ -1,4 +1,5 @@
-import { query, runTransaction, where, type Query } from "firebase/firestore"
+import { query, where, type Query } from "firebase/firestore"
+import { doc } from "firebase/firestore/lite"
 import { parseDocument } from "../../domain/documents"
 import type { ReportScope } from "../../domain/reports/reportScope"
 import {
@@ -9,7 +10,8 @@ import {
 import type { ClassScope } from "../../domain/schemas"
 import type { ServiceContext } from "../context"
 import type { OutboxWrite } from "../outbox/outboxWrite"
-import { getClassCollection, getClassDocument } from "../references"
+import { runRestTransaction } from "../outbox/runRestTransaction"
+import { getClassCollection } from "../references"
 import { defineListSubscription } from "../subscriptions/firestoreSubscriptions"
 
 /** A query, because a parent's listener on the document itself would be denied while it is private. */
@@ -45,8 +47,8 @@ export function saveTermComment(
 	context: ServiceContext,
 	{ classId, studentId, text, shared, editedAt }: TermCommentInput,
 ): Promise<void> {
-	const reference = getClassDocument(context, classId, "termComments", studentId)
-	return runTransaction(context.firestore, async (transaction) => {
+	const reference = doc(context.restFirestore, "classes", classId, "termComments", studentId)
+	return runRestTransaction(context, async (transaction) => {
 		const snapshot = await transaction.get(reference)
 		if (snapshot.exists() && parseDocument(termCommentSchema, snapshot).editedAt >= editedAt) return
 		transaction.set(reference, { studentId, text, shared, editedAt: new Date(editedAt) })
