@@ -4,7 +4,7 @@ import { AppError } from "../domain/failures"
 import type { FirebaseClients } from "../lib/firebase"
 
 type CallableOperation<Input, Output> = (
-	context: Pick<FirebaseClients, "functions">,
+	context: Pick<FirebaseClients, "auth" | "functions">,
 	input: Input,
 ) => Promise<Output>
 
@@ -13,10 +13,13 @@ export function defineCommand<Input>(
 	name: string,
 	inputSchema: z.ZodType<unknown, Input>,
 ): CallableOperation<Input, unknown> {
-	return async ({ functions }, input) => {
+	return async ({ auth, functions }, input) => {
 		const validation = inputSchema.safeParse(input)
 		if (!validation.success)
 			throw new AppError("invalid-input", `input of ${name}: ${validation.error.message}`)
+		// If the token refresh fails, the Functions SDK sends no token, which hides the network failure.
+		await auth.authStateReady()
+		await auth.currentUser?.getIdToken()
 		return (await httpsCallable(functions, name)(input)).data
 	}
 }

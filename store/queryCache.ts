@@ -1,5 +1,6 @@
 import type { z } from "zod"
 import type { KeyValueStorage } from "../adapters/keyValueStorage"
+import { logError } from "../helpers/logError"
 import { findStoredKeys, readStoredValue } from "./storedValues"
 
 export const CACHE_KEY_PREFIX = "cache/"
@@ -20,7 +21,10 @@ export class QueryCache {
 	constructor(private readonly storage: KeyValueStorage) {}
 
 	readEntry<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | undefined> {
-		return readStoredValue(this.storage, key, schema)
+		return readStoredValue(this.storage, key, schema).catch((error: unknown) => {
+			logError(error)
+			return undefined
+		})
 	}
 
 	async writeEntry(key: string, data: unknown): Promise<void> {
@@ -38,7 +42,13 @@ export class QueryCache {
 			totalBytes -= oldestSizeBytes
 			evictedKeys.push(oldestKey)
 		}
-		await Promise.all([this.removeEntries(entrySizes, evictedKeys), this.storage.setItem(key, json)])
+		try {
+			await Promise.all([this.removeEntries(entrySizes, evictedKeys), this.storage.setItem(key, json)])
+		} catch (error) {
+			// The previous result can hold an item that has since been unshared or deleted.
+			await this.removeEntries(entrySizes, [key])
+			throw error
+		}
 	}
 
 	async evictEntries(isEvicted: (key: string) => boolean): Promise<void> {
@@ -52,9 +62,21 @@ export class QueryCache {
 	}
 
 	private loadEntrySizes(): Promise<Map<string, number>> {
-		this.entrySizes ??= findStoredKeys(this.storage, CACHE_KEY_PREFIX)
-			.then((keys) => this.storage.multiGet(keys))
-			.then((entries) => new Map(entries.map(([key, json]) => [key, getEntrySizeBytes(key, json ?? "")])))
+		this.entrySizes ??= this.readEntrySizes().catch((error: unknown) => {
+			this.entrySizes = undefined
+			throw error
+		})
 		return this.entrySizes
+	}
+
+	/** One unreadable row fails the whole read, and would then block every write and eviction. */
+	private async readEntrySizes(): Promise<Map<string, number>> {
+		const keys = await findStoredKeys(this.storage, CACHE_KEY_PREFIX)
+		const entries = await this.storage.multiGet(keys).catch(async (error: unknown) => {
+			logError(error)
+			await this.storage.multiRemove(keys)
+			return []
+		})
+		return new Map(entries.map(([key, json]) => [key, getEntrySizeBytes(key, json ?? "")]))
 	}
 }

@@ -15,6 +15,7 @@ import { z } from "zod"
 import { parseDocument } from "../../domain/documents"
 import { AppError } from "../../domain/failures"
 import { CHUNK_SIZE_BYTES, countChunks, mediaFileSchema } from "../../domain/media/mediaFile"
+import { retryAfterRejection } from "../../helpers/retryAfterRejection"
 import { applyRequestTimeout } from "../../helpers/timeout"
 import type { FirebaseClients } from "../../lib/firebase"
 import type { DeviceFiles } from "../deviceFiles"
@@ -24,6 +25,14 @@ import type { MediaStore, MediaUpload, ProgressHandler } from "../mediaStore"
 const WINDOW_SIZE = 2
 
 const chunkSchema = z.object({ data: z.string() })
+
+async function writeToDevice<Result>(write: () => Result | Promise<Result>): Promise<Result> {
+	try {
+		return await write()
+	} catch (error) {
+		throw new AppError("storage-full", `write of a download failed: ${String(error)}`)
+	}
+}
 
 /**
  * Stores a file as base64 chunks in Firestore. `Bytes` fields are not used: the SDK's React Native build
@@ -38,17 +47,7 @@ export class FirestoreMediaStore implements MediaStore {
 	) {}
 
 	async upload(file: MediaUpload, onProgress: ProgressHandler): Promise<void> {
-		const firstIndex = await applyRequestTimeout(this.prepareUpload(file))
-		if (firstIndex !== null) {
-			const chunkCount = countChunks(file.sizeBytes)
-			let uploadedCount = firstIndex
-			for (const indexes of chunk(range(firstIndex, chunkCount), WINDOW_SIZE)) {
-				onProgress(uploadedCount / chunkCount)
-				await Promise.all(indexes.map((index) => this.uploadChunk(file, index)))
-				uploadedCount += indexes.length
-			}
-			await applyRequestTimeout(updateDoc(this.getFileRef(file.id), { isComplete: true }))
-		}
+		await retryAfterRejection(() => this.resumeUpload(file, onProgress))
 		onProgress(1)
 	}
 
@@ -66,6 +65,19 @@ export class FirestoreMediaStore implements MediaStore {
 
 	private getFileRef(id: string): DocumentReference {
 		return doc(this.firebase.restFirestore, "mediaFiles", id)
+	}
+
+	private async resumeUpload(file: MediaUpload, onProgress: ProgressHandler): Promise<void> {
+		const firstIndex = await applyRequestTimeout(this.prepareUpload(file))
+		if (firstIndex === null) return
+		const chunkCount = countChunks(file.sizeBytes)
+		let uploadedCount = firstIndex
+		for (const indexes of chunk(range(firstIndex, chunkCount), WINDOW_SIZE)) {
+			onProgress(uploadedCount / chunkCount)
+			await Promise.all(indexes.map((index) => this.uploadChunk(file, index)))
+			uploadedCount += indexes.length
+		}
+		await applyRequestTimeout(updateDoc(this.getFileRef(file.id), { isComplete: true }))
 	}
 
 	/** Creates the file document if absent. Returns the first chunk index to send, or null when complete. */
@@ -123,13 +135,13 @@ export class FirestoreMediaStore implements MediaStore {
 		const file = parseDocument(mediaFileSchema, snapshot)
 		if (!file.isComplete) throw new AppError("not-found", `file ${id} is incomplete`)
 
-		const writer = this.deviceFiles.createWriter({ area: "downloads", id }, file)
-		writer.append(firstChunk)
+		const writer = await writeToDevice(() => this.deviceFiles.createWriter({ area: "downloads", id }, file))
+		await writeToDevice(() => writer.append(firstChunk))
 		for (const indexes of chunk(range(1, countChunks(file.sizeBytes)), WINDOW_SIZE)) {
 			const chunks = await Promise.all(indexes.map((index) => this.downloadChunk(id, index)))
-			for (const bytes of chunks) writer.append(bytes)
+			for (const bytes of chunks) await writeToDevice(() => writer.append(bytes))
 		}
-		const { uri } = await writer.commit()
+		const { uri } = await writeToDevice(() => writer.commit())
 		// Sign-out clears the downloads, which must include one that was in flight.
 		if (this.firebase.auth.currentUser?.uid === userId) return uri
 		await this.deviceFiles.deleteFile({ area: "downloads", id })

@@ -21,7 +21,10 @@ async function stageFile(
 		const { sizeBytes } = await deviceFiles.moveFile({ area: "uploads", id: fileId }, source)
 		return { fileId, name: source.name, mime: source.mime, sizeBytes }
 	} catch (error) {
-		throw new AppError("storage-full", `staging of file ${fileId} failed: ${String(error)}`, source.name)
+		// The system can delete a picker's temporary file at any time.
+		const sizeBytes = await deviceFiles.getSizeBytes(source.uri).catch(() => 0)
+		const reason = sizeBytes > 0 ? "storage-full" : "file-missing"
+		throw new AppError(reason, `staging of file ${fileId} failed: ${String(error)}`, source.name)
 	}
 }
 
@@ -90,6 +93,7 @@ export async function uploadAttachment(
 	async function uploadStagedFile(id: string, onFileProgress: ProgressHandler): Promise<void> {
 		const file = await deviceFiles.findFile({ area: "uploads", id })
 		if (!file) throw new AppError("file-missing", `staged file ${id} is missing`, name)
+		if (file.sizeBytes === 0) throw new AppError("file-empty", `staged file ${id} has sizeBytes 0`, name)
 		await mediaStore.upload({ ...file, name, mime, id, item }, onFileProgress)
 	}
 	if (thumbnailFileId) await uploadStagedFile(thumbnailFileId, noop)

@@ -1,6 +1,6 @@
-import { compact, invariant } from "es-toolkit"
-import { AppError, isTransientFailure, toFailure } from "../../domain/failures"
-import { outboxItemSchema, type OutboxItem } from "../../domain/outbox/outboxItem"
+import { invariant } from "es-toolkit"
+import { AppError, isTransientFailure, toFailure, type Failure } from "../../domain/failures"
+import type { OutboxItem } from "../../domain/outbox/outboxItem"
 import type { ClassScope } from "../../domain/schemas"
 import { logError } from "../../helpers/logError"
 import { applyRequestTimeout } from "../../helpers/timeout"
@@ -13,9 +13,10 @@ import {
 	updateOutboxItem,
 } from "../../store/outboxSlice"
 import { selectSession } from "../../store/sessionSlice"
-import { findStoredKeys, getUserKey, readStoredValue, writeStoredValue } from "../../store/storedValues"
+import { writeStoredValue } from "../../store/storedValues"
 import type { ServiceContext } from "../context"
 import type { OutboxWrite } from "./outboxWrite"
+import { getItemKey, readStoredItems } from "./storedItems"
 
 const RETRY_INTERVAL_MS = 5000
 /** How long an acknowledged item stays in memory when no screen sees its result arrive. */
@@ -37,8 +38,9 @@ export class Outbox {
 	/** Restores the saved items and sends whenever the device is online. Returns the stop function. */
 	start(): () => void {
 		this.isRunning = true
-		this.restoreItems().then(() => this.flushPartitions(), logError)
-		const timer = setInterval(() => this.flushPartitions(), RETRY_INTERVAL_MS)
+		const resumeSending = (): void => void this.restoreItems().then(() => this.flushPartitions(), logError)
+		resumeSending()
+		const timer = setInterval(resumeSending, RETRY_INTERVAL_MS)
 		let wasOnline = selectIsOnline(this.store.getState())
 		const unsubscribe = this.store.subscribe(() => {
 			const isOnline = selectIsOnline(this.store.getState())
@@ -76,6 +78,7 @@ export class Outbox {
 	async retryItem(id: string): Promise<void> {
 		const item = this.findItem(id)
 		if (item?.status === "failed") await this.saveItem({ ...item, status: "queued", failure: null })
+		if (item) this.setPartitionFailure(this.getWrite(item).partition, null)
 		this.flushPartitions()
 	}
 
@@ -83,13 +86,9 @@ export class Outbox {
 	async discardItem(id: string): Promise<void> {
 		const item = this.findItem(id)
 		if (!item) return
-		await this.context.storage.removeItem(this.getStorageKey(id))
+		await this.context.storage.removeItem(getItemKey(this.context, id))
 		this.store.dispatch(removeOutboxItems([id]))
 		await this.releaseItem(item)
-	}
-
-	private getStorageKey(id: string): string {
-		return getUserKey(this.context.userId, `outbox/${id}`)
 	}
 
 	private getWrite(item: OutboxItem): OutboxWrite {
@@ -112,20 +111,22 @@ export class Outbox {
 	}
 
 	private restoreItems(): Promise<void> {
-		const { storage } = this.context
-		this.restoration ??= findStoredKeys(storage, this.getStorageKey("")).then(async (keys) => {
-			const items = compact(
-				await Promise.all(keys.map((key) => readStoredValue(storage, key, outboxItemSchema))),
-			)
-			this.lastSequence = Math.max(0, ...items.map((item) => item.sequence))
-			this.store.dispatch(addOutboxItems(items))
-		})
+		this.restoration ??= readStoredItems(this.context, this.writes).then(
+			(items) => {
+				this.lastSequence = Math.max(0, ...items.map((item) => item.sequence))
+				if (this.isSignedIn()) this.store.dispatch(addOutboxItems(items))
+			},
+			(error: unknown) => {
+				this.restoration = undefined
+				throw error
+			},
+		)
 		return this.restoration
 	}
 
 	private async saveItem(item: OutboxItem): Promise<void> {
 		if (!this.isSignedIn()) throw new AppError("unauthenticated", `user ${this.context.userId} signed out`)
-		await writeStoredValue(this.context.storage, this.getStorageKey(item.id), item)
+		await writeStoredValue(this.context.storage, getItemKey(this.context, item.id), item)
 		this.store.dispatch(addOutboxItems([item]))
 	}
 
@@ -141,47 +142,72 @@ export class Outbox {
 			const write = this.getWrite(item)
 			if (item.status !== "queued" || this.partitionsByActiveId.has(item.id)) continue
 			if (partition !== undefined && partition !== write.partition) continue
-			const activeCount = [...this.partitionsByActiveId.values()].filter(
-				(name) => name === write.partition,
-			).length
-			if (activeCount < (write.concurrency ?? 1)) this.processItem(item, write.partition).catch(logError)
+			if (this.countActiveItems(write.partition) < (write.concurrency ?? 1))
+				this.processItem(item, write.partition).catch(logError)
 		}
 	}
 
-	private async processItem(item: OutboxItem, partition: string): Promise<void> {
-		this.partitionsByActiveId.set(item.id, partition)
-		const outcome = await this.sendItem(item).finally(() => this.partitionsByActiveId.delete(item.id))
-		if (outcome === "settled") this.flushPartitions(partition)
+	private countActiveItems(partition: string): number {
+		return [...this.partitionsByActiveId.values()].filter((name) => name === partition).length
+	}
+
+	/** The items behind a deferred one can be on other screens, so each of them shows the failure. */
+	private setPartitionFailure(partition: string, failure: Failure | null): void {
+		for (const item of this.getItems()) {
+			const isWaiting = item.status === "queued" && this.getWrite(item).partition === partition
+			if (isWaiting && item.failure?.reason !== failure?.reason) this.updateItem(item.id, { failure })
+		}
+	}
+
+	private updateItem(id: string, changes: Partial<OutboxItem>): void {
+		this.store.dispatch(updateOutboxItem({ id, changes }))
 	}
 
 	/** A transient failure defers the partition to keep its order; a rejected item does not block it. */
-	private async sendItem(item: OutboxItem): Promise<"settled" | "deferred"> {
+	private async processItem(item: OutboxItem, partition: string): Promise<void> {
+		this.partitionsByActiveId.set(item.id, partition)
+		const failure = await this.sendItem(item).finally(() => this.partitionsByActiveId.delete(item.id))
+		if (!failure || this.countActiveItems(partition) === 0) this.setPartitionFailure(partition, failure)
+		if (!failure) this.flushPartitions(partition)
+	}
+
+	/** Resolves with the failure if the item stays queued. */
+	private async sendItem(item: OutboxItem): Promise<Failure | null> {
 		const { id } = item
 		const write = this.getWrite(item)
-		const updateItem = (changes: Partial<OutboxItem>): void =>
-			void this.store.dispatch(updateOutboxItem({ id, changes }))
 		try {
 			const payload = write.schema.parse(item.payload)
-			await write.upload?.(this.context, payload, (progress) => updateItem({ progress, failure: null }))
-			if (!this.isRunning || !this.findItem(id)) return "settled"
+			await write.upload?.(this.context, payload, (progress) =>
+				this.updateItem(id, { progress, failure: null }),
+			)
+			if (!this.isRunning || !this.findItem(id)) return null
 			await applyRequestTimeout(write.send(this.context, payload))
 		} catch (error) {
 			const failure = toFailure(error)
 			if (isTransientFailure(failure) || !this.isRunning) {
-				updateItem({ failure })
-				return "deferred"
+				this.updateItem(id, { failure })
+				return failure
 			}
 			if (failure.reason === "unknown") logError(error)
-			if (this.findItem(id)) await this.saveItem({ ...item, status: "failed", failure })
-			return "settled"
+			if (this.findItem(id)) await this.saveItem({ ...item, status: "failed", failure }).catch(logError)
+			// With full storage, the item stays queued on disk and is rejected again after a restart.
+			this.updateItem(id, { status: "failed", failure })
+			return null
 		}
-		await this.context.storage.removeItem(this.getStorageKey(id))
-		updateItem({ status: "sent", failure: null })
+		await this.acknowledgeItem(item)
+		return null
+	}
+
+	private async acknowledgeItem(item: OutboxItem): Promise<void> {
+		const { id } = item
+		// An item that cannot be removed is sent again after a restart, so it keeps its files.
+		await this.context.storage
+			.removeItem(getItemKey(this.context, id))
+			.then(() => void this.releaseItem(item).catch(logError), logError)
+		this.updateItem(id, { status: "sent", failure: null })
 		setTimeout(
 			() => this.findItem(id)?.status === "sent" && this.store.dispatch(removeOutboxItems([id])),
 			SENT_ITEM_RETENTION_MS,
 		)
-		this.releaseItem(item).catch(logError)
-		return "settled"
 	}
 }
