@@ -7,7 +7,12 @@ import {
 	type PointTotals,
 } from "../../domain/points/classPointSummary"
 import type { AwardRequest } from "../../domain/points/pointAward"
-import type { EntryDiff } from "../../domain/points/pointSummary"
+import {
+	updateStudentSummary,
+	type EntryDiff,
+	type PointSummary,
+	type StudentPointSummary,
+} from "../../domain/points/pointSummary"
 import { getWeekStart } from "../../domain/time"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useToday } from "../../hooks/useToday"
@@ -21,6 +26,8 @@ interface ClassPoints {
 	/** Includes queued awards and undos. Undefined until `summary` has loaded. */
 	getTotals: (studentId: string) => PointTotals | undefined
 	pendingDiff: EntryDiff
+	/** Does not use `pendingDiff`, because a student's saved summary can be older than the class's. */
+	applyOutbox: (studentSummary: StudentPointSummary) => PointSummary
 	/** Awards in the outbox that the summary does not include, with the rejected ones. */
 	awardItems: OutboxItem<AwardRequest>[]
 	undoItems: OutboxItem<AwardRequest>[]
@@ -38,15 +45,23 @@ export function useClassPoints(): ClassPoints {
 	const storedSummary = summary.data ?? EMPTY_CLASS_POINT_SUMMARY
 	const awardItems = usePendingWrites(awardPointsWrite, classId, storedSummary.recentAwardIds)
 	const undoItems = usePendingWrites(revokeAwardWrite, classId, [])
-	const pendingDiff = useMemo(() => {
-		const requests = { awards: listActivePayloads(awardItems), undoneAwards: listActivePayloads(undoItems) }
-		return getPendingDiff(storedSummary, requests, timeZone)
-	}, [storedSummary, awardItems, undoItems, timeZone])
+	const requests = useMemo(
+		() => ({ awards: listActivePayloads(awardItems), undoneAwards: listActivePayloads(undoItems) }),
+		[awardItems, undoItems],
+	)
+	const pendingDiff = useMemo(
+		() => getPendingDiff(storedSummary, requests, timeZone),
+		[storedSummary, requests, timeZone],
+	)
+
+	function applyOutbox(studentSummary: StudentPointSummary): PointSummary {
+		return updateStudentSummary(studentSummary, getPendingDiff(studentSummary, requests, timeZone))
+	}
 
 	function getTotals(studentId: string): PointTotals | undefined {
 		if (summary.data === undefined) return undefined
 		return calculateTotals(storedSummary, pendingDiff, { studentId, weekStart })
 	}
 
-	return { summary, getTotals, pendingDiff, awardItems, undoItems }
+	return { summary, getTotals, pendingDiff, applyOutbox, awardItems, undoItems }
 }

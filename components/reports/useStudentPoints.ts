@@ -1,6 +1,5 @@
 import {
-	applyEntryDiff,
-	EMPTY_POINT_SUMMARY,
+	buildEmptyStudentSummary,
 	filterEntryDiff,
 	getSummaryTotal,
 	type EntryDiff,
@@ -26,8 +25,8 @@ export function useStudentPoints(scope: ReportScope): StudentPoints {
 		classPoints.pendingDiff,
 		(entry) => isTeacherView && entry.studentId === scope.studentId,
 	)
-	const summary =
-		stored.data === undefined ? undefined : applyEntryDiff(stored.data ?? EMPTY_POINT_SUMMARY, pendingDiff)
+	const storedSummary = stored.data === null ? buildEmptyStudentSummary(scope.studentId) : stored.data
+	const summary = storedSummary && isTeacherView ? classPoints.applyOutbox(storedSummary) : storedSummary
 	// The teacher's total comes from the same source as the grid's, so the two cannot differ.
 	const total = isTeacherView
 		? classPoints.getTotals(scope.studentId)?.allTime

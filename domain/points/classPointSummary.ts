@@ -66,7 +66,7 @@ export function updateClassSummary(
 
 /** What the awards and undos in the outbox change, beyond what `summary` already includes. */
 export function getPendingDiff(
-	summary: ClassPointSummary,
+	summary: ClassPointSummary | StudentPointSummary,
 	{ awards, undoneAwards }: { awards: AwardRequest[]; undoneAwards: AwardRequest[] },
 	timeZone: string,
 ): EntryDiff {

@@ -1,4 +1,4 @@
-import { range, sortBy, sumBy } from "es-toolkit"
+import { difference, range, sortBy, sumBy, union } from "es-toolkit"
 import { z } from "zod"
 import { idSchema } from "../schemas"
 import { addDays, getWeekStart } from "../time"
@@ -12,7 +12,14 @@ export type Subtotal = z.infer<typeof subtotalSchema>
 const pointSummarySchema = z.object({ weeks: z.array(subtotalSchema), reasons: z.array(subtotalSchema) })
 export type PointSummary = z.infer<typeof pointSummarySchema>
 
-export const studentPointSummarySchema = pointSummarySchema.extend({ studentId: idSchema })
+/** Only a device's last award can be undone, and the outbox sends one award at a time. */
+const MAX_RECENT_AWARD_COUNT = 20
+
+export const studentPointSummarySchema = pointSummarySchema.extend({
+	studentId: idSchema,
+	/** The latest awards that the subtotals include. */
+	recentAwardIds: z.array(idSchema),
+})
 export type StudentPointSummary = z.infer<typeof studentPointSummarySchema>
 
 export const EMPTY_POINT_SUMMARY: PointSummary = { weeks: [], reasons: [] }
@@ -71,6 +78,22 @@ export function applyEntryDiff(
 		...removedEntries.map((entry) => summarizeEntry(entry, -1)),
 		...addedEntries.map((entry) => summarizeEntry(entry, 1)),
 	])
+}
+
+export function buildEmptyStudentSummary(studentId: string): StudentPointSummary {
+	return { ...EMPTY_POINT_SUMMARY, studentId, recentAwardIds: [] }
+}
+
+/** Applies the entries of `diff` that belong to the summary's student. */
+export function updateStudentSummary(summary: StudentPointSummary, diff: EntryDiff): StudentPointSummary {
+	const studentDiff = filterEntryDiff(diff, (entry) => entry.studentId === summary.studentId)
+	const listAwardIds = (entries: PointEntry[]): string[] => entries.map((entry) => entry.awardId)
+	const keptIds = difference(summary.recentAwardIds, listAwardIds(studentDiff.removedEntries))
+	return {
+		...applyEntryDiff(summary, studentDiff),
+		studentId: summary.studentId,
+		recentAwardIds: union(keptIds, listAwardIds(studentDiff.addedEntries)).slice(-MAX_RECENT_AWARD_COUNT),
+	}
 }
 
 export function summarizeEntries(entries: PointEntry[]): PointSummary {

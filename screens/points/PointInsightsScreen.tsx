@@ -6,7 +6,7 @@ import { RecognitionCard } from "../../components/points/RecognitionCard"
 import { useClassPoints } from "../../components/points/useClassPoints"
 import { WeeklyPointsChart } from "../../components/points/WeeklyPointsChart"
 import { Card, EmptyState, PageScroll, ResultView, Text } from "../../components/ui"
-import { applyEntryDiff, mergeSummaries } from "../../domain/points/pointSummary"
+import { buildEmptyStudentSummary, mergeSummaries } from "../../domain/points/pointSummary"
 import type { ClassScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useStudents } from "../../hooks/useStudents"
@@ -20,10 +20,10 @@ export function PointInsightsScreen(_props: StaticScreenProps<ClassScope>): Reac
 	const points = useClassPoints()
 	const summaries = useSubscription(pointSummariesSubscription, { classId })
 	const sources = [roster, points.summary, summaries]
-	const activeSummaries = summaries.data?.filter(({ studentId }) =>
-		students.some(({ id }) => id === studentId),
+	const activeSummaries = students.map(
+		({ id }) => summaries.data?.find(({ studentId }) => studentId === id) ?? buildEmptyStudentSummary(id),
 	)
-	const classSummary = applyEntryDiff(mergeSummaries(activeSummaries ?? []), points.pendingDiff)
+	const classSummary = mergeSummaries(activeSummaries.map(points.applyOutbox))
 	const isLoaded = sources.every((source) => source.data !== undefined)
 
 	return (

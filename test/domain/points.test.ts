@@ -2,7 +2,12 @@ import { calculateTotals, getPendingDiff } from "../../domain/points/classPointS
 import { buildAwardEntries, groupAwardEntries } from "../../domain/points/pointAward"
 import { pointDetailsSchema, stepAmount } from "../../domain/points/pointEntry"
 import { resolvePresets } from "../../domain/points/pointPreset"
-import { listRecentWeeks, summarizeEntries } from "../../domain/points/pointSummary"
+import {
+	buildEmptyStudentSummary,
+	listRecentWeeks,
+	summarizeEntries,
+	updateStudentSummary,
+} from "../../domain/points/pointSummary"
 
 const TIME_ZONE = "Asia/Seoul"
 const NOW_MS = Date.parse("2027-01-07T10:00+09:00")
@@ -123,6 +128,26 @@ describe("totals with the outbox", () => {
 		["leaves last week's queued award out of this week", { awards: [AWARD], weekStart: "2027-01-11" }, 12, 0],
 	])("%s", (_title, state, allTime, thisWeek) => {
 		expect(calculateMinjunTotals(state)).toMatchObject({ allTime, thisWeek })
+	})
+})
+
+describe("a student's saved summary with the outbox", () => {
+	function addAward(summary, overrides) {
+		return updateStudentSummary(summary, { removedEntries: [], addedEntries: buildEntries(overrides) })
+	}
+	const earlierSummary = addAward(buildEmptyStudentSummary("minjun"), { awardId: "a0", amount: 5 })
+	const laterSummary = addAward(earlierSummary)
+
+	it.each([
+		["ignores the undo of an award made after it was saved", earlierSummary, { undoneAwards: [AWARD] }, 5],
+		["subtracts an undone award that it includes", laterSummary, { undoneAwards: [AWARD] }, 5],
+		["adds a queued award", earlierSummary, { awards: [AWARD] }, 7],
+		["counts a committed but unacknowledged award once", laterSummary, { awards: [AWARD] }, 7],
+		["ignores a classmate's award", earlierSummary, { awards: [{ ...AWARD, studentIds: ["ben"] }] }, 5],
+	])("%s", (_title, summary, requests, earned) => {
+		const diff = getPendingDiff(summary, { awards: [], undoneAwards: [], ...requests }, TIME_ZONE)
+
+		expect(updateStudentSummary(summary, diff)).toMatchObject({ weeks: [{ earned }], reasons: [{ earned }] })
 	})
 })
 

@@ -23,6 +23,7 @@ function summarizeByStudent(entries: PointEntry[]): StudentPointSummary[] {
 	return Object.entries(groupBy(entries, (entry) => entry.studentId)).map(([studentId, studentEntries]) => ({
 		studentId,
 		...summarizeEntries(studentEntries),
+		recentAwardIds: [],
 	}))
 }
 

@@ -8,10 +8,10 @@ import {
 import { pointAwardSchema, type AwardScope } from "../../../domain/points/pointAward"
 import type { PointEntry } from "../../../domain/points/pointEntry"
 import {
-	applyEntryDiff,
-	EMPTY_POINT_SUMMARY,
+	buildEmptyStudentSummary,
 	filterEntryDiff,
 	studentPointSummarySchema,
+	updateStudentSummary,
 	type EntryDiff,
 	type StudentPointSummary,
 } from "../../../domain/points/pointSummary"
@@ -35,9 +35,8 @@ async function readNextSummaries(
 	if (studentIds.length === 0) return []
 	const snapshots = await transaction.getAll(...studentIds.map((studentId) => collection.doc(studentId)))
 	return snapshots.map((snapshot) => {
-		const summary = parseOptionalDocument(studentPointSummarySchema, snapshot) ?? EMPTY_POINT_SUMMARY
-		const studentDiff = filterEntryDiff(diff, (entry) => entry.studentId === snapshot.id)
-		return { studentId: snapshot.id, ...applyEntryDiff(summary, studentDiff) }
+		const summary = parseOptionalDocument(studentPointSummarySchema, snapshot)
+		return updateStudentSummary(summary ?? buildEmptyStudentSummary(snapshot.id), diff)
 	})
 }
 

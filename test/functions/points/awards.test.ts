@@ -124,13 +124,13 @@ describe("the shared summary", () => {
 	})
 
 	it("keeps no trace of an unshared reason", async () => {
-		await sendAward({ shared: true })
+		const { awardId } = await sendAward({ shared: true })
 		const award = await sendAward({ amount: -1, reason: "Off task", shared: true })
 
 		await invokeCallable(teacher, "updatePointEntries", { ...award, changes: { shared: false } })
 
 		expect(await readCollection("sharedPointSummaries")).toMatchObject([
-			{ reasons: [{ key: "Teamwork" }], weeks: [{ deducted: 0 }] },
+			{ reasons: [{ key: "Teamwork" }], weeks: [{ deducted: 0 }], recentAwardIds: [awardId] },
 		])
 	})
 })
