@@ -1,15 +1,15 @@
-import { useState, type ReactNode } from "react"
+import type { ReactNode } from "react"
 import type { ResponseRevision } from "../../../domain/correspondence/response"
 import { useCurrentClass } from "../../../hooks/useCurrentClass"
 import { useOperation } from "../../../hooks/useOperation"
 import { useSheets } from "../../../hooks/useSheets"
-import { createId } from "../../../lib/createId"
 import { showToast } from "../../../lib/toast"
 import { withdrawResponse } from "../../../services/correspondence/correspondenceOperations"
+import { createRevisionId } from "../../../services/correspondence/createRevisionId"
 import { Button } from "../../ui"
 
 interface WithdrawButtonProps {
-	/** The current revision. Pass its ID as `key`, because each instance sends one withdrawal. */
+	/** The current revision. */
 	revision: ResponseRevision
 	studentName: string
 }
@@ -18,7 +18,6 @@ export function WithdrawButton({ revision, studentName }: WithdrawButtonProps): 
 	const { correspondenceId, studentId, slotId, courseIds } = revision
 	const { classId } = useCurrentClass()
 	const { showConfirmation } = useSheets()
-	const [revisionId] = useState(createId)
 	const withdrawal = useOperation(withdrawResponse, { onSuccess: () => showToast("Answer withdrawn") })
 
 	function handlePress(): void {
@@ -28,7 +27,8 @@ export function WithdrawButton({ revision, studentName }: WithdrawButtonProps): 
 			message: `${studentName} will have no answer to this form${hasBooking ? ", and other families can take the booking" : ""}.`,
 			confirmLabel: "Withdraw",
 			isDestructive: true,
-			onConfirm: () => withdrawal.run({ classId, correspondenceId, studentId, revisionId }),
+			onConfirm: () =>
+				withdrawal.run({ classId, correspondenceId, studentId, revisionId: createRevisionId() }),
 		})
 	}
 

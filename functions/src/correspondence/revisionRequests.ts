@@ -5,6 +5,7 @@ import {
 	type ResponseRevision,
 	type RevisionRequest,
 } from "../../../domain/correspondence/response"
+import { isRevisionSuperseded } from "../../../domain/correspondence/revisionId"
 import type { Submitter } from "../../../domain/correspondence/submissionValidation"
 import { userSchema } from "../../../domain/auth/user"
 import { AppError } from "../../../domain/failures"
@@ -65,6 +66,12 @@ export async function authorizeRevisionRequest(
 		existingRevision.studentId === studentId
 	if (existingRevision && !isReplay)
 		throw new AppError("invalid-input", `revisionId ${revisionId} belongs to another request`)
+	// A timeout does not cancel a request, so it can arrive after the one that the user made next.
+	if (!isReplay && state.response && isRevisionSuperseded(revisionId, state.response.revisionId))
+		throw new AppError(
+			"response-superseded",
+			`revisionId ${revisionId} precedes ${state.response.revisionId}`,
+		)
 
 	const submitter = { parentId: link && userId, isConfirmed: link?.status !== "unconfirmed" }
 	const author = { authorId: userId, authorName: user.displayName, relation: link?.relation ?? null }
