@@ -50,7 +50,9 @@ export const draftContentSchema = correspondenceContentSchema.extend({
 	questions: buildListSchema(
 		questionSchema.extend({
 			prompt: buildTextSchema(MAX_PROMPT_LENGTH),
-			options: z.array(buildTextSchema(MAX_TITLE_LENGTH)).max(MAX_OPTION_COUNT),
+			options: z
+				.array(buildTextSchema(MAX_TITLE_LENGTH))
+				.max(MAX_OPTION_COUNT, `Add up to ${MAX_OPTION_COUNT} options`),
 		}),
 		MAX_QUESTION_COUNT,
 		"questions",

@@ -91,6 +91,12 @@ it.each([
 	expect(result.error.issues).toMatchObject([{ path: ["text"], message }])
 })
 
+it("accepts a note of 5,000 characters", () => {
+	const content = { area: "Math", text: "가".repeat(5000), date: TODAY, photo: null }
+
+	expect(noteContentSchema.parse(content)).toEqual(content)
+})
+
 describe("buildListEntrySchema", () => {
 	it("turns pasted text into one trimmed line", () => {
 		expect(buildListEntrySchema("phrases", []).parse(" Works\u00a0well\r\nin a pair. ")).toBe(

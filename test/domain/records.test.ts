@@ -24,6 +24,16 @@ describe("buildNewRecordSchema", () => {
 		])
 	})
 
+	it("accepts 5,000 characters", () => {
+		expect(schema.parse({ ...record, text: "가".repeat(5000) }).text).toHaveLength(5000)
+	})
+
+	it("rejects 5,001 characters", () => {
+		expect(schema.safeParse({ ...record, text: "a".repeat(5001) }).error.issues).toMatchObject([
+			{ path: ["text"], message: "Use 5,000 characters or fewer" },
+		])
+	})
+
 	it("drops a student who is no longer on the roster", () => {
 		expect(schema.parse({ ...record, studentIds: ["ben", "archived"] }).studentIds).toEqual(["ben"])
 	})

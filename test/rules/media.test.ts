@@ -78,6 +78,11 @@ defineAccessTable("mediaFiles", seedFiles, [
 	["create with another owner", NOBODY, (request) => createFile(request, { ownerId: "someone-else" })],
 	["create as complete", NOBODY, (request) => createFile(request, { isComplete: true })],
 	[
+		"create 20 MB for a notice",
+		["teacher"],
+		(request) => createFile(request, { sizeBytes: 20 * 1024 * 1024 }),
+	],
+	[
 		"create over 20 MB for a notice",
 		NOBODY,
 		(request) => createFile(request, { sizeBytes: 20 * 1024 * 1024 + 1 }),

@@ -90,6 +90,7 @@ describe("publication", () => {
 
 	it.each([
 		["Add up to 50 questions", { questions: buildItems(51, buildTextQuestion) }],
+		["Add up to 30 options", { questions: [buildChoiceQuestion("q", "Which?", Array(31).fill("Option"))] }],
 		["Add up to 50 classes", { courses: buildItems(51, buildCourse) }],
 		[
 			"Add up to 200 times",

@@ -125,6 +125,15 @@ it("rejects an archived student", async () => {
 	await expectFailure(joinClass(newParent, { studentIds: [id] }), "student-not-found")
 })
 
+it("accepts a student's sixth parent", async () => {
+	const { classId, student, newParent, joinClass } = await createJoinFixture()
+	await Promise.all(range(4).map(() => createLinkedParent(classId, student.id)))
+
+	await joinClass()
+
+	expect(await readMembership(classId, newParent)).toMatchObject({ studentIds: [student.id] })
+})
+
 it("rejects a student's seventh parent", async () => {
 	const { classId, student, joinClass } = await createJoinFixture()
 	await Promise.all(range(5).map(() => createLinkedParent(classId, student.id)))
@@ -139,6 +148,13 @@ it("rejects a parent's eleventh child", async () => {
 	)
 
 	await expectFailure(joinClass(parent, { studentIds: students.map(({ id }) => id) }), "too-many-children")
+})
+
+it("accepts a valid code after 9 failures in an hour", async () => {
+	const { classId, code, newParent } = await createJoinFixture()
+	await failCodeLookups(newParent, 9)
+
+	expect(await resolveInviteCode(newParent.id, code, Date.now())).toBe(classId)
 })
 
 it("rejects even a valid code after 10 failures in an hour", async () => {

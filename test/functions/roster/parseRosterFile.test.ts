@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit"
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate"
 import iconv from "iconv-lite"
 import writeXlsxFile from "write-excel-file/universal"
@@ -30,6 +31,12 @@ async function buildEditedWorkbook(editSheetXml) {
 	return Buffer.from(
 		zipSync({ ...entries, [SHEET_PATH]: strToU8(editSheetXml(strFromU8(entries[SHEET_PATH]))) }),
 	)
+}
+
+async function buildPaddedWorkbook(unpackedBytes) {
+	const entries = unzipSync(await buildWorkbook({ Class: CLASS_ROWS }))
+	const paddingBytes = unpackedBytes - sumBy(Object.values(entries), (entry) => entry.length)
+	return Buffer.from(zipSync({ ...entries, "xl/media/image1.bmp": new Uint8Array(paddingBytes) }))
 }
 
 it("returns the students of a workbook and stores nothing", async () => {
@@ -77,6 +84,13 @@ it("names the sheets when several list students", async () => {
 })
 
 it.each([
+	["a file of 1 MB", "class.csv", () => Buffer.from("No,Name\n1,Ben Hale\n2,Amara Obi".padEnd(MEGABYTE))],
+	["a workbook that unpacks to 20 MB", "class.xlsx", () => buildPaddedWorkbook(20 * MEGABYTE)],
+])("accepts %s", async (_title, fileName, buildContent) => {
+	expect((await readRosterFile(fileName, await buildContent())).students).toHaveLength(2)
+})
+
+it.each([
 	["empty.csv", "file-empty", () => Buffer.alloc(0)],
 	["large.csv", "roster-file-too-large", () => Buffer.alloc(MEGABYTE + 1, "a")],
 	["class.pdf", "roster-file-unsupported", () => Buffer.from("%PDF")],
@@ -87,11 +101,7 @@ it.each([
 		"roster-workbook-unreadable",
 		async () => (await buildWorkbook({ Class: CLASS_ROWS })).subarray(0, 900),
 	],
-	[
-		"padded.xlsx",
-		"roster-workbook-too-large",
-		() => buildEditedWorkbook((xml) => xml + " ".repeat(20 * MEGABYTE)),
-	],
+	["padded.xlsx", "roster-workbook-too-large", () => buildPaddedWorkbook(20 * MEGABYTE + 1)],
 	[
 		"sparse.xlsx",
 		"roster-workbook-too-large",

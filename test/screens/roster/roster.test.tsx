@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native"
-import { seedInviteCode, seedStudent } from "../../../dev/seed/builders/classes"
+import { range } from "es-toolkit"
+import { seedInviteCode, seedStudent, seedStudents } from "../../../dev/seed/builders/classes"
 import { createLinkedParent, createTestClass, markClassArchived } from "../../support/fixtures"
 import { fillField, pressButton, renderAppAs, restartApp } from "../../support/renderApp"
 import { readInviteCode, readParentLinks, readStudents } from "../../support/rosterFixtures"
@@ -126,6 +127,27 @@ it("names the cause when a file is ambiguous", async () => {
 	await selectRosterFile(device, "class.tsv", "Ben\tTom\nLuz\tPat")
 
 	expect(await screen.findByText(/More than one column could hold the students' names/)).toBeOnTheScreen()
+})
+
+it("names the limit for a file over 1 MB", async () => {
+	const { device } = await openTeacherScreen("roster/import")
+
+	await selectRosterFile(device, "class.csv", "1,Ben".padEnd(1024 * 1024 + 1))
+
+	expect(await screen.findByText(/A class list can be up to 1 MB/)).toBeOnTheScreen()
+})
+
+it("names the limit when a list would add the 101st student", async () => {
+	const { classId, teacher } = await createTestClass()
+	const students = range(2, 101).map((number) => ({ id: `s${number}`, name: "Luz", number, archived: false }))
+	await seedStudents(classId, students)
+	await renderAppAs(teacher, `/classes/${classId}/roster/import`)
+	await fillField("Paste your class list", "101 Ben")
+	await pressButton("Preview")
+
+	await pressButton("Add 1 student")
+
+	expect(await screen.findByText("A class can have up to 100 students. Untick 1.")).toBeOnTheScreen()
 })
 
 it("restores a corrected preview after a restart", async () => {
