@@ -1,3 +1,4 @@
+import { uniqBy } from "es-toolkit"
 import { z } from "zod"
 
 /** Limit for a notice body, text answer, note, record text or chat message. */
@@ -20,6 +21,9 @@ export const clockTimeSchema = z.iso.time({ precision: -1, error: "Choose a time
 export const classScopeSchema = z.object({ classId: idSchema })
 export type ClassScope = z.infer<typeof classScopeSchema>
 
+export const studentScopeSchema = classScopeSchema.extend({ studentId: idSchema })
+export type StudentScope = z.infer<typeof studentScopeSchema>
+
 export function buildTextSchema(maxLength: number): z.ZodString {
 	return z
 		.string()
@@ -29,4 +33,8 @@ export function buildTextSchema(maxLength: number): z.ZodString {
 
 export function buildRequiredTextSchema(maxLength: number, emptyMessage: string): z.ZodString {
 	return buildTextSchema(maxLength).min(1, emptyMessage)
+}
+
+export function hasUniqueIds(items: { id: string }[]): boolean {
+	return uniqBy(items, (item) => item.id).length === items.length
 }

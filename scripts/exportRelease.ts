@@ -1,6 +1,7 @@
 import { execFile } from "node:child_process"
 import { readFileSync } from "node:fs"
 import { promisify } from "node:util"
+import { uniq } from "es-toolkit"
 import { z } from "zod"
 
 type PhonePlatform = "ios" | "android"
@@ -30,6 +31,6 @@ export function getReleasePaths(platform: PhonePlatform): { bundlePath: string; 
 	const { bundle, assets } = platformFilesSchema.parse(fileMetadata[platform])
 	return {
 		bundlePath: `${OUTPUT_DIRECTORY}/${bundle}`,
-		assetPaths: [...new Set(assets.map((asset) => `${OUTPUT_DIRECTORY}/${asset.path}`))],
+		assetPaths: uniq(assets.map((asset) => `${OUTPUT_DIRECTORY}/${asset.path}`)),
 	}
 }

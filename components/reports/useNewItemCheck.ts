@@ -1,6 +1,5 @@
 import { useEffect, useState } from "react"
-import type { ReportStudentScope } from "../../domain/reports/reportScope"
-import { instantSchema } from "../../domain/schemas"
+import { instantSchema, type StudentScope } from "../../domain/schemas"
 import { DAY_MS } from "../../domain/time"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useIsScreenActive } from "../../hooks/useIsScreenActive"
@@ -14,7 +13,7 @@ const FIRST_VISIT_PERIOD_MS = 7 * DAY_MS
  * sharing time on screen, which becomes the threshold of the next visit. Nothing is new for the teacher.
  */
 export function useNewItemCheck(
-	{ classId, studentId }: ReportStudentScope,
+	{ classId, studentId }: StudentScope,
 	latestSharedAt: number,
 ): (sharedAt: number | null) => boolean {
 	const { isTeacher } = useCurrentClass()

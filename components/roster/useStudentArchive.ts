@@ -1,4 +1,4 @@
-import type { RosterStudentScope } from "../../domain/roster/student"
+import type { StudentScope } from "../../domain/schemas"
 import { useCloseScreen } from "../../hooks/useCloseScreen"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useOperation, type OperationState } from "../../hooks/useOperation"
@@ -7,7 +7,7 @@ import type { LabeledStudent } from "../../hooks/useStudents"
 import { showToast } from "../../lib/toast"
 import { archiveStudent, restoreStudent } from "../../services/roster/rosterOperations"
 
-export function useStudentRestore(): OperationState<RosterStudentScope> {
+export function useStudentRestore(): OperationState<StudentScope> {
 	return useOperation(restoreStudent, { onSuccess: () => showToast("Student restored") })
 }
 

@@ -1,4 +1,3 @@
-import { uniqBy } from "es-toolkit"
 import { z } from "zod"
 import { timeZoneSchema } from "../classes/classDetails"
 import { articleCategorySchema } from "../education/article"
@@ -6,6 +5,7 @@ import type { MediaItem } from "../media/mediaFile"
 import {
 	buildRequiredTextSchema,
 	calendarDateSchema,
+	hasUniqueIds,
 	idSchema,
 	instantSchema,
 	MAX_NAME_LENGTH,
@@ -59,11 +59,7 @@ export const campaignContentSchema = z.object({
 	timeZone: timeZoneSchema,
 	/** Null for a house campaign, which has no goal or price. */
 	booking: bookingSchema.nullable(),
-	creatives: z
-		.array(adCreativeSchema)
-		.min(1)
-		.max(MAX_CREATIVE_COUNT)
-		.refine((creatives) => uniqBy(creatives, ({ id }) => id).length === creatives.length),
+	creatives: z.array(adCreativeSchema).min(1).max(MAX_CREATIVE_COUNT).refine(hasUniqueIds),
 })
 type CampaignContent = z.infer<typeof campaignContentSchema>
 

@@ -1,4 +1,4 @@
-import { partition, sortBy } from "es-toolkit"
+import { clamp, partition, sortBy } from "es-toolkit"
 import type { z } from "zod"
 import { adCampaignSchema, type AdCampaign } from "./campaign"
 import { getCampaignStatus, listServableCreatives } from "./campaignStatus"
@@ -25,7 +25,7 @@ type RandomSource = () => number
 
 /** The fraction of the campaign's dates that has passed, from 0 to 1. */
 export function getElapsedFraction({ startAt, endAt }: AdCandidate, nowMs: number): number {
-	return Math.min(1, Math.max(0, (nowMs - startAt) / (endAt - startAt)))
+	return clamp((nowMs - startAt) / (endAt - startAt), 0, 1)
 }
 
 /** For a paid campaign, the impressions that its pace allows now. House campaigns have equal weights. */

@@ -1,5 +1,6 @@
 import type { Peer } from "../calls/activeCall"
 import type { SchoolClass } from "../classes/schoolClass"
+import { formatRelationToStudent } from "../roster/parentLink"
 import type { Thread } from "./thread"
 
 /** The other participant of `thread`, as `userId` sees them. */
@@ -14,7 +15,7 @@ export function describePeer(
 			id: thread.parentId,
 			name: thread.parentName,
 			photoFileId: thread.parentPhotoFileId,
-			description: `${studentName}'s ${thread.relation === "other" ? "family" : thread.relation}`,
+			description: formatRelationToStudent(thread.relation, studentName),
 		}
 	}
 	return {

@@ -15,13 +15,15 @@ export function normalizeInviteCode(text: string): string {
 		.replace(/[^\p{L}\p{N}]/gu, "")
 }
 
-export const inviteCodeSchema = z
-	.string()
-	.overwrite(normalizeInviteCode)
-	.regex(
-		new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`),
-		`Enter the ${INVITE_CODE_LENGTH} letters and numbers of the code`,
-	)
+/** Validates an invite or transfer code as typed. `label` names it in the error message. */
+export function buildCodeSchema(length: number, label: string): z.ZodString {
+	return z
+		.string()
+		.overwrite(normalizeInviteCode)
+		.regex(new RegExp(`^[A-Z0-9]{${length}}$`), `Enter the ${length} letters and numbers of the ${label}`)
+}
+
+export const inviteCodeSchema = buildCodeSchema(INVITE_CODE_LENGTH, "code")
 
 /** A class's current code, which only its teacher reads. */
 export const classInviteSchema = z.object({ code: z.string(), expiresAt: instantSchema })

@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { normalizeInviteCode } from "../classes/inviteCode"
+import { buildCodeSchema } from "../classes/inviteCode"
 import { schoolClassSchema } from "../classes/schoolClass"
 import { classScopeSchema, instantSchema } from "../schemas"
 
@@ -8,13 +8,7 @@ export const TRANSFER_CODE_LENGTH = 8
 export const TRANSFER_CODE_LIFETIME_DAYS = 3
 
 export const transferCodeInputSchema = z.object({
-	code: z
-		.string()
-		.overwrite(normalizeInviteCode)
-		.regex(
-			new RegExp(`^[A-Z0-9]{${TRANSFER_CODE_LENGTH}}$`),
-			`Enter the ${TRANSFER_CODE_LENGTH} letters and numbers of the transfer code`,
-		),
+	code: buildCodeSchema(TRANSFER_CODE_LENGTH, "transfer code"),
 })
 
 /** A class's pending transfer, which only its teacher reads. */

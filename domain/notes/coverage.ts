@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit"
+import { sortBy, uniq } from "es-toolkit"
 import type { ObservationSummary } from "../observations/observationSummary"
 import type { Student } from "../roster/student"
 import { countDaysBetween } from "../time"
@@ -35,7 +35,7 @@ export function computeCoverage<Item extends Student>(
 		return {
 			...student,
 			latestDate: notes.at(-1)?.date ?? null,
-			coveredAreas: [...new Set(recentNotes.map((note) => note.area))],
+			coveredAreas: uniq(recentNotes.map((note) => note.area)),
 		}
 	})
 	return sortBy(rows, [(row) => (isUncovered(row) ? 0 : 1)])

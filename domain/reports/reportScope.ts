@@ -1,14 +1,12 @@
 import type { Role } from "../auth/user"
-import type { ClassScope } from "../schemas"
+import type { StudentScope } from "../schemas"
 
-export type ReportStudentScope = ClassScope & { studentId: string }
-
-export interface ReportScope extends ReportStudentScope {
+export interface ReportScope extends StudentScope {
 	/** Whose queries run. A parent's match shared items only, and the teacher may run them too. */
 	audience: Role
 }
 
 /** The deep link of the parent's More tab with one child selected. */
-export function getChildPagePath({ classId, studentId }: ReportStudentScope): string {
+export function getChildPagePath({ classId, studentId }: StudentScope): string {
 	return `/classes/${classId}/more?studentId=${studentId}`
 }

@@ -1,7 +1,13 @@
-import { range, uniqBy } from "es-toolkit"
+import { range } from "es-toolkit"
 import { z } from "zod"
 import { AppError } from "../failures"
-import { buildRequiredTextSchema, classScopeSchema, idSchema, MAX_NAME_LENGTH } from "../schemas"
+import {
+	buildRequiredTextSchema,
+	classScopeSchema,
+	hasUniqueIds,
+	idSchema,
+	MAX_NAME_LENGTH,
+} from "../schemas"
 
 export const MAX_STUDENTS_PER_CLASS = 100
 export const MAX_STUDENT_NUMBER = 999
@@ -47,14 +53,8 @@ export const addStudentsSchema = classScopeSchema.extend({
 	students: z
 		.array(studentDetailsSchema.extend({ id: idSchema }))
 		.min(1)
-		.refine(
-			(students) => uniqBy(students, ({ id }) => id).length === students.length,
-			"student IDs must be unique",
-		),
+		.refine(hasUniqueIds, "student IDs must be unique"),
 })
-export const rosterStudentScopeSchema = classScopeSchema.extend({ studentId: idSchema })
-export type RosterStudentScope = z.infer<typeof rosterStudentScopeSchema>
-
 export function assertClassSize(studentCount: number): void {
 	if (studentCount > MAX_STUDENTS_PER_CLASS)
 		throw new AppError("class-full", `studentCount ${studentCount} exceeds ${MAX_STUDENTS_PER_CLASS}`)

@@ -27,3 +27,7 @@ export async function assertClassMember(userId: string, classId: string, role?: 
 export function assertClassTeacher(userId: string, classId: string): Promise<Membership> {
 	return assertClassMember(userId, classId, "teacher")
 }
+
+export function assertOperator({ id, isOperator }: User): void {
+	if (!isOperator) throw new AppError("permission-denied", `user ${id} is not an operator`)
+}

@@ -5,11 +5,11 @@ import { ReportBody } from "../../components/reports/ReportBody"
 import { StudentPager } from "../../components/reports/StudentPager"
 import { useRosterStudent } from "../../components/reports/useRosterStudent"
 import { Banner, Button, ResultView, Screen } from "../../components/ui"
-import type { ReportStudentScope } from "../../domain/reports/reportScope"
 import { DEFAULT_TIMELINE_FILTER } from "../../domain/reports/timeline"
+import type { StudentScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 
-export function StudentReportScreen({ route }: StaticScreenProps<ReportStudentScope>): ReactNode {
+export function StudentReportScreen({ route }: StaticScreenProps<StudentScope>): ReactNode {
 	const { classId, studentId } = route.params
 	const navigation = useNavigation()
 	const { className } = useCurrentClass()

@@ -7,11 +7,11 @@ import { TermCommentEditor } from "../../components/reports/TermCommentEditor"
 import { useRosterStudent } from "../../components/reports/useRosterStudent"
 import { useTermComments } from "../../components/reports/useTermComments"
 import { Button, layoutStyles, ResultView, Screen } from "../../components/ui"
-import type { ReportStudentScope } from "../../domain/reports/reportScope"
+import type { StudentScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { deriveResult } from "../../hooks/useSubscription"
 
-export function TermCommentScreen({ route }: StaticScreenProps<ReportStudentScope>): ReactNode {
+export function TermCommentScreen({ route }: StaticScreenProps<StudentScope>): ReactNode {
 	const { classId, studentId } = route.params
 	const navigation = useNavigation()
 	const { className } = useCurrentClass()

@@ -20,10 +20,10 @@ import {
 	Text,
 } from "../../components/ui"
 import { isLinkUnconfirmed } from "../../domain/roster/linkChanges"
-import type { RosterStudentScope } from "../../domain/roster/student"
+import type { StudentScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 
-export function StudentDetailScreen({ route }: StaticScreenProps<RosterStudentScope>): ReactNode {
+export function StudentDetailScreen({ route }: StaticScreenProps<StudentScope>): ReactNode {
 	const { classId, studentId } = route.params
 	const navigation = useNavigation()
 	const { canEdit, className } = useCurrentClass()

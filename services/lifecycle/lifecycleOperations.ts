@@ -4,11 +4,10 @@ import {
 	transferCodeInputSchema,
 	transferPreviewSchema,
 } from "../../domain/lifecycle/classTransfer"
-import { rosterStudentScopeSchema } from "../../domain/roster/student"
-import { classScopeSchema } from "../../domain/schemas"
+import { classScopeSchema, studentScopeSchema } from "../../domain/schemas"
 import { defineCommand, defineRequest } from "../callables"
 
-export const purgeStudent = defineCommand("purgeStudent", rosterStudentScopeSchema)
+export const purgeStudent = defineCommand("purgeStudent", studentScopeSchema)
 export const archiveClass = defineCommand("archiveClass", classScopeSchema)
 export const restoreClass = defineCommand("restoreClass", classScopeSchema)
 export const createTransferCode = defineCommand("createTransferCode", classScopeSchema)

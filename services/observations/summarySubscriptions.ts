@@ -1,9 +1,7 @@
 import { observationSummarySchema } from "../../domain/observations/observationSummary"
-import type { ClassScope } from "../../domain/schemas"
+import type { ClassScope, StudentScope } from "../../domain/schemas"
 import { getClassCollection, getClassDocument } from "../references"
 import { defineDocumentSubscription, defineListSubscription } from "../subscriptions/firestoreSubscriptions"
-
-type StudentScope = ClassScope & { studentId: string }
 
 /** For the teacher: one document for each student who has a note or record. */
 export const observationSummariesSubscription = defineListSubscription(

@@ -13,21 +13,16 @@ import {
 	parentScopeSchema,
 	unlinkParentSchema,
 } from "../../domain/roster/linkChanges"
-import {
-	addStudentsSchema,
-	rosterStudentScopeSchema,
-	type RosterStudentScope,
-	type StudentDetails,
-} from "../../domain/roster/student"
-import type { ClassScope } from "../../domain/schemas"
+import { addStudentsSchema, type StudentDetails } from "../../domain/roster/student"
+import { studentScopeSchema, type ClassScope, type StudentScope } from "../../domain/schemas"
 import { defineCommand, defineRequest } from "../callables"
 import { joinClass } from "../classes/classOperations"
 import type { ServiceContext } from "../context"
 import { getClassDocument } from "../references"
 
 export const addStudents = defineCommand("addStudents", addStudentsSchema)
-export const archiveStudent = defineCommand("archiveStudent", rosterStudentScopeSchema)
-export const restoreStudent = defineCommand("restoreStudent", rosterStudentScopeSchema)
+export const archiveStudent = defineCommand("archiveStudent", studentScopeSchema)
+export const restoreStudent = defineCommand("restoreStudent", studentScopeSchema)
 export const confirmParentLinks = defineCommand("confirmParentLinks", confirmParentLinksSchema)
 export const unlinkParent = defineCommand("unlinkParent", unlinkParentSchema)
 export const blockParent = defineCommand("blockParent", parentScopeSchema)
@@ -35,7 +30,7 @@ export const unblockParent = defineCommand("unblockParent", parentScopeSchema)
 
 const parseRosterFile = defineRequest("parseRosterFile", parseRosterFileSchema, parsedRosterSchema)
 
-type StudentInput = RosterStudentScope & StudentDetails
+type StudentInput = StudentScope & StudentDetails
 
 export async function addStudent(
 	context: ServiceContext,

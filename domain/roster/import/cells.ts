@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit"
 import { MAX_STUDENT_NUMBER, normalizeStudentName } from "../student"
 import type { RosterEntry } from "./parsedRoster"
 
@@ -45,7 +46,7 @@ export function isSummaryText(text: string): boolean {
 
 /** Whether more than half of the non-empty `cells` satisfy `predicate`. */
 export function isMajority(cells: string[], predicate: (cell: string) => boolean): boolean {
-	const filledCells = cells.filter((cell) => cell !== "")
+	const filledCells = compact(cells)
 	return filledCells.filter(predicate).length > filledCells.length / 2
 }
 

@@ -1,4 +1,4 @@
-import { range, uniq } from "es-toolkit"
+import { compact, range, uniq } from "es-toolkit"
 import { AppError } from "../../failures"
 import { isMajority, isNameText, parseListItem, parseNumberSuffix, parseStudentNumber } from "./cells"
 import type { RosterEntry, SourceRow } from "./parsedRoster"
@@ -12,12 +12,12 @@ function isNameCell(cell: string): boolean {
 
 /** A column of one repeated value, such as the grade or the teacher, identifies no student. */
 function isVaryingColumn(cells: string[]): boolean {
-	return cells.length === 1 || uniq(cells.filter((cell) => cell !== "")).length > 1
+	return cells.length === 1 || uniq(compact(cells)).length > 1
 }
 
 /** The row's first item, with a number that stands in a cell of its own. */
 function joinNumberCell({ rowNumber, cells }: SourceRow): SourceRow {
-	const [firstCell = "", secondCell = ""] = cells.filter((cell) => cell !== "")
+	const [firstCell = "", secondCell = ""] = compact(cells)
 	return {
 		rowNumber,
 		cells: [parseStudentNumber(firstCell) === null ? firstCell : `${firstCell} ${secondCell}`],
@@ -26,7 +26,7 @@ function joinNumberCell({ rowNumber, cells }: SourceRow): SourceRow {
 
 function readList(rows: SourceRow[]): RosterEntry[] {
 	const entries = rows.flatMap(({ rowNumber, cells }) =>
-		cells.filter((cell) => cell !== "").map((cell) => ({ rowNumber, ...parseListItem(cell) })),
+		compact(cells).map((cell) => ({ rowNumber, ...parseListItem(cell) })),
 	)
 	if (entries.some((entry) => entry.number !== null)) return entries
 	const suffixedEntries = entries.map((entry) => ({ ...entry, ...parseNumberSuffix(entry.name) }))
@@ -66,7 +66,7 @@ function readColumns(rows: SourceRow[]): RosterEntry[] {
 
 /** Reads one item a row, one row of names, or columns that are identified by their values. */
 export function readHeaderlessTable(rows: SourceRow[]): RosterEntry[] {
-	const filledRows = rows.map((row) => row.cells.filter((cell) => cell !== ""))
+	const filledRows = rows.map((row) => compact(row.cells))
 	// In a typed list, a tab after some of the numbers does not start a column.
 	if (
 		filledRows.some(

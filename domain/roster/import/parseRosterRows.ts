@@ -1,4 +1,4 @@
-import { orderBy, partition, sortBy, takeWhile } from "es-toolkit"
+import { compact, orderBy, partition, sortBy, takeWhile } from "es-toolkit"
 import { AppError } from "../../failures"
 import { MAX_NAME_LENGTH } from "../../schemas"
 import { assertClassSize, getNextStudentNumber } from "../student"
@@ -28,12 +28,8 @@ function toSourceRows(table: string[][]): SourceRow[] {
 	return rows.map((row) => ({ ...row, cells: row.cells.slice(0, MAX_COLUMN_COUNT).map(normalizeCell) }))
 }
 
-function getFilledCells(row: SourceRow): string[] {
-	return row.cells.filter((cell) => cell !== "")
-}
-
 function getFirstCell(row: SourceRow): string {
-	return getFilledCells(row)[0] ?? ""
+	return compact(row.cells)[0] ?? ""
 }
 
 /** A title such as "Students" also matches a heading, so the row with the most headings is the header. */
@@ -41,14 +37,14 @@ function findHeader(rows: SourceRow[]): SourceRow | undefined {
 	const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).filter((row) => isHeaderRow(row.cells))
 	return orderBy(
 		candidates,
-		[(row) => countKnownHeadings(row.cells), (row) => getFilledCells(row).length],
+		[(row) => countKnownHeadings(row.cells), (row) => compact(row.cells).length],
 		["desc"],
 	)[0]
 }
 
 function isTitleRow(row: SourceRow): boolean {
 	return (
-		getFilledCells(row).length === 1 &&
+		compact(row.cells).length === 1 &&
 		(TITLE_PATTERN.test(getFirstCell(row)) || countKnownHeadings(row.cells) > 0)
 	)
 }

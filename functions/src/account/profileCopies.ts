@@ -1,7 +1,7 @@
 import type { DocumentReference } from "firebase-admin/firestore"
 import { userSchema, type Role, type User } from "../../../domain/auth/user"
-import { parseDocument } from "../../../domain/documents"
 import { firestore, getUserRef } from "../admin"
+import { parseOptionalDocument } from "../documents"
 
 /** A profile is readable only by its owner, so others see these fields on a class or a parent link. */
 const COPY_FIELDS = {
@@ -26,7 +26,7 @@ export async function updateProfileCopies(userId: string, role: Role): Promise<U
 	const copyRefs = await findCopyRefs(userId, role)
 	return firestore.runTransaction(async (transaction) => {
 		const [userSnapshot, ...copies] = await transaction.getAll(getUserRef(userId), ...copyRefs)
-		const user = userSnapshot?.exists ? parseDocument(userSchema, userSnapshot) : null
+		const user = parseOptionalDocument(userSchema, userSnapshot)
 		if (!user || user.deletionRequestedAt !== null) return user
 		// Since the query, a class may have been transferred or a link deleted.
 		for (const copy of copies.filter((snapshot) => snapshot.get(fields.userId) === userId)) {

@@ -6,10 +6,10 @@ import {
 } from "../../../domain/ads/campaign"
 import { assertStateTransition } from "../../../domain/ads/campaignStatus"
 import { AppError } from "../../../domain/failures"
+import { assertOperator } from "../authorization"
 import { defineCallable } from "../callable"
 import { findDocument, readDocument } from "../documents"
 import { deleteItemFiles } from "../media/mediaFiles"
-import { assertOperator } from "../operator/assertOperator"
 import { getCampaignRef } from "./references"
 import { rebuildServingIndex } from "./servingIndex"
 

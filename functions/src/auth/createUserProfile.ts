@@ -5,14 +5,14 @@ import { resolveIdentity } from "../../../domain/auth/identity"
 import { userSchema, type Session } from "../../../domain/auth/user"
 import { AppError } from "../../../domain/failures"
 import { getUserRef } from "../admin"
-import { definePublicCallable } from "../callable"
+import { assertAuthenticated, definePublicCallable } from "../callable"
 import { createIfAbsent, readDocument } from "../documents"
 
 /** Creates the profile at the first sign-in. The role comes from the verified token only. */
 export const createUserProfile = definePublicCallable(
 	createUserProfileSchema,
 	async ({ fallbackName }, { auth }): Promise<Session> => {
-		if (!auth) throw new AppError("unauthenticated", "the request has no ID token")
+		assertAuthenticated(auth)
 		const userRef = getUserRef(auth.uid)
 		await createIfAbsent(userRef, {
 			...resolveIdentity(auth.token),

@@ -6,6 +6,7 @@ import { AppError } from "../../../domain/failures"
 import { idSchema, instantSchema } from "../../../domain/schemas"
 import { HOUR_MS } from "../../../domain/time"
 import { firestore } from "../admin"
+import { parseOptionalDocument } from "../documents"
 
 const classCodeSchema = z.object({ classId: idSchema, expiresAt: instantSchema })
 const rateLimitSchema = z.object({ failureTimes: z.array(instantSchema) })
@@ -23,7 +24,7 @@ export function findClassCode(
 	const rateLimitRef = getCodeRateLimitRef(userId)
 	return firestore.runTransaction(async (transaction) => {
 		const rateLimit = await transaction.get(rateLimitRef)
-		const storedTimes = rateLimit.exists ? parseDocument(rateLimitSchema, rateLimit).failureTimes : []
+		const storedTimes = parseOptionalDocument(rateLimitSchema, rateLimit)?.failureTimes ?? []
 		const recentTimes = storedTimes.filter((failedAt) => failedAt > nowMs - HOUR_MS)
 		if (recentTimes.length >= MAX_FAILED_CODES_PER_HOUR)
 			throw new AppError(

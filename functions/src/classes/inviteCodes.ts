@@ -6,9 +6,9 @@ import {
 	INVITE_CODE_LENGTH,
 	INVITE_CODE_LIFETIME_DAYS,
 } from "../../../domain/classes/inviteCode"
-import { parseDocument } from "../../../domain/documents"
 import { DAY_MS } from "../../../domain/time"
 import { firestore, getClassCollection } from "../admin"
+import { parseOptionalDocument } from "../documents"
 
 export interface CodeRenewal {
 	classId: string
@@ -38,7 +38,7 @@ export async function prepareCodeRenewal(
 	const invite = await transaction.get(getClassInviteRef(classId))
 	let code = createCode()
 	while ((await transaction.get(getInviteCodeRef(code))).exists) code = createCode()
-	return { classId, code, previousCode: invite.exists ? parseDocument(classInviteSchema, invite).code : null }
+	return { classId, code, previousCode: parseOptionalDocument(classInviteSchema, invite)?.code ?? null }
 }
 
 export function writeCodeRenewal(

@@ -9,17 +9,13 @@ import {
 } from "../../../domain/correspondence/response"
 import { omitParentChoices } from "../../../domain/correspondence/revisions"
 import { parseDocuments } from "../../../domain/documents"
+import type { StudentScope } from "../../../domain/schemas"
 import { firestore, getClassCollection } from "../admin"
 import { runFormUpdate } from "./formUpdates"
 import { buildRevisionBatch, readResponseState, type ResponseState } from "./responseCommit"
 import { writeDerivedDocuments } from "./storedDocuments"
 
 // Each function here is idempotent. Call it after the change to the link, student or class is committed.
-
-interface StudentScope {
-	classId: string
-	studentId: string
-}
 
 interface LinkScope extends StudentScope {
 	parentId: string

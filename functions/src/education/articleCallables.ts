@@ -6,10 +6,10 @@ import {
 	saveArticleSchema,
 } from "../../../domain/education/article"
 import { firestore } from "../admin"
+import { assertOperator } from "../authorization"
 import { defineCallable } from "../callable"
 import { findDocument } from "../documents"
 import { deleteDetachedFiles, deleteItemFiles } from "../media/mediaFiles"
-import { assertOperator } from "../operator/assertOperator"
 import { getArticleRef, getArticleSummaryRef, writeArticle } from "./articles"
 
 /** Creates or replaces an article. Its `status` publishes or unpublishes it. */

@@ -6,7 +6,7 @@ import { membershipSchema } from "../../../domain/classes/membership"
 import { parseDocument, parseDocuments } from "../../../domain/documents"
 import { AppError } from "../../../domain/failures"
 import { firestore, getUserRef } from "../admin"
-import { definePublicCallable } from "../callable"
+import { assertAuthenticated, definePublicCallable } from "../callable"
 import { buildMembershipsQuery } from "./accountQueries"
 import { hideAccount } from "./hideAccount"
 
@@ -33,7 +33,7 @@ function commitDeletionRequest(userId: string): Promise<void> {
 export const requestAccountDeletion = definePublicCallable(
 	accountDeletionSchema,
 	async (_input, { auth }) => {
-		if (!auth) throw new AppError("unauthenticated", "the request has no ID token")
+		assertAuthenticated(auth)
 		await commitDeletionRequest(auth.uid)
 		await hideAccount(auth.uid)
 	},

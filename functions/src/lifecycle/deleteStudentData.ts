@@ -9,7 +9,7 @@ import { getNoteKey } from "../../../domain/notes/progressNote"
 import { notificationRequestSchema } from "../../../domain/notifications/notificationRequest"
 import { classPointSummarySchema } from "../../../domain/points/classPointSummary"
 import { getRecordKey } from "../../../domain/records/classRecord"
-import type { RosterStudentScope } from "../../../domain/roster/student"
+import type { StudentScope } from "../../../domain/schemas"
 import { firestore, getClassCollection } from "../admin"
 import { getSubmissionSummaryRef } from "../correspondence/references"
 import { readResponseState, retryOnConflict } from "../correspondence/responseCommit"
@@ -37,7 +37,7 @@ function removeFromGroup(groupRef: DocumentReference, studentId: string): Promis
 	})
 }
 
-async function deleteObservations({ classId, studentId }: RosterStudentScope): Promise<void> {
+async function deleteObservations({ classId, studentId }: StudentScope): Promise<void> {
 	const [notes, records] = await Promise.all([
 		getClassCollection(classId, "progressNotes").where("studentId", "==", studentId).select().get(),
 		getClassCollection(classId, "classRecords").where("studentIds", "array-contains", studentId).get(),
@@ -55,7 +55,7 @@ async function deleteObservations({ classId, studentId }: RosterStudentScope): P
 	await getClassCollection(classId, "termComments").doc(studentId).delete()
 }
 
-async function deletePoints({ classId, studentId }: RosterStudentScope): Promise<void> {
+async function deletePoints({ classId, studentId }: StudentScope): Promise<void> {
 	const [awards, groups] = await Promise.all([
 		getClassCollection(classId, "pointAwards")
 			.where("studentIds", "array-contains", studentId)
@@ -80,7 +80,7 @@ async function deletePoints({ classId, studentId }: RosterStudentScope): Promise
 	})
 }
 
-async function deleteResponses({ classId, studentId }: RosterStudentScope): Promise<void> {
+async function deleteResponses({ classId, studentId }: StudentScope): Promise<void> {
 	const responses = await getClassCollection(classId, "responses").where("studentId", "==", studentId).get()
 	for (const { correspondenceId } of parseDocuments(correspondenceResponseSchema, responses)) {
 		const scope = { classId, correspondenceId, studentId }
@@ -106,7 +106,7 @@ async function deleteResponses({ classId, studentId }: RosterStudentScope): Prom
 }
 
 /** Every notification that names a student opens a screen of that student. */
-async function deleteNotifications({ classId, studentId }: RosterStudentScope): Promise<void> {
+async function deleteNotifications({ classId, studentId }: StudentScope): Promise<void> {
 	const { docs } = await firestore
 		.collectionGroup("notificationRequests")
 		.where("classId", "==", classId)
@@ -119,7 +119,7 @@ async function deleteNotifications({ classId, studentId }: RosterStudentScope): 
 }
 
 /** Deletes everything that refers to a student who has no roster entry. Idempotent. */
-export async function deleteStudentData(scope: RosterStudentScope): Promise<void> {
+export async function deleteStudentData(scope: StudentScope): Promise<void> {
 	const { classId, studentId } = scope
 	await deleteMatchingDocuments(
 		getClassCollection(classId, "archivedParentLinks").where("studentId", "==", studentId),

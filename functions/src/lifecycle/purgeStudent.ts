@@ -2,8 +2,7 @@ import { FieldValue, type DocumentReference } from "firebase-admin/firestore"
 import { onDocumentCreated } from "firebase-functions/firestore"
 import { parseDocuments } from "../../../domain/documents"
 import { AppError } from "../../../domain/failures"
-import { rosterStudentScopeSchema, type RosterStudentScope } from "../../../domain/roster/student"
-import { instantSchema } from "../../../domain/schemas"
+import { instantSchema, studentScopeSchema, type StudentScope } from "../../../domain/schemas"
 import { HOUR_MS } from "../../../domain/time"
 import { firestore, getClassCollection } from "../admin"
 import { assertClassTeacher } from "../authorization"
@@ -13,13 +12,13 @@ import { deleteStudentData } from "./deleteStudentData"
 import { runPurges } from "./runPurges"
 
 /** Exists from the teacher's confirmation until the last of the student's data is deleted. */
-const studentPurgeSchema = rosterStudentScopeSchema.extend({ requestedAt: instantSchema })
+const studentPurgeSchema = studentScopeSchema.extend({ requestedAt: instantSchema })
 
-function getStudentPurgeRef({ classId, studentId }: RosterStudentScope): DocumentReference {
+function getStudentPurgeRef({ classId, studentId }: StudentScope): DocumentReference {
 	return getClassCollection(classId, "studentPurges").doc(studentId)
 }
 
-async function completeStudentPurge(scope: RosterStudentScope): Promise<void> {
+async function completeStudentPurge(scope: StudentScope): Promise<void> {
 	const purgeRef = getStudentPurgeRef(scope)
 	if (!(await purgeRef.get()).exists) return
 	await deleteStudentData(scope)
@@ -27,7 +26,7 @@ async function completeStudentPurge(scope: RosterStudentScope): Promise<void> {
 }
 
 /** Deletes the roster entry and leaves the rest to a trigger, since videos take longer than a request may. */
-export const purgeStudent = defineCallable(rosterStudentScopeSchema, async (scope, user) => {
+export const purgeStudent = defineCallable(studentScopeSchema, async (scope, user) => {
 	await assertClassTeacher(user.id, scope.classId)
 	await firestore.runTransaction(async (transaction) => {
 		const student = await transaction.get(getStudentRef(scope.classId, scope.studentId))

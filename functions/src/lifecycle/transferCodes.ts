@@ -1,5 +1,4 @@
 import type { DocumentReference, Transaction } from "firebase-admin/firestore"
-import { parseDocument } from "../../../domain/documents"
 import { AppError } from "../../../domain/failures"
 import {
 	classTransferSchema,
@@ -12,6 +11,7 @@ import { DAY_MS } from "../../../domain/time"
 import { firestore, getClassCollection } from "../admin"
 import { defineCallable } from "../callable"
 import { generateCode } from "../classes/inviteCodes"
+import { parseOptionalDocument } from "../documents"
 import { readTeacherMembership } from "./classTransactions"
 
 export function getTransferCodeRef(code: string): DocumentReference {
@@ -23,8 +23,7 @@ function getClassTransferRef(classId: string): DocumentReference {
 }
 
 export async function readTransfer(transaction: Transaction, classId: string): Promise<ClassTransfer | null> {
-	const snapshot = await transaction.get(getClassTransferRef(classId))
-	return snapshot.exists ? parseDocument(classTransferSchema, snapshot) : null
+	return parseOptionalDocument(classTransferSchema, await transaction.get(getClassTransferRef(classId)))
 }
 
 /** The transaction fails if another class has `code`. */

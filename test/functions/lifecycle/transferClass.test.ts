@@ -146,7 +146,7 @@ describe("a transfer code", () => {
 		})
 	})
 
-	it("tells the class's own teacher that it is theirs", async () => {
+	it("is rejected for the class's own teacher", async () => {
 		const { teacher, code } = await createTransferFixture()
 
 		await expectFailure(invokeCallable(teacher, "previewTransfer", { code }), "transfer-own-class")
