@@ -11,6 +11,8 @@ export interface FormDraft {
 	isRestored: boolean
 	/** Deletes the draft. The form's current values become the baseline for later edits. */
 	clearDraft: () => void
+	/** Deletes the draft and returns the form to its default values. */
+	discardDraft: () => void
 }
 
 /**
@@ -62,5 +64,10 @@ export function useFormDraft<Values extends FieldValues, Output>(
 		storage.removeItem(key).catch(logError)
 	}
 
-	return { isRestored, clearDraft }
+	function discardDraft(): void {
+		form.reset()
+		clearDraft()
+	}
+
+	return { isRestored, clearDraft, discardDraft }
 }

@@ -9,6 +9,7 @@ import { useOperation } from "../../hooks/useOperation"
 import { useToday } from "../../hooks/useToday"
 import { createId } from "../../lib/createId"
 import { createAlbum, updateAlbum } from "../../services/albums/albumOperations"
+import { RestoredDraftBanner } from "../RestoredDraftBanner"
 import { Card, DateTimeField, FormBody, FormTextField, OnlineButton } from "../ui"
 
 const draftSchema = albumDetailsSchema.extend({ title: z.string() })
@@ -27,11 +28,11 @@ export function AlbumForm({ album, onSaved }: AlbumFormProps): ReactNode {
 		resolver: zodResolver(albumDetailsSchema),
 		defaultValues: { title: album?.title ?? "", date: album?.date ?? today },
 	})
-	const { clearDraft } = useFormDraft(form, `album/${classId}/${album?.id ?? "new"}`, draftSchema)
+	const draft = useFormDraft(form, `album/${classId}/${album?.id ?? "new"}`, draftSchema)
 	const save = useOperation(album ? updateAlbum : createAlbum, {
 		isFailureInline: true,
 		onSuccess() {
-			clearDraft()
+			draft.clearDraft()
 			onSaved(albumId)
 		},
 	})
@@ -48,6 +49,7 @@ export function AlbumForm({ album, onSaved }: AlbumFormProps): ReactNode {
 				/>
 			}
 		>
+			{draft.isRestored && <RestoredDraftBanner onDiscard={draft.discardDraft} />}
 			<Card>
 				<FormTextField
 					control={form.control}

@@ -16,6 +16,7 @@ import type { SchoolClass } from "../../domain/classes/schoolClass"
 import { useFormDraft } from "../../hooks/useFormDraft"
 import { useOperation } from "../../hooks/useOperation"
 import type { Operation } from "../../services/context"
+import { RestoredDraftBanner } from "../RestoredDraftBanner"
 import { Card, Chip, Field, FormBody, FormTextField, OnlineButton, Row, Stepper, Text } from "../ui"
 
 const formSchema = classDetailsSchema.extend({
@@ -71,6 +72,7 @@ export function ClassDetailsForm({
 				/>
 			}
 		>
+			{draft.isRestored && <RestoredDraftBanner onDiscard={draft.discardDraft} />}
 			<Card>
 				<FormTextField
 					control={control}

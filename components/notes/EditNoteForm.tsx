@@ -18,6 +18,7 @@ import { useFormDraft } from "../../hooks/useFormDraft"
 import { useOperation } from "../../hooks/useOperation"
 import { updateNote } from "../../services/notes/noteOperations"
 import { useCapture } from "../observations/useCapture"
+import { RestoredDraftBanner } from "../RestoredDraftBanner"
 import { SharingTag } from "../students/SharingTag"
 import { Avatar, Banner, Card, FormBody, ListCard, ListRow, OnlineButton, ProgressBar } from "../ui"
 import { NoteDetailsCard } from "./NoteDetailsCard"
@@ -62,6 +63,11 @@ export function EditNoteForm({ note, studentName }: { note: ProgressNote; studen
 		},
 	})
 
+	function handleDiscard(): void {
+		uploads.releaseFiles()
+		draft.discardDraft()
+	}
+
 	const footer = (
 		<>
 			{photo && <PhotoUploadStatus photo={photo} uploads={uploads} />}
@@ -78,6 +84,7 @@ export function EditNoteForm({ note, studentName }: { note: ProgressNote; studen
 	return (
 		<FormProvider {...form}>
 			<FormBody failure={update.failure} footer={footer}>
+				{draft.isRestored && <RestoredDraftBanner onDiscard={handleDiscard} />}
 				<ListCard>
 					<ListRow
 						title={studentName}

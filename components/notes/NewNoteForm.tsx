@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native"
 import { findNextStudent } from "../../domain/notes/nextStudent"
 import { useCloseScreen } from "../../hooks/useCloseScreen"
 import type { LabeledStudent } from "../../hooks/useStudents"
-import { DraftBanner } from "../observations/DraftBanner"
 import { formatStudentNames } from "../observations/formatStudentNames"
 import { SharingField } from "../observations/SharingField"
 import { StudentsField } from "../observations/StudentsField"
 import { useCapture } from "../observations/useCapture"
+import { RestoredDraftBanner } from "../RestoredDraftBanner"
 import { Button, Card, FormBody, Icon, Row, Text } from "../ui"
 import { NoteDetailsCard } from "./NoteDetailsCard"
 import { NoteTextFields } from "./NoteTextFields"
@@ -78,7 +78,7 @@ export function NewNoteForm({ students, areas, target, onAreaUsed }: NewNoteForm
 	return (
 		<FormProvider {...form}>
 			<FormBody failure={failure} footer={footer}>
-				{isDraftRestored && <DraftBanner noun="note" onDiscard={discardDraft} />}
+				{isDraftRestored && <RestoredDraftBanner title="Your unfinished note" onDiscard={discardDraft} />}
 				<Card>
 					<StudentsField
 						students={students}

@@ -20,9 +20,10 @@ export function NoteListEditor({
 	const { showMenu } = useSheets()
 	const { noun, minCount } = NOTE_LISTS[listName]
 	const [sheet, setSheet] = useState<{ previousEntry: string | null } | null>(null)
-	const save = useOperation(saveNoteList)
+	const save = useOperation(saveNoteList, { isConcurrent: true })
 	const saveEntries = (nextEntries: string[]): void => save.run({ classId, listName, entries: nextEntries })
 	const removal = useOperation(saveNoteList, {
+		isConcurrent: true,
 		onSuccess: () =>
 			showToast(`${capitalize(noun)} removed`, { label: "Undo", onPress: () => saveEntries(entries) }),
 	})

@@ -1,12 +1,11 @@
 import type { ReactNode } from "react"
 import { Controller } from "react-hook-form"
-import { useSheets } from "../../hooks/useSheets"
 import { AttachmentField } from "../media/AttachmentField"
-import { Banner, Card, FormTextField } from "../ui"
+import { RestoredDraftBanner } from "../RestoredDraftBanner"
+import { Card, FormTextField } from "../ui"
 import type { NoticeFormState } from "./useNoticeForm"
 
 export function NoticeContentFields({ noticeForm }: { noticeForm: NoticeFormState }): ReactNode {
-	const { showConfirmation } = useSheets()
 	const {
 		form: { control },
 		uploads,
@@ -14,26 +13,9 @@ export function NoticeContentFields({ noticeForm }: { noticeForm: NoticeFormStat
 		discardChanges,
 	} = noticeForm
 
-	function handleDiscard(): void {
-		showConfirmation({
-			title: "Discard your unsaved work?",
-			message: "The text and attachments that you haven't saved or published are removed.",
-			confirmLabel: "Discard unsaved work",
-			isDestructive: true,
-			onConfirm: discardChanges,
-		})
-	}
-
 	return (
 		<>
-			{isRestored && (
-				<Banner
-					tone="blue"
-					icon="time"
-					title="Picked up where you left off"
-					action={{ label: "Discard", onPress: handleDiscard }}
-				/>
-			)}
+			{isRestored && <RestoredDraftBanner onDiscard={discardChanges} />}
 			<Card>
 				<FormTextField control={control} name="title" label="Title" placeholder="What is it about?" />
 				<FormTextField

@@ -9,13 +9,7 @@ import { Card, FormBody, OnlineButton, SwitchRow } from "../ui"
 import { NoticeContentFields } from "./NoticeContentFields"
 import { useNoticeForm } from "./useNoticeForm"
 
-interface NoticeEditFormProps {
-	notice: Notice
-	/** Higher than `notice.version` after an edit on another device. */
-	currentVersion: number
-}
-
-export function NoticeEditForm({ notice, currentVersion }: NoticeEditFormProps): ReactNode {
+export function NoticeEditForm({ notice }: { notice: Notice }): ReactNode {
 	const { id: noticeId, title, body, attachments } = notice
 	const { classId } = useCurrentClass()
 	const closeScreen = useCloseScreen()
@@ -32,7 +26,7 @@ export function NoticeEditForm({ notice, currentVersion }: NoticeEditFormProps):
 
 	function handleSave(): void {
 		noticeForm.submitForm((content, { isNotifying }) => {
-			nextVersionRef.current ??= currentVersion + 1
+			nextVersionRef.current ??= notice.version + 1
 			update.run({ classId, noticeId, content, nextVersion: isNotifying ? nextVersionRef.current : null })
 		})
 	}

@@ -50,7 +50,7 @@ export function useNoticeForm(saved: Partial<NoticeFormValues> | null): NoticeFo
 			...saved,
 		},
 	})
-	const { isRestored, clearDraft } = useFormDraft(
+	const { isRestored, clearDraft, discardDraft } = useFormDraft(
 		form,
 		`notice/${classId}/${saved?.noticeId ?? "new"}`,
 		storedValuesSchema,
@@ -79,8 +79,7 @@ export function useNoticeForm(saved: Partial<NoticeFormValues> | null): NoticeFo
 			uploads.releaseFiles()
 		},
 		discardChanges() {
-			form.reset()
-			clearDraft()
+			discardDraft()
 			for (const attachment of attachments) discardAttachment(context, attachment).catch(logError)
 		},
 	}

@@ -16,6 +16,7 @@ import type { LabeledStudent } from "../../hooks/useStudents"
 import { updateRecord } from "../../services/records/recordOperations"
 import { ObservationMedia } from "../observations/ObservationMedia"
 import { StudentsField } from "../observations/StudentsField"
+import { RestoredDraftBanner } from "../RestoredDraftBanner"
 import { Banner, Card, FormBody, OnlineButton } from "../ui"
 import { RecordTextFields } from "./RecordTextFields"
 import { useAudienceConfirmation } from "./useAudienceConfirmation"
@@ -90,6 +91,7 @@ export function EditRecordForm({
 					</>
 				}
 			>
+				{draft.isRestored && <RestoredDraftBanner onDiscard={draft.discardDraft} />}
 				<Card>
 					{record.attachment && <ObservationMedia attachment={record.attachment} />}
 					<RecordTextFields kind={record.kind} />

@@ -16,11 +16,11 @@ import { useSession } from "../../hooks/useSession"
 import type { LabeledStudent } from "../../hooks/useStudents"
 import { releaseAttachment } from "../../services/media/attachments"
 import { enqueueRecord } from "../../services/records/outboxWrites"
-import { DraftBanner } from "../observations/DraftBanner"
 import { SharingField } from "../observations/SharingField"
 import { StudentsField } from "../observations/StudentsField"
 import { useCapture } from "../observations/useCapture"
 import { useQueuedSubmit } from "../observations/useQueuedSubmit"
+import { RestoredDraftBanner } from "../RestoredDraftBanner"
 import { Button, Card, Divider, FormBody, SegmentedControl } from "../ui"
 import { RECORD_KINDS } from "./recordKinds"
 import { RecordMediaField } from "./RecordMediaField"
@@ -96,7 +96,9 @@ export function NewRecordForm({ students, initialValues }: NewRecordFormProps): 
 					<Button label="Save record" isDisabled={isCapturing} onPress={form.handleSubmit(handleSubmit)} />
 				}
 			>
-				{draft.isRestored && !isCapturing && <DraftBanner noun="record" onDiscard={handleDiscardDraft} />}
+				{draft.isRestored && !isCapturing && (
+					<RestoredDraftBanner title="Your unfinished record" onDiscard={handleDiscardDraft} />
+				)}
 				{!attachment && !isCapturing && (
 					<SegmentedControl segments={SEGMENTS} value={kind} onChange={handleKindChange} />
 				)}

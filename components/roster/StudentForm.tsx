@@ -14,6 +14,7 @@ import { useFormDraft } from "../../hooks/useFormDraft"
 import { useOperation } from "../../hooks/useOperation"
 import { createId } from "../../lib/createId"
 import { addStudent, updateStudent } from "../../services/roster/rosterOperations"
+import { RestoredDraftBanner } from "../RestoredDraftBanner"
 import { Card, FormBody, FormTextField, OnlineButton } from "../ui"
 
 const draftSchema = z.object({ name: z.string(), number: z.string() })
@@ -61,6 +62,7 @@ export function StudentForm({ student, roster }: StudentFormProps): ReactNode {
 				/>
 			}
 		>
+			{draft.isRestored && <RestoredDraftBanner onDiscard={draft.discardDraft} />}
 			<Card>
 				<FormTextField
 					control={form.control}

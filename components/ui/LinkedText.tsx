@@ -1,11 +1,18 @@
 import { tokenize } from "linkifyjs"
 import { useMemo, type ReactNode } from "react"
-import { Linking, StyleSheet } from "react-native"
+import { Linking, Platform, StyleSheet } from "react-native"
 import type { ColorName } from "../../helpers/theme"
 import { showFailureToast } from "../../lib/toast"
 import { Text, type TextProps } from "./Text"
 
 const OPENABLE_URL_PATTERN = /^(https?|mailto):/i
+
+/** A browser activates a link with Enter only if it is an anchor, which react-native-web renders for `href`. */
+function getLinkProps(url: string): object {
+	return Platform.OS === "web"
+		? { href: url, hrefAttrs: { target: "_blank", rel: "noopener noreferrer" } }
+		: { onPress: () => void Linking.openURL(url).catch(showFailureToast) }
+}
 
 interface LinkedTextProps extends Omit<TextProps, "children"> {
 	text: string
@@ -27,7 +34,7 @@ export function LinkedText({ text, linkColor = "blue", ...props }: LinkedTextPro
 						variant={props.variant}
 						color={linkColor}
 						style={styles.link}
-						onPress={() => void Linking.openURL(url).catch(showFailureToast)}
+						{...getLinkProps(url)}
 					>
 						{token.toString()}
 					</Text>

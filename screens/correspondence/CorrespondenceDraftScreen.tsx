@@ -6,21 +6,20 @@ import { useCorrespondence } from "../../components/correspondence/useCorrespond
 import { ResultView, Screen } from "../../components/ui"
 import type { CorrespondenceScope } from "../../domain/correspondence/correspondence"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { useIsOnline } from "../../hooks/useStore"
+import { useInitialResult } from "../../hooks/useInitialResult"
 
 export function CorrespondenceDraftScreen({ route }: StaticScreenProps<CorrespondenceScope>): ReactNode {
 	const { className } = useCurrentClass()
-	const isOnline = useIsOnline()
-	const form = useCorrespondence(route.params.correspondenceId)
-	// The editor copies the draft once, so a saved copy would overwrite edits made on another device.
-	const latestForm = form.isLive || !isOnline ? form : { ...form, data: undefined }
+
+	const form = useInitialResult(useCorrespondence(route.params.correspondenceId))
+
 	return (
 		<Screen
 			title="Draft"
 			subtitle={className}
 			action={form.data && <FormMenuButton form={form.data} canDelete />}
 		>
-			<ResultView result={latestForm}>
+			<ResultView result={form}>
 				{(data) => (
 					<CorrespondenceEditor
 						key={data.id}

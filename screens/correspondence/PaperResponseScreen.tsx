@@ -2,14 +2,17 @@ import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { ResponseForm } from "../../components/correspondence/answer/ResponseForm"
 import { StudentResultScreen } from "../../components/correspondence/results/StudentResultScreen"
+import { useStudentResults } from "../../components/correspondence/useCorrespondence"
 import { Banner } from "../../components/ui"
 import type { ResponseScope } from "../../domain/correspondence/response"
 import { useCloseScreen } from "../../hooks/useCloseScreen"
+import { useInitialResult } from "../../hooks/useInitialResult"
 
 export function PaperResponseScreen({ route }: StaticScreenProps<ResponseScope>): ReactNode {
 	const closeScreen = useCloseScreen()
+	const results = useInitialResult(useStudentResults(route.params.correspondenceId))
 	return (
-		<StudentResultScreen scope={route.params}>
+		<StudentResultScreen scope={route.params} results={results}>
 			{(form, { student, response }) => (
 				<ResponseForm
 					key={`${form.id}/${student.id}`}

@@ -4,7 +4,7 @@ import { Receipt } from "../../components/correspondence/receipt/Receipt"
 import { RevisionList } from "../../components/correspondence/receipt/RevisionList"
 import { WithdrawButton } from "../../components/correspondence/receipt/WithdrawButton"
 import { StudentResultScreen } from "../../components/correspondence/results/StudentResultScreen"
-import { useRevisions } from "../../components/correspondence/useCorrespondence"
+import { useRevisions, useStudentResults } from "../../components/correspondence/useCorrespondence"
 import { Banner, Button, EmptyState, PageScroll, PendingState } from "../../components/ui"
 import { isFormClosed, type Correspondence } from "../../domain/correspondence/correspondence"
 import { hasAnswer, type ResponseScope } from "../../domain/correspondence/response"
@@ -59,8 +59,9 @@ function StudentAnswer({ form, result }: { form: Correspondence; result: Student
 }
 
 export function StudentResponseScreen({ route }: StaticScreenProps<ResponseScope>): ReactNode {
+	const results = useStudentResults(route.params.correspondenceId)
 	return (
-		<StudentResultScreen scope={route.params}>
+		<StudentResultScreen scope={route.params} results={results}>
 			{(form, result) => (
 				<PageScroll>
 					<StudentAnswer form={form} result={result} />

@@ -5,12 +5,13 @@ import { formatStudentNames } from "../../components/observations/formatStudentN
 import { FormScreen } from "../../components/observations/FormScreen"
 import { ResultView } from "../../components/ui"
 import type { NoteScope } from "../../domain/notes/progressNote"
+import { useInitialResult } from "../../hooks/useInitialResult"
 import { useSubscription } from "../../hooks/useSubscription"
 import { noteSubscription } from "../../services/notes/noteSubscriptions"
 
 export function NoteEditScreen({ route }: StaticScreenProps<NoteScope>): ReactNode {
 	const { classId, noteId } = route.params
-	const result = useSubscription(noteSubscription, { classId, noteId })
+	const result = useInitialResult(useSubscription(noteSubscription, { classId, noteId }))
 	return (
 		<FormScreen title="Edit note">
 			{(students) => (

@@ -11,15 +11,10 @@ import { noticeSubscription } from "../../services/notices/noticeSubscriptions"
 export function NoticeEditScreen({ route }: StaticScreenProps<NoticeScope>): ReactNode {
 	const { classId, noticeId } = route.params
 	const { className } = useCurrentClass()
-	const currentNotice = useSubscription(noticeSubscription, { classId, noticeId })
-	const initialNotice = useInitialResult(currentNotice)
+	const result = useInitialResult(useSubscription(noticeSubscription, { classId, noticeId }))
 	return (
 		<Screen title="Edit notice" subtitle={className}>
-			<ResultView result={initialNotice}>
-				{(notice) => (
-					<NoticeEditForm notice={notice} currentVersion={(currentNotice.data ?? notice).version} />
-				)}
-			</ResultView>
+			<ResultView result={result}>{(notice) => <NoticeEditForm notice={notice} />}</ResultView>
 		</Screen>
 	)
 }

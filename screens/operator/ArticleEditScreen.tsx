@@ -4,6 +4,7 @@ import { ArticleForm } from "../../components/operator/articleForm/ArticleForm"
 import { IconButton, ResultView, Screen } from "../../components/ui"
 import type { ArticleScope } from "../../domain/education/article"
 import { useCloseScreen } from "../../hooks/useCloseScreen"
+import { useInitialResult } from "../../hooks/useInitialResult"
 import { useOperation } from "../../hooks/useOperation"
 import { useSheets } from "../../hooks/useSheets"
 import { useSubscription } from "../../hooks/useSubscription"
@@ -14,10 +15,8 @@ export function ArticleEditScreen({ route }: StaticScreenProps<ArticleScope>): R
 	const { articleId } = route.params
 	const closeScreen = useCloseScreen()
 	const { showConfirmation } = useSheets()
-	const result = useSubscription(articleSubscription, { articleId })
+	const result = useInitialResult(useSubscription(articleSubscription, { articleId }))
 	const deletion = useOperation(deleteArticle, { onSuccess: () => closeScreen("Article deleted") })
-	// The form starts again when the server's copy replaces the cached one; its draft keeps any edits.
-	const formKey = result.isLive ? "live" : "cached"
 
 	function handleDelete(): void {
 		showConfirmation({
@@ -43,7 +42,7 @@ export function ArticleEditScreen({ route }: StaticScreenProps<ArticleScope>): R
 				)
 			}
 		>
-			<ResultView result={result}>{(article) => <ArticleForm key={formKey} article={article} />}</ResultView>
+			<ResultView result={result}>{(article) => <ArticleForm article={article} />}</ResultView>
 		</Screen>
 	)
 }

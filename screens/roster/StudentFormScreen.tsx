@@ -4,6 +4,7 @@ import { StudentForm } from "../../components/roster/StudentForm"
 import { ResultView, Screen } from "../../components/ui"
 import type { ClassScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { useInitialResult } from "../../hooks/useInitialResult"
 import { useStudents } from "../../hooks/useStudents"
 
 export function StudentFormScreen({
@@ -11,7 +12,7 @@ export function StudentFormScreen({
 }: StaticScreenProps<ClassScope & { studentId?: string }>): ReactNode {
 	const { studentId } = route.params
 	const { className } = useCurrentClass()
-	const { data: students, failure } = useStudents()
+	const { data: students, failure } = useInitialResult(useStudents())
 	const student = students?.find(({ id }) => id === studentId)
 	const isMissing = students && studentId && !student
 	return (

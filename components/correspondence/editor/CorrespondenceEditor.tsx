@@ -11,7 +11,7 @@ import { useFormDraft } from "../../../hooks/useFormDraft"
 import { useOperation } from "../../../hooks/useOperation"
 import { createId } from "../../../lib/createId"
 import { saveCorrespondence } from "../../../services/correspondence/correspondenceOperations"
-import { RestoredDraftBanner } from "../../operator/RestoredDraftBanner"
+import { RestoredDraftBanner } from "../../RestoredDraftBanner"
 import { Button, Column, FormBody, OnlineButton, Row, SegmentedControl } from "../../ui"
 import { FormPreview } from "../answer/FormPreview"
 import { EditorFields } from "./EditorFields"
@@ -88,7 +88,7 @@ export function CorrespondenceEditor({
 	function discardChanges(): void {
 		setMode("edit")
 		uploads.releaseFiles()
-		form.reset(defaultValues)
+		draft.discardDraft()
 	}
 
 	return (
@@ -114,7 +114,7 @@ export function CorrespondenceEditor({
 			}
 		>
 			<SegmentedControl segments={MODES} value={mode} onChange={setMode} />
-			<RestoredDraftBanner draft={draft} onReset={discardChanges} />
+			{draft.isRestored && <RestoredDraftBanner onDiscard={discardChanges} />}
 			{mode === "preview" && <FormPreview form={form.getValues()} />}
 			{/* The fields stay mounted in the preview, so that a failed publication can scroll to its error. */}
 			<Column gap="md" style={mode === "preview" && styles.hidden}>

@@ -20,8 +20,8 @@ import { useOperation } from "../../../hooks/useOperation"
 import { createId } from "../../../lib/createId"
 import { saveArticle } from "../../../services/operator/articleOperations"
 import { ArticleView } from "../../education/ArticleView"
+import { RestoredDraftBanner } from "../../RestoredDraftBanner"
 import { Footer, FormBody, layoutStyles, SegmentedControl, type ButtonProps } from "../../ui"
-import { RestoredDraftBanner } from "../RestoredDraftBanner"
 import { SubmitButtons } from "../SubmitButtons"
 import { ArticleFields } from "./ArticleFields"
 
@@ -109,7 +109,7 @@ export function ArticleForm({ article }: { article: Article | null }): ReactNode
 			</View>
 			{mode === "write" ? (
 				<FormBody failure={save.failure} footer={buttons}>
-					<RestoredDraftBanner draft={draft} onReset={() => form.reset(defaultValues)} />
+					{draft.isRestored && <RestoredDraftBanner onDiscard={draft.discardDraft} />}
 					<ArticleFields control={form.control} uploads={uploads} />
 				</FormBody>
 			) : (

@@ -7,10 +7,10 @@ import { useCloseScreen } from "../../../hooks/useCloseScreen"
 import { useFormDraft } from "../../../hooks/useFormDraft"
 import { useOperation } from "../../../hooks/useOperation"
 import { saveCampaign } from "../../../services/operator/campaignOperations"
+import { RestoredDraftBanner } from "../../RestoredDraftBanner"
 import { Button, Card, FormBody, FormTextField, type ButtonProps } from "../../ui"
 import { CATEGORY_OPTIONS } from "../categoryOptions"
 import { ChipField } from "../ChipField"
-import { RestoredDraftBanner } from "../RestoredDraftBanner"
 import { SubmitButtons } from "../SubmitButtons"
 import { BookingFields } from "./BookingFields"
 import {
@@ -52,7 +52,7 @@ export function CampaignForm({ campaign }: { campaign: AdCampaign | null }): Rea
 
 	return (
 		<FormBody failure={save.failure} footer={<SubmitButtons {...actions} isPending={save.isPending} />}>
-			<RestoredDraftBanner draft={draft} onReset={() => form.reset(defaultValues)} />
+			{draft.isRestored && <RestoredDraftBanner onDiscard={draft.discardDraft} />}
 			<Card>
 				<FormTextField control={control} name="name" label="Campaign name" hint="Readers don't see it" />
 				<FormTextField

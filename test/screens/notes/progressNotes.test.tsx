@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { range } from "es-toolkit"
+import { disableNetwork } from "firebase/firestore"
 import { seedStudent } from "../../../dev/seed/builders/classes"
 import { seedNote, seedNotes } from "../../../dev/seed/builders/notes"
 import { getClassCollection } from "../../../functions/src/admin"
@@ -220,6 +221,20 @@ it("offers a subject that the teacher adds while writing", async () => {
 	await pressButton("Save note")
 
 	await expectStoredNotes([{ area: "Music", text: "Kept the beat." }])
+})
+
+it("removes a second subject while the first removal is pending", async () => {
+	const device = await renderAppAs(teacher, `${listPath}/lists`)
+	await screen.findByText("Math")
+	await disableNetwork(device.firestore)
+	await pressButton("Math")
+	await pressButton(/Remove/)
+	await waitFor(() => expect(screen.queryAllByRole("button", { name: "Math" }).length).toBe(0))
+
+	await pressButton("Science")
+	await pressButton(/Remove/)
+
+	await waitFor(() => expect(screen.queryAllByRole("button", { name: "Science" }).length).toBe(0))
 })
 
 it("shows the notes of an archived class without write actions", async () => {
