@@ -1,8 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
-import type { ReactElement } from "react"
-import { ClassProvider } from "../components/classes/ClassProvider"
 import { useIsSignedIn, useIsSignedOut } from "../hooks/useSession"
 import { NotificationLinks } from "./NotificationLinks"
+import { renderRouteLayout } from "./routeLayouts"
 import { albumRoutes } from "./routes/albumRoutes"
 import { authRoutes } from "./routes/authRoutes"
 import { chatRoutes } from "./routes/chatRoutes"
@@ -19,22 +18,6 @@ import { recordRoutes } from "./routes/recordRoutes"
 import { reportRoutes } from "./routes/reportRoutes"
 import { rosterRoutes } from "./routes/rosterRoutes"
 import { settingsRoutes } from "./routes/settingsRoutes"
-
-interface RouteLayoutProps {
-	route: { params?: object }
-	children: ReactElement
-}
-
-/** Every route with a `classId` parameter renders inside that class. */
-function renderRouteLayout({ route: { params }, children }: RouteLayoutProps): ReactElement {
-	if (!params || !("classId" in params)) return children
-	const classId = String(params.classId)
-	return (
-		<ClassProvider key={classId} classId={classId}>
-			{children}
-		</ClassProvider>
-	)
-}
 
 export const RootStack = createNativeStackNavigator({
 	// From iOS 26, swipe-back starts anywhere by default and would take drags from a seek bar or signature pad.

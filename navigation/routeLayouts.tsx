@@ -11,7 +11,7 @@ interface RouteLayoutProps {
  * The default layout: a route with a `classId` parameter renders inside that class. A route's own `layout`
  * replaces the default, so the role layouts call this one.
  */
-function renderRouteLayout({ route: { params }, children }: RouteLayoutProps): ReactElement {
+export function renderRouteLayout({ route: { params }, children }: RouteLayoutProps): ReactElement {
 	if (!params || !("classId" in params)) return children
 	const classId = String(params.classId)
 	return (

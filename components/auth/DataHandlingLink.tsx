@@ -1,13 +1,13 @@
-import { useNavigation } from "@react-navigation/native"
+import { useLinkProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { theme } from "../../helpers/theme"
 import { Text, Touchable } from "../ui"
 
 export function DataHandlingLink(): ReactNode {
-	const navigation = useNavigation()
+	const linkProps = useLinkProps({ screen: "DataHandling" })
 	return (
-		<Touchable role="link" onPress={() => navigation.navigate("DataHandling")} style={styles.link}>
+		<Touchable {...linkProps} style={styles.link}>
 			<Text variant="detail" color="secondaryText" isCentered style={styles.label}>
 				How we handle your data
 			</Text>

@@ -7,6 +7,7 @@ import type { Role, User } from "../../domain/auth/user"
 import { useFormDraft } from "../../hooks/useFormDraft"
 import { useOperation } from "../../hooks/useOperation"
 import { updateProfile } from "../../services/auth/profile"
+import { RestoredDraftBanner } from "../RestoredDraftBanner"
 import { Card, FormBody, FormTextField, OnlineButton } from "../ui"
 
 const draftSchema = z.object({ displayName: z.string() })
@@ -52,6 +53,7 @@ export function NameForm({ profile, submitLabel, header, onSaved }: NameFormProp
 			}
 		>
 			{header}
+			{draft.isRestored && <RestoredDraftBanner onDiscard={draft.discardDraft} />}
 			<Card>
 				<FormTextField
 					control={form.control}

@@ -1,10 +1,9 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { ClassHeading } from "../../components/classes/ClassHeading"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { ClassExitOptions } from "../../components/lifecycle/ClassExitOptions"
 import { RestoreClassCard } from "../../components/lifecycle/RestoreClassCard"
-import { Card, IconBadge, ListCard, ListRow, PageScroll, Row, Tag } from "../../components/ui"
+import { Card, IconBadge, ListCard, ListRow, PageScroll, Row, Screen, Tag } from "../../components/ui"
 import { formatGrade } from "../../domain/classes/classDetails"
 import type { ClassScope } from "../../domain/schemas"
 import { formatOfficeHours } from "../../helpers/formatOfficeHours"
@@ -12,9 +11,9 @@ import { useCurrentClass } from "../../hooks/useCurrentClass"
 
 export function ClassSettingsScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 	const navigation = useNavigation()
-	const { classId, schoolClass, canEdit } = useCurrentClass()
+	const { classId, className, schoolClass, canEdit } = useCurrentClass()
 	return (
-		<TeacherScreen title="Class settings">
+		<Screen title="Class settings" subtitle={className}>
 			<PageScroll>
 				<Card>
 					<ClassHeading schoolClass={schoolClass} subtitle={schoolClass.school} />
@@ -49,6 +48,6 @@ export function ClassSettingsScreen(_props: StaticScreenProps<ClassScope>): Reac
 				)}
 				{canEdit ? <ClassExitOptions /> : <RestoreClassCard />}
 			</PageScroll>
-		</TeacherScreen>
+		</Screen>
 	)
 }

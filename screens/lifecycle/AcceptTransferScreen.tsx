@@ -4,9 +4,8 @@ import {
 	TransferAcceptance,
 	type TransferAcceptanceProps,
 } from "../../components/lifecycle/TransferAcceptance"
-import { EmptyState, Screen } from "../../components/ui"
+import { Screen } from "../../components/ui"
 import { TRANSFER_CODE_LENGTH, transferCodeInputSchema } from "../../domain/lifecycle/classTransfer"
-import { useSession } from "../../hooks/useSession"
 import { previewTransfer } from "../../services/lifecycle/lifecycleOperations"
 
 function AcceptTransferSteps(): ReactNode {
@@ -26,19 +25,9 @@ function AcceptTransferSteps(): ReactNode {
 }
 
 export function AcceptTransferScreen(): ReactNode {
-	const { role } = useSession()
 	return (
 		<Screen title="Take over a class">
-			{role === "teacher" ? (
-				<AcceptTransferSteps />
-			) : (
-				<EmptyState
-					icon="lock-closed"
-					tone="blue"
-					title="For teachers"
-					message="Only a teacher's account can take over a class."
-				/>
-			)}
+			<AcceptTransferSteps />
 		</Screen>
 	)
 }

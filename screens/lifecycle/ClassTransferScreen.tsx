@@ -1,16 +1,15 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { RestoreClassCard } from "../../components/lifecycle/RestoreClassCard"
 import { TransferOffer } from "../../components/lifecycle/TransferOffer"
-import { PageScroll } from "../../components/ui"
+import { PageScroll, Screen } from "../../components/ui"
 import type { ClassScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 
 export function ClassTransferScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
-	const { canEdit } = useCurrentClass()
+	const { canEdit, className } = useCurrentClass()
 	return (
-		<TeacherScreen title="Transfer class">
+		<Screen title="Transfer class" subtitle={className}>
 			{canEdit ? (
 				<TransferOffer />
 			) : (
@@ -18,6 +17,6 @@ export function ClassTransferScreen(_props: StaticScreenProps<ClassScope>): Reac
 					<RestoreClassCard />
 				</PageScroll>
 			)}
-		</TeacherScreen>
+		</Screen>
 	)
 }

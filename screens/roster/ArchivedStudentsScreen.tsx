@@ -1,17 +1,18 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import { sortBy } from "es-toolkit"
 import type { ReactNode } from "react"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { ArchivedStudentRow } from "../../components/roster/ArchivedStudentRow"
-import { Banner, EmptyState, ListCard, PageScroll, ResultView } from "../../components/ui"
+import { Banner, EmptyState, ListCard, PageScroll, ResultView, Screen } from "../../components/ui"
 import type { ClassScope } from "../../domain/schemas"
+import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useSubscription } from "../../hooks/useSubscription"
 import { archivedStudentsSubscription } from "../../services/roster/rosterSubscriptions"
 
 export function ArchivedStudentsScreen({ route }: StaticScreenProps<ClassScope>): ReactNode {
+	const { className } = useCurrentClass()
 	const result = useSubscription(archivedStudentsSubscription, { classId: route.params.classId })
 	return (
-		<TeacherScreen title="Archived students">
+		<Screen title="Archived students" subtitle={className}>
 			<ResultView result={result}>
 				{(students) =>
 					students.length === 0 ? (
@@ -38,6 +39,6 @@ export function ArchivedStudentsScreen({ route }: StaticScreenProps<ClassScope>)
 					)
 				}
 			</ResultView>
-		</TeacherScreen>
+		</Screen>
 	)
 }

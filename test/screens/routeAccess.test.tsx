@@ -29,6 +29,8 @@ const TEACHER_WRITE_ROUTES = [
 const OTHER_TEACHER_ROUTES = [
 	"ClassCreate",
 	"ClassSettings",
+	"ClassTransfer",
+	"AcceptTransfer",
 	"CorrespondencePreview",
 	"StudentResponse",
 	"ProgressNotes",
