@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { getFailureMessage } from "../domain/failures"
-import type { OutboxItem } from "../domain/outbox/outboxItem"
+import { getVisibleFailure, type OutboxItem } from "../domain/outbox/outboxItem"
 import { useSession } from "../hooks/useSession"
 import { useSheets } from "../hooks/useSheets"
 import { useIsOnline } from "../hooks/useStore"
@@ -30,10 +30,11 @@ export function OutboxStatus({ item, noun }: OutboxStatusProps): ReactNode {
 	}
 
 	if (item.status === "sent") return null
-	if (item.failure && (isOnline || item.status === "failed")) {
+	const failure = getVisibleFailure(item, isOnline)
+	if (failure) {
 		return (
 			<Column gap="sm">
-				<Text variant="detail" color="danger">{`Not sent. ${getFailureMessage(item.failure)}`}</Text>
+				<Text variant="detail" color="danger">{`Not sent. ${getFailureMessage(failure)}`}</Text>
 				<Row gap="sm">
 					<Button
 						label="Retry"

@@ -58,3 +58,8 @@ export function isTransientFailure({ reason }: Failure): boolean {
 export function getFailureMessage({ reason, subject }: Failure): string {
 	return subject ? `${subject}: ${failureMessages[reason]}` : failureMessages[reason]
 }
+
+/** One line for each failure. */
+export function formatFailures(failures: Failure[]): string {
+	return failures.map(getFailureMessage).join("\n")
+}

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react"
-import { View } from "react-native"
 import type { ServedAd } from "../../domain/ads/serving"
 import type { ArticleCategory } from "../../domain/education/article"
 import type { SheetAction } from "../../hooks/useSheets"
 import { showToast } from "../../lib/toast"
-import { BottomSheet, IconBadge, ListRow } from "../ui"
+import { BottomSheet, SheetActionList } from "../ui"
 import { AdExplanation } from "./AdExplanation"
 import { AdReportReasons } from "./AdReportReasons"
 import { useAdHistory } from "./useAdHistory"
@@ -58,19 +57,7 @@ export function AdOptionsSheet({
 
 	return (
 		<BottomSheet isVisible={isVisible} title={PAGE_TITLES[page]} onClose={onClose}>
-			{page === "menu" && (
-				<View>
-					{actions.map(({ label, icon, onPress }) => (
-						<ListRow
-							key={label}
-							title={label}
-							leading={<IconBadge icon={icon} tone="neutral" size={36} />}
-							hasChevron={false}
-							onPress={onPress}
-						/>
-					))}
-				</View>
-			)}
+			{page === "menu" && <SheetActionList actions={actions} onSelect={(action) => action.onPress()} />}
 			{page === "explanation" && <AdExplanation ad={ad} category={category} />}
 			{page === "report" && <AdReportReasons token={ad.token} onReported={handleReported} />}
 		</BottomSheet>

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from "react"
 import { ActivityIndicator } from "react-native"
 import { AD_REPORT_REASON_LABELS, adReportReasonSchema, type AdReportReason } from "../../domain/ads/adReport"
-import { getFailureMessage } from "../../domain/failures"
 import { theme } from "../../helpers/theme"
 import { useOperation } from "../../hooks/useOperation"
-import { Banner, Column, ListRow, Text } from "../ui"
+import { Column, FailureBanner, ListRow, Text } from "../ui"
 
 interface AdReportReasonsProps {
 	token: string
@@ -28,7 +27,7 @@ export function AdReportReasons({ token, onReported }: AdReportReasonsProps): Re
 	return (
 		<>
 			<Text color="secondaryText">What's wrong with it? Your name isn't saved with the report.</Text>
-			{report.failure && <Banner tone="danger" title={getFailureMessage(report.failure)} />}
+			<FailureBanner failure={report.failure} />
 			<Column>
 				{adReportReasonSchema.options.map((reason) => (
 					<ListRow

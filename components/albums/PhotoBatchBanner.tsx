@@ -1,5 +1,5 @@
 import type { ReactNode } from "react"
-import { getFailureMessage } from "../../domain/failures"
+import { formatFailures } from "../../domain/failures"
 import { formatCount } from "../../helpers/formatText"
 import { Banner } from "../ui"
 import type { PhotoBatchState } from "./usePhotoBatch"
@@ -25,7 +25,7 @@ export function PhotoBatchBanner({
 		<Banner
 			tone="danger"
 			title={`${formatCount(failures.length, "photo")} couldn't be added`}
-			message={failures.map(getFailureMessage).join("\n")}
+			message={formatFailures(failures)}
 			action={{ label: "Dismiss", onPress: dismissFailures }}
 		/>
 	)

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { Pressable, StyleSheet, View } from "react-native"
 import { getPhotoThumbnailId } from "../../domain/albums/photo"
-import type { OutboxItem } from "../../domain/outbox/outboxItem"
+import { getVisibleFailure, type OutboxItem } from "../../domain/outbox/outboxItem"
 import { theme } from "../../helpers/theme"
 import { useIsOnline } from "../../hooks/useStore"
 import { MediaImage } from "../media/MediaImage"
@@ -12,7 +12,7 @@ import { useUploadMenu } from "./useUploadMenu"
 function UploadOverlay({ upload, name }: { upload: OutboxItem; name: string }): ReactNode {
 	const isOnline = useIsOnline()
 	const showUploadMenu = useUploadMenu()
-	const hasFailed = upload.status === "failed" || (isOnline && upload.failure !== null)
+	const hasFailed = getVisibleFailure(upload, isOnline) !== null
 	return (
 		<Touchable
 			aria-label={hasFailed ? `Retry ${name}` : `${name}, not uploaded yet`}

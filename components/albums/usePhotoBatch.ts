@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import { useState } from "react"
 import { MAX_BATCH_PHOTO_COUNT } from "../../domain/albums/photo"
-import { getFailureMessage, type Failure } from "../../domain/failures"
+import { formatFailures, type Failure } from "../../domain/failures"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useFilePicker } from "../../hooks/useFilePicker"
 import { useSession } from "../../hooks/useSession"
@@ -37,8 +37,7 @@ export function usePhotoBatch(albumId: string): PhotoBatchState {
 		})
 		setPreparation(null)
 		setFailures(batchFailures)
-		if (batchFailures.length > 0 && !navigation.isFocused())
-			showErrorToast(batchFailures.map(getFailureMessage).join("\n"))
+		if (batchFailures.length > 0 && !navigation.isFocused()) showErrorToast(formatFailures(batchFailures))
 	}
 
 	return { preparation, failures, addPhotos: () => void addPhotos(), dismissFailures: () => setFailures([]) }

@@ -1,14 +1,13 @@
 import type { AuthProvider } from "../../domain/auth/user"
 import type { IconName } from "../../helpers/iconName"
-import type { ColorName } from "../../helpers/theme"
+import type { ButtonColors } from "../ui/Button"
 
 interface ProviderBrand {
 	/** Completes "Continue with …". */
 	name: string
 	accountLabel: string
 	icon: IconName
-	background: ColorName
-	foreground: ColorName
+	colors: ButtonColors
 }
 
 export const PROVIDER_BRANDS: Record<AuthProvider, ProviderBrand> = {
@@ -16,28 +15,24 @@ export const PROVIDER_BRANDS: Record<AuthProvider, ProviderBrand> = {
 		name: "school account",
 		accountLabel: "School account",
 		icon: "school",
-		background: "primary",
-		foreground: "inverseText",
+		colors: { background: "primary", foreground: "inverseText" },
 	},
 	google: {
 		name: "Google",
 		accountLabel: "Google account",
 		icon: "logo-google",
-		background: "surface",
-		foreground: "text",
+		colors: { background: "surface", foreground: "text", border: "inputBorder" },
 	},
 	apple: {
 		name: "Apple",
 		accountLabel: "Apple account",
 		icon: "logo-apple",
-		background: "appleButton",
-		foreground: "inverseText",
+		colors: { background: "appleButton", foreground: "inverseText" },
 	},
 	kakao: {
 		name: "Kakao",
 		accountLabel: "Kakao account",
 		icon: "chatbubble",
-		background: "kakaoButton",
-		foreground: "text",
+		colors: { background: "kakaoButton", foreground: "text" },
 	},
 }

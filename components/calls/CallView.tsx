@@ -1,12 +1,11 @@
 import type { ReactNode } from "react"
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { getFailureMessage } from "../../domain/failures"
 import { formatEndExplanation } from "../../helpers/formatCall"
 import { theme } from "../../helpers/theme"
 import type { CallController } from "../../services/calls/callController"
 import type { CurrentCall } from "../../store/callSlice"
-import { Avatar, Banner, Button, Column, Icon, IconButton, Row, Text } from "../ui"
+import { Avatar, Button, Column, FailureBanner, Icon, IconButton, Row, Text } from "../ui"
 import { CallControls } from "./CallControls"
 import { CallStatus } from "./CallStatus"
 import { IncomingCallControls } from "./IncomingCallControls"
@@ -92,7 +91,7 @@ export function CallView({ call, controller, canMinimize, onLeave }: CallViewPro
 					) : null}
 				</ScrollView>
 				<Column gap="md" style={styles.controls}>
-					{failure && <Banner tone="danger" title={getFailureMessage(failure)} />}
+					<FailureBanner failure={failure} />
 					{renderControls()}
 				</Column>
 			</Column>

@@ -1,11 +1,9 @@
-import { useState, type ReactNode } from "react"
+import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import type { MessageContent } from "../../domain/chat/message"
-import type { Attachment } from "../../domain/media/attachment"
 import { theme, type ColorName } from "../../helpers/theme"
-import { MediaImage } from "../media/MediaImage"
-import { PhotoLightbox } from "../media/PhotoLightbox"
-import { Column, LinkedText, Text, Touchable } from "../ui"
+import { PhotoThumbnail } from "../media/PhotoThumbnail"
+import { Column, LinkedText, Text } from "../ui"
 import { Bubble } from "./Bubble"
 
 type MessageVariant = "received" | "sent" | "unsent"
@@ -17,18 +15,6 @@ const VARIANT_COLORS: Record<
 	received: { background: "surface", text: "text", link: "blue", caption: "secondaryText" },
 	sent: { background: "primary", text: "inverseText", link: "inverseText", caption: "inverseText" },
 	unsent: { background: "primaryTint", text: "text", link: "blue", caption: "text" },
-}
-
-function MessagePhoto({ photo }: { photo: Attachment }): ReactNode {
-	const [isOpen, setIsOpen] = useState(false)
-	return (
-		<>
-			<Touchable aria-label="View photo" onPress={() => setIsOpen(true)}>
-				<MediaImage fileId={photo.thumbnailFileId ?? photo.fileId} label="" style={styles.photo} />
-			</Touchable>
-			{isOpen && <PhotoLightbox photos={[photo]} initialIndex={0} onClose={() => setIsOpen(false)} />}
-		</>
-	)
 }
 
 interface MessageEntryProps {
@@ -50,7 +36,7 @@ export function MessageEntry({
 	return (
 		<Bubble isOwn={isOwn} background={colors.background} style={photo && styles.photoBubble}>
 			{photo ? (
-				<MessagePhoto photo={photo} />
+				<PhotoThumbnail photo={photo} imageStyle={styles.photo} />
 			) : (
 				<LinkedText text={text} color={colors.text} linkColor={colors.link} style={styles.text} />
 			)}

@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native"
 import { useState, type ReactNode } from "react"
-import { toCalendarDate } from "../../domain/time"
 import { formatOfficeHours } from "../../helpers/formatOfficeHours"
 import { isSearchMatch } from "../../helpers/formatText"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { useNow } from "../../hooks/useNow"
+import { useToday } from "../../hooks/useToday"
 import { Button, EmptyState, Icon, ResultList, Row, Screen, SearchField, Text } from "../ui"
 import { ThreadRow } from "./ThreadRow"
 import { useThreads, type ListedThread } from "./useThreads"
@@ -20,8 +19,8 @@ interface ThreadListProps {
 
 export function ThreadList({ selectedThreadId, onSelect }: ThreadListProps): ReactNode {
 	const navigation = useNavigation()
-	const { classId, className, schoolClass, timeZone, isTeacher, canEdit } = useCurrentClass()
-	const today = toCalendarDate(useNow(), timeZone)
+	const { classId, className, schoolClass, isTeacher, canEdit } = useCurrentClass()
+	const today = useToday()
 	const [searchText, setSearchText] = useState("")
 	const threads = useThreads()
 	const hasThreads = Boolean(threads.data?.length)

@@ -3,10 +3,8 @@ import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native"
 import type { Peer } from "../../domain/calls/activeCall"
 import type { ThreadScope } from "../../domain/chat/thread"
 import type { TimelineRow } from "../../domain/chat/timeline"
-import { toCalendarDate } from "../../domain/time"
 import { theme } from "../../helpers/theme"
-import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { useNow } from "../../hooks/useNow"
+import { useToday } from "../../hooks/useToday"
 import { EmptyState, PageScroll, PendingState } from "../ui"
 import { TimelineRowView } from "./TimelineRowView"
 import { useTimeline } from "./useTimeline"
@@ -21,7 +19,7 @@ interface TimelineListProps {
 
 export function TimelineList({ scope, peer }: TimelineListProps): ReactNode {
 	const listRef = useRef<FlatList<TimelineRow>>(null)
-	const today = toCalendarDate(useNow(), useCurrentClass().timeZone)
+	const today = useToday()
 	const { rows, isLoaded, failure, hasMore, loadMore, peerReadAt } = useTimeline(scope, peer.id)
 	const newestPendingId = rows[0]?.kind === "pending" ? rows[0].id : null
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import type { Message, OutgoingMessage } from "../../domain/chat/message"
 import type { TimelineRow } from "../../domain/chat/timeline"
-import type { OutboxItem } from "../../domain/outbox/outboxItem"
+import { getVisibleFailure, type OutboxItem } from "../../domain/outbox/outboxItem"
 import { formatDayHeading, formatTime } from "../../helpers/formatDate"
 import { theme } from "../../helpers/theme"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
@@ -29,7 +29,7 @@ function SavedMessage({ message, peerReadAt }: { message: Message; peerReadAt: n
 function PendingMessage({ item }: { item: OutboxItem<OutgoingMessage> }): ReactNode {
 	const isOnline = useIsOnline()
 	if (item.status === "sent") return <MessageEntry content={item.payload} variant="sent" caption="Sent" />
-	if (item.status === "failed" || (item.failure && isOnline)) {
+	if (getVisibleFailure(item, isOnline)) {
 		return (
 			<MessageEntry content={item.payload} variant="unsent" caption={null}>
 				<OutboxStatus item={item} noun="message" />

@@ -1,6 +1,6 @@
 import type { MessageContent } from "../../domain/chat/message"
 import type { ThreadScope } from "../../domain/chat/thread"
-import { getFailureMessage } from "../../domain/failures"
+import { formatFailures } from "../../domain/failures"
 import { MAX_ATTACHMENT_COUNT } from "../../domain/media/attachment"
 import { useFilePicker, type FileSource } from "../../hooks/useFilePicker"
 import { useSession } from "../../hooks/useSession"
@@ -29,7 +29,7 @@ export function useMessageSender(scope: ThreadScope): MessageSender {
 			context,
 			await pickFiles(source, MAX_ATTACHMENT_COUNT),
 		)
-		if (failures.length > 0) showErrorToast(failures.map(getFailureMessage).join("\n"))
+		if (failures.length > 0) showErrorToast(formatFailures(failures))
 		for (const photo of attachments) await enqueueMessage({ text: "", photo })
 	}
 

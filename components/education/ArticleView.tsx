@@ -4,7 +4,7 @@ import type { ArticleContent } from "../../domain/education/article"
 import { buildArticleDocument, type ArticleResources } from "../../helpers/articleDocument"
 import { useSession } from "../../hooks/useSession"
 import { loadArticleResources } from "../../services/education/articleResources"
-import { PageScroll, PendingState } from "../ui"
+import { PendingPage } from "../ui"
 
 interface ArticleViewProps {
 	article: ArticleContent
@@ -33,9 +33,5 @@ export function ArticleView({ article, bottomInset = 0 }: ArticleViewProps): Rea
 	)
 
 	if (html) return <context.HtmlView html={html} title={title} />
-	return (
-		<PageScroll>
-			<PendingState failure={null} />
-		</PageScroll>
-	)
+	return <PendingPage failure={null} />
 }

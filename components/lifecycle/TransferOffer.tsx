@@ -5,7 +5,7 @@ import { useDependencies } from "../../hooks/useDependencies"
 import { useOperation } from "../../hooks/useOperation"
 import { showFailureToast, showToast } from "../../lib/toast"
 import { createTransferCode } from "../../services/lifecycle/lifecycleOperations"
-import { Banner, Button, FormBody, OnlineButton, PageScroll, PendingState } from "../ui"
+import { Banner, Button, FormBody, OnlineButton, PendingPage } from "../ui"
 import { OutcomeCard } from "./OutcomeCard"
 import { GIVING_TEACHER_OUTCOMES } from "./outcomes"
 import { TransferCodeCard } from "./TransferCodeCard"
@@ -19,11 +19,7 @@ export function TransferOffer(): ReactNode {
 	const { data: transfer, failure, isExpired } = usePendingTransfer()
 	const creation = useOperation(createTransferCode, { isFailureInline: true })
 	if (transfer === undefined) {
-		return (
-			<PageScroll>
-				<PendingState failure={failure} />
-			</PageScroll>
-		)
+		return <PendingPage failure={failure} />
 	}
 
 	function shareCode(code: string): void {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { formatCount } from "../../helpers/formatText"
-import { useUnsentCount } from "../settings/useUnsentCount"
+import { useUnsentCount } from "../../hooks/useUnsentCount"
 import { Banner } from "../ui"
 
 /** The server rejects an outbox item once its class is transferred or archived. */

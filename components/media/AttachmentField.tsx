@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from "react"
 import { failureMessages } from "../../domain/failureMessages"
-import { getFailureMessage } from "../../domain/failures"
+import { formatFailures } from "../../domain/failures"
 import { MAX_ATTACHMENT_COUNT, type Attachment } from "../../domain/media/attachment"
 import { logError } from "../../helpers/logError"
 import type { AttachmentUploads, UploadState } from "../../hooks/useAttachmentUploads"
@@ -51,7 +51,7 @@ export function AttachmentField({
 		const staged = await stageAttachments(context, files)
 		onChange([...attachments, ...staged.attachments])
 		uploads.setIsStaging(false)
-		if (staged.failures.length > 0) showErrorToast(staged.failures.map(getFailureMessage).join("\n"))
+		if (staged.failures.length > 0) showErrorToast(formatFailures(staged.failures))
 	}
 
 	function handleAdd(): void {

@@ -12,7 +12,7 @@ interface AudioPlayerProps {
 }
 
 function AudioControls({ fileId, durationSec }: AudioPlayerProps): ReactNode {
-	const { isLoading, isPlaying, positionSec, togglePlayback, seekTo } = useAudioPlayback(fileId)
+	const { isLoading, isPlaying, positionSec, togglePlayback, setPosition } = useAudioPlayback(fileId)
 	return (
 		<Row gap="md" style={styles.player}>
 			<Touchable
@@ -27,9 +27,9 @@ function AudioControls({ fileId, durationSec }: AudioPlayerProps): ReactNode {
 					<Icon name={isPlaying ? "pause" : "play"} color="primary" />
 				)}
 			</Touchable>
-			<SeekBar positionSec={positionSec} durationSec={durationSec} onSeek={seekTo} />
+			<SeekBar positionSec={positionSec} durationSec={durationSec} onSeek={setPosition} />
 			<Text variant="label" color="secondaryText" style={styles.time}>
-				{formatDuration(seekTo ? positionSec : durationSec)}
+				{formatDuration(setPosition ? positionSec : durationSec)}
 			</Text>
 		</Row>
 	)

@@ -18,9 +18,9 @@ interface SeekBarProps {
 export function SeekBar({ positionSec, durationSec, onSeek }: SeekBarProps): ReactNode {
 	const [width, setWidth] = useState(1)
 	const fraction = clamp(positionSec / durationSec || 0, 0, 1)
-	const seekTo = (nextPositionSec: number): void => onSeek?.(clamp(nextPositionSec, 0, durationSec))
+	const setPosition = (nextPositionSec: number): void => onSeek?.(clamp(nextPositionSec, 0, durationSec))
 	const handleTouch = ({ nativeEvent }: GestureResponderEvent): void =>
-		seekTo((nativeEvent.locationX / width) * durationSec)
+		setPosition((nativeEvent.locationX / width) * durationSec)
 
 	return (
 		<View
@@ -34,7 +34,7 @@ export function SeekBar({ positionSec, durationSec, onSeek }: SeekBarProps): Rea
 			aria-valuetext={`${formatDuration(positionSec)} of ${formatDuration(durationSec)}`}
 			accessibilityActions={ACCESSIBILITY_ACTIONS}
 			onAccessibilityAction={({ nativeEvent }) =>
-				seekTo(positionSec + (nativeEvent.actionName === "increment" ? STEP_SEC : -STEP_SEC))
+				setPosition(positionSec + (nativeEvent.actionName === "increment" ? STEP_SEC : -STEP_SEC))
 			}
 			onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
 			onStartShouldSetResponder={() => onSeek !== null}

@@ -13,7 +13,7 @@ interface AudioPlaybackControls {
 	positionSec: number
 	togglePlayback: () => void
 	/** Null until the playback has started. */
-	seekTo: ((positionSec: number) => void) | null
+	setPosition: ((positionSec: number) => void) | null
 }
 
 /** Downloads the file when it is first played. */
@@ -63,7 +63,7 @@ export function useAudioPlayback(fileId: string): AudioPlaybackControls {
 		request.catch(showFailureToast)
 	}
 
-	function seekTo(nextPositionSec: number): void {
+	function setPosition(nextPositionSec: number): void {
 		setPositionSec(nextPositionSec)
 		playback?.seekTo(nextPositionSec).catch(showFailureToast)
 	}
@@ -73,6 +73,6 @@ export function useAudioPlayback(fileId: string): AudioPlaybackControls {
 		isPlaying: playback !== null && !isPaused,
 		positionSec,
 		togglePlayback,
-		seekTo: playback && seekTo,
+		setPosition: playback && setPosition,
 	}
 }

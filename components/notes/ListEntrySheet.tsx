@@ -3,12 +3,11 @@ import { capitalize } from "es-toolkit"
 import { useState, type ReactNode } from "react"
 import { useForm } from "react-hook-form"
 import { z } from "zod"
-import { getFailureMessage } from "../../domain/failures"
 import { buildListEntrySchema, NOTE_LISTS, type NoteListName } from "../../domain/notes/noteList"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useOperation } from "../../hooks/useOperation"
 import { saveNoteList } from "../../services/notes/noteListOperations"
-import { Banner, BottomSheet, FormTextField, OnlineButton } from "../ui"
+import { BottomSheet, FailureBanner, FormTextField, OnlineButton } from "../ui"
 
 interface ListEntrySheetProps {
 	listName: NoteListName
@@ -69,7 +68,7 @@ export function ListEntrySheet({
 				enterKeyHint="done"
 				onSubmitEditing={() => void handleSave()}
 			/>
-			{save.failure && <Banner tone="danger" title={getFailureMessage(save.failure)} />}
+			<FailureBanner failure={save.failure} />
 		</BottomSheet>
 	)
 }

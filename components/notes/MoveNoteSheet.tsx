@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react"
-import { getFailureMessage } from "../../domain/failures"
 import type { ProgressNote } from "../../domain/notes/progressNote"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useOperation } from "../../hooks/useOperation"
@@ -7,7 +6,7 @@ import { useStudents } from "../../hooks/useStudents"
 import { showToast } from "../../lib/toast"
 import { moveNote } from "../../services/notes/noteOperations"
 import { StudentPicker } from "../students/StudentPicker"
-import { Banner, BottomSheet, OnlineButton, Text } from "../ui"
+import { BottomSheet, FailureBanner, OnlineButton, Text } from "../ui"
 
 export function MoveNoteSheet({ note, onClose }: { note: ProgressNote; onClose: () => void }): ReactNode {
 	const { classId } = useCurrentClass()
@@ -24,7 +23,7 @@ export function MoveNoteSheet({ note, onClose }: { note: ProgressNote; onClose: 
 
 	const footer = (
 		<>
-			{move.failure && <Banner tone="danger" title={getFailureMessage(move.failure)} />}
+			<FailureBanner failure={move.failure} />
 			<OnlineButton
 				label={student ? `Move to ${student.label}` : "Choose a student"}
 				offlineAction="move a note"

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useStudents, type LabeledStudent } from "../../hooks/useStudents"
-import { EmptyRoster } from "../reports/EmptyRoster"
+import { EmptyRoster } from "../students/EmptyRoster"
 import { ResultView, Screen } from "../ui"
 
 interface FormScreenProps {

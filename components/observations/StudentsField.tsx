@@ -2,9 +2,9 @@ import { useState, type ReactNode } from "react"
 import { useController } from "react-hook-form"
 import { StyleSheet } from "react-native"
 import type { LabeledStudent } from "../../hooks/useStudents"
+import { formatStudentNames } from "../students/formatStudentNames"
 import { StudentPicker } from "../students/StudentPicker"
 import { Avatar, Button, Column, Field, Row, Text } from "../ui"
-import { formatStudentNames } from "./formatStudentNames"
 
 interface StudentsFieldProps {
 	students: LabeledStudent[]

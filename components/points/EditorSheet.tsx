@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react"
-import { getFailureMessage } from "../../domain/failures"
 import type { OperationState } from "../../hooks/useOperation"
-import { Banner, BottomSheet, Button, Column, OnlineButton, Row, Text } from "../ui"
+import { BottomSheet, Button, Column, FailureBanner, OnlineButton, Row, Text } from "../ui"
 
 interface EditorAction extends Pick<OperationState<never>, "isPending" | "failure"> {
 	onPress: () => void
@@ -24,7 +23,7 @@ export function EditorSheet({ title, save, deletion, onClose, children }: Editor
 
 	const footer = (
 		<>
-			{failure && <Banner tone="danger" title={getFailureMessage(failure)} />}
+			<FailureBanner failure={failure} />
 			<Row gap="sm" align="flex-end">
 				{deletion && (
 					<Button

@@ -5,7 +5,7 @@ import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useOperation } from "../../hooks/useOperation"
 import { useSheets } from "../../hooks/useSheets"
 import { updatePointEntries } from "../../services/points/pointOperations"
-import { SharingToggle } from "../reports/SharingToggle"
+import { SharingToggle } from "../students/SharingToggle"
 
 export function PointSharingToggle({ group }: { group: EntryGroup }): ReactNode {
 	const { classId } = useCurrentClass()

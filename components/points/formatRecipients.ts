@@ -1,5 +1,5 @@
 import type { LabeledStudent } from "../../hooks/useStudents"
-import { formatStudentNames } from "../observations/formatStudentNames"
+import { formatStudentNames } from "../students/formatStudentNames"
 
 const MIN_WHOLE_CLASS_SIZE = 5
 

@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from "react"
-import { getFailureMessage } from "../../domain/failures"
 import type { LabeledDateRange } from "../../domain/reports/dateRange"
 import { formatCount } from "../../helpers/formatText"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useIsOnline } from "../../hooks/useStore"
 import type { LabeledStudent } from "../../hooks/useStudents"
-import { Banner, BottomSheet, Button, OnlineButton, ProgressBar, SwitchRow, Text } from "../ui"
+import { Banner, BottomSheet, Button, FailureBanner, OnlineButton, ProgressBar, SwitchRow, Text } from "../ui"
 import { DateRangePicker } from "./DateRangePicker"
 import { useReportExport } from "./useReportExport"
 import { useTermComments } from "./useTermComments"
@@ -56,7 +55,7 @@ export function ExportSheet({ students, initialRange, onHidden }: ExportSheetPro
 
 	const footer = (
 		<>
-			{failure && <Banner tone="danger" title={getFailureMessage(failure)} />}
+			<FailureBanner failure={failure} />
 			<OnlineButton
 				label="Create PDF"
 				icon="document-text-outline"

@@ -7,8 +7,8 @@ import { useOperation } from "../../hooks/useOperation"
 import { setNoteSharing } from "../../services/notes/noteOperations"
 import { PointSharingToggle } from "../points/PointSharingToggle"
 import { useRecordSharing } from "../records/useRecordSharing"
+import { SharingToggle } from "../students/SharingToggle"
 import { Tag } from "../ui"
-import { SharingToggle } from "./SharingToggle"
 
 function NoteSharingToggle({ note }: { note: ProgressNote }): ReactNode {
 	const { classId } = useCurrentClass()

@@ -2,10 +2,10 @@ import type { ReactNode } from "react"
 import { formatCount } from "../../helpers/formatText"
 import { useSheets, type ConfirmationOptions } from "../../hooks/useSheets"
 import { useAppDispatch } from "../../hooks/useStore"
+import { useUnsentCount } from "../../hooks/useUnsentCount"
 import { showFailureToast } from "../../lib/toast"
 import { endSession } from "../../services/auth/session"
 import { Icon, ListRow } from "../ui"
-import { useUnsentCount } from "./useUnsentCount"
 
 function buildConfirmation(unsentCount: number): Omit<ConfirmationOptions, "onConfirm"> {
 	if (unsentCount === 0) {

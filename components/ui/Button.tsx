@@ -8,7 +8,13 @@ import { Touchable } from "./Touchable"
 
 type ButtonVariant = "primary" | "secondary" | "neutral" | "danger" | "text"
 
-const VARIANT_COLORS: Record<ButtonVariant, { background: ColorName; foreground: ColorName }> = {
+export interface ButtonColors {
+	background: ColorName
+	foreground: ColorName
+	border?: ColorName
+}
+
+const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
 	primary: { background: "primary", foreground: "inverseText" },
 	secondary: { background: "primaryTint", foreground: "primary" },
 	neutral: { background: "neutralTint", foreground: "text" },
@@ -22,6 +28,8 @@ export interface ButtonProps {
 	accessibilityLabel?: string
 	icon?: IconName
 	variant?: ButtonVariant
+	/** Replaces the variant's colors, for a button in another company's brand. */
+	colors?: ButtonColors
 	/** For headers and rows; the full size is for footers. */
 	isCompact?: boolean
 	isLoading?: boolean
@@ -34,12 +42,13 @@ export function Button({
 	accessibilityLabel = label,
 	icon,
 	variant = "primary",
+	colors = VARIANT_COLORS[variant],
 	isCompact = false,
 	isLoading = false,
 	isDisabled = false,
 	onPress,
 }: ButtonProps): ReactNode {
-	const { background, foreground } = VARIANT_COLORS[variant]
+	const { background, foreground, border } = colors
 	return (
 		<Touchable
 			aria-label={accessibilityLabel}
@@ -49,6 +58,7 @@ export function Button({
 			style={[
 				styles.button,
 				{ backgroundColor: theme.colors[background] },
+				border && { borderWidth: 1, borderColor: theme.colors[border] },
 				isCompact && styles.compact,
 				variant === "text" && styles.textOnly,
 				isDisabled && styles.disabled,

@@ -1,10 +1,10 @@
 import { createContext, useCallback, useRef, useState, type ComponentRef, type ReactNode } from "react"
 import { View } from "react-native"
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller"
-import { getFailureMessage, type Failure } from "../../domain/failures"
+import type { Failure } from "../../domain/failures"
 import { theme } from "../../helpers/theme"
 import { useBottomInset } from "../../hooks/useBottomInset"
-import { Banner } from "./Banner"
+import { FailureBanner } from "./FailureBanner"
 import { Footer } from "./Footer"
 import { layoutStyles } from "./layoutStyles"
 
@@ -46,7 +46,7 @@ export function FormBody({ footer, failure, children }: FormBodyProps): ReactNod
 			</KeyboardAwareScrollView>
 			<KeyboardStickyView offset={{ opened: bottomInset }}>
 				<Footer onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-					{failure && <Banner tone="danger" title={getFailureMessage(failure)} />}
+					<FailureBanner failure={failure} />
 					{footer}
 				</Footer>
 			</KeyboardStickyView>

@@ -59,6 +59,15 @@ export function PendingState({ failure, onRetry }: PendingStateProps): ReactNode
 	)
 }
 
+/** A PendingState as a screen's whole body. */
+export function PendingPage(props: PendingStateProps): ReactNode {
+	return (
+		<PageScroll>
+			<PendingState {...props} />
+		</PageScroll>
+	)
+}
+
 interface ResultViewProps<Data> {
 	result: Pick<QueryResult<Data | null>, "data" | "failure">
 	children: (data: Data) => ReactNode
@@ -66,12 +75,7 @@ interface ResultViewProps<Data> {
 
 /** A screen's body: `children` once the data is there, otherwise its loading, failed or deleted state. */
 export function ResultView<Data>({ result: { data, failure }, children }: ResultViewProps<Data>): ReactNode {
-	if (data === undefined)
-		return (
-			<PageScroll>
-				<PendingState failure={failure} />
-			</PageScroll>
-		)
+	if (data === undefined) return <PendingPage failure={failure} />
 	if (data === null)
 		return (
 			<EmptyState icon="trash" tone="blue" title="No longer available" message="It may have been deleted." />

@@ -1,10 +1,9 @@
 import { useMemo, useRef, useState, type ReactNode } from "react"
-import { Keyboard, View } from "react-native"
+import { Keyboard } from "react-native"
 import { SheetsContext, type ConfirmationOptions, type MenuOptions, type Sheets } from "../../hooks/useSheets"
 import { BottomSheet } from "./BottomSheet"
 import { Button } from "./Button"
-import { IconBadge } from "./IconBadge"
-import { ListRow } from "./ListRow"
+import { SheetActionList } from "./SheetActionList"
 import { Text } from "./Text"
 
 /** Hosts the menus and confirmations that `useSheets` opens. */
@@ -68,19 +67,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
 			>
 				{options.message ? <Text color="secondaryText">{options.message}</Text> : null}
 				{"actions" in options && (
-					<View>
-						{options.actions.map(({ label, description, icon, isDestructive, onPress }, index) => (
-							<ListRow
-								key={index}
-								title={label}
-								titleColor={isDestructive ? "danger" : "text"}
-								subtitle={description}
-								leading={<IconBadge icon={icon} tone={isDestructive ? "danger" : "neutral"} size={36} />}
-								hasChevron={false}
-								onPress={() => closeSheet(onPress)}
-							/>
-						))}
-					</View>
+					<SheetActionList actions={options.actions} onSelect={(action) => closeSheet(action.onPress)} />
 				)}
 			</BottomSheet>
 		</SheetsContext>

@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { attachmentSchema } from "../media/attachment"
+import { attachmentSchema, getThumbnailId } from "../media/attachment"
 import type { MediaItem } from "../media/mediaFile"
 import { idSchema, instantSchema } from "../schemas"
 
@@ -25,5 +25,5 @@ export function getPhotoMediaItem(classId: string, photoId: string): MediaItem {
 }
 
 export function getPhotoThumbnailId({ attachment }: Pick<Photo, "attachment">): string {
-	return attachment.thumbnailFileId ?? attachment.fileId
+	return getThumbnailId(attachment)
 }

@@ -25,3 +25,8 @@ export const attachmentListSchema = z
 export function getAttachmentFileIds({ fileId, thumbnailFileId }: Attachment): string[] {
 	return thumbnailFileId === null ? [fileId] : [fileId, thumbnailFileId]
 }
+
+/** A photo without a thumbnail serves as its own. */
+export function getThumbnailId({ fileId, thumbnailFileId }: Attachment): string {
+	return thumbnailFileId ?? fileId
+}

@@ -1,5 +1,5 @@
 import { z } from "zod"
-import { failureSchema } from "../failures"
+import { failureSchema, type Failure } from "../failures"
 import { idSchema, instantSchema } from "../schemas"
 
 export const outboxItemSchema = z.object({
@@ -18,4 +18,9 @@ export const outboxItemSchema = z.object({
 
 export interface OutboxItem<Payload = unknown> extends Omit<z.infer<typeof outboxItemSchema>, "payload"> {
 	payload: Payload
+}
+
+/** The failure to show for an item. Offline, a queued item's last failed attempt needs no action. */
+export function getVisibleFailure({ status, failure }: OutboxItem, isOnline: boolean): Failure | null {
+	return isOnline || status === "failed" ? failure : null
 }

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react"
 import { ChildSelectionForm } from "../../components/classes/ChildSelectionForm"
-import { EmptyState, PageScroll, PendingState, Screen } from "../../components/ui"
+import { EmptyState, PendingPage, Screen } from "../../components/ui"
 import type { ClassPreview } from "../../domain/classes/joinClass"
 import type { ClassScope } from "../../domain/schemas"
 import { useCloseScreen } from "../../hooks/useCloseScreen"
@@ -37,11 +37,7 @@ export function LinkChildScreen({
 	const hasCandidates = preview?.students.some(({ id }) => !linkedStudentIds.includes(id))
 	return (
 		<Screen title={wrongStudentId ? "Pick the right child" : "Add a sibling"} subtitle={className}>
-			{!preview && (
-				<PageScroll>
-					<PendingState failure={lookup.failure} onRetry={() => lookup.run({ classId })} />
-				</PageScroll>
-			)}
+			{!preview && <PendingPage failure={lookup.failure} onRetry={() => lookup.run({ classId })} />}
 			{preview && !hasCandidates && (
 				<EmptyState
 					icon="people"

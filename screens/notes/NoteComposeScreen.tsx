@@ -4,7 +4,7 @@ import { z } from "zod"
 import { NewNoteForm } from "../../components/notes/NewNoteForm"
 import { useNoteList } from "../../components/notes/useNoteList"
 import { FormScreen } from "../../components/observations/FormScreen"
-import { PageScroll, PendingState } from "../../components/ui"
+import { PendingPage } from "../../components/ui"
 import { NOTE_LISTS } from "../../domain/notes/noteList"
 import type { ClassScope } from "../../domain/schemas"
 import { useStoredValue } from "../../hooks/useStoredValue"
@@ -33,9 +33,7 @@ export function NoteComposeScreen({
 						onAreaUsed={lastArea.setValue}
 					/>
 				) : (
-					<PageScroll>
-						<PendingState failure={null} />
-					</PageScroll>
+					<PendingPage failure={null} />
 				)
 			}
 		</FormScreen>

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import { useState, type ReactNode } from "react"
-import { FilterChip } from "../../components/observations/FilterChip"
+import { FilterChip } from "../../components/FilterChip"
 import { AwardCard } from "../../components/points/AwardCard"
 import { EntrySheet } from "../../components/points/EntrySheet"
 import { UnsentAwardList } from "../../components/points/UnsentAwardList"

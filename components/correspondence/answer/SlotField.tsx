@@ -6,11 +6,11 @@ import type { Slot } from "../../../domain/correspondence/correspondence"
 import type { Submission } from "../../../domain/correspondence/response"
 import { DECLINED_SLOT_LABEL } from "../../../domain/correspondence/results"
 import { formatSlot, groupSlotsByDate } from "../../../domain/correspondence/slots"
-import { toCalendarDate } from "../../../domain/time"
 import { formatDayHeading, formatTime } from "../../../helpers/formatDate"
 import { theme } from "../../../helpers/theme"
 import { useCurrentClass } from "../../../hooks/useCurrentClass"
 import { useNow } from "../../../hooks/useNow"
+import { useToday } from "../../../hooks/useToday"
 import { Card, ChoiceRow, Column, Field, Row, Text, Touchable } from "../../ui"
 
 interface SlotTileProps {
@@ -55,6 +55,7 @@ interface SlotFieldProps {
 
 export function SlotField({ control, slots, heldSlotId }: SlotFieldProps): ReactNode {
 	const { timeZone } = useCurrentClass()
+	const today = useToday()
 	const nowMs = useNow()
 	const { field, fieldState } = useController({ control, name: "slotId" })
 	const declinedField = useController({ control, name: "isDeclined" }).field
@@ -77,7 +78,7 @@ export function SlotField({ control, slots, heldSlotId }: SlotFieldProps): React
 				<Card key={date}>
 					<Row justify="space-between" canWrap>
 						<Text role="heading" variant="heading">
-							{formatDayHeading(date, toCalendarDate(nowMs, timeZone))}
+							{formatDayHeading(date, today)}
 						</Text>
 						<Text variant="caption" color="secondaryText">
 							{uniq(daySlots.map((slot) => slot.durationMin)).join(" or ")} min each ·{" "}

@@ -12,7 +12,8 @@ import { useOperation } from "../../../hooks/useOperation"
 import { createId } from "../../../lib/createId"
 import { saveCorrespondence } from "../../../services/correspondence/correspondenceOperations"
 import { RestoredDraftBanner } from "../../RestoredDraftBanner"
-import { Button, Column, FormBody, OnlineButton, Row, SegmentedControl } from "../../ui"
+import { SubmitButtons } from "../../SubmitButtons"
+import { Column, FormBody, SegmentedControl } from "../../ui"
 import { FormPreview } from "../answer/FormPreview"
 import { EditorFields } from "./EditorFields"
 import {
@@ -95,22 +96,12 @@ export function CorrespondenceEditor({
 		<FormBody
 			failure={save.failure}
 			footer={
-				<Row gap="sm" align="flex-end">
-					<Button
-						label="Save draft"
-						variant="secondary"
-						isDisabled={save.isPending}
-						onPress={() => saveForm(false)}
-					/>
-					<Column isFlexible>
-						<OnlineButton
-							label="Publish"
-							offlineAction="publish"
-							isLoading={save.isPending}
-							onPress={() => saveForm(true)}
-						/>
-					</Column>
-				</Row>
+				<SubmitButtons
+					primaryAction={{ label: "Publish", onPress: () => saveForm(true) }}
+					secondaryAction={{ label: "Save draft", onPress: () => saveForm(false) }}
+					offlineAction="publish"
+					isPending={save.isPending}
+				/>
 			}
 		>
 			<SegmentedControl segments={MODES} value={mode} onChange={setMode} />

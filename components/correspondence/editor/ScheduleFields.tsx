@@ -1,8 +1,9 @@
 import type { ReactNode } from "react"
 import { useController } from "react-hook-form"
 import type { Correspondence, CorrespondenceType } from "../../../domain/correspondence/correspondence"
-import { addDays, toCalendarDate, toInstant, toLocalDateTime } from "../../../domain/time"
+import { addDays, toInstant, toLocalDateTime } from "../../../domain/time"
 import { useCurrentClass } from "../../../hooks/useCurrentClass"
+import { useToday } from "../../../hooks/useToday"
 import { DateTimeField, SwitchRow } from "../../ui"
 
 type ScheduleValues = Pick<Correspondence, "opensAt" | "dueAt">
@@ -10,11 +11,12 @@ type ScheduleValues = Pick<Correspondence, "opensAt" | "dueAt">
 /** Edits `opensAt` and `dueAt` of the enclosing FormProvider, in the class's time zone. */
 export function ScheduleFields({ type }: { type: CorrespondenceType }): ReactNode {
 	const { timeZone } = useCurrentClass()
+	const today = useToday()
 	const opening = useController<ScheduleValues, "opensAt">({ name: "opensAt" })
 	const due = useController<ScheduleValues, "dueAt">({ name: "dueAt" })
 
 	function handleOpeningToggle(isOn: boolean): void {
-		const tomorrow = addDays(toCalendarDate(Date.now(), timeZone), 1)
+		const tomorrow = addDays(today, 1)
 		opening.field.onChange(isOn ? toInstant(`${tomorrow}T19:00`, timeZone) : null)
 	}
 

@@ -13,10 +13,10 @@ import {
 	slotPlanSchema,
 	type SlotPlan,
 } from "../../../domain/correspondence/slots"
-import { toCalendarDate } from "../../../domain/time"
 import { formatCount } from "../../../helpers/formatText"
 import { useCurrentClass } from "../../../hooks/useCurrentClass"
 import { useNow } from "../../../hooks/useNow"
+import { useToday } from "../../../hooks/useToday"
 import {
 	Banner,
 	BottomSheet,
@@ -91,6 +91,7 @@ export function SlotGeneratorSheet({
 	onClose,
 }: SlotGeneratorSheetProps): ReactNode {
 	const { timeZone } = useCurrentClass()
+	const today = useToday()
 	const nowMs = useNow()
 	const form = useForm<SlotPlan>({ resolver: zodResolver(slotPlanSchema), defaultValues: DEFAULT_SLOT_PLAN })
 	const { control } = form
@@ -133,11 +134,7 @@ export function SlotGeneratorSheet({
 				name="dates"
 				render={({ field, fieldState }) => (
 					<Field error={fieldState.error?.message}>
-						<DayPicker
-							today={toCalendarDate(nowMs, timeZone)}
-							selectedDates={field.value}
-							onChange={field.onChange}
-						/>
+						<DayPicker today={today} selectedDates={field.value} onChange={field.onChange} />
 					</Field>
 				)}
 			/>

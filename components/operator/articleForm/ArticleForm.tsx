@@ -21,8 +21,8 @@ import { createId } from "../../../lib/createId"
 import { saveArticle } from "../../../services/operator/articleOperations"
 import { ArticleView } from "../../education/ArticleView"
 import { RestoredDraftBanner } from "../../RestoredDraftBanner"
+import { SubmitButtons } from "../../SubmitButtons"
 import { Footer, FormBody, layoutStyles, SegmentedControl, type ButtonProps } from "../../ui"
-import { SubmitButtons } from "../SubmitButtons"
 import { ArticleFields } from "./ArticleFields"
 
 const MODES = [

@@ -8,10 +8,10 @@ import { useFormDraft } from "../../../hooks/useFormDraft"
 import { useOperation } from "../../../hooks/useOperation"
 import { saveCampaign } from "../../../services/operator/campaignOperations"
 import { RestoredDraftBanner } from "../../RestoredDraftBanner"
+import { SubmitButtons } from "../../SubmitButtons"
 import { Button, Card, FormBody, FormTextField, type ButtonProps } from "../../ui"
 import { CATEGORY_OPTIONS } from "../categoryOptions"
 import { ChipField } from "../ChipField"
-import { SubmitButtons } from "../SubmitButtons"
 import { BookingFields } from "./BookingFields"
 import {
 	buildCampaignFormValues,

@@ -1,5 +1,5 @@
-import { useAppSelector } from "../../hooks/useStore"
-import { selectOutboxItems } from "../../store/outboxSlice"
+import { selectOutboxItems } from "../store/outboxSlice"
+import { useAppSelector } from "./useStore"
 
 /** The number of outbox items that exist only on this device: queued or failed. */
 export function useUnsentCount(): number {

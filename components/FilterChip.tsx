@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react"
-import type { IconName } from "../../helpers/iconName"
-import { BottomSheet, Chip, Row } from "../ui"
+import type { IconName } from "../helpers/iconName"
+import { BottomSheet, Chip, Row } from "./ui"
 
 interface FilterChipProps {
 	title: string

@@ -1,22 +1,29 @@
 import { useState, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
-import { useIsOnline } from "../../hooks/useStore"
-import { Button, OnlineButton, Row, type ButtonProps } from "../ui"
+import { useIsOnline } from "../hooks/useStore"
+import { Button, OnlineButton, Row, type ButtonProps } from "./ui"
 
 type SubmitAction = Pick<ButtonProps, "label" | "onPress">
 
 interface SubmitButtonsProps {
 	primaryAction: SubmitAction
 	secondaryAction?: SubmitAction
+	/** Completes the sentence "Connect to the internet to …". */
+	offlineAction?: string
 	isPending: boolean
 }
 
 /** A form's footer with up to two ways to save. The pressed one shows the spinner. */
-export function SubmitButtons({ primaryAction, secondaryAction, isPending }: SubmitButtonsProps): ReactNode {
+export function SubmitButtons({
+	primaryAction,
+	secondaryAction,
+	offlineAction = "save",
+	isPending,
+}: SubmitButtonsProps): ReactNode {
 	const isOnline = useIsOnline()
 	const [pressedLabel, setPressedLabel] = useState<string>()
 	if (!secondaryAction || !isOnline)
-		return <OnlineButton {...primaryAction} offlineAction="save" isLoading={isPending} />
+		return <OnlineButton {...primaryAction} offlineAction={offlineAction} isLoading={isPending} />
 
 	function handlePress({ label, onPress }: SubmitAction): void {
 		setPressedLabel(label)

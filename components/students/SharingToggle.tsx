@@ -2,8 +2,8 @@ import type { ReactNode } from "react"
 import { ActivityIndicator, StyleSheet } from "react-native"
 import { theme } from "../../helpers/theme"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { SharingTag } from "../students/SharingTag"
 import { Touchable } from "../ui"
+import { SharingTag } from "./SharingTag"
 
 interface SharingToggleProps {
 	/** Names the item for screen readers: "Share <name>". */
