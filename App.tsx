@@ -2,6 +2,7 @@ import { Nunito_400Regular } from "@expo-google-fonts/nunito/400Regular"
 import { Nunito_700Bold } from "@expo-google-fonts/nunito/700Bold"
 import Ionicons from "@expo/vector-icons/Ionicons"
 import { useFonts } from "expo-font"
+import { preventAutoHideAsync } from "expo-splash-screen"
 import { StatusBar } from "expo-status-bar"
 import { useEffect, useState, type ReactNode } from "react"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
@@ -20,6 +21,9 @@ import { createAppStore } from "./store/createAppStore"
 
 // Imported by subpath: the packages' roots add 5 MB of unused fonts to the bundle.
 const FONTS = { Nunito_400Regular, Nunito_700Bold, ...Ionicons.font }
+
+// RootNavigator hides the splash screen once the first screen is drawn.
+void preventAutoHideAsync()
 
 export function App({ dependencies }: { dependencies: AppDependencies }): ReactNode {
 	const [store] = useState(() => createAppStore(dependencies))

@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from "expo-splash-screen"
 import { Component, type ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { theme } from "../helpers/theme"
@@ -13,6 +14,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
 
 	static getDerivedStateFromError(): ErrorBoundaryState {
 		return { hasError: true }
+	}
+
+	override componentDidCatch(): void {
+		hideSplashScreen()
 	}
 
 	override render(): ReactNode {

@@ -40,9 +40,6 @@ export function ClassTabBar({ state, descriptors, navigation, insets }: BottomTa
 									size={22}
 									color={isActive ? "inverseText" : "secondaryText"}
 								/>
-								<View style={styles.badge}>
-									<CountBadge count={badgeCount} />
-								</View>
 							</View>
 							<Text
 								variant={isActive ? "tag" : "caption"}
@@ -52,6 +49,9 @@ export function ClassTabBar({ state, descriptors, navigation, insets }: BottomTa
 							>
 								{name}
 							</Text>
+							<View style={styles.badge}>
+								<CountBadge count={badgeCount} />
+							</View>
 						</Touchable>
 					)
 				})}
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		borderRadius: theme.radius.pill,
 	},
-	badge: { position: "absolute", top: -4, left: 26, width: 40, alignItems: "flex-start" },
+	badge: { position: "absolute", top: 2, left: "50%", marginLeft: 6, width: 40, alignItems: "flex-start" },
 })

@@ -13,7 +13,7 @@ interface RoleCardProps {
 
 export function RoleCard({ icon, tone, title, description, onPress }: RoleCardProps): ReactNode {
 	return (
-		<Card accessibilityLabel={title} onPress={onPress}>
+		<Card onPress={onPress}>
 			<Row gap="md">
 				<IconBadge icon={icon} tone={tone} size={56} />
 				<Column isFlexible>

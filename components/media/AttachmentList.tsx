@@ -22,7 +22,7 @@ function DocumentButton({ attachment }: { attachment: Attachment }): ReactNode {
 	}
 
 	return (
-		<Touchable aria-label={`Open ${attachment.name}`} disabled={isOpening} onPress={handlePress}>
+		<Touchable accessibilityHint="Opens the file" disabled={isOpening} onPress={handlePress}>
 			<AttachmentRow
 				attachment={attachment}
 				trailing={

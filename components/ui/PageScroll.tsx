@@ -9,6 +9,8 @@ export function PageScroll({ children }: { children: ReactNode }): ReactNode {
 	const paddingBottom = theme.spacing.lg + useBottomInset()
 	return (
 		<ScrollView
+			// Lets the keyboard scroll a page that has no controls.
+			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={[layoutStyles.column, layoutStyles.page, { paddingBottom }]}
 		>

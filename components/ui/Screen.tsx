@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native"
-import type { ReactNode } from "react"
+import { use, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
+import { CurrentClassContext } from "../../hooks/useCurrentClass"
 import { IconButton } from "./IconButton"
 import { layoutStyles } from "./layoutStyles"
 import { OfflineBar } from "./OfflineBar"
@@ -30,6 +31,7 @@ export function Screen({
 	children,
 }: ScreenProps): ReactNode {
 	const navigation = useNavigation()
+	const isClassArchived = use(CurrentClassContext)?.membership.isClassArchived
 	const { top } = useSafeAreaInsets()
 	return (
 		<View style={styles.screen}>
@@ -52,7 +54,7 @@ export function Screen({
 						</Text>
 						{subtitle ? (
 							<Text variant="caption" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-								{subtitle}
+								{isClassArchived ? `Archived · ${subtitle}` : subtitle}
 							</Text>
 						) : null}
 					</Column>

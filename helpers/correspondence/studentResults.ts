@@ -12,12 +12,18 @@ import type { Student } from "../../domain/roster/student"
 import { toWallClock } from "../../domain/time"
 import { formatParentName } from "../formatParentNames"
 
+const REMOVAL_LABELS: Partial<Record<CorrespondenceResponse["kind"], string>> = {
+	withdrawal: "Withdrawn",
+	void: "Answer removed",
+}
+
 export interface StudentResult {
 	student: Student & { label: string }
 	links: ParentLink[]
 	/** The current answer; null when there is none, or it was withdrawn or voided. */
 	response: CorrespondenceResponse | null
-	isWithdrawn: boolean
+	/** Why an earlier answer no longer counts, in the teacher's words. */
+	removalLabel: string | undefined
 }
 
 /** One result for each of `students`, in their order. */
@@ -32,7 +38,7 @@ export function buildStudentResults(
 			student,
 			links: links.filter(({ studentId }) => studentId === student.id),
 			response: response && hasAnswer(response) ? response : null,
-			isWithdrawn: response?.kind === "withdrawal",
+			removalLabel: response && REMOVAL_LABELS[response.kind],
 		}
 	})
 }
@@ -44,8 +50,8 @@ export function findStudentLabels(
 	return results.filter(({ response }) => response && isMatch(response)).map(({ student }) => student.label)
 }
 
-export function formatResultStatus(form: Correspondence, { response, isWithdrawn }: StudentResult): string {
-	if (!response) return isWithdrawn ? "Withdrawn" : "Not submitted"
+export function formatResultStatus(form: Correspondence, { response, removalLabel }: StudentResult): string {
+	if (!response) return removalLabel ?? "Not submitted"
 	if (response.kind === "paper") return "On paper"
 	return form.signatureRequired ? "Signed" : "Submitted"
 }

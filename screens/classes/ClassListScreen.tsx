@@ -8,6 +8,7 @@ import { OperatorEntry } from "../../components/operator/OperatorEntry"
 import {
 	Avatar,
 	Button,
+	Column,
 	EmptyState,
 	GroupTitle,
 	IconBadge,
@@ -124,8 +125,10 @@ export function ClassListScreen(): ReactNode {
 						isCompact
 						onPress={handleAddClass}
 					/>
-					<Touchable aria-label="Settings" onPress={() => navigation.navigate("Settings")}>
-						<Avatar id={userId} name={profile?.displayName || "Me"} photoFileId={profile?.photoFileId} />
+					<Touchable onPress={() => navigation.navigate("Settings")}>
+						<Column role="img" aria-label="Settings">
+							<Avatar id={userId} name={profile?.displayName || "Me"} photoFileId={profile?.photoFileId} />
+						</Column>
 					</Touchable>
 				</>
 			}

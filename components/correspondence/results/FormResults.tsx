@@ -68,7 +68,7 @@ export function FormResults({ correspondenceId }: { correspondenceId: string }):
 					<Row gap="xs">
 						<FormMenuButton
 							form={form.data}
-							canDelete={results.data.every(({ response, isWithdrawn }) => !response && !isWithdrawn)}
+							canDelete={results.data.every(({ response, removalLabel }) => !response && !removalLabel)}
 						/>
 						<ExportButton form={form.data} results={results.data} />
 					</Row>

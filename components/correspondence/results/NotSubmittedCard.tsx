@@ -75,12 +75,12 @@ export function NotSubmittedCard({ form, results }: ResultsProps): ReactNode {
 				</Column>
 				{canEdit && !isFormClosed(form, nowMs) && <RemindButton form={form} results={results} />}
 			</Row>
-			{missingResults.map(({ student, links, isWithdrawn }) => (
+			{missingResults.map(({ student, links, removalLabel }) => (
 				<ListRow
 					key={student.id}
 					leading={<Avatar id={student.id} name={student.name} />}
 					title={student.label}
-					subtitle={`${isWithdrawn ? "Withdrawn · " : ""}${formatParentNames(links)}`}
+					subtitle={[removalLabel, formatParentNames(links)].filter(Boolean).join(" · ")}
 					onPress={() => navigation.navigate("StudentResponse", { ...scope, studentId: student.id })}
 				/>
 			))}

@@ -90,7 +90,7 @@ describe("articles", () => {
 		})
 		const { sharing, deviceFiles } = await renderAppAs(await createParent(), "/education/screen-sheet")
 
-		await pressButton("Open Sheet.pdf")
+		await pressButton("Sheet.pdf")
 
 		await waitUntil(() => expect(sharing.openFile).toHaveBeenCalled())
 		expect(deviceFiles.getContent(sharing.openFile.mock.calls[0][0].uri).toString()).toBe("I predict")

@@ -60,7 +60,7 @@ it("gives a parent the attached document after its failed upload is retried", as
 
 	const { sharing, deviceFiles } = await renderAppAs(parent, `/classes/${classId}/notices`)
 	await pressButton(/Museum trip/)
-	await pressButton("Open Plan.pdf")
+	await pressButton("Plan.pdf")
 
 	await waitUntil(() => expect(sharing.openFile).toHaveBeenCalled())
 	expect(deviceFiles.getContent(sharing.openFile.mock.calls[0][0].uri).toString()).toBe("9:00 bus")
