@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from "react"
 import type { FieldValues, UseFormReturn } from "react-hook-form"
 import type { z } from "zod"
+import { getUserKey, readStoredValue, writeStoredValue } from "../adapters/storedValues"
 import { logError } from "../helpers/logError"
 import { showFailureToast } from "../lib/toast"
-import { getUserKey, readStoredValue, writeStoredValue } from "../store/storedValues"
 import { useSession } from "./useSession"
 
 export interface FormDraft {

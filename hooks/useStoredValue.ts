@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useMemo } from "react"
 import type { z } from "zod"
+import { getUserKey } from "../adapters/storedValues"
 import { logError } from "../helpers/logError"
 import { showFailureToast } from "../lib/toast"
 import { loadDeviceValue, saveDeviceValue, selectDeviceValue } from "../store/deviceValuesSlice"
-import { getUserKey } from "../store/storedValues"
 import { useSession } from "./useSession"
 import { useAppDispatch, useAppSelector } from "./useStore"
 

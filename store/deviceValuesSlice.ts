@@ -1,8 +1,8 @@
 import { createEntityAdapter, createSlice } from "@reduxjs/toolkit"
 import { z } from "zod"
+import { readStoredValue, writeStoredValue } from "../adapters/storedValues"
 import type { AppThunk } from "./createAppStore"
 import { setSession } from "./sessionSlice"
-import { readStoredValue, writeStoredValue } from "./storedValues"
 
 const adapter = createEntityAdapter<{ id: string; value: unknown }>()
 

@@ -1,7 +1,7 @@
 import type { z } from "zod"
 import type { KeyValueStorage } from "../adapters/keyValueStorage"
+import { findStoredKeys, readStoredValue } from "../adapters/storedValues"
 import { logError } from "../helpers/logError"
-import { findStoredKeys, readStoredValue } from "./storedValues"
 
 export const CACHE_KEY_PREFIX = "cache/"
 

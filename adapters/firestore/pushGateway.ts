@@ -20,8 +20,7 @@ import { logError } from "../../helpers/logError"
 import type { FirebaseClients } from "../../lib/firebase"
 import type { KeyValueStorage } from "../keyValueStorage"
 import type { MessageHandler, PushGateway } from "../pushGateway"
-// eslint-disable-next-line no-restricted-imports
-import { getUserKey, readStoredValue, writeStoredValue } from "../../store/storedValues"
+import { getUserKey, readStoredValue, writeStoredValue } from "../storedValues"
 
 /** After a long absence, only this many of the newest requests are delivered. */
 const MAX_BACKLOG_COUNT = 20

@@ -1,8 +1,9 @@
-import { sortBy, uniqBy } from "es-toolkit"
+import { sortBy } from "es-toolkit"
 import { z } from "zod"
 import {
 	buildRequiredTextSchema,
 	buildTextSchema,
+	hasUniqueIds,
 	idSchema,
 	instantSchema,
 	MAX_TEXT_LENGTH,
@@ -33,7 +34,7 @@ function buildListSchema<Item extends { id: string }>(
 	return z
 		.array(itemSchema)
 		.max(maxCount, `Add up to ${maxCount} ${pluralNoun}`)
-		.refine((items) => uniqBy(items, (item) => item.id).length === items.length, "IDs must be unique")
+		.refine(hasUniqueIds, "IDs must be unique")
 }
 
 const capacitySchema = z.int().min(0).max(MAX_CAPACITY, `Offer up to ${MAX_CAPACITY} seats`)

@@ -45,7 +45,7 @@ function getChoiceKey(form: Correspondence, content: ResponseContent): string {
 	return `${[...optionFlags, ...courseFlags].map(Number).join("")}/${content.slotId ?? ""}`
 }
 
-export function haveParentsAnsweredDifferently({ parentChoices }: CorrespondenceResponse): boolean {
+export function hasConflictingAnswers({ parentChoices }: CorrespondenceResponse): boolean {
 	return uniqBy(parentChoices, (choices) => choices.choiceKey).length > 1
 }
 

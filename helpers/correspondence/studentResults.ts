@@ -6,7 +6,7 @@ import {
 	type CorrespondenceResponse,
 } from "../../domain/correspondence/response"
 import { listAnswerLines } from "../../domain/correspondence/results"
-import { haveParentsAnsweredDifferently } from "../../domain/correspondence/revisions"
+import { hasConflictingAnswers } from "../../domain/correspondence/revisions"
 import type { ParentLink } from "../../domain/roster/parentLink"
 import type { Student } from "../../domain/roster/student"
 import { toWallClock } from "../../domain/time"
@@ -68,7 +68,7 @@ export function formatRespondent({ response, links }: StudentResult): string {
 export function listResultWarnings({ response }: StudentResult): string[] {
 	if (!response) return []
 	return [
-		...(haveParentsAnsweredDifferently(response) ? ["Parents answered differently"] : []),
+		...(hasConflictingAnswers(response) ? ["Parents answered differently"] : []),
 		...(response.isConfirmed ? [] : ["Parent not confirmed"]),
 	]
 }

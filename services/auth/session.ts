@@ -7,6 +7,12 @@ import {
 	type Auth,
 } from "firebase/auth"
 import type { AppDependencies } from "../../adapters/dependencies"
+import {
+	getUserKey,
+	readStoredValue,
+	removeStoredValues,
+	writeStoredValue,
+} from "../../adapters/storedValues"
 import { createUserProfileSchema } from "../../domain/account/profile"
 import type { SignInCredential } from "../../domain/auth/identity"
 import { sessionSchema, type AuthProvider, type Session } from "../../domain/auth/user"
@@ -16,7 +22,6 @@ import { applyRequestTimeout } from "../../helpers/timeout"
 import { api } from "../../store/api"
 import type { AppThunk } from "../../store/createAppStore"
 import { selectSession, setSession } from "../../store/sessionSlice"
-import { getUserKey, readStoredValue, removeStoredValues, writeStoredValue } from "../../store/storedValues"
 import { defineRequest } from "../callables"
 
 export const SESSION_KEY = "session"

@@ -1,6 +1,6 @@
 import { getDoc } from "firebase/firestore"
 import type { AppDependencies } from "../../adapters/dependencies"
-import { readStoredValue } from "../../store/storedValues"
+import { readStoredValue } from "../../adapters/storedValues"
 import { sessionSchema, userSchema } from "../../domain/auth/user"
 import { parseDocument } from "../../domain/documents"
 import type { NotificationRequest } from "../../domain/notifications/notificationRequest"

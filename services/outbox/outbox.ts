@@ -1,4 +1,5 @@
 import { invariant } from "es-toolkit"
+import { writeStoredValue } from "../../adapters/storedValues"
 import { AppError, isTransientFailure, toFailure, type Failure } from "../../domain/failures"
 import type { OutboxItem } from "../../domain/outbox/outboxItem"
 import type { ClassScope } from "../../domain/schemas"
@@ -13,7 +14,6 @@ import {
 	updateOutboxItem,
 } from "../../store/outboxSlice"
 import { selectSession } from "../../store/sessionSlice"
-import { writeStoredValue } from "../../store/storedValues"
 import type { ServiceContext } from "../context"
 import type { OutboxWrite } from "./outboxWrite"
 import { getItemKey, readStoredItems } from "./storedItems"

@@ -1,6 +1,6 @@
 import { compact } from "es-toolkit"
+import { findStoredKeys, getUserKey, readStoredValue } from "../../adapters/storedValues"
 import { outboxItemSchema, type OutboxItem } from "../../domain/outbox/outboxItem"
-import { findStoredKeys, getUserKey, readStoredValue } from "../../store/storedValues"
 import type { ServiceContext } from "../context"
 import type { OutboxWrite } from "./outboxWrite"
 

@@ -5,7 +5,7 @@ import { buildCourse } from "../../domain/correspondence/templates"
 import { getClassCollection } from "../../functions/src/admin"
 import { getCorrespondenceRef, getResponseRef } from "../../functions/src/correspondence/references"
 import { handleSubmitResponse } from "../../functions/src/correspondence/submitResponse"
-import { createLinkedParent, createTestClass, readAll, readNotifications } from "./fixtures"
+import { createLinkedParent, createTestClass, readAll } from "./fixtures"
 
 /** Tue, Jan 20, 2099, at 3:00, 3:15 and 3:30 PM in the test class's time zone. */
 export const SLOTS = [0, 15, 30].map((minute, index) => ({
@@ -76,8 +76,4 @@ export async function createFormFixture(overrides = {}) {
 			return slots.filter((slot) => slot.isBooked).map((slot) => slot.id)
 		},
 	}
-}
-
-export async function readNotificationTitles({ parent }) {
-	return (await readNotifications(parent)).map((notification) => notification.title)
 }

@@ -52,3 +52,7 @@ export async function readAll(query) {
 export function readNotifications(account) {
 	return readAll(getUserRef(account.id).collection("notificationRequests").orderBy("createdAt"))
 }
+
+export async function readNotificationTitles(account) {
+	return (await readNotifications(account)).map((notification) => notification.title)
+}

@@ -21,9 +21,9 @@ import {
 } from "../../../functions/src/correspondence/references"
 import {
 	hashSignedContent,
-	serializeCorrespondence,
-	serializeResponse,
-	serializeRevision,
+	toCorrespondenceDocument,
+	toResponseDocument,
+	toRevisionDocument,
 	writeDerivedDocuments,
 } from "../../../functions/src/correspondence/storedDocuments"
 import type { Account } from "../../accounts/demoAccounts"
@@ -117,14 +117,14 @@ export async function seedCorrespondence(
 		const previous = responses.get(revision.studentId) ?? null
 		responses.set(revision.studentId, applyRevision(form, previous, revision, submission.isConfirmed ?? true))
 		form = moveBookings(form, previous, revision)
-		batch.set(getRevisionRef(classId, revision.id), serializeRevision(revision))
+		batch.set(getRevisionRef(classId, revision.id), toRevisionDocument(revision))
 	}
 	for (const response of responses.values()) {
-		batch.set(getResponseRef({ classId, ...response }), serializeResponse(response))
+		batch.set(getResponseRef({ classId, ...response }), toResponseDocument(response))
 		writeDerivedDocuments(batch, classId, response)
 	}
 	await batch
-		.set(getCorrespondenceRef({ classId, correspondenceId: form.id }), serializeCorrespondence(form))
+		.set(getCorrespondenceRef({ classId, correspondenceId: form.id }), toCorrespondenceDocument(form))
 		.commit()
 	return form
 }

@@ -25,7 +25,7 @@ import { copyAttachment } from "../media/fileContent"
 import { deleteDetachedFiles } from "../media/mediaFiles"
 import { notifyUnansweredParents } from "./formNotifications"
 import { getCorrespondenceRef } from "./references"
-import { serializeCorrespondence } from "./storedDocuments"
+import { toCorrespondenceDocument } from "./storedDocuments"
 
 /** Creates or replaces a draft, and publishes it when `isPublishing` is set. */
 export const saveCorrespondence = defineCallable(saveCorrespondenceSchema, async (input, user) => {
@@ -41,7 +41,7 @@ export const saveCorrespondence = defineCallable(saveCorrespondenceSchema, async
 	const formRef = getCorrespondenceRef(input)
 	const previousAttachments = await firestore.runTransaction(async (transaction) => {
 		const previous = parseOptionalDocument(correspondenceSchema, await transaction.get(formRef))
-		if (!previous || previous.status === "draft") transaction.set(formRef, serializeCorrespondence(form))
+		if (!previous || previous.status === "draft") transaction.set(formRef, toCorrespondenceDocument(form))
 		else if (
 			!isPublishing ||
 			!isEqual(normalizeContent(correspondenceContentSchema.parse(previous)), content)
@@ -90,5 +90,5 @@ export const duplicateCorrespondence = defineCallable(duplicateCorrespondenceSch
 			),
 		)
 	}
-	await createIfAbsent(getCorrespondenceRef(copyScope), serializeCorrespondence(copy))
+	await createIfAbsent(getCorrespondenceRef(copyScope), toCorrespondenceDocument(copy))
 })

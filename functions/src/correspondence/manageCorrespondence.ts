@@ -21,7 +21,7 @@ import { notifyUnansweredParents } from "./formNotifications"
 import { runFormUpdate } from "./formUpdates"
 import { CLOSED_FORM_FIELDS } from "./lifecycle"
 import { getCorrespondenceRef, getSubmissionSummaryRef } from "./references"
-import { serializeCorrespondence } from "./storedDocuments"
+import { toCorrespondenceDocument } from "./storedDocuments"
 
 function countBookableUnits({ slots, courses }: Correspondence): number {
 	return slots.length + sumBy(courses, (course) => course.capacity)
@@ -43,7 +43,7 @@ export const amendCorrespondence = defineCallable(amendCorrespondenceSchema, asy
 		const nowMs = Date.now()
 		if (!input.isReopening) assertFormNotClosed(previous, nowMs)
 		const form = applyAmendment(previous, input.amendment, nowMs)
-		await snapshot.ref.update(serializeCorrespondence(form), { lastUpdateTime: snapshot.updateTime })
+		await snapshot.ref.update(toCorrespondenceDocument(form), { lastUpdateTime: snapshot.updateTime })
 
 		if (!input.isReopening && getAmendmentKey(form) === getAmendmentKey(previous)) return
 		await notifyUnansweredParents(input.classId, form, {

@@ -5,7 +5,6 @@ import {
 	type DocumentSnapshot,
 	type WriteBatch,
 } from "firebase-admin/firestore"
-import type { z } from "zod"
 import { correspondenceSchema, type Correspondence } from "../../../domain/correspondence/correspondence"
 import {
 	correspondenceResponseSchema,
@@ -14,15 +13,14 @@ import {
 	type ResponseScope,
 } from "../../../domain/correspondence/response"
 import { applyRevision, moveBookings } from "../../../domain/correspondence/revisions"
-import { parseDocument } from "../../../domain/documents"
 import { AppError } from "../../../domain/failures"
 import { firestore } from "../admin"
-import { hasGrpcStatus } from "../documents"
+import { hasGrpcStatus, parseOptionalDocument } from "../documents"
 import { getCorrespondenceRef, getResponseRef, getRevisionRef } from "./references"
 import {
-	serializeCorrespondence,
-	serializeResponse,
-	serializeRevision,
+	toCorrespondenceDocument,
+	toResponseDocument,
+	toRevisionDocument,
 	writeDerivedDocuments,
 } from "./storedDocuments"
 
@@ -38,13 +36,6 @@ export interface ResponseState {
 	responseSnapshot: DocumentSnapshot
 	/** The snapshots of `otherRefs`, in their order. */
 	otherSnapshots: DocumentSnapshot[]
-}
-
-export function parseOptionalDocument<Data>(
-	schema: z.ZodType<Data>,
-	snapshot?: DocumentSnapshot,
-): Data | null {
-	return snapshot?.exists ? parseDocument(schema, snapshot) : null
 }
 
 /** Reads the form, the response and `otherRefs` at one point in time, in one round trip. */
@@ -78,18 +69,18 @@ export function buildRevisionBatch(
 	const createdAt = Math.max(newRevision.createdAt, (state.response?.submittedAt ?? 0) + 1)
 	const revision = { ...newRevision, createdAt }
 	const response = applyRevision(form, state.response, revision, isConfirmed)
-	const bookings = pick(serializeCorrespondence(moveBookings(form, state.response, revision)), [
+	const bookings = pick(toCorrespondenceDocument(moveBookings(form, state.response, revision)), [
 		"slots",
 		"courses",
 	])
 	const batch = firestore.batch()
 	batch.update(formSnapshot.ref, bookings, { lastUpdateTime: formSnapshot.updateTime })
-	batch.create(getRevisionRef(classId, revision.id), serializeRevision(revision))
+	batch.create(getRevisionRef(classId, revision.id), toRevisionDocument(revision))
 	if (responseSnapshot.exists)
-		batch.update(responseSnapshot.ref, serializeResponse(response), {
+		batch.update(responseSnapshot.ref, toResponseDocument(response), {
 			lastUpdateTime: responseSnapshot.updateTime,
 		})
-	else batch.create(responseSnapshot.ref, serializeResponse(response))
+	else batch.create(responseSnapshot.ref, toResponseDocument(response))
 	writeDerivedDocuments(batch, classId, response)
 	return batch
 }

@@ -11,14 +11,12 @@ import { userSchema } from "../../../domain/auth/user"
 import { AppError } from "../../../domain/failures"
 import { getParentLinkId, parentLinkSchema } from "../../../domain/roster/parentLink"
 import { studentSchema, type Student } from "../../../domain/roster/student"
-import { getClassCollection, getMembershipRef, getUserRef } from "../admin"
+import { getMembershipRef, getUserRef } from "../admin"
+import { parseOptionalDocument } from "../documents"
+import { getLinkRef } from "../roster/parentLinks"
+import { getStudentRef } from "../roster/students"
 import { getRevisionRef } from "./references"
-import {
-	buildRevisionBatch,
-	parseOptionalDocument,
-	readResponseState,
-	type ResponseState,
-} from "./responseCommit"
+import { buildRevisionBatch, readResponseState, type ResponseState } from "./responseCommit"
 
 type RevisionContent = Omit<
 	ResponseRevision,
@@ -42,8 +40,8 @@ export async function authorizeRevisionRequest(
 	const state = await readResponseState(request, [
 		getUserRef(userId),
 		getMembershipRef(classId, userId),
-		getClassCollection(classId, "parentLinks").doc(getParentLinkId(userId, studentId)),
-		getClassCollection(classId, "students").doc(studentId),
+		getLinkRef(classId, getParentLinkId(userId, studentId)),
+		getStudentRef(classId, studentId),
 		getRevisionRef(classId, revisionId),
 	])
 	const [userSnapshot, membershipSnapshot, linkSnapshot, studentSnapshot, revisionSnapshot] =

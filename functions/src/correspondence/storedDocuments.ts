@@ -12,7 +12,7 @@ import { toNullableDate } from "../../../domain/documents"
 import { getClassCollection } from "../admin"
 import { getSubmissionSummaryRef } from "./references"
 
-export function serializeCorrespondence({ id, ...form }: Correspondence): DocumentData {
+export function toCorrespondenceDocument({ id, ...form }: Correspondence): DocumentData {
 	return {
 		...form,
 		slots: form.slots.map((slot) => ({ ...slot, startAt: new Date(slot.startAt) })),
@@ -22,7 +22,7 @@ export function serializeCorrespondence({ id, ...form }: Correspondence): Docume
 	}
 }
 
-export function serializeResponse(response: CorrespondenceResponse): DocumentData {
+export function toResponseDocument(response: CorrespondenceResponse): DocumentData {
 	return {
 		...response,
 		slotRemindAt: toNullableDate(response.slotRemindAt),
@@ -30,7 +30,7 @@ export function serializeResponse(response: CorrespondenceResponse): DocumentDat
 	}
 }
 
-export function serializeRevision({ id, ...revision }: ResponseRevision): DocumentData {
+export function toRevisionDocument({ id, ...revision }: ResponseRevision): DocumentData {
 	return { ...revision, createdAt: new Date(revision.createdAt) }
 }
 

@@ -13,7 +13,7 @@ import type { StudentScope } from "../../../domain/schemas"
 import { firestore, getClassCollection } from "../admin"
 import { getSubmissionSummaryRef } from "../correspondence/references"
 import { readResponseState, retryOnConflict } from "../correspondence/responseCommit"
-import { serializeCorrespondence } from "../correspondence/storedDocuments"
+import { toCorrespondenceDocument } from "../correspondence/storedDocuments"
 import { deleteMatchingDocuments } from "../documents"
 import { deleteItemFiles } from "../media/mediaFiles"
 import { refreshObservationSummaries } from "../observations/observationSummaries"
@@ -86,7 +86,7 @@ async function deleteResponses({ classId, studentId }: StudentScope): Promise<vo
 		const scope = { classId, correspondenceId, studentId }
 		await retryOnConflict(async () => {
 			const { form, formSnapshot, response, responseSnapshot } = await readResponseState(scope)
-			const releasedForm = serializeCorrespondence(moveBookings(form, response, EMPTY_SUBMISSION))
+			const releasedForm = toCorrespondenceDocument(moveBookings(form, response, EMPTY_SUBMISSION))
 			await firestore
 				.batch()
 				.update(formSnapshot.ref, releasedForm, { lastUpdateTime: formSnapshot.updateTime })

@@ -3,7 +3,7 @@ import fc from "fast-check"
 import { EMPTY_SUBMISSION } from "../../../domain/correspondence/response"
 import {
 	applyRevision,
-	haveParentsAnsweredDifferently,
+	hasConflictingAnswers,
 	moveBookings,
 	serializeSignedContent,
 } from "../../../domain/correspondence/revisions"
@@ -150,14 +150,14 @@ it.each([
 			["father", "Yes", ["Fruit", "Rice"], "B"],
 		],
 	],
-])("haveParentsAnsweredDifferently is %s when %s", (expected, _title, submissions) => {
+])("hasConflictingAnswers is %s when %s", (expected, _title, submissions) => {
 	const response = submissions.reduce(
 		(previous, [authorId, ...values]) =>
 			applyRevision(SURVEY, previous, { ...buildAnswers(...values), kind: "submission", authorId }, true),
 		null,
 	)
 
-	expect(haveParentsAnsweredDifferently(response)).toBe(expected)
+	expect(hasConflictingAnswers(response)).toBe(expected)
 })
 
 it("keeps taken equal to the seats held and within capacity after any sequence of applications", () => {

@@ -5,13 +5,8 @@ import { buildTextQuestion } from "../../../domain/correspondence/templates"
 import { DAY_MS } from "../../../domain/time"
 import { getCorrespondenceRef } from "../../../functions/src/correspondence/references"
 import { mediaFiles } from "../../../functions/src/media/mediaFiles"
-import {
-	AFTERSCHOOL,
-	CONSULTATION,
-	createFormFixture,
-	readNotificationTitles,
-	SLOTS,
-} from "../../support/correspondenceFixtures"
+import { AFTERSCHOOL, CONSULTATION, createFormFixture, SLOTS } from "../../support/correspondenceFixtures"
+import { readNotificationTitles } from "../../support/fixtures"
 import { expectFailure, invokeCallable } from "../../support/invokeCallable"
 
 function saveForm({ teacher, scope, form }, changes, isPublishing = true) {
@@ -75,7 +70,7 @@ describe("saveCorrespondence", () => {
 		await saveForm(fixture, { questions: [buildTextQuestion("q", "")] }, false)
 
 		expect(await fixture.readForm()).toMatchObject({ status: "draft", questions: [{ prompt: "" }] })
-		expect(await readNotificationTitles(fixture.family)).toEqual([])
+		expect(await readNotificationTitles(fixture.family.parent)).toEqual([])
 	})
 
 	it("publishes and notifies once when the request is sent twice", async () => {
@@ -85,7 +80,7 @@ describe("saveCorrespondence", () => {
 		await saveForm(fixture, {})
 
 		expect((await fixture.readForm()).remindAt.toMillis()).toBe(fixture.form.dueAt - DAY_MS)
-		expect(await readNotificationTitles(fixture.family)).toEqual(["New form · Class 3-2"])
+		expect(await readNotificationTitles(fixture.family.parent)).toEqual(["New form · Class 3-2"])
 	})
 
 	it("keeps the bookings when a publication is replayed", async () => {
@@ -135,7 +130,7 @@ describe("amendCorrespondence", () => {
 
 		await amendForm(fixture, { addedSlots: [SLOTS[1]] })
 
-		expect(await readNotificationTitles(fixture.family)).toEqual(["Form updated · Class 3-2"])
+		expect(await readNotificationTitles(fixture.family.parent)).toEqual(["Form updated · Class 3-2"])
 	})
 
 	it("rejects a slot that overlaps a published one", async () => {

@@ -7,12 +7,8 @@ import {
 	sendDueDateReminders,
 } from "../../../functions/src/correspondence/jobs"
 import { getResponseRef } from "../../../functions/src/correspondence/references"
-import {
-	CONSULTATION,
-	createFormFixture,
-	readNotificationTitles,
-	SLOTS,
-} from "../../support/correspondenceFixtures"
+import { CONSULTATION, createFormFixture, SLOTS } from "../../support/correspondenceFixtures"
+import { readNotificationTitles } from "../../support/fixtures"
 import { invokeCallable } from "../../support/invokeCallable"
 
 /** Runs `runJob` twice at once and then once more. */
@@ -33,8 +29,8 @@ describe("remindUnansweredParents", () => {
 		await remindParents(fixture)
 		await remindParents(fixture)
 
-		expect(await readNotificationTitles(fixture.family)).toEqual([])
-		expect(await readNotificationTitles(fixture.otherFamily)).toEqual(["Please answer · Class 3-2"])
+		expect(await readNotificationTitles(fixture.family.parent)).toEqual([])
+		expect(await readNotificationTitles(fixture.otherFamily.parent)).toEqual(["Please answer · Class 3-2"])
 	})
 
 	it("still notifies a parent whose child was answered for by an unconfirmed account", async () => {
@@ -44,8 +40,8 @@ describe("remindUnansweredParents", () => {
 
 		await remindParents(fixture)
 
-		expect(await readNotificationTitles(father)).toEqual([])
-		expect(await readNotificationTitles(fixture.family)).toEqual(["Please answer · Class 3-2"])
+		expect(await readNotificationTitles(father.parent)).toEqual([])
+		expect(await readNotificationTitles(fixture.family.parent)).toEqual(["Please answer · Class 3-2"])
 	})
 })
 
@@ -56,8 +52,8 @@ describe("sendDueDateReminders", () => {
 
 		await repeatJob(sendDueDateReminders)
 
-		expect(await readNotificationTitles(family)).toEqual([])
-		expect(await readNotificationTitles(otherFamily)).toEqual(["Due soon · Class 3-2"])
+		expect(await readNotificationTitles(family.parent)).toEqual([])
+		expect(await readNotificationTitles(otherFamily.parent)).toEqual(["Due soon · Class 3-2"])
 	})
 
 	it("sends nothing before remindAt", async () => {
@@ -65,7 +61,7 @@ describe("sendDueDateReminders", () => {
 
 		await sendDueDateReminders(Date.now())
 
-		expect(await readNotificationTitles(family)).toEqual([])
+		expect(await readNotificationTitles(family.parent)).toEqual([])
 	})
 })
 
@@ -94,8 +90,8 @@ describe("sendConsultationReminders", () => {
 
 		await repeatJob(sendConsultationReminders)
 
-		expect(await readNotificationTitles(family)).toEqual(["Consultation on Tue, Jan 20, 3:00 PM"])
-		expect(await readNotificationTitles(father)).toEqual([])
+		expect(await readNotificationTitles(family.parent)).toEqual(["Consultation on Tue, Jan 20, 3:00 PM"])
+		expect(await readNotificationTitles(father.parent)).toEqual([])
 	})
 
 	it("sends nothing to a signer who is no longer linked", async () => {
@@ -106,7 +102,7 @@ describe("sendConsultationReminders", () => {
 
 		await sendConsultationReminders(Date.now())
 
-		expect(await readNotificationTitles(family)).toEqual([])
+		expect(await readNotificationTitles(family.parent)).toEqual([])
 	})
 })
 

@@ -1,9 +1,9 @@
-import { createHash } from "node:crypto"
+import { hash } from "node:crypto"
 import { seedParentLink } from "../../../dev/seed/builders/classes"
 import { HOUR_MS } from "../../../domain/time"
 import { getClassCollection, getUserRef } from "../../../functions/src/admin"
-import { AFTERSCHOOL, createFormFixture, readNotificationTitles } from "../../support/correspondenceFixtures"
-import { createTeacher, markClassArchived } from "../../support/fixtures"
+import { AFTERSCHOOL, createFormFixture } from "../../support/correspondenceFixtures"
+import { createTeacher, markClassArchived, readNotificationTitles } from "../../support/fixtures"
 import { expectFailure, invokeCallable } from "../../support/invokeCallable"
 
 const YES = { values: ["Yes"] }
@@ -27,7 +27,7 @@ it("stores a revision with the signer, relation, strokes and the SHA-256 of the 
 			authorName: "Sora Kim",
 			relation: "mother",
 			signature: SIGNATURE,
-			contentHash: createHash("sha256").update(signedContent).digest("hex"),
+			contentHash: hash("sha256", signedContent),
 		},
 	])
 })
@@ -145,8 +145,8 @@ describe("two parents", () => {
 			parentId: father.parent.id,
 			answers: [{ value: "No" }],
 		})
-		expect(await readNotificationTitles(family)).toEqual(["Your answer for Minjun was replaced"])
-		expect(await readNotificationTitles(father)).toEqual([])
+		expect(await readNotificationTitles(family.parent)).toEqual(["Your answer for Minjun was replaced"])
+		expect(await readNotificationTitles(father.parent)).toEqual([])
 	})
 
 	it("rejects an unconfirmed parent's replacement of another parent's answer", async () => {

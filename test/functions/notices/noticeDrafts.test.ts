@@ -4,9 +4,15 @@ import { DAY_MS, MINUTE_MS } from "../../../domain/time"
 import { getClassCollection } from "../../../functions/src/admin"
 import { readFileContent } from "../../../functions/src/media/fileContent"
 import { publishDueNotices } from "../../../functions/src/notices/publishNoticeDraft"
-import { createTeacher, createTestClass, markClassArchived, readAll } from "../../support/fixtures"
+import {
+	createTeacher,
+	createTestClass,
+	markClassArchived,
+	readAll,
+	readNotificationTitles,
+} from "../../support/fixtures"
 import { waitUntil } from "../../support/waitUntil"
-import { readClassFiles, readNotificationTitles, seedNoticeFile } from "./noticeFixtures"
+import { readClassFiles, seedNoticeFile } from "./noticeFixtures"
 
 function seedDueDraft(classId, fields = {}) {
 	return seedNoticeDraft(classId, {

@@ -1,7 +1,7 @@
 import { seedAttachment } from "../../../dev/seed/builders/media"
 import { getNoticeMediaItem } from "../../../domain/notices/notice"
 import { mediaFiles } from "../../../functions/src/media/mediaFiles"
-import { readAll, readNotifications } from "../../support/fixtures"
+import { readAll } from "../../support/fixtures"
 
 export function seedNoticeFile(classId, noticeId, name) {
 	const file = { kind: "document", name, mime: "application/pdf", content: Buffer.from(`content of ${name}`) }
@@ -10,8 +10,4 @@ export function seedNoticeFile(classId, noticeId, name) {
 
 export function readClassFiles(classId) {
 	return readAll(mediaFiles.where("classId", "==", classId))
-}
-
-export async function readNotificationTitles(account) {
-	return (await readNotifications(account)).map((notification) => notification.title)
 }

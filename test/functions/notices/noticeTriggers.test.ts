@@ -9,9 +9,10 @@ import {
 	createTestClass,
 	readAll,
 	readNotifications,
+	readNotificationTitles,
 } from "../../support/fixtures"
 import { expectFailure, invokeCallable } from "../../support/invokeCallable"
-import { readClassFiles, readNotificationTitles, seedNoticeFile } from "./noticeFixtures"
+import { readClassFiles, seedNoticeFile } from "./noticeFixtures"
 
 /** Applies `write` and awaits the handler in this process. The emulator delivers the same event again. */
 async function runNoticeTrigger(classId, noticeId, write) {

@@ -1,9 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native"
+import { getUserKey } from "../../../adapters/storedValues"
 import { seedClass } from "../../../dev/seed/builders/classes"
 import { seedNotice, seedNoticeDraft } from "../../../dev/seed/builders/notices"
 import { AppError } from "../../../domain/failures"
 import { getClassCollection } from "../../../functions/src/admin"
-import { getUserKey } from "../../../store/storedValues"
 import { createTestClass, readAll } from "../../support/fixtures"
 import {
 	fillField,

@@ -1,6 +1,6 @@
 import { attempt } from "es-toolkit"
 import type { z } from "zod"
-import type { KeyValueStorage } from "../adapters/keyValueStorage"
+import type { KeyValueStorage } from "./keyValueStorage"
 import { AppError } from "../domain/failures"
 
 /** Resolves with undefined when the entry is absent, is not JSON or does not match `schema`. */
