@@ -1,23 +1,36 @@
 import { uniq } from "es-toolkit"
 import { formatClassName, schoolClassSchema } from "../../../domain/classes/schoolClass"
 import type { Correspondence, CorrespondenceScope } from "../../../domain/correspondence/correspondence"
-import { correspondenceResponseSchema } from "../../../domain/correspondence/response"
+import { correspondenceResponseSchema, type ResponseScope } from "../../../domain/correspondence/response"
 import { findUnansweredLinks } from "../../../domain/correspondence/submissionStatus"
 import { parseDocuments } from "../../../domain/documents"
-import { parentLinkSchema } from "../../../domain/roster/parentLink"
+import { getParentLinkId, parentLinkSchema } from "../../../domain/roster/parentLink"
 import { getClassCollection, getClassRef } from "../admin"
 import { readDocument } from "../documents"
 import { sendNotifications, type NotificationContent } from "../notifications/sendNotifications"
+import { getLinkRef } from "../roster/parentLinks"
+
+type FormNotificationContent = Pick<NotificationContent, "id" | "title" | "body">
 
 /** Sends a notification that opens the form, for one child when `scope` has a `studentId`. */
 export function sendFormNotification(
 	recipientIds: string[],
 	{ classId, correspondenceId, studentId }: CorrespondenceScope & { studentId?: string },
-	content: Pick<NotificationContent, "id" | "title" | "body">,
+	content: FormNotificationContent,
 ): Promise<void> {
 	const formPath = `/classes/${classId}/correspondence/${correspondenceId}`
 	const path = studentId ? `${formPath}?studentId=${studentId}` : formPath
 	return sendNotifications(recipientIds, { ...content, classId, senderId: null, channel: "notices", path })
+}
+
+/** Notifies a response's signer only while linked: a blocked parent's answer to a closed form is retained. */
+export async function notifySigner(
+	parentId: string,
+	scope: ResponseScope,
+	content: FormNotificationContent,
+): Promise<void> {
+	const link = await getLinkRef(scope.classId, getParentLinkId(parentId, scope.studentId)).get()
+	if (link.exists) await sendFormNotification([parentId], scope, content)
 }
 
 interface ParentNotification {

@@ -5,10 +5,9 @@ import { correspondenceSchema, isFormClosed } from "../../../domain/corresponden
 import { correspondenceResponseSchema } from "../../../domain/correspondence/response"
 import { formatSlot } from "../../../domain/correspondence/slots"
 import { parseDocument } from "../../../domain/documents"
-import { getParentLinkId } from "../../../domain/roster/parentLink"
-import { firestore, getClassCollection, getClassRef } from "../admin"
+import { firestore, getClassRef } from "../admin"
 import { readDocument } from "../documents"
-import { notifyUnansweredParents, sendFormNotification } from "./formNotifications"
+import { notifySigner, notifyUnansweredParents } from "./formNotifications"
 import { CLOSED_FORM_FIELDS } from "./lifecycle"
 import { getCorrespondenceRef } from "./references"
 import { isWriteConflict } from "./responseCommit"
@@ -69,14 +68,13 @@ export function sendConsultationReminders(nowMs: number): Promise<void> {
 		)
 		if (parentId === null) return
 		const scope = { classId, correspondenceId, studentId }
-		const [schoolClass, form, link] = await Promise.all([
+		const [schoolClass, form] = await Promise.all([
 			readDocument(schoolClassSchema, getClassRef(classId)),
 			readDocument(correspondenceSchema, getCorrespondenceRef(scope)),
-			getClassCollection(classId, "parentLinks").doc(getParentLinkId(parentId, studentId)).get(),
 		])
 		const slot = form.slots.find(({ id }) => id === slotId)
-		if (!slot || slot.startAt <= nowMs || !link.exists || schoolClass.archived) return
-		await sendFormNotification([parentId], scope, {
+		if (!slot || slot.startAt <= nowMs || schoolClass.archived) return
+		await notifySigner(parentId, scope, {
 			id: `consultation_${revisionId}`,
 			title: `Consultation on ${formatSlot(slot, schoolClass.timeZone)}`,
 			body: form.title,

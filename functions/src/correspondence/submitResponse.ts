@@ -6,7 +6,7 @@ import {
 import { assertSubmittable } from "../../../domain/correspondence/submissionValidation"
 import { AppError } from "../../../domain/failures"
 import { definePublicCallable } from "../callable"
-import { sendFormNotification } from "./formNotifications"
+import { notifySigner } from "./formNotifications"
 import { runFormUpdate } from "./formUpdates"
 import { authorizeRevisionRequest } from "./revisionRequests"
 import { hashSignedContent } from "./storedDocuments"
@@ -33,7 +33,7 @@ export function handleSubmitResponse(input: SubmitResponseInput, userId: string)
 		})
 
 		if (!response?.parentId || response.parentId === userId) return
-		await sendFormNotification([response.parentId], input, {
+		await notifySigner(response.parentId, input, {
 			id: `form-replaced_${input.revisionId}`,
 			title: `Your answer for ${student.name} was replaced`,
 			body: `${form.title}: ${isPaper ? "the teacher recorded a paper answer" : "another parent answered after you"}.`,

@@ -2,6 +2,7 @@ import { seedCorrespondence } from "../../../dev/seed/builders/correspondence"
 import { getParentLinkId } from "../../../domain/roster/parentLink"
 import { DAY_MS } from "../../../domain/time"
 import { getCorrespondenceRef, getResponseRef } from "../../../functions/src/correspondence/references"
+import { createFormFixture, readNotificationTitles } from "../../support/correspondenceFixtures"
 import { createLinkedParent, createTestClass } from "../../support/fixtures"
 import { invokeCallable } from "../../support/invokeCallable"
 
@@ -46,6 +47,18 @@ it.each([
 		expect(await readResponseField(responseScopes[1], "kind")).toBe(expectedKind)
 	},
 )
+
+it("does not notify a blocked parent whose answer to a reopened form is replaced", async () => {
+	const { classId, teacher, scope, family, submit, recordPaper } = await createFormFixture()
+	await submit(family, { values: ["Yes"] })
+	await getCorrespondenceRef(scope).update({ status: "closed" })
+	await invokeCallable(teacher, "blockParent", { classId, parentId: family.parent.id })
+	await getCorrespondenceRef(scope).update({ status: "open" })
+
+	await recordPaper(family, { values: ["No"] })
+
+	expect(await readNotificationTitles(family)).toEqual([])
+})
 
 it("confirms a parent's answer with the link", async () => {
 	const { teacher, responseScopes, classId, parentId, studentId } = await createAnsweredFixture(
