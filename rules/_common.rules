@@ -60,24 +60,54 @@ function isText(value, minLength, maxLength) {
 	return value is string && value.size() >= minLength && value.size() <= maxLength;
 }
 
+// True for what JavaScript's trim() reduces to an empty string.
+function isBlank(value) {
+	return value.matches('[\\s\\v\\pZ\\x{FEFF}]*');
+}
+
+function isIntegerBetween(value, minValue, maxValue) {
+	return value is int && value >= minValue && value <= maxValue;
+}
+
+// A Firestore integer has 64 bits, which is more than a JavaScript number holds.
+function isSortKey(value) {
+	return isIntegerBetween(value, -999999999999999, 999999999999999);
+}
+
+// Firestore reserves the IDs that match __.*__ and fails any request for one.
 function isId(value) {
-	return value.matches('[A-Za-z0-9_-]{1,256}');
+	return value.matches('[A-Za-z0-9-][A-Za-z0-9_-]{0,255}');
+}
+
+// Rules have no loops. Splitting the joined text restores the list only if it held strings without spaces.
+function isIdList(ids, maxCount) {
+	let text = ids.join(' ');
+	return ids.size() <= maxCount
+		&& (text + ' ').matches('([A-Za-z0-9-][A-Za-z0-9_-]{0,255} )+')
+		&& text.split(' ') == ids;
+}
+
+function isInstant(value) {
+	return value.year() >= 1970 && value.year() < 9999;
 }
 
 function isCalendarDate(value) {
-	return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+	let parts = value.split('-');
+	return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-[0-9]{2}')
+		&& timestamp.date(int(parts[0]), int(parts[1]), int(parts[2])).day() == int(parts[2]);
 }
 
 // Reading a missing key fails, so the size check leaves room for no other key.
+// It calls no helper, because a draft with 10 attachments is near the limit of 1,000 evaluated expressions.
 function isAttachment(value) {
 	return value.size() == 7
-		&& isId(value.fileId)
-		&& (value.thumbnailFileId == null || isId(value.thumbnailFileId))
+		&& value.fileId.matches('[A-Za-z0-9-][A-Za-z0-9_-]{0,255}')
+		&& (value.thumbnailFileId == null || value.thumbnailFileId.matches('[A-Za-z0-9-][A-Za-z0-9_-]{0,255}'))
 		&& value.kind.matches('photo|video|audio|document')
 		&& value.name.matches('(?s).{0,255}')
 		&& value.mime.matches('.{0,255}')
-		&& value.sizeBytes is int
-		&& (value.durationSec == null || value.durationSec is number);
+		&& string(math.abs(value.sizeBytes)).matches('[0-9]{1,9}')
+		&& (value.durationSec == null || math.abs(value.durationSec) < 1000000);
 }
 
 // Rules have no loops.

@@ -4,7 +4,7 @@ match /users/{userId} {
 		&& resource.data.deletionRequestedAt == null
 		&& hasOnlyChanged(['displayName', 'photoFileId', 'isSoundEnabled'])
 		&& isText(request.resource.data.displayName, 1, 60)
-		&& request.resource.data.displayName.trim() != ''
+		&& !isBlank(request.resource.data.displayName)
 		&& (request.resource.data.photoFileId == null || isId(request.resource.data.photoFileId))
 		&& request.resource.data.isSoundEnabled is bool;
 

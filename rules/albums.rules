@@ -25,7 +25,7 @@ match /classes/{classId}/photos/{photoId} {
 			&& isId(photo.albumId)
 			&& exists(getClassPath(classId, 'albums', photo.albumId))
 			&& photo.batchId.matches('[A-Za-z0-9-]{1,64}')
-			&& photo.sortKey is int
+			&& isSortKey(photo.sortKey)
 			&& isAttachment(photo.attachment)
 			&& photo.attachment.kind == 'photo'
 			&& photo.uploadedAt == request.time;

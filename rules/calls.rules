@@ -20,6 +20,7 @@ match /classes/{classId}/threads/{threadId}/callLogs/{callId} {
 		allow get: if isThreadParticipant(classId, threadId);
 		allow create, update: if isUser(userId)
 			&& isThreadParticipant(classId, threadId)
+			&& canMemberWrite(classId)
 			&& getCall().status == 'connected'
 			&& isValidSignal(request.resource.data);
 	}
@@ -35,6 +36,7 @@ match /classes/{classId}/threads/{threadId}/callLogs/{callId} {
 
 		allow get: if isThreadParticipant(classId, threadId);
 		allow create: if isThreadParticipant(classId, threadId)
+			&& canMemberWrite(classId)
 			&& getCall().recordings.size() > 0
 			&& isValidTrack(request.resource.data);
 	}

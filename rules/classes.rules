@@ -3,10 +3,6 @@ match /{path=**}/memberships/{userId} {
 }
 
 match /classes/{classId} {
-	function isIntegerBetween(value, minValue, maxValue) {
-		return value is int && value >= minValue && value <= maxValue;
-	}
-
 	function isOfficeTime(value) {
 		return value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
 	}

@@ -53,6 +53,7 @@ match /mediaFiles/{fileId} {
 		let maxSizeMb = file.itemCollection in ['classRecords', 'threads'] ? 300 : 20;
 		return hasExactKeys(file, ['classId', 'itemCollection', 'itemId', 'ownerId', 'name', 'mime', 'sizeBytes', 'isComplete', 'createdAt'])
 			&& isId(fileId)
+			&& (file.classId == null || isId(file.classId))
 			&& isId(file.itemId)
 			&& isText(file.name, 1, 255)
 			&& isText(file.mime, 1, 255)

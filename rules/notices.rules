@@ -35,17 +35,11 @@ match /classes/{classId}/notices/{noticeId} {
 
 // otherClassIds grants nothing: the server checks who teaches each class at publication.
 match /classes/{classId}/noticeDrafts/{noticeId} {
-	// Rules have no loops. Splitting the joined text restores the list only if it held strings without spaces.
-	function isClassIdList(ids) {
-		let text = ids.join(' ');
-		return ids.size() <= 20 && text.matches('[A-Za-z0-9_-]{1,64}( [A-Za-z0-9_-]{1,64})*') && text.split(' ') == ids;
-	}
-
 	function isValidDraft(draft) {
 		return hasExactKeys(draft, ['title', 'body', 'attachments', 'otherClassIds', 'scheduledAt', 'updatedAt'])
 			&& hasValidNoticeContent(draft)
-			&& (draft.otherClassIds == [] || isClassIdList(draft.otherClassIds))
-			&& (draft.scheduledAt == null || draft.scheduledAt is timestamp)
+			&& (draft.otherClassIds == [] || isIdList(draft.otherClassIds, 20))
+			&& (draft.scheduledAt == null || isInstant(draft.scheduledAt))
 			&& draft.updatedAt == request.time;
 	}
 

@@ -4,8 +4,8 @@ match /classes/{classId} {
 			&& isText(item.text, 0, 5000)
 			&& isCalendarDate(item.date)
 			&& item.shared is bool
-			&& (item.shared ? item.sharedAt <= request.time : item.sharedAt == null)
-			&& item.createdAt is timestamp;
+			&& (item.shared ? isInstant(item.sharedAt) && item.sharedAt <= request.time : item.sharedAt == null)
+			&& isInstant(item.createdAt);
 	}
 
 	function isObservationTombstone(item) {
@@ -46,8 +46,7 @@ match /classes/{classId} {
 	match /classRecords/{recordId} {
 		function isValidRecord(record) {
 			return isValidObservation(record, ['studentIds', 'kind', 'attachment'])
-				&& record.studentIds is list && record.studentIds.size() <= 100
-				&& record.studentIds.join('/').matches('[A-Za-z0-9_-]{1,256}(/[A-Za-z0-9_-]{1,256})*')
+				&& isIdList(record.studentIds, 100)
 				&& (record.kind == 'note'
 					? record.attachment == null && record.text != ''
 					: record.kind in ['photo', 'video', 'audio'] && isAttachment(record.attachment) && record.attachment.kind == record.kind);
@@ -78,7 +77,7 @@ match /classes/{classId} {
 	match /noteLists/{listName} {
 		// Rules have no loops, so the entries are checked as the lines of one string.
 		function isValidList(entries) {
-			return entries is list && (listName == 'areas'
+			return (entries == [] || entries.join('\n').split('\n') == entries) && (listName == 'areas'
 				? entries.size() <= 20 && entries.join('\n').matches('.{1,30}(\n.{1,30})*')
 				: listName == 'phrases' && entries.size() <= 50 && entries.join('\n').matches('.{0,200}(\n.{1,200})*'));
 		}

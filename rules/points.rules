@@ -23,11 +23,11 @@ match /classes/{classId} {
 	match /pointPresets/{presetId} {
 		function isValidPreset(preset) {
 			return hasExactKeys(preset, ['reason', 'amount', 'shared', 'icon', 'sortIndex', 'isDeleted'])
-				&& isText(preset.reason.trim(), 1, 60) && preset.reason.size() <= 60
-				&& preset.amount is int && preset.amount != 0 && preset.amount >= -10 && preset.amount <= 10
+				&& isText(preset.reason, 1, 60) && !isBlank(preset.reason)
+				&& isIntegerBetween(preset.amount, -10, 10) && preset.amount != 0
 				&& preset.shared is bool
 				&& preset.icon.matches('star|people|flame|heart|book|bulb|hand-left|leaf|musical-notes|football|time|alert-circle')
-				&& preset.sortIndex is int
+				&& isSortKey(preset.sortIndex)
 				&& preset.isDeleted is bool;
 		}
 
@@ -39,8 +39,7 @@ match /classes/{classId} {
 		function isValidGroup(group) {
 			return hasExactKeys(group, ['name', 'studentIds'])
 				&& isText(group.name, 1, 60)
-				&& group.studentIds is list && group.studentIds.size() <= 100
-				&& group.studentIds.join(',').matches('[A-Za-z0-9_-]+(,[A-Za-z0-9_-]+)*');
+				&& isIdList(group.studentIds, 100);
 		}
 
 		allow read: if isTeacher(classId);

@@ -4,8 +4,7 @@ match /classes/{classId}/termComments/{studentId} {
 			&& comment.studentId == studentId
 			&& comment.shared is bool
 			&& isText(comment.text, comment.shared ? 1 : 0, 5000)
-			&& comment.editedAt is timestamp
-			&& comment.editedAt.year() >= 1970 && comment.editedAt.year() < 9999
+			&& isInstant(comment.editedAt)
 			&& exists(getClassPath(classId, 'students', studentId));
 	}
 

@@ -33,6 +33,14 @@ function createAlbum(overrides = {}) {
 		})
 }
 
+function renameAlbum({ db, classPath, albumId }) {
+	return updateDoc(doc(db, classPath, "albums", albumId), { title: "Zoo" })
+}
+
+function deleteAlbum({ db, classPath }) {
+	return deleteDoc(doc(db, classPath, "albums", randomUUID()))
+}
+
 function createPhoto({ id, ...overrides } = {}) {
 	return ({ db, classPath, albumId, photos: [{ attachment }] }) =>
 		setDoc(doc(db, classPath, "photos", id ?? randomUUID()), {
@@ -67,16 +75,8 @@ defineAccessTable("albums", seedAlbumWithTombstone, [
 	["create an album with a 101-character title", NOBODY, createAlbum({ title: "a".repeat(101) })],
 	["create an album with a malformed date", NOBODY, createAlbum({ date: "19/01/2027" })],
 	["create an album with an unknown key", NOBODY, createAlbum({ photoCount: 3 })],
-	[
-		"rename an album",
-		["teacher"],
-		({ db, classPath, albumId }) => updateDoc(doc(db, classPath, "albums", albumId), { title: "Zoo" }),
-	],
-	[
-		"delete an album",
-		["teacher"],
-		({ db, classPath }) => deleteDoc(doc(db, classPath, "albums", randomUUID())),
-	],
+	["rename an album", ["teacher"], renameAlbum],
+	["delete an album", ["teacher"], deleteAlbum],
 	[
 		"get a summary",
 		MEMBERS,
@@ -108,6 +108,7 @@ defineAccessTable("albums", seedAlbumWithTombstone, [
 	],
 	["add a photo", ["teacher"], createPhoto()],
 	["add a photo to a deleted album", NOBODY, createPhoto({ albumId: "deleted" })],
+	["add a photo with a 16-digit sortKey", NOBODY, createPhoto({ sortKey: Number.MAX_SAFE_INTEGER })],
 	["remove a photo", ["teacher"], removePhoto],
 	["restore a removed photo", NOBODY, createPhoto({ id: "removed" })],
 	["delete a tombstone", NOBODY, ({ db, classPath }) => deleteDoc(doc(db, classPath, "photos", "removed"))],
@@ -120,6 +121,8 @@ async function seedArchivedAlbum({ classId }) {
 
 defineAccessTable("albums in an archived class", seedArchivedAlbum, [
 	["create an album", NOBODY, createAlbum()],
+	["rename an album", NOBODY, renameAlbum],
+	["delete an album", NOBODY, deleteAlbum],
 	["add a photo", NOBODY, createPhoto()],
 	["remove a photo", NOBODY, removePhoto],
 ])

@@ -11,6 +11,7 @@ import {
 } from "firebase/firestore"
 import { randomUUID } from "node:crypto"
 import { seedFinishedCall } from "../../dev/seed/builders/calls"
+import { markClassArchived } from "../support/fixtures"
 import { createConnectedCall } from "../support/threadFixtures"
 import { defineAccessTable, NOBODY } from "./support/accessTable"
 import { PARTICIPANTS, seedActorThread } from "./support/actorThread"
@@ -104,10 +105,26 @@ defineAccessTable("calls, signals and recordings", seedCalls, [
 		NOBODY,
 		({ db, connectedPath, actor }) => createTrack(db, connectedPath, actor.id),
 	],
+	[
+		"get a track",
+		PARTICIPANTS,
+		({ db, recordedPath }) => getDoc(doc(db, recordedPath, "recordingTracks/t1")),
+	],
 	["get a recording's file", PARTICIPANTS, ({ db, fileId }) => getDoc(doc(db, "mediaFiles", fileId))],
 	[
 		"get a recording's audio",
 		PARTICIPANTS,
 		({ db, fileId }) => getDoc(doc(db, "mediaFiles", fileId, "chunks/0")),
 	],
+])
+
+async function seedArchivedCalls(fixture) {
+	const calls = await seedCalls(fixture)
+	await markClassArchived(fixture.classId)
+	return calls
+}
+
+defineAccessTable("calls in an archived class", seedArchivedCalls, [
+	["write a signal", NOBODY, ({ db, connectedPath, actor }) => writeSignal(db, connectedPath, actor.id)],
+	["create a track", NOBODY, ({ db, recordedPath, actor }) => createTrack(db, recordedPath, actor.id)],
 ])

@@ -8,11 +8,14 @@ import {
 	setDoc,
 	updateDoc,
 } from "firebase/firestore"
-import { randomUUID } from "node:crypto"
+import { randomInt, randomUUID } from "node:crypto"
+import { seedClass } from "../../dev/seed/builders/classes"
 import { seedAttachment } from "../../dev/seed/builders/media"
 import { seedNotice } from "../../dev/seed/builders/notices"
 import { mediaFiles } from "../../functions/src/media/mediaFiles"
+import { markClassArchived } from "../support/fixtures"
 import { ACTIVE_USERS, defineAccessTable, MEMBERS, NOBODY } from "./support/accessTable"
+import { PARTICIPANTS, seedActorThread } from "./support/actorThread"
 
 const DOCUMENT = { kind: "document", name: "Plan.pdf", mime: "application/pdf", content: Buffer.from("plan") }
 
@@ -76,6 +79,15 @@ defineAccessTable("mediaFiles", seedFiles, [
 		(request) => createFile(request, { classId: null, itemCollection: "adCampaigns" }),
 	],
 	["create with another owner", NOBODY, (request) => createFile(request, { ownerId: "someone-else" })],
+	[
+		"create with a number as classId",
+		NOBODY,
+		async (request) => {
+			const classId = randomInt(2 ** 47)
+			await seedClass(request.actors.teacher, { id: String(classId) })
+			return createFile(request, { classId })
+		},
+	],
 	["create as complete", NOBODY, (request) => createFile(request, { isComplete: true })],
 	[
 		"create 20 MB for a notice",
@@ -123,4 +135,21 @@ defineAccessTable("chunks", seedFiles, [
 		NOBODY,
 		({ db, completePath }) => setDoc(doc(db, completePath, "chunks/0"), { data: "AAAA" }),
 	],
+])
+
+async function seedThreadItem(fixture) {
+	const { classId, threadId } = (await seedActorThread(fixture)).scope
+	return { item: { classId, itemCollection: "threads", itemId: threadId } }
+}
+
+defineAccessTable("files of a thread", seedThreadItem, [["create", PARTICIPANTS, createFile]])
+
+async function seedArchivedThreadItem(fixture) {
+	await markClassArchived(fixture.classId)
+	return seedThreadItem(fixture)
+}
+
+defineAccessTable("files in an archived class", seedArchivedThreadItem, [
+	["create for a thread", NOBODY, createFile],
+	["create for a notice", NOBODY, (request) => createFile(request, { itemCollection: "notices" })],
 ])

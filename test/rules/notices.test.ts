@@ -62,6 +62,10 @@ function createDraft(overrides) {
 	return (request) => writeDraft(request, randomUUID(), overrides)
 }
 
+function deleteDocument(collectionName) {
+	return ({ db, classPath }) => deleteDoc(doc(db, classPath, collectionName, randomUUID()))
+}
+
 function writeRead({ db, classPath, noticeId }, userId, overrides = {}) {
 	return setDoc(doc(db, classPath, "noticeReads", `${noticeId}_${userId}`), {
 		noticeId,
@@ -115,13 +119,22 @@ defineAccessTable("notices", seedReadNotice, [
 	],
 	["pin", ["teacher"], updateNotice({ isPinned: true })],
 	["update publishedAt", NOBODY, updateNotice({ publishedAt: serverTimestamp() })],
-	["delete", ["teacher"], ({ db, classPath }) => deleteDoc(doc(db, classPath, "notices", randomUUID()))],
+	["delete", ["teacher"], deleteDocument("notices")],
 ])
 
-defineAccessTable("notices in an archived class", ({ classId }) => markClassArchived(classId), [
+async function seedArchivedNotice({ classId }) {
+	await markClassArchived(classId)
+	return { noticeId: await seedNotice(classId) }
+}
+
+defineAccessTable("notices in an archived class", seedArchivedNotice, [
 	["list", MEMBERS, ({ db, classPath }) => getDocs(collection(db, classPath, "notices"))],
 	["create", NOBODY, createNotice()],
+	["pin", NOBODY, updateNotice({ isPinned: true })],
+	["delete", NOBODY, deleteDocument("notices")],
 	["create a draft", NOBODY, createDraft()],
+	["delete a draft", NOBODY, deleteDocument("noticeDrafts")],
+	["write one's own read", NOBODY, (request) => writeRead(request, request.actor.id)],
 ])
 
 async function seedDraftAndNotice({ classId }) {
@@ -148,7 +161,7 @@ defineAccessTable("noticeDrafts", seedDraftAndNotice, [
 	["create with a number as a class ID", NOBODY, createDraft({ otherClassIds: [1] })],
 	["create with a text scheduledAt", NOBODY, createDraft({ scheduledAt: "tomorrow" })],
 	["create under a published notice's ID", NOBODY, (request) => writeDraft(request, request.noticeId)],
-	["delete", ["teacher"], ({ db, classPath }) => deleteDoc(doc(db, classPath, "noticeDrafts", randomUUID()))],
+	["delete", ["teacher"], deleteDocument("noticeDrafts")],
 ])
 
 defineAccessTable("noticeReads", seedReadNotice, [

@@ -108,4 +108,5 @@ defineAccessTable("point presets and student groups", () => ({}), [
 defineAccessTable("points in an archived class", ({ classId }) => markClassArchived(classId), [
 	["write a preset", NOBODY, writeDocument("pointPresets", PRESET)],
 	["write a group", NOBODY, writeDocument("studentGroups", GROUP)],
+	["delete a group", NOBODY, deleteDocument("studentGroups")],
 ])
