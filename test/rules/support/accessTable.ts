@@ -1,4 +1,5 @@
 import { initializeTestEnvironment } from "@firebase/rules-unit-testing"
+import { difference } from "es-toolkit"
 import { setLogLevel } from "firebase/firestore"
 import { EMULATOR_PROJECT_ID } from "../../../dev/emulators/ports"
 import { seedClass, seedStudent } from "../../../dev/seed/builders/classes"
@@ -10,6 +11,7 @@ import {
 	createTeacher,
 	createTestClass,
 } from "../../support/fixtures"
+import { accessTables } from "./tableRegistry"
 
 /** The confirmed parents of `fixture.student`. */
 export const CONFIRMED_PARENTS = ["parent", "otherParent"]
@@ -60,38 +62,76 @@ async function isAllowed(request) {
 	}
 }
 
+/** Seeds a fixture and connects a client for each actor. */
+async function connectActors(seedDocuments) {
+	const environment = await initializeTestEnvironment({ projectId: EMULATOR_PROJECT_ID })
+	const fixture = await createActorFixture()
+	Object.assign(fixture, await seedDocuments(fixture))
+	const databases = new Map(
+		ACTOR_NAMES.map((name) => {
+			const context =
+				name === "signedOut"
+					? environment.unauthenticatedContext()
+					: environment.authenticatedContext(fixture.actors[name].id)
+			return [name, context.firestore()]
+		}),
+	)
+
+	/** Calls `perform` as each of `names` concurrently, and resolves with those who succeed. */
+	async function findAllowedActors(names, perform) {
+		const results = await Promise.all(
+			names.map((name) =>
+				isAllowed(perform({ ...fixture, db: databases.get(name), actor: fixture.actors[name] })),
+			),
+		)
+		return names.filter((_name, index) => results[index])
+	}
+
+	return { environment, findAllowedActors }
+}
+
+/** An update of a missing document fails with "not-found" only after the rules have allowed it. */
+function ignoreNotFound(error) {
+	if (error.code !== "not-found") throw error
+}
+
+function registerTable(title, seedDocuments, rows) {
+	async function seedRows() {
+		const { findAllowedActors } = await connectActors(seedDocuments)
+		return rows.map(([operation, expectedNames, perform]) => ({
+			operation,
+			findUnexpectedActors: () =>
+				findAllowedActors(difference(ACTOR_NAMES, expectedNames), (request) =>
+					perform(request).catch(ignoreNotFound),
+				),
+		}))
+	}
+	accessTables.push({ title, seedRows })
+}
+
 /**
  * Defines one test for each row `[operation, allowed actor names, perform]`. The test calls
  * `perform({ db, actor, ...fixture })` as every actor and asserts that exactly the listed ones succeed.
  * `seedDocuments(fixture)` runs once, with the Admin SDK; what it returns is added to the fixture.
  */
 export function defineAccessTable(title, seedDocuments, rows) {
+	registerTable(title, seedDocuments, rows)
+
 	describe(title, () => {
-		let environment, fixture, databases
+		let connection
 
 		beforeAll(async () => {
-			environment = await initializeTestEnvironment({ projectId: EMULATOR_PROJECT_ID })
-			fixture = await createActorFixture()
-			Object.assign(fixture, await seedDocuments(fixture))
-			databases = new Map(
-				ACTOR_NAMES.map((name) => {
-					const context =
-						name === "signedOut"
-							? environment.unauthenticatedContext()
-							: environment.authenticatedContext(fixture.actors[name].id)
-					return [name, context.firestore()]
-				}),
-			)
+			connection = await connectActors(seedDocuments)
 		})
 
-		afterAll(() => environment.cleanup())
+		afterAll(() => connection.environment.cleanup())
 
 		it.each(rows)("%s is allowed for %j only", async (_operation, expectedNames, perform) => {
-			const allowedNames = []
-			for (const [name, db] of databases) {
-				if (await isAllowed(perform({ ...fixture, db, actor: fixture.actors[name] }))) allowedNames.push(name)
-			}
-			expect(allowedNames.sort()).toEqual([...expectedNames].sort())
+			// The other actors go first, because an allowed write can change what the rules see.
+			const allowedNames = await connection.findAllowedActors(difference(ACTOR_NAMES, expectedNames), perform)
+			for (const name of expectedNames)
+				allowedNames.push(...(await connection.findAllowedActors([name], perform)))
+			expect(allowedNames).toEqual(expectedNames)
 		})
 	})
 }
