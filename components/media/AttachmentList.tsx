@@ -1,7 +1,7 @@
 import { partition } from "es-toolkit"
 import { useState, type ReactNode } from "react"
 import { ActivityIndicator, StyleSheet } from "react-native"
-import type { Attachment } from "../../domain/media/attachment"
+import { getThumbnailId, type Attachment } from "../../domain/media/attachment"
 import { theme } from "../../helpers/theme"
 import { useSession } from "../../hooks/useSession"
 import { showFailureToast } from "../../lib/toast"
@@ -53,7 +53,7 @@ export function AttachmentList({ attachments }: { attachments: Attachment[] }): 
 							onPress={() => setOpenPhotoIndex(index)}
 							style={styles.photoButton}
 						>
-							<MediaImage fileId={photo.thumbnailFileId ?? photo.fileId} label="" style={styles.photo} />
+							<MediaImage fileId={getThumbnailId(photo)} label="" style={styles.photo} />
 						</Touchable>
 					))}
 				</Row>

@@ -1,26 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
-import { partition, sortBy } from "es-toolkit"
 import type { ReactNode } from "react"
 import { useWindowDimensions } from "react-native"
-import { ClassCard } from "../../components/classes/ClassCard"
-import { ToDoList } from "../../components/correspondence/ToDoList"
-import { OperatorEntry } from "../../components/operator/OperatorEntry"
-import {
-	Avatar,
-	Button,
-	Column,
-	EmptyState,
-	GroupTitle,
-	IconBadge,
-	ListCard,
-	ListRow,
-	PageScroll,
-	ResultView,
-	Screen,
-	Touchable,
-	type ButtonProps,
-} from "../../components/ui"
-import type { Membership } from "../../domain/classes/membership"
+import { ClassSections } from "../../components/classes/ClassSections"
+import { Avatar, Button, Column, ResultView, Screen, Touchable } from "../../components/ui"
 import { useSession } from "../../hooks/useSession"
 import { useSubscription } from "../../hooks/useSubscription"
 import { profileSubscription } from "../../services/auth/profile"
@@ -42,70 +24,13 @@ const ROLE_TEXT = {
 	},
 }
 
-function ClassSections({
-	memberships,
-	addAction,
-}: {
-	memberships: Membership[]
-	addAction: ButtonProps
-}): ReactNode {
-	const navigation = useNavigation()
-	const { role } = useSession()
-	const [pastMemberships, activeMemberships] = partition(
-		sortBy(memberships, ["joinedAt"]),
-		(membership) => membership.isClassArchived,
-	)
-	const renderCard = (membership: Membership): ReactNode => (
-		<ClassCard key={membership.classId} membership={membership} />
-	)
-
-	return (
-		<PageScroll>
-			<OperatorEntry />
-			{role === "parent" && <ToDoList memberships={activeMemberships} />}
-			{activeMemberships.length > 0 ? (
-				<GroupTitle title="Classes" />
-			) : (
-				<EmptyState
-					icon="school"
-					title={pastMemberships.length > 0 ? "No current classes" : "No classes yet"}
-					message={ROLE_TEXT[role].emptyMessage}
-					action={addAction}
-				/>
-			)}
-			{activeMemberships.map(renderCard)}
-			{role === "teacher" && (
-				<ListCard>
-					<ListRow
-						title="Take over a class"
-						subtitle="With another teacher's code"
-						leading={<IconBadge icon="swap-horizontal" tone="success" />}
-						onPress={() => navigation.navigate("AcceptTransfer")}
-					/>
-				</ListCard>
-			)}
-			{pastMemberships.length > 0 && <GroupTitle title="Past classes" />}
-			{pastMemberships.reverse().map(renderCard)}
-			<GroupTitle title="Explore" />
-			<ListCard>
-				<ListRow
-					title="Education info"
-					subtitle="Monthly materials and trends"
-					leading={<IconBadge icon="newspaper" tone="violet" />}
-					onPress={() => navigation.navigate("EducationInfo")}
-				/>
-			</ListCard>
-		</PageScroll>
-	)
-}
-
 export function ClassListScreen(): ReactNode {
 	const navigation = useNavigation()
 	const { width, fontScale } = useWindowDimensions()
 	const { userId, role } = useSession()
 	const profile = useSubscription(profileSubscription, {}).data
 	const memberships = useSubscription(membershipsSubscription, {})
-	const { label, shortLabel } = ROLE_TEXT[role]
+	const { label, shortLabel, emptyMessage } = ROLE_TEXT[role]
 
 	function handleAddClass(): void {
 		if (role === "teacher") navigation.navigate("ClassCreate")
@@ -134,7 +59,13 @@ export function ClassListScreen(): ReactNode {
 			}
 		>
 			<ResultView result={memberships}>
-				{(data) => <ClassSections memberships={data} addAction={{ label, onPress: handleAddClass }} />}
+				{(data) => (
+					<ClassSections
+						memberships={data}
+						emptyMessage={emptyMessage}
+						addAction={{ label, onPress: handleAddClass }}
+					/>
+				)}
 			</ResultView>
 		</Screen>
 	)

@@ -1,11 +1,10 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
-import { TeacherScreen } from "../../components/classes/TeacherScreen"
 import { ReasonChart } from "../../components/points/ReasonChart"
 import { RecognitionCard } from "../../components/points/RecognitionCard"
 import { useClassPoints } from "../../components/points/useClassPoints"
 import { WeeklyPointsChart } from "../../components/points/WeeklyPointsChart"
-import { Card, EmptyState, PageScroll, ResultView, Text } from "../../components/ui"
+import { Card, EmptyState, PageScroll, ResultView, Screen, Text } from "../../components/ui"
 import { buildEmptyStudentSummary, mergeSummaries } from "../../domain/points/pointSummary"
 import type { ClassScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
@@ -14,7 +13,7 @@ import { deriveResult, useSubscription } from "../../hooks/useSubscription"
 import { pointSummariesSubscription } from "../../services/points/pointSubscriptions"
 
 export function PointInsightsScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
-	const { classId } = useCurrentClass()
+	const { classId, className } = useCurrentClass()
 	const roster = useStudents()
 	const students = roster.data ?? []
 	const points = useClassPoints()
@@ -27,7 +26,7 @@ export function PointInsightsScreen(_props: StaticScreenProps<ClassScope>): Reac
 	const isLoaded = sources.every((source) => source.data !== undefined)
 
 	return (
-		<TeacherScreen title="Insights">
+		<Screen title="Insights" subtitle={className}>
 			<ResultView result={deriveResult(sources, isLoaded ? classSummary : undefined)}>
 				{(summary) =>
 					summary.weeks.length === 0 ? (
@@ -59,6 +58,6 @@ export function PointInsightsScreen(_props: StaticScreenProps<ClassScope>): Reac
 					)
 				}
 			</ResultView>
-		</TeacherScreen>
+		</Screen>
 	)
 }
