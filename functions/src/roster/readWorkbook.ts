@@ -5,6 +5,10 @@ import { MAX_ROSTER_CELL_COUNT, MAX_UNPACKED_ROSTER_BYTES } from "../../../domai
 
 /** Deflate expands data at most 1,032 times, so one step unpacks no more than about 4 MB. */
 const UNPACK_STEP_BYTES = 4096
+/** Above the encoded size of Excel's longest cell, which has 32,767 characters. */
+const MAX_XML_NODE_BYTES = 256 * 1024
+/** The entries that read-excel-file parses. */
+const XML_PATH_PATTERN = /\.xml(\.rels)?$/
 const CELL_REFERENCE_PATTERN = /\sr=["']([A-Z]+)(\d+)["']/g
 const ALPHABET_LENGTH = 26
 
@@ -15,7 +19,7 @@ function unpackWithinLimit(content: Buffer): string {
 	const archive = new Unzip((entry) => {
 		entry.ondata = (error, chunk) => {
 			if (error) throw error
-			chunks.push(chunk)
+			if (XML_PATH_PATTERN.test(entry.name)) chunks.push(chunk)
 			unpackedBytes += chunk.length
 		}
 		entry.start()
@@ -56,6 +60,12 @@ function assertGridSize(xml: string): void {
 		)
 }
 
+/** read-excel-file takes minutes to fail on a node of many megabytes. */
+function assertNodeSize(xml: string): void {
+	if (xml.split("<").some((node) => node.length > MAX_XML_NODE_BYTES))
+		throw new AppError("roster-workbook-unreadable", `an XML node exceeds ${MAX_XML_NODE_BYTES} bytes`)
+}
+
 /** Dates and booleans are neither names nor numbers. */
 function toCellText(value: unknown): string {
 	return typeof value === "string" || typeof value === "number" ? String(value) : ""
@@ -63,7 +73,9 @@ function toCellText(value: unknown): string {
 
 export async function readWorkbook(content: Buffer): Promise<{ name: string; table: string[][] }[]> {
 	try {
-		assertGridSize(unpackWithinLimit(content))
+		const xml = unpackWithinLimit(content)
+		assertGridSize(xml)
+		assertNodeSize(xml)
 		const sheets = await readXlsxFile(content)
 		return sheets.map(({ sheet, data }) => ({ name: sheet, table: data.map((row) => row.map(toCellText)) }))
 	} catch (error) {

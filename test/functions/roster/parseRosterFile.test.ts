@@ -103,6 +103,11 @@ it.each([
 	],
 	["padded.xlsx", "roster-workbook-too-large", () => buildPaddedWorkbook(20 * MEGABYTE + 1)],
 	[
+		"long-node.xlsx",
+		"roster-workbook-unreadable",
+		() => buildEditedWorkbook((xml) => xml + " ".repeat(MEGABYTE)),
+	],
+	[
 		"sparse.xlsx",
 		"roster-workbook-too-large",
 		() => buildEditedWorkbook((xml) => xml.replace('r="C5"', 'r="XFD1048576"')),
