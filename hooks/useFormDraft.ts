@@ -6,7 +6,7 @@ import { logError } from "../helpers/logError"
 import { showFailureToast } from "../lib/toast"
 import { useSession } from "./useSession"
 
-export interface FormDraft {
+interface FormDraft {
 	/** Whether the form was filled from a saved draft. */
 	isRestored: boolean
 	/** Deletes the draft. The form's current values become the baseline for later edits. */

@@ -9,7 +9,7 @@ export const teacherClaimSchema = z.object({
 	path: z.array(z.string()).min(1),
 	values: z.array(z.union([z.string(), z.number(), z.boolean()])).min(1),
 })
-export type TeacherClaim = z.infer<typeof teacherClaimSchema>
+type TeacherClaim = z.infer<typeof teacherClaimSchema>
 
 /** Whether the claim at `path` equals one of `values` or, as a list, contains one. */
 export function hasTeacherClaim(claims: ProviderClaims, { path, values }: TeacherClaim): boolean {

@@ -16,7 +16,7 @@ export const signInCredentialSchema = z.discriminatedUnion("kind", [
 export type SignInCredential = z.infer<typeof signInCredentialSchema>
 
 /** Claims of a verified Firebase ID token. Only a server-issued custom token sets the optional ones. */
-export interface TokenClaims {
+interface TokenClaims {
 	firebase: { sign_in_provider: string }
 	authProvider?: unknown
 	isTeacher?: unknown

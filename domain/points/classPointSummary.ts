@@ -31,7 +31,7 @@ export const classPointSummarySchema = z.object({
 	/** The latest awards that `totals` includes. */
 	recentAwardIds: z.array(idSchema),
 })
-export type ClassPointSummary = z.infer<typeof classPointSummarySchema>
+type ClassPointSummary = z.infer<typeof classPointSummarySchema>
 
 export const CLASS_POINT_SUMMARY_ID = "current"
 export const EMPTY_CLASS_POINT_SUMMARY: ClassPointSummary = { totals: [], recentAwardIds: [] }

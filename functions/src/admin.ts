@@ -1,3 +1,4 @@
+import { invariant } from "es-toolkit"
 import { initializeApp } from "firebase-admin/app"
 import {
 	initializeFirestore,
@@ -24,4 +25,10 @@ export function getClassCollection(classId: string, name: string): CollectionRef
 
 export function getMembershipRef(classId: string, userId: string): DocumentReference {
 	return getClassCollection(classId, "memberships").doc(userId)
+}
+
+/** The class ID of a document in one of a class's own collections. */
+export function getOwningClassId({ parent, path }: DocumentReference): string {
+	invariant(parent.parent, `document ${path} is not in a class`)
+	return parent.parent.id
 }

@@ -9,7 +9,7 @@ export function assertRole(user: Pick<User, "role">, role: Role): void {
 }
 
 /** The user's membership, also in an archived class. */
-export async function requireMembership(userId: string, classId: string): Promise<Membership> {
+async function requireMembership(userId: string, classId: string): Promise<Membership> {
 	const membership = await findDocument(membershipSchema, getMembershipRef(classId, userId))
 	if (!membership)
 		throw new AppError("permission-denied", `user ${userId} is not a member of class ${classId}`)

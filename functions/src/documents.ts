@@ -1,17 +1,12 @@
-import { chunk } from "es-toolkit"
 import {
 	GrpcStatus,
 	type DocumentData,
 	type DocumentReference,
 	type DocumentSnapshot,
-	type Query,
 } from "firebase-admin/firestore"
 import { z } from "zod"
 import { parseDocument } from "../../domain/documents"
 import { AppError } from "../../domain/failures"
-import { firestore } from "./admin"
-
-const DELETE_BATCH_SIZE = 400
 
 /** Null when the document does not exist. */
 export function parseOptionalDocument<Data>(
@@ -54,15 +49,5 @@ export async function createIfAbsent(reference: DocumentReference, data: Documen
 	} catch (error) {
 		if (hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) return false
 		throw error
-	}
-}
-
-/** Deletes the matching documents, but not their subcollections. */
-export async function deleteMatchingDocuments(query: Query): Promise<void> {
-	const snapshot = await query.select().get()
-	for (const documents of chunk(snapshot.docs, DELETE_BATCH_SIZE)) {
-		const batch = firestore.batch()
-		for (const document of documents) batch.delete(document.ref)
-		await batch.commit()
 	}
 }

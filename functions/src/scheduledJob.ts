@@ -14,3 +14,15 @@ export function defineScheduledJob(schedule: string, runJob: Job): ScheduleFunct
 		await runJob(Date.now())
 	})
 }
+
+/** Processes `items` in order. One that fails does not stop the others, and fails the job at the end. */
+export async function processJobItems<Item>(
+	pluralName: string,
+	items: Item[],
+	processItem: (item: Item) => Promise<unknown>,
+): Promise<void> {
+	const errors: unknown[] = []
+	for (const item of items) await processItem(item).catch((error: unknown) => errors.push(error))
+	if (errors.length > 0)
+		throw new AggregateError(errors, `${errors.length} of ${items.length} ${pluralName} failed`)
+}

@@ -43,7 +43,7 @@ export const studentTermCommentSubscription = defineListSubscription(
 )
 
 /** Does nothing unless `editedAt` is later than the stored one, so a replay cannot overwrite a later save. */
-export function saveTermComment(
+function saveTermComment(
 	context: ServiceContext,
 	{ classId, studentId, text, shared, editedAt }: TermCommentInput,
 ): Promise<void> {

@@ -7,10 +7,10 @@ import { firestore } from "../admin"
 import { assertOperator } from "../authorization"
 import { defineCallable } from "../callable"
 import { readDocument } from "../documents"
+import { retryOnConflict } from "../writeConflicts"
 import { consumeAdQuota } from "./adRateLimits"
 import { findValidToken } from "./impressionTokens"
 import { getAdReportRef, getCampaignRef, getTokenRef } from "./references"
-import { retryOnConflict } from "./retryOnConflict"
 import { rebuildServingIndex } from "./servingIndex"
 
 /** Counts one report for each served ad. */

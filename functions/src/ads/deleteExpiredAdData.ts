@@ -1,5 +1,5 @@
 import { firestore } from "../admin"
-import { deleteMatchingDocuments } from "../documents"
+import { deleteMatchingDocuments } from "../bulkWrites"
 
 export async function deleteExpiredAdData(nowMs: number): Promise<void> {
 	await deleteMatchingDocuments(

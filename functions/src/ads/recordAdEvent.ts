@@ -4,10 +4,10 @@ import type { User } from "../../../domain/auth/user"
 import { toCalendarDate } from "../../../domain/time"
 import { firestore } from "../admin"
 import { defineCallable } from "../callable"
+import { retryOnConflict } from "../writeConflicts"
 import { consumeAdQuota, type AdCounterName } from "./adRateLimits"
 import { findValidToken, type ImpressionToken } from "./impressionTokens"
 import { getCampaignRef, getStatisticRef, getTokenRef } from "./references"
-import { retryOnConflict } from "./retryOnConflict"
 
 /** A click implies its impression. The list is empty for a replay. */
 function listUncountedEvents(

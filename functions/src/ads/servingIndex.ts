@@ -5,7 +5,7 @@ import { adCandidateSchema, isServable, type AdCandidate } from "../../../domain
 import { parseDocuments } from "../../../domain/documents"
 import { firestore } from "../admin"
 import { findDocument } from "../documents"
-import { retryOnConflict } from "./retryOnConflict"
+import { retryOnConflict } from "../writeConflicts"
 
 const indexRef = firestore.collection("adServing").doc("index")
 const candidatesSchema = z.array(adCandidateSchema)

@@ -1,6 +1,6 @@
 import { onDocumentDeleted } from "firebase-functions/firestore"
 import { getClassCollection } from "../admin"
-import { deleteMatchingDocuments } from "../documents"
+import { deleteMatchingDocuments } from "../bulkWrites"
 
 /** Each photo's own trigger then deletes its files and the album's summary. */
 export const handleAlbumDeleted = onDocumentDeleted(

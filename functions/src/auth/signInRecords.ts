@@ -6,7 +6,7 @@ import { parseDocument } from "../../../domain/documents"
 import { instantSchema } from "../../../domain/schemas"
 import { MINUTE_MS } from "../../../domain/time"
 import { firestore } from "../admin"
-import { deleteMatchingDocuments } from "../documents"
+import { deleteMatchingDocuments } from "../bulkWrites"
 
 const ATTEMPT_LIFETIME_MS = 15 * MINUTE_MS
 const CODE_LIFETIME_MS = 2 * MINUTE_MS
@@ -20,7 +20,7 @@ const signInAttemptSchema = signInStartSchema.extend({
 	rawNonce: z.string(),
 	expiresAt: instantSchema,
 })
-export type SignInAttempt = z.infer<typeof signInAttemptSchema>
+type SignInAttempt = z.infer<typeof signInAttemptSchema>
 
 /** A sign-in that awaits its device. `authorizationResponse` is the provider's response as a query string. */
 const authorizedAttemptSchema = signInAttemptSchema.extend({

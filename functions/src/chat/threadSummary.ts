@@ -1,5 +1,3 @@
-import { retry } from "es-toolkit"
-import { GrpcStatus } from "firebase-admin/firestore"
 import { callLogSchema } from "../../../domain/calls/callLog"
 import {
 	formatMessagePreview,
@@ -9,10 +7,8 @@ import {
 } from "../../../domain/chat/message"
 import { threadSchema, type LastMessage, type ThreadScope } from "../../../domain/chat/thread"
 import { parseDocument, parseDocuments } from "../../../domain/documents"
-import { hasGrpcStatus } from "../documents"
+import { retryOnConflict } from "../writeConflicts"
 import { getThreadRef } from "./threads"
-
-const MAX_RETRY_COUNT = 10
 
 async function findLastMessage(scope: ThreadScope): Promise<LastMessage | null> {
 	const [messages, calls] = await Promise.all([
@@ -75,8 +71,5 @@ async function writeSummary(scope: ThreadScope): Promise<void> {
 
 /** Recomputes a thread's last message and unread counts from its current contents. Idempotent. */
 export function refreshThreadSummary(scope: ThreadScope): Promise<void> {
-	return retry(() => writeSummary(scope), {
-		retries: MAX_RETRY_COUNT,
-		shouldRetry: (error) => hasGrpcStatus(error, GrpcStatus.FAILED_PRECONDITION),
-	})
+	return retryOnConflict(() => writeSummary(scope))
 }

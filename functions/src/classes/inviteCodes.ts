@@ -10,7 +10,7 @@ import { DAY_MS } from "../../../domain/time"
 import { firestore, getClassCollection } from "../admin"
 import { parseOptionalDocument } from "../documents"
 
-export interface CodeRenewal {
+interface CodeRenewal {
 	classId: string
 	previousCode: string | null
 	code: string

@@ -1,12 +1,13 @@
 import { Mutex } from "es-toolkit"
 import type { CorrespondenceScope } from "../../../domain/correspondence/correspondence"
-import { retryOnConflict } from "./responseCommit"
+import { retryOnConflict } from "../writeConflicts"
 
 const mutexByFormPath = new Map<string, Mutex>()
 
 /**
  * Runs `readAndCommit` until its preconditions hold. They alone keep bookings correct across instances.
- * The mutex only stops one instance's requests from contending for a form when applications open.
+ * The mutex only stops one instance's requests from contending for a form when applications open,
+ * where a transaction's locks would abort most of them.
  */
 export async function runFormUpdate(
 	{ classId, correspondenceId }: CorrespondenceScope,

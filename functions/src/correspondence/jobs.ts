@@ -1,16 +1,16 @@
-import { invariant } from "es-toolkit"
 import type { DocumentData, Query, QueryDocumentSnapshot } from "firebase-admin/firestore"
 import { schoolClassSchema } from "../../../domain/classes/schoolClass"
 import { correspondenceSchema, isFormClosed } from "../../../domain/correspondence/correspondence"
 import { correspondenceResponseSchema } from "../../../domain/correspondence/response"
 import { formatSlot } from "../../../domain/correspondence/slots"
 import { parseDocument } from "../../../domain/documents"
-import { firestore, getClassRef } from "../admin"
+import { firestore, getClassRef, getOwningClassId } from "../admin"
 import { readDocument } from "../documents"
+import { processJobItems } from "../scheduledJob"
+import { isWriteConflict } from "../writeConflicts"
 import { notifySigner, notifyUnansweredParents } from "./formNotifications"
 import { CLOSED_FORM_FIELDS } from "./lifecycle"
 import { getCorrespondenceRef } from "./references"
-import { isWriteConflict } from "./responseCommit"
 
 type DocumentHandler = (classId: string, snapshot: QueryDocumentSnapshot) => Promise<unknown>
 
@@ -23,18 +23,14 @@ async function processDocuments(
 	doneFields: DocumentData,
 	handleDocument?: DocumentHandler,
 ): Promise<void> {
-	const errors: unknown[] = []
-	for (const snapshot of (await query.get()).docs) {
+	await processJobItems("documents", (await query.get()).docs, async (snapshot) => {
 		try {
-			const classRef = snapshot.ref.parent.parent
-			invariant(classRef, `document ${snapshot.ref.path} is not in a class`)
-			await handleDocument?.(classRef.id, snapshot)
+			await handleDocument?.(getOwningClassId(snapshot.ref), snapshot)
 			await snapshot.ref.update(doneFields, { lastUpdateTime: snapshot.updateTime })
 		} catch (error) {
-			if (!isWriteConflict(error)) errors.push(error)
+			if (!isWriteConflict(error)) throw error
 		}
-	}
-	if (errors.length > 0) throw new AggregateError(errors, `processing of ${errors.length} documents failed`)
+	})
 }
 
 export function closeOverdueCorrespondence(nowMs: number): Promise<void> {

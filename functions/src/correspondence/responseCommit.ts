@@ -1,10 +1,5 @@
-import { invariant, pick, random, retry } from "es-toolkit"
-import {
-	GrpcStatus,
-	type DocumentReference,
-	type DocumentSnapshot,
-	type WriteBatch,
-} from "firebase-admin/firestore"
+import { invariant, pick } from "es-toolkit"
+import type { DocumentReference, DocumentSnapshot, WriteBatch } from "firebase-admin/firestore"
 import { correspondenceSchema, type Correspondence } from "../../../domain/correspondence/correspondence"
 import {
 	correspondenceResponseSchema,
@@ -15,7 +10,7 @@ import {
 import { applyRevision, moveBookings } from "../../../domain/correspondence/revisions"
 import { AppError } from "../../../domain/failures"
 import { firestore } from "../admin"
-import { hasGrpcStatus, parseOptionalDocument } from "../documents"
+import { parseOptionalDocument } from "../documents"
 import { getCorrespondenceRef, getResponseRef, getRevisionRef } from "./references"
 import {
 	toCorrespondenceDocument,
@@ -23,10 +18,6 @@ import {
 	toRevisionDocument,
 	writeDerivedDocuments,
 } from "./storedDocuments"
-
-const MAX_RETRY_COUNT = 40
-const BASE_RETRY_DELAY_MS = 50
-const MAX_RETRY_DELAY_MS = 800
 
 export interface ResponseState {
 	classId: string
@@ -83,21 +74,4 @@ export function buildRevisionBatch(
 	else batch.create(responseSnapshot.ref, toResponseDocument(response))
 	writeDerivedDocuments(batch, classId, response)
 	return batch
-}
-
-/** Whether a write failed because a document changed after it was read. */
-export function isWriteConflict(error: unknown): boolean {
-	const { FAILED_PRECONDITION, ALREADY_EXISTS, NOT_FOUND, ABORTED } = GrpcStatus
-	return [FAILED_PRECONDITION, ALREADY_EXISTS, NOT_FOUND, ABORTED].some((status) =>
-		hasGrpcStatus(error, status),
-	)
-}
-
-/** Optimistic concurrency. A transaction's locks would abort most requests when applications open. */
-export function retryOnConflict<Result>(readAndCommit: () => Promise<Result>): Promise<Result> {
-	return retry(readAndCommit, {
-		retries: MAX_RETRY_COUNT,
-		shouldRetry: isWriteConflict,
-		delay: (attemptIndex) => random(Math.min(MAX_RETRY_DELAY_MS, BASE_RETRY_DELAY_MS * 2 ** attemptIndex)),
-	})
 }

@@ -4,8 +4,7 @@ import {
 	type SubmitResponseInput,
 } from "../../../domain/correspondence/response"
 import { assertSubmittable } from "../../../domain/correspondence/submissionValidation"
-import { AppError } from "../../../domain/failures"
-import { definePublicCallable } from "../callable"
+import { assertAuthenticated, definePublicCallable } from "../callable"
 import { notifySigner } from "./formNotifications"
 import { runFormUpdate } from "./formUpdates"
 import { authorizeRevisionRequest } from "./revisionRequests"
@@ -43,6 +42,6 @@ export function handleSubmitResponse(input: SubmitResponseInput, userId: string)
 
 // The handler checks the profile within its one read; defineCallable would add a round trip for it.
 export const submitResponse = definePublicCallable(submitResponseSchema, (input, { auth }) => {
-	if (!auth) throw new AppError("unauthenticated", "the request has no ID token")
+	assertAuthenticated(auth)
 	return handleSubmitResponse(input, auth.uid)
 })

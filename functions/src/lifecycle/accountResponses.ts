@@ -9,13 +9,13 @@ import {
 import { parseDocument } from "../../../domain/documents"
 import { studentSchema } from "../../../domain/roster/student"
 import type { ClassScope } from "../../../domain/schemas"
-import { firestore, getClassRef } from "../admin"
+import { firestore, getClassRef, getOwningClassId } from "../admin"
+import { deleteMatchingDocuments, updateMatchingDocuments } from "../bulkWrites"
 import { sendFormNotification } from "../correspondence/formNotifications"
 import { voidParentResponses } from "../correspondence/lifecycle"
 import { getCorrespondenceRef } from "../correspondence/references"
-import { deleteMatchingDocuments, findDocument } from "../documents"
+import { findDocument } from "../documents"
 import { getStudentRef } from "../roster/students"
-import { getOwningClassId, updateMatchingDocuments } from "./bulkWrites"
 
 type ClassResponse = ClassScope & CorrespondenceResponse
 

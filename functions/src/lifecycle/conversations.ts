@@ -3,10 +3,11 @@ import { activeCallSchema } from "../../../domain/calls/activeCall"
 import { isCallActive } from "../../../domain/calls/callLog"
 import { finishCall } from "../../../domain/calls/callTransitions"
 import { getThreadMediaItem } from "../../../domain/chat/thread"
+import { getOwningClassId } from "../admin"
+import { deleteDocumentTree } from "../bulkWrites"
 import { activeCalls, modifyCall } from "../calls/callStore"
 import { findDocument } from "../documents"
 import { deleteItemFiles } from "../media/mediaFiles"
-import { deleteDocumentTree, getOwningClassId } from "./bulkWrites"
 
 /** Drops the user's ringing or connected call; with `classId`, only a call in that class. */
 export async function dropActiveCall(userId: string, classId?: string): Promise<void> {

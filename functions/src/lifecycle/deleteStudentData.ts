@@ -11,14 +11,15 @@ import { classPointSummarySchema } from "../../../domain/points/classPointSummar
 import { getRecordKey } from "../../../domain/records/classRecord"
 import type { StudentScope } from "../../../domain/schemas"
 import { firestore, getClassCollection } from "../admin"
+import { deleteMatchingDocuments } from "../bulkWrites"
 import { getSubmissionSummaryRef } from "../correspondence/references"
-import { readResponseState, retryOnConflict } from "../correspondence/responseCommit"
+import { readResponseState } from "../correspondence/responseCommit"
 import { toCorrespondenceDocument } from "../correspondence/storedDocuments"
-import { deleteMatchingDocuments } from "../documents"
 import { deleteItemFiles } from "../media/mediaFiles"
 import { refreshObservationSummaries } from "../observations/observationSummaries"
 import { changeAward } from "../points/changeAward"
 import { getClassSummaryRef } from "../points/pointDocuments"
+import { retryOnConflict } from "../writeConflicts"
 import { deleteMatchingThreads } from "./conversations"
 
 /** A missing document and a tombstone have no students. */

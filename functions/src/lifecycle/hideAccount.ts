@@ -1,12 +1,12 @@
 import { getProfileMediaItem } from "../../../domain/account/profile"
 import { userSchema } from "../../../domain/auth/user"
 import { firestore, getClassCollection, getUserRef } from "../admin"
-import { deleteMatchingDocuments, findDocument } from "../documents"
+import { deleteMatchingDocuments, updateMatchingDocuments } from "../bulkWrites"
+import { findDocument } from "../documents"
 import { deleteItemFiles } from "../media/mediaFiles"
 import { buildMembershipsQuery, buildThreadsQuery, listTaughtClassIds } from "./accountQueries"
 import { removeAuthoredRevisions, voidAccountResponses } from "./accountResponses"
 import { revokeRefreshTokens } from "./authAccounts"
-import { updateMatchingDocuments } from "./bulkWrites"
 import { dropActiveCall } from "./conversations"
 
 /** Links go first, because confirming, archiving or blocking one writes the other documents. */

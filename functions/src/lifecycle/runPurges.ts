@@ -1,5 +1,6 @@
 import { logger } from "firebase-functions"
 import { DAY_MS } from "../../../domain/time"
+import { processJobItems } from "../scheduledJob"
 
 /** Leaves the operator three weeks before the 30-day deadline. */
 const OVERDUE_AFTER_DAYS = 7
@@ -11,7 +12,7 @@ interface PendingPurge {
 	run: () => Promise<void>
 }
 
-/** Runs each purge. One that fails does not stop the others, and fails the job at the end. */
+/** Runs each purge, and logs those that fail or are overdue. */
 export async function runPurges(purges: PendingPurge[], nowMs: number): Promise<void> {
 	// Logged first, because a purge that exceeds the job's timeout would suppress a later log.
 	for (const { label, requestedAt } of purges) {
@@ -20,15 +21,12 @@ export async function runPurges(purges: PendingPurge[], nowMs: number): Promise<
 			logger.error(`purge of ${label} is overdue: pending for ${pendingDays} days`)
 	}
 
-	const errors: unknown[] = []
-	for (const { label, run } of purges) {
+	await processJobItems("purges", purges, async ({ label, run }) => {
 		try {
 			await run()
 		} catch (error) {
 			logger.error(`purge of ${label} failed`, error)
-			errors.push(error)
+			throw error
 		}
-	}
-	if (errors.length > 0)
-		throw new AggregateError(errors, `${errors.length} of ${purges.length} purges failed`)
+	})
 }

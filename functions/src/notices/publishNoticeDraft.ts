@@ -6,10 +6,11 @@ import { AppError } from "../../../domain/failures"
 import type { Attachment } from "../../../domain/media/attachment"
 import { buildNewNoticeData, getNoticeMediaItem, type NoticeScope } from "../../../domain/notices/notice"
 import { noticeDraftSchema, type NoticeDraft } from "../../../domain/notices/noticeDraft"
-import { firestore, getClassRef } from "../admin"
+import { firestore, getClassRef, getOwningClassId } from "../admin"
 import { findDocument } from "../documents"
 import { copyAttachment } from "../media/fileContent"
 import { sendNotifications } from "../notifications/sendNotifications"
+import { processJobItems } from "../scheduledJob"
 import { getNoticeDraftRef, getNoticeRef } from "./references"
 
 interface NoticeTarget {
@@ -90,11 +91,7 @@ export async function publishDueNotices(nowMs: number): Promise<void> {
 		.where("scheduledAt", "<=", new Date(nowMs))
 		.select()
 		.get()
-	const errors: unknown[] = []
-	for (const { id: noticeId, ref } of dueDrafts.docs) {
-		const classId = ref.parent.parent?.id
-		if (classId)
-			await publishNoticeDraft({ classId, noticeId }, nowMs).catch((error: unknown) => errors.push(error))
-	}
-	if (errors.length > 0) throw new AggregateError(errors, `publication of ${errors.length} due drafts failed`)
+	await processJobItems("due drafts", dueDrafts.docs, ({ id, ref }) =>
+		publishNoticeDraft({ classId: getOwningClassId(ref), noticeId: id }, nowMs),
+	)
 }

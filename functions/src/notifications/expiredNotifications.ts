@@ -1,6 +1,6 @@
 import { DAY_MS } from "../../../domain/time"
 import { firestore } from "../admin"
-import { deleteMatchingDocuments } from "../documents"
+import { deleteMatchingDocuments } from "../bulkWrites"
 
 const RETENTION_MS = 14 * DAY_MS
 

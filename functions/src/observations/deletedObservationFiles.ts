@@ -1,6 +1,6 @@
 import { observationKeySchema } from "../../../domain/observations/observation"
 import { DAY_MS, HOUR_MS } from "../../../domain/time"
-import { firestore } from "../admin"
+import { firestore, getOwningClassId } from "../admin"
 import { deleteItemFiles } from "../media/mediaFiles"
 
 /** Files outlast the deletion of their observation by at least this long, so that Undo can restore it. */
@@ -25,7 +25,7 @@ export async function purgeDeletedObservationFiles(nowMs: number): Promise<void>
 			.get(),
 	])
 	for (const { ref } of snapshots.flatMap((snapshot) => snapshot.docs)) {
-		const key = { classId: ref.parent.parent?.id, itemCollection: ref.parent.id, itemId: ref.id }
+		const key = { classId: getOwningClassId(ref), itemCollection: ref.parent.id, itemId: ref.id }
 		await deleteItemFiles(observationKeySchema.parse(key))
 	}
 }

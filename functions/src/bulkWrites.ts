@@ -1,13 +1,18 @@
-import { chunk, invariant } from "es-toolkit"
+import { chunk } from "es-toolkit"
 import type { DocumentData, DocumentReference, Query } from "firebase-admin/firestore"
-import { firestore } from "../admin"
+import { firestore } from "./admin"
 
+const DELETE_BATCH_SIZE = 400
 const MAX_CONCURRENT_UPDATES = 100
 
-/** The class ID of a document in one of a class's own collections. */
-export function getOwningClassId({ parent, path }: DocumentReference): string {
-	invariant(parent.parent, `document ${path} is not in a class`)
-	return parent.parent.id
+/** Deletes the matching documents, but not their subcollections. */
+export async function deleteMatchingDocuments(query: Query): Promise<void> {
+	const snapshot = await query.select().get()
+	for (const documents of chunk(snapshot.docs, DELETE_BATCH_SIZE)) {
+		const batch = firestore.batch()
+		for (const document of documents) batch.delete(document.ref)
+		await batch.commit()
+	}
 }
 
 export async function updateMatchingDocuments(query: Query, fields: DocumentData): Promise<void> {
