@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import type { PointDetails } from "../../domain/points/pointEntry"
-import { formatAmount, formatAward } from "../../helpers/formatPoints"
+import { formatAmount } from "../../helpers/formatPoints"
 import { getTintColor, theme } from "../../helpers/theme"
 import { Column, layoutStyles, Row, Text, Touchable } from "../ui"
 
@@ -36,7 +36,7 @@ export function PointRow({ details, subtitle, trailing, onEdit }: PointRowProps)
 		<Row gap="sm">
 			{onEdit ? (
 				<Touchable
-					aria-label={`Edit ${formatAward(details)}${subtitle ? `, ${subtitle}` : ""}`}
+					accessibilityHint="Opens it for editing"
 					onPress={() => onEdit()}
 					style={layoutStyles.fill}
 				>

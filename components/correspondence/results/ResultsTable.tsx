@@ -15,7 +15,7 @@ export function ResultsTable({ form, results }: ResultsProps): ReactNode {
 	const { fontScale } = useWindowDimensions()
 	return (
 		<Card style={styles.card}>
-			<ScrollView horizontal>
+			<ScrollView horizontal tabIndex={0}>
 				<View role="table">
 					{rows.map((cells, rowIndex) => (
 						<Row

@@ -28,7 +28,7 @@ function openMenu(page: Page): Promise<void> {
 
 function openGroupAward(page: Page): Promise<void> {
 	return page
-		.getByRole("button", { name: /^Edit .* and / })
+		.getByRole("button", { name: /^\+\d.* and / })
 		.first()
 		.click()
 }

@@ -197,7 +197,7 @@ describe("history", () => {
 	})
 
 	it("corrects a group award for one student", async () => {
-		await pressButton("Edit +2 for Teamwork, Minjun and Ben")
+		await pressButton(/Minjun and Ben/)
 		await pressControl("radio", "Ben")
 		await pressButton("Increase points")
 
@@ -217,7 +217,7 @@ describe("history", () => {
 	})
 
 	it("deletes an award after a confirmation", async () => {
-		await pressButton("Edit +2 for Teamwork, Minjun and Ben")
+		await pressButton(/Minjun and Ben/)
 		await pressButton("Delete")
 		await pressButton("Delete points")
 
