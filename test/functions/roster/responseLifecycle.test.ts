@@ -2,8 +2,8 @@ import { seedCorrespondence } from "../../../dev/seed/builders/correspondence"
 import { getParentLinkId } from "../../../domain/roster/parentLink"
 import { DAY_MS } from "../../../domain/time"
 import { getCorrespondenceRef, getResponseRef } from "../../../functions/src/correspondence/references"
-import { createFormFixture, readNotificationTitles } from "../../support/correspondenceFixtures"
-import { createLinkedParent, createTestClass } from "../../support/fixtures"
+import { createFormFixture } from "../../support/correspondenceFixtures"
+import { createLinkedParent, createTestClass, readNotificationTitles } from "../../support/fixtures"
 import { invokeCallable } from "../../support/invokeCallable"
 
 /** A parent whose link has `status` and who has answered one form for each of `formOverrides`. */
@@ -57,7 +57,7 @@ it("does not notify a blocked parent whose answer to a reopened form is replaced
 
 	await recordPaper(family, { values: ["No"] })
 
-	expect(await readNotificationTitles(family)).toEqual([])
+	expect(await readNotificationTitles(family.parent)).toEqual([])
 })
 
 it("confirms a parent's answer with the link", async () => {
