@@ -15,7 +15,7 @@ function UploadOverlay({ upload, name }: { upload: OutboxItem; name: string }): 
 	const hasFailed = getVisibleFailure(upload, isOnline) !== null
 	return (
 		<Touchable
-			aria-label={hasFailed ? `Retry ${name}` : `${name}, not uploaded yet`}
+			aria-label={hasFailed ? `Retry ${name}` : `${name}, queued`}
 			onPress={() => showUploadMenu([upload])}
 			style={[StyleSheet.absoluteFill, styles.overlay]}
 		>

@@ -18,11 +18,7 @@ export function MinimizedCallBar({ call, onExpand, onHangUp }: MinimizedCallBarP
 	return (
 		<View style={[styles.bar, { paddingBottom: bottom }]}>
 			<Row gap="sm" style={[layoutStyles.column, styles.content]}>
-				<Touchable
-					aria-label={`Return to the call with ${call.peer.name}`}
-					onPress={onExpand}
-					style={styles.summary}
-				>
+				<Touchable accessibilityHint="Returns to the call" onPress={onExpand} style={styles.summary}>
 					<Icon name={call.isMuted ? "mic-off" : "call"} color="chartMint" />
 					<Column isFlexible>
 						<Text variant="label" color="inverseText" numberOfLines={1}>

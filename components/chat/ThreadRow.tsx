@@ -42,12 +42,12 @@ export function ThreadRow({ thread, today, isSelected, onPress }: ThreadRowProps
 	const warning = isTeacher && thread.linkStatus === "unconfirmed" ? " · Not confirmed" : ""
 
 	return (
-		<Card
-			accessibilityLabel={`${peer.name}, ${peer.description}${warning}${isUnread ? `, ${unreadCount} unread` : ""}. ${prefix}${preview} ${time}`}
-			onPress={onPress}
-			style={[styles.card, isSelected && styles.selected]}
-		>
-			<Row gap="md">
+		<Card onPress={onPress} style={[styles.card, isSelected && styles.selected]}>
+			<Row
+				role="group"
+				aria-label={`${peer.name}, ${peer.description}${warning}${isUnread ? `, ${unreadCount} unread` : ""}. ${prefix}${preview} ${time}`}
+				gap="md"
+			>
 				<Avatar id={peer.id} name={peer.name} photoFileId={peer.photoFileId} size={48} />
 				<Column isFlexible>
 					<Row gap="sm">

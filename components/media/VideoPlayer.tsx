@@ -43,7 +43,11 @@ function VideoFrame({ fileId, durationSec }: VideoPlayerProps): ReactNode {
 			{isActive ? (
 				<DownloadedVideo fileId={fileId} />
 			) : (
-				<Touchable aria-label="Play video" onPress={activatePlayer} style={styles.poster}>
+				<Touchable
+					aria-label={durationSec === null ? "Play video" : `Play video, ${formatDuration(durationSec)}`}
+					onPress={activatePlayer}
+					style={styles.poster}
+				>
 					<IconBadge icon="play" tone="primary" size={56} />
 					{durationSec !== null && (
 						<Text variant="label" color="inverseText">

@@ -52,7 +52,7 @@ export function CoverageRow({
 	return (
 		<Row align="stretch" style={[styles.row, isUncovered(student) && styles.uncoveredRow]}>
 			<Touchable
-				aria-label={`${label}, latest note: ${latestText}`}
+				aria-label={`Latest note for ${label}: ${latestText}`}
 				onPress={() => onShowNotes(id, null)}
 				style={styles.student}
 			>

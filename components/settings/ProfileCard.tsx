@@ -13,8 +13,8 @@ interface ProfileCardProps {
 export function ProfileCard({ profile, onPress }: ProfileCardProps): ReactNode {
 	const description = `${ROLE_LABELS[profile.role]} · ${PROVIDER_BRANDS[profile.authProvider].accountLabel}`
 	return (
-		<Card accessibilityLabel={`Edit profile: ${profile.displayName}, ${description}`} onPress={onPress}>
-			<Row gap="md">
+		<Card onPress={onPress}>
+			<Row role="group" aria-label={`Edit profile: ${profile.displayName}, ${description}`} gap="md">
 				<Avatar id={profile.id} name={profile.displayName} photoFileId={profile.photoFileId} size={60} />
 				<Column isFlexible>
 					<Text variant="heading">{profile.displayName}</Text>

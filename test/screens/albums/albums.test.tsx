@@ -67,7 +67,7 @@ describe("teacher", () => {
 		const { classId, device } = await openAlbum("teacher", 0)
 		await setIsOnline(device, false)
 		await addPhotos(device, [{ name: "A.jpg" }, { name: "Wrong.jpg" }])
-		await pressButton("Wrong.jpg, not uploaded yet")
+		await pressButton("Wrong.jpg, queued")
 		await pressButton("Don't upload")
 		await screen.findByText("1 photo waiting to upload")
 

@@ -68,7 +68,7 @@ it("uploads a video that was captured offline before a restart, and plays it on 
 	await expectStoredRecords([{ kind: "video", studentIds: [minjun.id], shared: false }])
 
 	const { deviceFiles } = await renderAppAs(teacher, listPath)
-	await pressButton("Play video")
+	await pressButton(/^Play video/)
 	const { player } = (await screen.findByLabelText("Video")).props
 	expect(deviceFiles.getContent(player.source).toString()).toBe("ramp test")
 })
