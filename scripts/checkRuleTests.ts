@@ -7,7 +7,7 @@ import { accessTables, type AccessRow, type AccessTable } from "../test/rules/su
 import { joinRuleSections } from "./joinRuleSections"
 
 // Loosens each allow statement in turn, and fails unless an access table detects every such mutation.
-// Usage: npx tsx scripts/runWithEmulators.ts tsx scripts/checkRuleTests.ts [rules file name...]
+// Usage: npm run test:rule-coverage -- [rules file name...]
 
 const ALLOW_PATTERN = /allow ([\w, ]+): if [^;]+;/g
 const TEST_FILE_NAMES = new Map([

@@ -17,5 +17,7 @@ export function applyEmulatorEnvironment(portOffset: number): void {
 		METADATA_SERVER_DETECTION: "none",
 		EXPO_OFFLINE: "1",
 		EXPO_NO_TELEMETRY: "1",
+		// The root tsconfig.json covers dev/, where Expo would generate another.
+		EXPO_NO_TYPESCRIPT_SETUP: "1",
 	})
 }
