@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto"
 import type { Message } from "../../../domain/chat/message"
 import { getThreadId, type ThreadScope } from "../../../domain/chat/thread"
-import { getParentLinkId } from "../../../domain/roster/parentLink"
-import { syncThread } from "../../../functions/src/chat/syncThreads"
+import { getParentLinkId, parentLinkSchema } from "../../../domain/roster/parentLink"
+import { buildNewThread } from "../../../functions/src/chat/syncThreads"
 import { getThreadRef } from "../../../functions/src/chat/threads"
 import { refreshThreadSummary } from "../../../functions/src/chat/threadSummary"
+import { createIfAbsent, readDocument } from "../../../functions/src/documents"
+import { getLinkRef } from "../../../functions/src/roster/parentLinks"
 import { writeDocuments } from "./writeDocuments"
 
 export type MessageSeed = Pick<Message, "senderId"> & Partial<Message>
@@ -15,8 +17,11 @@ export async function seedThread(
 	{ teacherId, parentId, studentId }: { teacherId: string; parentId: string; studentId: string },
 ): Promise<ThreadScope> {
 	const linkId = getParentLinkId(parentId, studentId)
-	await syncThread(classId, linkId)
-	return { classId, threadId: getThreadId(teacherId, linkId) }
+	const scope = { classId, threadId: getThreadId(teacherId, linkId) }
+	const link = await readDocument(parentLinkSchema, getLinkRef(classId, linkId))
+	// A transaction would deadlock with the trigger's until the emulator's lock timeout.
+	await createIfAbsent(getThreadRef(scope), buildNewThread(teacherId, link))
+	return scope
 }
 
 /** Writes messages, oldest first, and the thread's summary. By default they are a second apart and end now. */

@@ -1,14 +1,24 @@
 import { union } from "es-toolkit"
+import type { DocumentData } from "firebase-admin/firestore"
 import { getThreadId, threadSchema } from "../../../domain/chat/thread"
 import { schoolClassSchema } from "../../../domain/classes/schoolClass"
 import { parseDocument, parseDocuments } from "../../../domain/documents"
-import { getParentLinkId, parentLinkSchema } from "../../../domain/roster/parentLink"
+import { getParentLinkId, parentLinkSchema, type ParentLink } from "../../../domain/roster/parentLink"
 import { firestore, getClassCollection, getClassRef } from "../admin"
 import { findDocument } from "../documents"
 import { getLinkRef } from "../roster/parentLinks"
 import { getThreadRef } from "./threads"
 
 const EMPTY_SUMMARY = { lastMessage: null, teacherUnreadCount: 0, parentUnreadCount: 0 }
+
+function getLinkFields({ parentName, parentPhotoFileId, relation, status }: ParentLink): DocumentData {
+	return { parentName, parentPhotoFileId, relation, linkStatus: status, isActive: true }
+}
+
+export function buildNewThread(teacherId: string, link: ParentLink): DocumentData {
+	const { classId, parentId, studentId } = link
+	return { classId, teacherId, parentId, studentId, ...getLinkFields(link), ...EMPTY_SUMMARY }
+}
 
 /** Makes the current teacher's thread match the current state of one parent link. Idempotent. */
 export function syncThread(classId: string, linkId: string): Promise<void> {
@@ -25,14 +35,9 @@ export function syncThread(classId: string, linkId: string): Promise<void> {
 			if (hasThread) transaction.update(threadRef, { isActive: false })
 			return
 		}
-		const { parentId, studentId, parentName, parentPhotoFileId, relation, status } = parseDocument(
-			parentLinkSchema,
-			linkSnapshot,
-		)
-		const linkFields = { parentName, parentPhotoFileId, relation, linkStatus: status, isActive: true }
-		if (hasThread) transaction.update(threadRef, linkFields)
-		else
-			transaction.set(threadRef, { classId, teacherId, parentId, studentId, ...linkFields, ...EMPTY_SUMMARY })
+		const link = parseDocument(parentLinkSchema, linkSnapshot)
+		if (hasThread) transaction.update(threadRef, getLinkFields(link))
+		else transaction.set(threadRef, buildNewThread(teacherId, link))
 	})
 }
 
