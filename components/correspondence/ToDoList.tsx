@@ -6,12 +6,15 @@ import type { Membership } from "../../domain/classes/membership"
 import type { Correspondence } from "../../domain/correspondence/correspondence"
 import type { UnansweredForm } from "../../domain/correspondence/toDo"
 import { getDueStatus } from "../../helpers/correspondence/formatCorrespondence"
+import { getFailureMessage } from "../../domain/failures"
 import { theme } from "../../helpers/theme"
 import { useNow } from "../../hooks/useNow"
 import { useMemberStudents } from "../../hooks/useStudents"
+import { useAppDispatch } from "../../hooks/useStore"
 import { useSubscription } from "../../hooks/useSubscription"
+import { restartFailedListeners } from "../../services/subscriptions/subscription"
 import { classSubscription } from "../../services/classes/classSubscriptions"
-import { Column, GroupTitle, ListCard, Row, Tag, Text, Touchable } from "../ui"
+import { Banner, Column, GroupTitle, ListCard, Row, Tag, Text, Touchable } from "../ui"
 import { TypeBadge } from "./TypeBadge"
 import { useUnansweredForms } from "./useCorrespondence"
 
@@ -87,8 +90,20 @@ function ClassToDoItems({
 	membership: Membership
 	children: (items: ToDoItem[]) => ReactNode
 }): ReactNode {
-	const forms = useUnansweredForms(membership).data ?? []
-	return children(forms.map((form) => ({ ...form, membership })))
+	const dispatch = useAppDispatch()
+	const { data: forms = [], failure } = useUnansweredForms(membership)
+	return (
+		<>
+			{failure && (
+				<Banner
+					title="Some forms may be missing from To do"
+					message={getFailureMessage(failure)}
+					action={{ label: "Try again", onPress: () => dispatch(restartFailedListeners()) }}
+				/>
+			)}
+			{children(forms.map((form) => ({ ...form, membership })))}
+		</>
+	)
 }
 
 /** Every unanswered form of a parent's children, soonest first. It renders nothing when there is none. */

@@ -26,11 +26,13 @@ export async function assertPortsFree(ports: number[]): Promise<void> {
 		throw new Error(`Port ${busyPort} is in use. Stop the program that is using it and run this again.`)
 }
 
-/** The first offset whose ports are free and do not overlap those of `npm run dev`. */
-export async function findFreePortOffset(): Promise<number> {
+/** The first offsets whose ports are free and do not overlap those of `npm run dev`. */
+export async function findFreePortOffsets(count: number): Promise<number[]> {
+	const freeOffsets: number[] = []
 	for (const portOffset of range(1, PORT_OFFSET_LIMIT)) {
 		const ports = Object.values(getEmulatorPorts(portOffset))
-		if (!ports.includes(EXPO_PORT) && !(await findBusyPort(ports))) return portOffset
+		if (!ports.includes(EXPO_PORT) && !(await findBusyPort(ports))) freeOffsets.push(portOffset)
+		if (freeOffsets.length === count) return freeOffsets
 	}
-	throw new Error(`No port offset below ${PORT_OFFSET_LIMIT} has all of its emulator ports free.`)
+	throw new Error(`Fewer than ${count} port offsets below ${PORT_OFFSET_LIMIT} have all of their ports free.`)
 }

@@ -3,7 +3,7 @@ import { parseArgs } from "node:util"
 import { EXPO_PORT } from "../emulators/ports"
 import { assertPortsFree } from "./prerequisites"
 import { runScript, startProcess, waitForExit } from "./processes"
-import { startEmulators } from "./startEmulators"
+import { prepareBackend, startEmulators } from "./startEmulators"
 
 /** A phone on the same network must reach the emulators. */
 const ALL_INTERFACES_HOST = "0.0.0.0"
@@ -28,6 +28,7 @@ Press Ctrl-C to stop everything.
 runScript(async () => {
 	const { values } = parseArgs({ options: { fakes: { type: "boolean" } } })
 	await assertPortsFree([EXPO_PORT])
+	await prepareBackend()
 	const emulators = await startEmulators(ALL_INTERFACES_HOST, 0)
 	await waitForExit(startProcess("npm", ["run", "seed", "--silent"]))
 

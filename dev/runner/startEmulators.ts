@@ -42,13 +42,17 @@ function waitUntilReady(emulators: ChildProcess, logPath: string): Promise<void>
 	})
 }
 
-/** Builds the backend, starts the Auth, Firestore and Functions emulators and resolves when they are ready. */
-export async function startEmulators(host: string, portOffset: number): Promise<ChildProcess> {
-	const ports = getEmulatorPorts(portOffset)
+/** Checks the prerequisites and builds the rules and functions that `startEmulators` serves. */
+export async function prepareBackend(): Promise<void> {
 	assertProgramInstalled("java", "Java 17 or later")
 	assertProgramInstalled("firebase", "the Firebase CLI: npm install --global firebase-tools")
-	await assertPortsFree(Object.values(ports))
 	await waitForExit(startProcess("npm", ["run", "build:backend", "--silent"]))
+}
+
+/** Starts the Auth, Firestore and Functions emulators and resolves when they are ready. */
+export async function startEmulators(host: string, portOffset: number): Promise<ChildProcess> {
+	const ports = getEmulatorPorts(portOffset)
+	await assertPortsFree(Object.values(ports))
 
 	const configPath = `.firebase-${portOffset}.json`
 	const logPath = `.cache/emulators-${portOffset}.log`

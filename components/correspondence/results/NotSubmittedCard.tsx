@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { compact, uniqBy } from "es-toolkit"
-import type { ReactNode } from "react"
+import { useState, type ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { isFormClosed } from "../../../domain/correspondence/correspondence"
 import { findUnansweredLinks } from "../../../domain/correspondence/submissionStatus"
@@ -23,8 +23,13 @@ import type { ResultsProps } from "./resultsProps"
 function RemindButton({ form, results }: ResultsProps): ReactNode {
 	const { classId } = useCurrentClass()
 	const { showConfirmation } = useSheets()
+	// Kept until a reminder succeeds, so that sending again after a timeout notifies once.
+	const [reminderId, setReminderId] = useState(createId)
 	const reminder = useOperation(remindUnansweredParents, {
-		onSuccess: ({ parentCount }) => showToast(`Reminded ${formatCount(parentCount, "parent")}`),
+		onSuccess({ parentCount }) {
+			setReminderId(createId())
+			showToast(`Reminded ${formatCount(parentCount, "parent")}`)
+		},
 	})
 	const links = findUnansweredLinks(
 		results.flatMap((result) => result.links),
@@ -38,7 +43,7 @@ function RemindButton({ form, results }: ResultsProps): ReactNode {
 			title: `Remind ${formatCount(parentCount, "parent")}?`,
 			message: "Only parents who still need to answer get a notification.",
 			confirmLabel: "Send reminder",
-			onConfirm: () => reminder.run({ classId, correspondenceId: form.id, reminderId: createId() }),
+			onConfirm: () => reminder.run({ classId, correspondenceId: form.id, reminderId }),
 		})
 	}
 

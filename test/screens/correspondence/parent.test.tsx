@@ -183,3 +183,16 @@ it("keeps the chosen courses when applications are not open yet", async () => {
 	expect(await screen.findByText(/^Applications aren't open yet/)).toBeOnTheScreen()
 	expect(screen.getByRole("checkbox", { name: /Art/ })).toBeChecked()
 })
+
+it("says that To do may be incomplete when a class's forms are not saved on an offline device", async () => {
+	const device = await renderAppAs((await createTestClass()).parent)
+	await screen.findByText("Class 3-2")
+	await setIsOnline(device, false)
+	await device.storage.multiRemove(
+		(await device.storage.getAllKeys()).filter((key) => key.includes('"status":"open"')),
+	)
+
+	await restartApp(device)
+
+	expect(await screen.findByText("Some forms may be missing from To do")).toBeOnTheScreen()
+})
