@@ -5,12 +5,11 @@ import { createOperator, createParent } from "../../support/fixtures"
 
 /** The child process inherits the emulator addresses. */
 function runSetOperator(...commandArguments) {
-	return promisify(execFile)(process.execPath, [
-		"--import",
-		"tsx",
-		"scripts/setOperator.ts",
-		...commandArguments,
-	])
+	return promisify(execFile)(
+		process.execPath,
+		["--import", "tsx", "scripts/setOperator.ts", ...commandArguments],
+		{ env: process.env },
+	)
 }
 
 it.each([

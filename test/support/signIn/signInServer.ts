@@ -4,6 +4,8 @@ import { fork } from "node:child_process"
 export async function startSignInServer(webAppOrigins = []) {
 	const child = fork(require.resolve("./serverProcess.mts"), webAppOrigins, {
 		execArgv: ["--import", "tsx"],
+		// Jest gives each test file its own process.env, which a child does not inherit by default.
+		env: process.env,
 		silent: true,
 	})
 	const server = { log: "", stop: () => child.kill() }
