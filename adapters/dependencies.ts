@@ -16,6 +16,7 @@ import type { OAuthClient } from "./oauthClient"
 import type { Permissions } from "./permissions"
 import type { PushGateway } from "./pushGateway"
 import type { Sharing } from "./sharing"
+import type { TextLinkProps } from "./textLink"
 
 /** What differs between the phone and the PC. */
 export interface DeviceAdapters {
@@ -28,6 +29,7 @@ export interface DeviceAdapters {
 	sharing: Sharing
 	notifier: Notifier
 	audio: DeviceAudio
+	TextLink: ComponentType<TextLinkProps>
 	HtmlView: ComponentType<HtmlViewProps>
 	DateTimeInput: ComponentType<DateTimeInputProps>
 }

@@ -52,6 +52,8 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
 		// Schemas validate all stored data, and these checks traverse the whole cache on every action.
 		middleware: (getDefaultMiddleware) =>
 			getDefaultMiddleware({ thunk, immutableCheck: false, serializableCheck: false }).concat(api.middleware),
+		// By default, subscribers learn of a cache update only at the next animation frame.
+		enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: "tick" } }),
 		devTools: false,
 	})
 }

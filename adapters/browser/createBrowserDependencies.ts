@@ -8,6 +8,7 @@ import { BrowserDateTimeInput } from "./BrowserDateTimeInput"
 import { browserConnectivity } from "./connectivity"
 import { browserAudio } from "./audio"
 import { BrowserHtmlView } from "./BrowserHtmlView"
+import { BrowserTextLink } from "./BrowserTextLink"
 import { createBrowserCallTransport } from "./callTransport"
 import { browserDeviceFiles } from "./deviceFiles"
 import { browserMediaProcessor } from "./mediaProcessor"
@@ -28,6 +29,7 @@ export function createBrowserDependencies(backend: Backend): Omit<AppDependencie
 		sharing: browserSharing,
 		DateTimeInput: BrowserDateTimeInput,
 		HtmlView: BrowserHtmlView,
+		TextLink: BrowserTextLink,
 		audio: browserAudio,
 		notifier: createBrowserNotifier(),
 		mediaStore,

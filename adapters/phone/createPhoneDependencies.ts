@@ -7,6 +7,7 @@ import { createMediaPicker } from "../universal/mediaPicker"
 import { createPhoneConnectivity } from "./connectivity"
 import { phoneAudio } from "./audio"
 import { PhoneHtmlView } from "./PhoneHtmlView"
+import { PhoneTextLink } from "./PhoneTextLink"
 import { createPhoneCallTransport } from "./callTransport"
 import { phoneDeviceFiles } from "./deviceFiles"
 import { phoneMediaProcessor } from "./mediaProcessor"
@@ -28,6 +29,7 @@ export function createPhoneDependencies(backend: Backend): Omit<AppDependencies,
 		sharing: phoneSharing,
 		DateTimeInput: PhoneDateTimeInput,
 		HtmlView: PhoneHtmlView,
+		TextLink: PhoneTextLink,
 		audio: phoneAudio,
 		notifier: createPhoneNotifier(),
 		mediaStore,

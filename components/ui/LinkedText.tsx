@@ -1,18 +1,11 @@
 import { tokenize } from "linkifyjs"
 import { useMemo, type ReactNode } from "react"
-import { Linking, Platform, StyleSheet } from "react-native"
+import { StyleSheet } from "react-native"
 import type { ColorName } from "../../helpers/theme"
-import { showFailureToast } from "../../lib/toast"
+import { useDependencies } from "../../hooks/useDependencies"
 import { Text, type TextProps } from "./Text"
 
 const OPENABLE_URL_PATTERN = /^(https?|mailto):/i
-
-/** A browser activates a link with Enter only if it is an anchor, which react-native-web renders for `href`. */
-function getLinkProps(url: string): object {
-	return Platform.OS === "web"
-		? { href: url, hrefAttrs: { target: "_blank", rel: "noopener noreferrer" } }
-		: { onPress: () => void Linking.openURL(url).catch(showFailureToast) }
-}
 
 interface LinkedTextProps extends Omit<TextProps, "children"> {
 	text: string
@@ -21,6 +14,7 @@ interface LinkedTextProps extends Omit<TextProps, "children"> {
 
 /** A user's text, with its line breaks, in which web and email addresses open when pressed. */
 export function LinkedText({ text, linkColor = "blue", ...props }: LinkedTextProps): ReactNode {
+	const { TextLink } = useDependencies()
 	const tokens = useMemo(() => tokenize(text), [text])
 	return (
 		<Text selectable {...props}>
@@ -30,13 +24,12 @@ export function LinkedText({ text, linkColor = "blue", ...props }: LinkedTextPro
 				return (
 					<Text
 						key={index}
-						role="link"
+
 						variant={props.variant}
 						color={linkColor}
 						style={styles.link}
-						{...getLinkProps(url)}
 					>
-						{token.toString()}
+						<TextLink url={url}>{token.toString()}</TextLink>
 					</Text>
 				)
 			})}

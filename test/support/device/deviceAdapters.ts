@@ -1,5 +1,6 @@
 import { PhoneDateTimeInput } from "../../../adapters/phone/PhoneDateTimeInput"
 import { PhoneHtmlView } from "../../../adapters/phone/PhoneHtmlView"
+import { PhoneTextLink } from "../../../adapters/phone/PhoneTextLink"
 import { createFakeAudio } from "./fakeAudio"
 import { createFakeNotifier } from "./fakeNotifier"
 import { MemoryDeviceFiles } from "./memoryDeviceFiles"
@@ -92,5 +93,6 @@ export function createDeviceAdapters() {
 		audio: createFakeAudio(deviceFiles),
 		DateTimeInput: PhoneDateTimeInput,
 		HtmlView: PhoneHtmlView,
+		TextLink: PhoneTextLink,
 	}
 }
