@@ -1,6 +1,8 @@
-import { File } from "expo-file-system"
+import { Directory, File, Paths } from "expo-file-system"
 import { createSound, type AudioSet } from "react-native-nitro-sound"
+import { createId } from "../../lib/createId"
 import type { DeviceAudio } from "../audio"
+import { RECORDING_DIRECTORY_NAME } from "./deviceFiles"
 
 const PROGRESS_INTERVAL_SEC = 0.25
 
@@ -11,13 +13,20 @@ const RECORDING_FORMAT: AudioSet = {
 	AudioEncodingBitRate: 64_000,
 }
 
+/** In the library's default directory, a recording that a crash interrupts would outlast signing out. */
+function createRecordingPath(): string {
+	const directory = new Directory(Paths.cache, RECORDING_DIRECTORY_NAME)
+	directory.create({ idempotent: true })
+	return decodeURIComponent(new URL(new File(directory, `${createId()}.m4a`).uri).pathname)
+}
+
 // A Sound holds one listener of each kind, so each recording and playback gets its own.
 export const phoneAudio: DeviceAudio = {
 	async startRecording(onProgress) {
 		const sound = createSound()
 		sound.setSubscriptionDuration(PROGRESS_INTERVAL_SEC)
 		sound.addRecordBackListener(({ currentPosition }) => onProgress(currentPosition / 1000))
-		await sound.startRecorder(undefined, RECORDING_FORMAT)
+		await sound.startRecorder(createRecordingPath(), RECORDING_FORMAT)
 		return {
 			async stop() {
 				sound.removeRecordBackListener()

@@ -2,8 +2,9 @@ import { Directory, File, FileMode, Paths, type FileHandle } from "expo-file-sys
 import { toSafeFileName, type LocalFile } from "../../domain/media/localFile"
 import type { DeviceFiles, FileKey, StorageArea } from "../deviceFiles"
 
-/** Where the pickers leave their copies of the originals that uploads are made from. */
-const PICKER_DIRECTORY_NAMES = ["ImagePicker", "DocumentPicker"]
+export const RECORDING_DIRECTORY_NAME = "Recordings"
+/** The cache directories where the pickers and the recorder leave the originals that uploads are made from. */
+const SOURCE_DIRECTORY_NAMES = ["ImagePicker", "DocumentPicker", RECORDING_DIRECTORY_NAME]
 
 function getAreaDirectory(area: StorageArea): Directory {
 	return new Directory(area === "uploads" ? Paths.document : Paths.cache, area)
@@ -31,7 +32,11 @@ async function moveIntoDirectory(source: File, key: FileKey, name: string): Prom
 	return toLocalFile(destination)
 }
 
-function accessFile<Result>(file: File, mode: FileMode, operation: (handle: FileHandle) => Result): Result {
+function runWithFileHandle<Result>(
+	file: File,
+	mode: FileMode,
+	operation: (handle: FileHandle) => Result,
+): Result {
 	const handle = file.open(mode)
 	try {
 		return operation(handle)
@@ -42,7 +47,7 @@ function accessFile<Result>(file: File, mode: FileMode, operation: (handle: File
 
 export const phoneDeviceFiles: DeviceFiles = {
 	async readBytes(uri, offset, length) {
-		return accessFile(new File(uri), FileMode.ReadOnly, (handle) => {
+		return runWithFileHandle(new File(uri), FileMode.ReadOnly, (handle) => {
 			handle.offset = offset
 			return handle.readBytes(length)
 		})
@@ -58,7 +63,8 @@ export const phoneDeviceFiles: DeviceFiles = {
 		partialFile.create({ intermediates: true, overwrite: true })
 		return {
 			// On iOS, File.write with `append` raises an Objective-C exception when the disk is full.
-			append: (bytes) => accessFile(partialFile, FileMode.Append, (handle) => handle.writeBytes(bytes)),
+			append: (bytes) =>
+				runWithFileHandle(partialFile, FileMode.Append, (handle) => handle.writeBytes(bytes)),
 			commit: () => moveIntoDirectory(partialFile, key, name),
 		}
 	},
@@ -67,6 +73,6 @@ export const phoneDeviceFiles: DeviceFiles = {
 	async clearArea(area) {
 		deleteDirectory(getAreaDirectory(area))
 		if (area === "uploads")
-			for (const name of PICKER_DIRECTORY_NAMES) deleteDirectory(new Directory(Paths.cache, name))
+			for (const name of SOURCE_DIRECTORY_NAMES) deleteDirectory(new Directory(Paths.cache, name))
 	},
 }
