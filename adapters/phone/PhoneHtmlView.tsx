@@ -1,4 +1,4 @@
-import type { ReactNode } from "react"
+import { useState, type ReactNode } from "react"
 import { Linking } from "react-native"
 import { WebView } from "react-native-webview"
 import { isOpenableUrl } from "../../helpers/isOpenableUrl"
@@ -19,13 +19,20 @@ function handleNavigationRequest({ url }: { url: string }): boolean {
 }
 
 export function PhoneHtmlView({ html }: HtmlViewProps): ReactNode {
+	// The system can terminate the web content process to free memory, which leaves the view blank.
+	const [terminationCount, setTerminationCount] = useState(0)
+	const handleTermination = (): void => setTerminationCount(terminationCount + 1)
+
 	return (
 		<WebView
+			key={terminationCount}
 			source={{ html }}
 			javaScriptEnabled={false}
 			originWhitelist={ALL_ORIGINS}
 			onOpenWindow={({ nativeEvent }) => openLink(nativeEvent.targetUrl)}
 			onShouldStartLoadWithRequest={handleNavigationRequest}
+			onContentProcessDidTerminate={handleTermination}
+			onRenderProcessGone={handleTermination}
 			// A preview would load the linked page inside the app.
 			allowsLinkPreview={false}
 			// The document applies the system's text size itself, because iOS does not.
