@@ -11,6 +11,8 @@ import { phoneDeviceFiles } from "./deviceFiles"
 const A4_SIZE_PT = { width: 595, height: 842 }
 // iOS ignores the CSS @page margin and Android ignores this option; both are 16 mm.
 const PAGE_MARGINS_PT = { top: 45, right: 45, bottom: 45, left: 45 }
+// By default, Android scales the document's text by the system's font size.
+const TEXT_ZOOM_PERCENT = 100
 const FLAG_GRANT_READ_URI_PERMISSION = 1
 
 function shareFile({ uri, name, mime }: SharedFile): Promise<void> {
@@ -34,7 +36,12 @@ export const phoneSharing: Sharing = {
 		await startActivityAsync("android.intent.action.VIEW", intent).catch(() => shareFile(file))
 	},
 	async sharePdf({ name, html }) {
-		const { uri } = await printToFileAsync({ html, ...A4_SIZE_PT, margins: PAGE_MARGINS_PT })
+		const { uri } = await printToFileAsync({
+			html,
+			...A4_SIZE_PT,
+			margins: PAGE_MARGINS_PT,
+			textZoom: TEXT_ZOOM_PERCENT,
+		})
 		const source = { uri, name: `${name}.pdf`, mime: "application/pdf" }
 		await shareFile(await phoneDeviceFiles.moveFile({ area: "downloads", id: createId() }, source))
 	},
