@@ -5,7 +5,7 @@ import { createServer } from "node:http"
 import sirv from "sirv"
 import { LOOPBACK_HOST } from "../../dev/emulators/environment"
 
-const EXPORT_DIRECTORY = "dev/dist"
+export const EXPORT_DIRECTORY = "dev/dist"
 
 interface WebAppServer {
 	url: string

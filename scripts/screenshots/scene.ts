@@ -1,15 +1,17 @@
-import type { Page } from "playwright-core"
 import type { Account } from "../../dev/accounts/demoAccounts"
+import type { Step } from "./steps"
 
-/** One screenshot of the demo school. */
+/** One screen of the demo school. */
 export interface Scene {
-	/** The file name, without extension: "<area>-<role>-<screen>". */
+	/** The start of its file names: "<area>-<role>-<screen>". */
 	name: string
 	/** Null for signed out. */
 	account: Account | null
 	path: string
+	/** Adds data or routes before the page loads. */
+	setUp?: Step
 	/** Brings the loaded screen into the state to capture. */
-	prepare?: (page: Page) => Promise<unknown>
+	prepare?: Step
 	/** Undoes server state that would affect later scenes. */
 	cleanUp?: () => Promise<unknown>
 }

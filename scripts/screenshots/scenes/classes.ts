@@ -1,6 +1,7 @@
 import type { Page } from "playwright-core"
 import { demoAccounts } from "../../../dev/accounts/demoAccounts"
 import type { Scene } from "../scene"
+import { clickControl } from "../steps"
 
 const { teacher, secondTeacher, parent, twinsParent, unconfirmedParent, operator } = demoAccounts
 const CLASS_PATH = "/classes/class-3-2"
@@ -40,6 +41,6 @@ export const classScenes: Scene[] = [
 		name: "classes-parent-wrong-child",
 		account: unconfirmedParent,
 		path: `${CLASS_PATH}/children`,
-		prepare: (page) => page.getByRole("button", { name: "Farah is not my child" }).click(),
+		prepare: clickControl("button", "is not my child"),
 	},
 ]

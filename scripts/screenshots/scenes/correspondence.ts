@@ -1,26 +1,18 @@
-import type { Page } from "playwright-core"
 import { demoAccounts, type Account } from "../../../dev/accounts/demoAccounts"
 import { drawSignature } from "../../browser/signaturePad"
 import type { Scene } from "../scene"
+import { chainSteps, clickControl, type Step } from "../steps"
 
 const { teacher, parent, secondParent, twinsParent, unconfirmedParent } = demoAccounts
 const FORMS = "/classes/class-3-2/correspondence"
 const FIRST_GRADE_FORMS = "/classes/class-1-4/correspondence"
-
-type Step = (page: Page) => Promise<unknown>
-
-function clickControl(role: "button" | "tab" | "radio" | "checkbox", name: string | RegExp): Step {
-	return (page) => page.getByRole(role, { name, disabled: false }).first().click()
-}
 
 function defineScene(name: string, account: Account, path: string, ...steps: Step[]): Scene {
 	return {
 		name: `correspondence-${account.role}-${name}`,
 		account,
 		path,
-		async prepare(page) {
-			for (const runStep of steps) await runStep(page)
-		},
+		prepare: chainSteps(...steps),
 	}
 }
 

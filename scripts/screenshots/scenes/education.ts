@@ -1,14 +1,12 @@
-import type { Page } from "playwright-core"
 import { demoAccounts } from "../../../dev/accounts/demoAccounts"
 import type { Scene } from "../scene"
+import { chainSteps, clickControl, type Step } from "../steps"
 
 const account = demoAccounts.parent
 const path = "/education"
 
-function pressButtons(...names: string[]): (page: Page) => Promise<void> {
-	return async (page) => {
-		for (const name of names) await page.getByRole("button", { name }).click()
-	}
+function pressButtons(...names: string[]): Step {
+	return chainSteps(...names.map((name) => clickControl("button", name)))
 }
 
 export const educationScenes: Scene[] = [

@@ -1,12 +1,8 @@
-import type { Page } from "playwright-core"
 import { demoAccounts } from "../../../dev/accounts/demoAccounts"
 import type { Scene } from "../scene"
+import { clickControl } from "../steps"
 
 const { teacher, secondTeacher, parent } = demoAccounts
-
-function clickButton(name: string): (page: Page) => Promise<void> {
-	return (page) => page.getByRole("button", { name }).click()
-}
 
 export const lifecycleScenes: Scene[] = [
 	{ name: "lifecycle-teacher-class-list", account: teacher, path: "/" },
@@ -15,7 +11,7 @@ export const lifecycleScenes: Scene[] = [
 		name: "lifecycle-teacher-archive",
 		account: teacher,
 		path: "/classes/class-3-2/settings",
-		prepare: clickButton("Archive class"),
+		prepare: clickControl("button", "Archive class"),
 	},
 	{ name: "lifecycle-teacher-restore", account: teacher, path: "/classes/class-2-1/settings" },
 	{ name: "lifecycle-parent-past-class", account: parent, path: "/classes/class-2-1/notices" },
@@ -45,7 +41,7 @@ export const lifecycleScenes: Scene[] = [
 		name: "lifecycle-teacher-purge-student",
 		account: teacher,
 		path: "/classes/class-3-2/roster/archived",
-		prepare: clickButton("Erase Oscar"),
+		prepare: clickControl("button", "Erase Oscar"),
 	},
 	{ name: "lifecycle-teacher-delete-data", account: teacher, path: "/settings/delete-data" },
 	{ name: "lifecycle-parent-delete-data", account: parent, path: "/settings/delete-data" },
@@ -53,6 +49,6 @@ export const lifecycleScenes: Scene[] = [
 		name: "lifecycle-parent-delete-confirmation",
 		account: parent,
 		path: "/settings/delete-data",
-		prepare: clickButton("Delete my data"),
+		prepare: clickControl("button", "Delete my data"),
 	},
 ]

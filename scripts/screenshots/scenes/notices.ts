@@ -1,6 +1,7 @@
 import type { Page } from "playwright-core"
 import { demoAccounts } from "../../../dev/accounts/demoAccounts"
 import type { Scene } from "../scene"
+import { clickControl } from "../steps"
 
 const { teacher, parent } = demoAccounts
 const LIST_PATH = "/classes/class-3-2/notices"
@@ -20,7 +21,7 @@ export const noticeScenes: Scene[] = [
 		name: "notices-teacher-menu",
 		account: teacher,
 		path: NOTICE_PATH,
-		prepare: (page) => page.getByRole("button", { name: "Notice options" }).click(),
+		prepare: clickControl("button", "Notice options"),
 	},
 	{ name: "notices-teacher-edit", account: teacher, path: `${NOTICE_PATH}/edit` },
 	{

@@ -1,5 +1,6 @@
 import { demoAccounts } from "../../../dev/accounts/demoAccounts"
 import type { Scene } from "../scene"
+import { clickControl } from "../steps"
 
 const CLASS_PATH = "/classes/class-3-2"
 const PASTED_LIST =
@@ -11,7 +12,7 @@ function buildScene(name: string, path: string, buttonName?: string): Scene {
 		name: `roster-teacher-${name}`,
 		account: demoAccounts.teacher,
 		path: `${CLASS_PATH}/${path}`,
-		prepare: buttonName ? (page) => page.getByRole("button", { name: buttonName }).click() : undefined,
+		prepare: buttonName ? clickControl("button", buttonName) : undefined,
 	}
 }
 

@@ -1,5 +1,6 @@
 import { demoAccounts } from "../../../dev/accounts/demoAccounts"
 import type { Scene } from "../scene"
+import { clickControl } from "../steps"
 
 const { teacher, parent } = demoAccounts
 
@@ -10,7 +11,7 @@ export const settingsScenes: Scene[] = [
 		name: "settings-parent-photo-menu",
 		account: parent,
 		path: "/settings/profile",
-		prepare: (page) => page.getByRole("button", { name: "Add photo" }).click(),
+		prepare: clickControl("button", "Add photo"),
 	},
 	{ name: "settings-parent-permissions", account: parent, path: "/settings/permissions" },
 	{ name: "settings-parent-diagnostics", account: parent, path: "/settings/diagnostics" },
@@ -18,6 +19,6 @@ export const settingsScenes: Scene[] = [
 		name: "settings-parent-sign-out",
 		account: parent,
 		path: "/settings",
-		prepare: (page) => page.getByRole("button", { name: "Sign out" }).click(),
+		prepare: clickControl("button", "Sign out"),
 	},
 ]
