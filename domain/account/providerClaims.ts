@@ -1,6 +1,7 @@
 import { attempt, isPlainObject } from "es-toolkit"
 import { z } from "zod"
 import { displayNameSchema } from "../auth/user"
+import { joinNameParts } from "../personName"
 
 export type ProviderClaims = Record<string, unknown>
 
@@ -25,18 +26,10 @@ export function selectDisplayName(candidates: unknown[]): string {
 	return candidates.map((candidate) => displayNameSchema.safeParse(candidate).data).find(Boolean) ?? ""
 }
 
-const FAMILY_NAME_FIRST_PATTERN = /^[\p{scx=Hangul}\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}]+$/u
-
-function joinNameParts(givenName: unknown, familyName: unknown): string {
-	const given = selectDisplayName([givenName])
-	const family = selectDisplayName([familyName])
-	return FAMILY_NAME_FIRST_PATTERN.test(family + given) ? family + given : `${given} ${family}`.trim()
-}
-
 export function getNameFromClaims(claims: ProviderClaims): string {
 	return selectDisplayName([
 		claims.name,
-		joinNameParts(claims.given_name, claims.family_name),
+		joinNameParts(selectDisplayName([claims.given_name]), selectDisplayName([claims.family_name])),
 		claims.nickname,
 	])
 }
@@ -48,5 +41,5 @@ const appleUserSchema = z.object({
 /** Apple sends the name only at the first authorization, as JSON in the response's `user` parameter. */
 export function getNameFromAppleUser(userJson: string): string {
 	const [, user] = attempt(() => appleUserSchema.parse(JSON.parse(userJson)))
-	return joinNameParts(user?.name.firstName, user?.name.lastName)
+	return joinNameParts(selectDisplayName([user?.name.firstName]), selectDisplayName([user?.name.lastName]))
 }

@@ -71,12 +71,3 @@ export function parseNumberSuffix(text: string): NameAndNumber {
 		number: parseStudentNumber(NUMBER_SUFFIX_PATTERN.exec(text)?.[1] ?? ""),
 	}
 }
-
-/** Korean and Chinese names put the family name first, with no space. */
-export function joinNameParts(givenName: string, familyName: string): string {
-	// A column headed "Name" may already hold the full name.
-	if (givenName.endsWith(` ${familyName}`)) return givenName
-	if (familyName.startsWith(`${givenName} `)) return familyName
-	const isFamilyNameFirst = /^[가-힣\u4E00-\u9FFF]+$/.test(familyName + givenName)
-	return isFamilyNameFirst ? familyName + givenName : `${givenName} ${familyName}`.trim()
-}

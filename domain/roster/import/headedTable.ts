@@ -1,5 +1,6 @@
 import { AppError } from "../../failures"
-import { isMajority, isNameText, joinNameParts, parseListItem, parseStudentNumber } from "./cells"
+import { joinNameParts } from "../../personName"
+import { isMajority, isNameText, parseListItem, parseStudentNumber } from "./cells"
 import { findHeadedColumns, type ColumnKind } from "./headings"
 import type { RosterEntry, SourceRow } from "./parsedRoster"
 

@@ -50,7 +50,7 @@ async function endCalls(): Promise<void> {
 	await expireCalls(Date.now() + DAY_MS)
 }
 
-async function missCall(teacherPage: Page): Promise<void> {
+async function placeUnansweredCall(teacherPage: Page): Promise<void> {
 	await placeCall(teacherPage)
 	await teacherPage.getByText("Ringing", { exact: true }).waitFor()
 	await endCalls()
@@ -62,5 +62,5 @@ export const callScenes: Scene[] = [
 	{ name: "calls-parent-incoming", account: parent, prepare: receiveCall },
 	{ name: "calls-teacher-recording", account: teacher, prepare: recordCall },
 	{ name: "calls-teacher-minimized", account: teacher, prepare: minimizeCall },
-	{ name: "calls-teacher-unanswered", account: teacher, prepare: missCall },
+	{ name: "calls-teacher-unanswered", account: teacher, prepare: placeUnansweredCall },
 ].map((scene) => ({ ...scene, path: ROOM_PATH, cleanUp: endCalls }))
