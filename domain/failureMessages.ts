@@ -18,11 +18,13 @@ export const failureMessages = {
 	"permission-denied": "You don't have access to this.",
 	"not-found": "This is no longer available.",
 	"invalid-input": "Some details aren't valid. Check them and try again.",
+	"request-superseded": "You have changed this since. Open it again to see the latest version.",
 	"storage-full": "This device is out of storage space. Free some space and try again.",
 	"class-archived": "This class is archived, so it can't be changed.",
 	"student-not-found": "This student is no longer on the roster.",
 	"notice-already-published":
 		"This notice has already been published. Open it and choose Edit; your changes are kept.",
+	"too-many-pinned-notices": "Up to 5 notices can be pinned. Unpin one first.",
 	...accountFailureMessages,
 	...adFailureMessages,
 	...callFailureMessages,

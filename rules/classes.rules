@@ -44,12 +44,8 @@ match /classes/{classId} {
 		allow read: if isTeacher(classId) || (isMember(classId) && isUser(resource.data.parentId));
 	}
 
-	// Adding and archiving are callables: rules can neither count students nor update memberships.
+	// Only callables write students: rules can neither compare classmates nor update memberships.
 	match /students/{studentId} {
 		allow read: if isTeacher(classId) || (isMember(classId) && studentId in getMembership(classId).studentIds);
-		allow update: if canTeacherWrite(classId)
-			&& hasOnlyChanged(['name', 'number'])
-			&& isText(request.resource.data.name, 1, 60)
-			&& isIntegerBetween(request.resource.data.number, 1, 999);
 	}
 }

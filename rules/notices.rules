@@ -18,11 +18,11 @@ match /classes/{classId}/notices/{noticeId} {
 			&& notice.editedAt == null;
 	}
 
+	// Pinning is a callable, because rules cannot count the pinned notices.
 	function isValidEdit(notice, previous) {
-		return hasOnlyChanged(['title', 'body', 'attachments', 'version', 'isPinned', 'notifiedAt', 'editedAt'])
+		return hasOnlyChanged(['title', 'body', 'attachments', 'version', 'notifiedAt', 'editedAt'])
 			&& hasValidNoticeContent(notice)
 			&& notice.version in [previous.version, previous.version + 1]
-			&& notice.isPinned is bool
 			&& notice.notifiedAt in [previous.notifiedAt, request.time]
 			&& notice.editedAt in [previous.editedAt, request.time];
 	}

@@ -2,6 +2,7 @@ import { httpsCallable } from "firebase/functions"
 import type { z } from "zod"
 import { AppError } from "../domain/failures"
 import type { FirebaseClients } from "../lib/firebase"
+import { addRequestTime } from "./requestOrder"
 
 type CallableOperation<Input, Output> = (
 	context: Pick<FirebaseClients, "auth" | "functions">,
@@ -22,6 +23,14 @@ export function defineCommand<Input>(
 		await auth.currentUser?.getIdToken()
 		return (await httpsCallable(functions, name)(input)).data
 	}
+}
+
+/** As `defineCommand`, for a callable that rejects a request which arrives after a later one. */
+export function defineOrderedCommand<Input extends object>(
+	name: string,
+	inputSchema: z.ZodType<unknown, Input>,
+): CallableOperation<Input, unknown> {
+	return addRequestTime(defineCommand(name, inputSchema))
 }
 
 /** The client side of a callable that returns a result. */

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
+import { getFailureMessage } from "../../domain/failures"
 import { MAX_PINNED_NOTICE_COUNT, type Notice } from "../../domain/notices/notice"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useOperation } from "../../hooks/useOperation"
@@ -29,7 +30,7 @@ export function NoticeMenuButton({ notice, onDelete }: NoticeMenuButtonProps): R
 	function handlePinToggle(): void {
 		if (notice.isPinned || pinnedCount < MAX_PINNED_NOTICE_COUNT)
 			pinning.run({ ...scope, isPinned: !notice.isPinned })
-		else showErrorToast(`Up to ${MAX_PINNED_NOTICE_COUNT} notices can be pinned. Unpin one first.`)
+		else showErrorToast(getFailureMessage({ reason: "too-many-pinned-notices" }))
 	}
 
 	function handleDelete(): void {

@@ -1,8 +1,7 @@
-import { uniq } from "es-toolkit"
 import { z } from "zod"
 import { MAX_CHILDREN_PER_PARENT, relationSchema } from "../roster/parentLink"
 import { studentSchema } from "../roster/student"
-import { classScopeSchema, idSchema } from "../schemas"
+import { classScopeSchema } from "../schemas"
 import { inviteCodeSchema } from "./inviteCode"
 import { schoolClassSchema } from "./schoolClass"
 
@@ -10,18 +9,28 @@ import { schoolClassSchema } from "./schoolClass"
 export const joinTargetSchema = z.union([z.object({ code: inviteCodeSchema }), classScopeSchema])
 export type JoinTarget = z.infer<typeof joinTargetSchema>
 
-/** What a parent sees of a class in order to pick a child. */
+/**
+ * A student as a parent picks one. It has no ID, because a shared group record lists the IDs of classmates,
+ * and a family must not be able to map those to names.
+ */
+const studentChoiceSchema = studentSchema.pick({ name: true, number: true })
+export type StudentChoice = z.infer<typeof studentChoiceSchema>
+
+export function isSameStudentChoice(choice: StudentChoice, otherChoice: StudentChoice): boolean {
+	return choice.number === otherChoice.number && choice.name === otherChoice.name
+}
+
+/** What a parent sees of a class in order to pick a child. `isLinked` marks their own children. */
 export const classPreviewSchema = schoolClassSchema
 	.pick({ id: true, name: true, school: true, teacherName: true })
-	.extend({ students: z.array(studentSchema) })
+	.extend({ students: z.array(studentChoiceSchema.extend({ isLinked: z.boolean() })) })
 export type ClassPreview = z.infer<typeof classPreviewSchema>
 
 export const childSelectionSchema = z.object({
-	studentIds: z
-		.array(idSchema)
+	students: z
+		.array(studentChoiceSchema)
 		.min(1, "Choose your child")
-		.max(MAX_CHILDREN_PER_PARENT, `Choose up to ${MAX_CHILDREN_PER_PARENT} children`)
-		.overwrite(uniq),
+		.max(MAX_CHILDREN_PER_PARENT, `Choose up to ${MAX_CHILDREN_PER_PARENT} children`),
 	relation: relationSchema,
 })
 export type ChildSelection = z.infer<typeof childSelectionSchema>

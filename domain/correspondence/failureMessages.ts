@@ -11,6 +11,5 @@ export const correspondenceFailureMessages = {
 	"course-full": "This class just filled up, choose another",
 	"replacement-unconfirmed":
 		"Your child already has an answer. You can replace it once the teacher confirms that you're their parent.",
-	"response-superseded": "You have changed this answer since. Open the form again to see it.",
 	"response-replaced": "This answer has been replaced, so it can't be withdrawn.",
 }

@@ -38,6 +38,8 @@ export type Notice = z.infer<typeof noticeSchema>
 export const noticeScopeSchema = z.object({ classId: idSchema, noticeId: idSchema })
 export type NoticeScope = z.infer<typeof noticeScopeSchema>
 
+export const setNoticePinnedSchema = noticeScopeSchema.extend({ isPinned: z.boolean() })
+
 export function getNoticeMediaItem({ classId, noticeId }: NoticeScope): MediaItem {
 	return { classId, itemCollection: "notices", itemId: noticeId }
 }

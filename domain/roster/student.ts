@@ -7,6 +7,7 @@ import {
 	hasUniqueIds,
 	idSchema,
 	MAX_NAME_LENGTH,
+	studentScopeSchema,
 } from "../schemas"
 
 export const MAX_STUDENTS_PER_CLASS = 100
@@ -55,6 +56,14 @@ export const addStudentsSchema = classScopeSchema.extend({
 		.min(1)
 		.refine(hasUniqueIds, "student IDs must be unique"),
 })
+
+export const updateStudentSchema = studentScopeSchema.extend(studentDetailsSchema.shape)
+
+export function assertNumberUnused(number: number, classmates: Pick<Student, "number">[]): void {
+	if (classmates.some((classmate) => classmate.number === number))
+		throw new AppError("student-number-taken", `number ${number} is in use`, `No. ${number}`)
+}
+
 export function assertClassSize(studentCount: number): void {
 	if (studentCount > MAX_STUDENTS_PER_CLASS)
 		throw new AppError("class-full", `studentCount ${studentCount} exceeds ${MAX_STUDENTS_PER_CLASS}`)
@@ -73,11 +82,11 @@ export function isSameStudentName(name: string, otherName: string): boolean {
 
 /** The student's name, followed by the number when a classmate has the same name. */
 export function getStudentLabel(
-	student: Pick<Student, "id" | "name" | "number">,
-	classmates: Pick<Student, "id" | "name">[],
+	student: Pick<Student, "name" | "number">,
+	classmates: Pick<Student, "name" | "number">[],
 ): string {
 	const hasDuplicateName = classmates.some(
-		({ id, name }) => id !== student.id && isSameStudentName(name, student.name),
+		({ name, number }) => number !== student.number && isSameStudentName(name, student.name),
 	)
 	return hasDuplicateName ? `${student.name} (No. ${student.number})` : student.name
 }

@@ -8,12 +8,23 @@ import { z } from "zod"
 import { parseDocument } from "../../domain/documents"
 import { AppError } from "../../domain/failures"
 
+/** A batch or a transaction. */
+export interface DocumentWriter {
+	set: (reference: DocumentReference, data: DocumentData) => unknown
+}
+
 /** Null when the document does not exist. */
 export function parseOptionalDocument<Data>(
 	schema: z.ZodType<Data>,
 	snapshot: DocumentSnapshot | undefined,
 ): Data | null {
 	return snapshot?.exists ? parseDocument(schema, snapshot) : null
+}
+
+/** Throws with reason "not-found" when the document does not exist. */
+export function parseRequiredDocument<Data>(schema: z.ZodType<Data>, snapshot: DocumentSnapshot): Data {
+	if (!snapshot.exists) throw new AppError("not-found", `document ${snapshot.ref.path} does not exist`)
+	return parseDocument(schema, snapshot)
 }
 
 export function parseExistingDocuments<Data>(schema: z.ZodType<Data>, snapshots: DocumentSnapshot[]): Data[] {
@@ -32,9 +43,7 @@ export async function readDocument<Data>(
 	schema: z.ZodType<Data>,
 	reference: DocumentReference,
 ): Promise<Data> {
-	const data = await findDocument(schema, reference)
-	if (data === null) throw new AppError("not-found", `document ${reference.path} does not exist`)
-	return data
+	return parseRequiredDocument(schema, await reference.get())
 }
 
 export function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {

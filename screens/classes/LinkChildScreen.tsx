@@ -17,12 +17,10 @@ export function LinkChildScreen({
 	route,
 }: StaticScreenProps<ClassScope & { wrongStudentId?: string }>): ReactNode {
 	const { wrongStudentId } = route.params
-	const { classId, className, membership } = useCurrentClass()
+	const { classId, className } = useCurrentClass()
 	const closeScreen = useCloseScreen()
 	const isOnline = useIsOnline()
 	const ownLinks = useParentLinks().data
-	// Fixed at mount, so that the choices stay in place while the request changes the membership.
-	const [linkedStudentIds] = useState(membership.studentIds)
 	const [preview, setPreview] = useState<ClassPreview>()
 	const lookup = useOperation(previewClass, {
 		isFailureInline: true,
@@ -34,7 +32,7 @@ export function LinkChildScreen({
 		loadPreview()
 	}, [isOnline])
 
-	const hasCandidates = preview?.students.some(({ id }) => !linkedStudentIds.includes(id))
+	const hasCandidates = preview?.students.some(({ isLinked }) => !isLinked)
 	return (
 		<Screen title={wrongStudentId ? "Pick the right child" : "Add a sibling"} subtitle={className}>
 			{!preview && <PendingPage failure={lookup.failure} onRetry={() => lookup.run({ classId })} />}
@@ -49,7 +47,6 @@ export function LinkChildScreen({
 			{preview && hasCandidates && (
 				<ChildSelectionForm
 					students={preview.students}
-					linkedStudentIds={linkedStudentIds}
 					initialRelation={ownLinks?.[0]?.relation}
 					submitLabel="Save"
 					saveSelection={(context, selection) =>

@@ -3,11 +3,11 @@ import { createClassSchema, type ClassDetails } from "../../domain/classes/class
 import { renewInviteCodeSchema } from "../../domain/classes/inviteCode"
 import { classPreviewSchema, joinClassSchema, joinTargetSchema } from "../../domain/classes/joinClass"
 import type { ClassScope } from "../../domain/schemas"
-import { defineCommand, defineRequest } from "../callables"
+import { defineCommand, defineOrderedCommand, defineRequest } from "../callables"
 import type { ServiceContext } from "../context"
 import { getClassRef } from "../references"
 
-export const createClass = defineCommand("createClass", createClassSchema)
+export const createClass = defineOrderedCommand("createClass", createClassSchema)
 export const renewInviteCode = defineCommand("renewInviteCode", renewInviteCodeSchema)
 export const previewClass = defineRequest("previewClass", joinTargetSchema, classPreviewSchema)
 export const joinClass = defineCommand("joinClass", joinClassSchema)

@@ -17,17 +17,17 @@ import {
 	type ResponseRevision,
 } from "../../domain/correspondence/response"
 import { parseDocuments } from "../../domain/documents"
-import { defineCommand, defineRequest } from "../callables"
+import { defineCommand, defineOrderedCommand, defineRequest } from "../callables"
 import type { ServiceContext } from "../context"
 import { getClassCollection } from "../references"
 
-export const saveCorrespondence = defineCommand("saveCorrespondence", saveCorrespondenceSchema)
+export const saveCorrespondence = defineOrderedCommand("saveCorrespondence", saveCorrespondenceSchema)
 export const duplicateCorrespondence = defineCommand("duplicateCorrespondence", duplicateCorrespondenceSchema)
-export const amendCorrespondence = defineCommand("amendCorrespondence", amendCorrespondenceSchema)
-export const closeCorrespondence = defineCommand("closeCorrespondence", correspondenceScopeSchema)
-export const deleteCorrespondence = defineCommand("deleteCorrespondence", correspondenceScopeSchema)
-export const submitResponse = defineCommand("submitResponse", submitResponseSchema)
-export const withdrawResponse = defineCommand("withdrawResponse", revisionRequestSchema)
+export const amendCorrespondence = defineOrderedCommand("amendCorrespondence", amendCorrespondenceSchema)
+export const closeCorrespondence = defineOrderedCommand("closeCorrespondence", correspondenceScopeSchema)
+export const deleteCorrespondence = defineOrderedCommand("deleteCorrespondence", correspondenceScopeSchema)
+export const submitResponse = defineOrderedCommand("submitResponse", submitResponseSchema)
+export const withdrawResponse = defineOrderedCommand("withdrawResponse", revisionRequestSchema)
 export const remindUnansweredParents = defineRequest(
 	"remindUnansweredParents",
 	remindUnansweredSchema,

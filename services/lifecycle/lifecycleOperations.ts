@@ -5,11 +5,11 @@ import {
 	transferPreviewSchema,
 } from "../../domain/lifecycle/classTransfer"
 import { classScopeSchema, studentScopeSchema } from "../../domain/schemas"
-import { defineCommand, defineRequest } from "../callables"
+import { defineCommand, defineOrderedCommand, defineRequest } from "../callables"
 
 export const purgeStudent = defineCommand("purgeStudent", studentScopeSchema)
-export const archiveClass = defineCommand("archiveClass", classScopeSchema)
-export const restoreClass = defineCommand("restoreClass", classScopeSchema)
+export const archiveClass = defineOrderedCommand("archiveClass", classScopeSchema)
+export const restoreClass = defineOrderedCommand("restoreClass", classScopeSchema)
 export const createTransferCode = defineCommand("createTransferCode", classScopeSchema)
 export const cancelTransferCode = defineCommand("cancelTransferCode", classScopeSchema)
 export const previewTransfer = defineRequest(

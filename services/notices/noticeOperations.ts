@@ -1,12 +1,17 @@
 import { deleteDoc, getDocFromServer, serverTimestamp, setDoc, updateDoc } from "firebase/firestore"
 import { AppError, toFailure } from "../../domain/failures"
-import { buildNewNoticeData, type NoticeContent, type NoticeScope } from "../../domain/notices/notice"
+import {
+	buildNewNoticeData,
+	setNoticePinnedSchema,
+	type NoticeContent,
+	type NoticeScope,
+} from "../../domain/notices/notice"
 import {
 	getNoticeReadId,
 	noticeReminderResultSchema,
 	sendNoticeReminderSchema,
 } from "../../domain/notices/noticeRead"
-import { defineRequest } from "../callables"
+import { defineOrderedCommand, defineRequest } from "../callables"
 import type { ServiceContext } from "../context"
 import { getClassDocument } from "../references"
 
@@ -74,12 +79,7 @@ export function updateNotice(
 	})
 }
 
-export function setNoticePinned(
-	context: ServiceContext,
-	{ classId, noticeId, isPinned }: NoticeScope & { isPinned: boolean },
-): Promise<void> {
-	return updateDoc(getClassDocument(context, classId, "notices", noticeId), { isPinned })
-}
+export const setNoticePinned = defineOrderedCommand("setNoticePinned", setNoticePinnedSchema)
 
 export function deleteNotice(context: ServiceContext, { classId, noticeId }: NoticeScope): Promise<void> {
 	return deleteDoc(getClassDocument(context, classId, "notices", noticeId))

@@ -5,19 +5,18 @@ import {
 	saveArticleSchema,
 	type SaveArticleInput,
 } from "../../domain/education/article"
-import { defineCommand } from "../callables"
+import { defineCommand, defineOrderedCommand } from "../callables"
 import type { ServiceContext } from "../context"
+import { addRequestTime } from "../requestOrder"
 import { saveWithStagedImages } from "./stagedImages"
 
 const sendArticle = defineCommand("saveArticle", saveArticleSchema)
 
-export const deleteArticle = defineCommand("deleteArticle", articleScopeSchema)
+export const deleteArticle = defineOrderedCommand("deleteArticle", articleScopeSchema)
 
-export function saveArticle(context: ServiceContext, input: SaveArticleInput): Promise<void> {
-	return saveWithStagedImages(
-		context,
-		getArticleMediaItem(input.articleId),
-		compact([input.coverFileId]),
-		() => sendArticle(context, input),
-	)
-}
+// The request time precedes the uploads, so that a slow upload does not make this save the latest.
+export const saveArticle = addRequestTime((context: ServiceContext, input: SaveArticleInput) =>
+	saveWithStagedImages(context, getArticleMediaItem(input.articleId), compact([input.coverFileId]), () =>
+		sendArticle(context, input),
+	),
+)

@@ -12,25 +12,24 @@ import {
 import { dailyStatisticSchema, sumDeliveries } from "../../domain/ads/statistics"
 import { parseDocuments } from "../../domain/documents"
 import { buildCampaignCsv } from "../../helpers/campaignCsv"
-import { defineCommand } from "../callables"
+import { defineCommand, defineOrderedCommand } from "../callables"
 import type { ServiceContext } from "../context"
 import { shareTextFile } from "../media/mediaFiles"
+import { addRequestTime } from "../requestOrder"
 import { saveWithStagedImages } from "./stagedImages"
 
 const sendCampaign = defineCommand("saveCampaign", saveCampaignSchema)
 
-export const setCampaignState = defineCommand("setCampaignState", setCampaignStateSchema)
-export const deleteCampaign = defineCommand("deleteCampaign", campaignScopeSchema)
+export const setCampaignState = defineOrderedCommand("setCampaignState", setCampaignStateSchema)
+export const deleteCampaign = defineOrderedCommand("deleteCampaign", campaignScopeSchema)
 export const resolveAdReport = defineCommand("resolveAdReport", resolveAdReportSchema)
 
-export function saveCampaign(context: ServiceContext, input: SaveCampaignInput): Promise<void> {
-	return saveWithStagedImages(
-		context,
-		getCampaignMediaItem(input.campaignId),
-		getCampaignFileIds(input),
-		() => sendCampaign(context, input),
-	)
-}
+// The request time precedes the uploads, so that a slow upload does not make this save the latest.
+export const saveCampaign = addRequestTime((context: ServiceContext, input: SaveCampaignInput) =>
+	saveWithStagedImages(context, getCampaignMediaItem(input.campaignId), getCampaignFileIds(input), () =>
+		sendCampaign(context, input),
+	),
+)
 
 export async function fetchCampaignCsv({ firestore }: ServiceContext, campaign: AdCampaign): Promise<string> {
 	const snapshot = await getDocsFromServer(

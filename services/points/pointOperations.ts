@@ -3,12 +3,12 @@ import { entrySelectionSchema, updatePointEntriesSchema } from "../../domain/poi
 import type { PointPreset } from "../../domain/points/pointPreset"
 import type { StudentGroup } from "../../domain/points/studentGroup"
 import type { ClassScope } from "../../domain/schemas"
-import { defineCommand } from "../callables"
+import { defineOrderedCommand } from "../callables"
 import type { ServiceContext } from "../context"
 import { getClassDocument } from "../references"
 
-export const updatePointEntries = defineCommand("updatePointEntries", updatePointEntriesSchema)
-export const deletePointEntries = defineCommand("deletePointEntries", entrySelectionSchema)
+export const updatePointEntries = defineOrderedCommand("updatePointEntries", updatePointEntriesSchema)
+export const deletePointEntries = defineOrderedCommand("deletePointEntries", entrySelectionSchema)
 
 export function savePointPreset(
 	context: ServiceContext,

@@ -1,5 +1,4 @@
 import { fromByteArray } from "base64-js"
-import { updateDoc } from "firebase/firestore"
 import type { ChildSelection } from "../../domain/classes/joinClass"
 import type { LocalFile } from "../../domain/media/localFile"
 import {
@@ -13,16 +12,16 @@ import {
 	parentScopeSchema,
 	unlinkParentSchema,
 } from "../../domain/roster/linkChanges"
-import { addStudentsSchema, type StudentDetails } from "../../domain/roster/student"
+import { addStudentsSchema, updateStudentSchema, type StudentDetails } from "../../domain/roster/student"
 import { studentScopeSchema, type ClassScope, type StudentScope } from "../../domain/schemas"
-import { defineCommand, defineRequest } from "../callables"
+import { defineCommand, defineOrderedCommand, defineRequest } from "../callables"
 import { joinClass } from "../classes/classOperations"
 import type { ServiceContext } from "../context"
-import { getClassDocument } from "../references"
 
-export const addStudents = defineCommand("addStudents", addStudentsSchema)
-export const archiveStudent = defineCommand("archiveStudent", studentScopeSchema)
-export const restoreStudent = defineCommand("restoreStudent", studentScopeSchema)
+export const addStudents = defineOrderedCommand("addStudents", addStudentsSchema)
+export const updateStudent = defineOrderedCommand("updateStudent", updateStudentSchema)
+export const archiveStudent = defineOrderedCommand("archiveStudent", studentScopeSchema)
+export const restoreStudent = defineOrderedCommand("restoreStudent", studentScopeSchema)
 export const confirmParentLinks = defineCommand("confirmParentLinks", confirmParentLinksSchema)
 export const unlinkParent = defineCommand("unlinkParent", unlinkParentSchema)
 export const blockParent = defineCommand("blockParent", parentScopeSchema)
@@ -37,13 +36,6 @@ export async function addStudent(
 	{ classId, studentId, ...details }: StudentInput,
 ): Promise<void> {
 	await addStudents(context, { classId, students: [{ id: studentId, ...details }] })
-}
-
-export function updateStudent(
-	context: ServiceContext,
-	{ classId, studentId, name, number }: StudentInput,
-): Promise<void> {
-	return updateDoc(getClassDocument(context, classId, "students", studentId), { name, number })
 }
 
 export async function parsePickedRoster(

@@ -59,9 +59,7 @@ defineAccessTable("students", seedNothing, [
 		["teacher", ...STUDENT_PARENTS],
 		(request) => listCollection("students", where(documentId(), "in", [request.student.id]))(request),
 	],
-	["update the name and number", ["teacher"], updateStudent({ name: "김민준", number: 12 })],
-	["update to a 61-character name", NOBODY, updateStudent({ name: "a".repeat(61) })],
-	["update to number 0", NOBODY, updateStudent({ number: 0 })],
+	["update the name and number", NOBODY, updateStudent({ name: "김민준", number: 12 })],
 	["update archived", NOBODY, updateStudent({ archived: true })],
 	[
 		"create",
@@ -121,5 +119,4 @@ defineAccessTable("memberships, links and invite codes", seedNothing, [
 defineAccessTable("an archived class", ({ classId }) => markClassArchived(classId), [
 	["get", MEMBERS, ({ db, classPath }) => getDoc(doc(db, classPath))],
 	["update the details", NOBODY, updateClass({ name: "4-1" })],
-	["update a student", NOBODY, updateStudent({ name: "Min" })],
 ])

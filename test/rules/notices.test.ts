@@ -117,7 +117,7 @@ defineAccessTable("notices", seedReadNotice, [
 		["teacher"],
 		updateNotice({ attachments: Array(10).fill(ATTACHMENT), version: 2, editedAt: serverTimestamp() }),
 	],
-	["pin", ["teacher"], updateNotice({ isPinned: true })],
+	["pin", NOBODY, updateNotice({ isPinned: true })],
 	["update publishedAt", NOBODY, updateNotice({ publishedAt: serverTimestamp() })],
 	["delete", ["teacher"], deleteDocument("notices")],
 ])
@@ -130,7 +130,7 @@ async function seedArchivedNotice({ classId }) {
 defineAccessTable("notices in an archived class", seedArchivedNotice, [
 	["list", MEMBERS, ({ db, classPath }) => getDocs(collection(db, classPath, "notices"))],
 	["create", NOBODY, createNotice()],
-	["pin", NOBODY, updateNotice({ isPinned: true })],
+	["update", NOBODY, updateNotice({ title: "Edited" })],
 	["delete", NOBODY, deleteDocument("notices")],
 	["create a draft", NOBODY, createDraft()],
 	["delete a draft", NOBODY, deleteDocument("noticeDrafts")],

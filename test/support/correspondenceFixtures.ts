@@ -32,6 +32,11 @@ export const AFTERSCHOOL = {
 	],
 }
 
+/** The origin of an unordered request from `account`. */
+export function buildRequestOrigin(account) {
+	return { userId: account.id, requestedAt: null }
+}
+
 /** The test class with one form. `family` and `otherFamily` each hold a student's ID and a confirmed parent. */
 export async function createFormFixture(overrides = {}) {
 	const { classId, teacher, student, parent } = await createTestClass()
@@ -57,8 +62,9 @@ export async function createFormFixture(overrides = {}) {
 		otherFamily: { studentId: classmate.id, parent: classmateParent },
 		buildRequest,
 		submit: ({ studentId, parent }, fields) =>
-			handleSubmitResponse(buildRequest(studentId, fields), parent.id),
-		recordPaper: ({ studentId }, fields) => handleSubmitResponse(buildRequest(studentId, fields), teacher.id),
+			handleSubmitResponse(buildRequest(studentId, fields), buildRequestOrigin(parent)),
+		recordPaper: ({ studentId }, fields) =>
+			handleSubmitResponse(buildRequest(studentId, fields), buildRequestOrigin(teacher)),
 		/** Links Minjun's father. */
 		async addSecondParent(status = "confirmed") {
 			const link = { name: "Daeho Kim", relation: "father", status }

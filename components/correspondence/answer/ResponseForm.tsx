@@ -20,8 +20,8 @@ import { useCurrentClass } from "../../../hooks/useCurrentClass"
 import { useFormDraft } from "../../../hooks/useFormDraft"
 import { useNow } from "../../../hooks/useNow"
 import { useOperation } from "../../../hooks/useOperation"
+import { createId } from "../../../lib/createId"
 import { submitResponse } from "../../../services/correspondence/correspondenceOperations"
-import { createRevisionId } from "../../../services/correspondence/createRevisionId"
 import { Banner, Button, FormBody, OnlineButton } from "../../ui"
 import { ResponseFields } from "./ResponseFields"
 
@@ -97,7 +97,7 @@ export function ResponseForm({
 		const request =
 			lastRequest && isEqual(lastRequest.submission, submission)
 				? lastRequest
-				: { revisionId: createRevisionId(), submission }
+				: { revisionId: createId(), submission }
 		setLastRequest(request)
 		submit.run({
 			...submission,

@@ -3,9 +3,9 @@ import type { ResponseRevision } from "../../../domain/correspondence/response"
 import { useCurrentClass } from "../../../hooks/useCurrentClass"
 import { useOperation } from "../../../hooks/useOperation"
 import { useSheets } from "../../../hooks/useSheets"
+import { createId } from "../../../lib/createId"
 import { showToast } from "../../../lib/toast"
 import { withdrawResponse } from "../../../services/correspondence/correspondenceOperations"
-import { createRevisionId } from "../../../services/correspondence/createRevisionId"
 import { Button } from "../../ui"
 
 interface WithdrawButtonProps {
@@ -27,8 +27,7 @@ export function WithdrawButton({ revision, studentName }: WithdrawButtonProps): 
 			message: `${studentName} will have no answer to this form${hasBooking ? ", and other families can take the booking" : ""}.`,
 			confirmLabel: "Withdraw",
 			isDestructive: true,
-			onConfirm: () =>
-				withdrawal.run({ classId, correspondenceId, studentId, revisionId: createRevisionId() }),
+			onConfirm: () => withdrawal.run({ classId, correspondenceId, studentId, revisionId: createId() }),
 		})
 	}
 

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 import type { Article } from "../../../domain/education/article"
 import { toMonth } from "../../../domain/education/articleMonths"
+import { firestore } from "../../../functions/src/admin"
 import { writeArticle } from "../../../functions/src/education/articles"
 import { getDeviceTimeZone } from "../../../helpers/formatDate"
 
@@ -18,6 +19,8 @@ export async function seedArticle(overrides: Partial<Article> = {}): Promise<Art
 		publishedAt: overrides.status === "draft" ? null : Date.now(),
 		...overrides,
 	}
-	await writeArticle(article)
+	const batch = firestore.batch()
+	writeArticle(batch, article)
+	await batch.commit()
 	return article
 }

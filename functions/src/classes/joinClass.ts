@@ -1,12 +1,14 @@
-import { sortBy } from "es-toolkit"
+import { sortBy, uniq } from "es-toolkit"
 import type { Transaction } from "firebase-admin/firestore"
 import type { User } from "../../../domain/auth/user"
 import {
 	classPreviewSchema,
+	isSameStudentChoice,
 	joinClassSchema,
 	joinTargetSchema,
 	type ClassPreview,
 	type JoinTarget,
+	type StudentChoice,
 } from "../../../domain/classes/joinClass"
 import { formatClassName, schoolClassSchema, type SchoolClass } from "../../../domain/classes/schoolClass"
 import { parseDocument } from "../../../domain/documents"
@@ -27,6 +29,8 @@ import { applyLinkChanges, getBlockedAccountRef, getParentFields, readLinks } fr
 import { readActiveStudents } from "../roster/students"
 import { resolveInviteCode } from "./resolveInviteCode"
 
+type JoinableClass = SchoolClass & { students: Student[] }
+
 async function resolveClassId(user: User, target: JoinTarget): Promise<string> {
 	assertRole(user, "parent")
 	if ("code" in target) return resolveInviteCode(user.id, target.code, Date.now())
@@ -38,7 +42,7 @@ async function readJoinableClass(
 	transaction: Transaction,
 	classId: string,
 	parentId: string,
-): Promise<SchoolClass & { students: Student[] }> {
+): Promise<JoinableClass> {
 	const [classSnapshot, block, students] = await Promise.all([
 		transaction.get(getClassRef(classId)),
 		transaction.get(getBlockedAccountRef(classId, parentId)),
@@ -54,18 +58,22 @@ async function readJoinableClass(
 async function resolveLink(transaction: Transaction, newLink: ParentLink): Promise<ParentLink> {
 	const studentLinks = await readLinks(transaction, newLink.classId, "studentId", newLink.studentId)
 	const storedLink = studentLinks.find((link) => link.id === newLink.id)
+	// The message reaches the caller, so it omits the student's ID.
 	if (!storedLink && studentLinks.length >= MAX_PARENTS_PER_STUDENT)
-		throw new AppError("too-many-parents", `student ${newLink.studentId} has ${studentLinks.length} links`)
+		throw new AppError("too-many-parents", `the student has ${studentLinks.length} links`)
 	return storedLink ?? newLink
 }
 
-function requireStudentLabel(students: Student[], studentId: string): string {
-	const student = students.find(({ id }) => id === studentId)
-	if (!student) throw new AppError("student-not-found", `student ${studentId} is not active`)
-	return getStudentLabel(student, students)
+/** Both the name and the number must match, so that a renumbering since the preview links no other child. */
+function requireStudent(students: Student[], choice: StudentChoice): Student {
+	const student = students.find((candidate) => isSameStudentChoice(candidate, choice))
+	if (!student)
+		throw new AppError("roster-changed", `no active student with number ${choice.number} has that name`)
+	return student
 }
 
-function notifyTeacher(schoolClass: SchoolClass, link: ParentLink, studentLabel: string): Promise<void> {
+function notifyTeacher(schoolClass: JoinableClass, link: ParentLink, student: Student): Promise<void> {
+	const studentLabel = getStudentLabel(student, schoolClass.students)
 	return sendNotifications([schoolClass.teacherId], {
 		id: `link_${link.id}_${link.createdAt}`,
 		classId: schoolClass.id,
@@ -79,40 +87,57 @@ function notifyTeacher(schoolClass: SchoolClass, link: ParentLink, studentLabel:
 
 export const previewClass = defineCallable(joinTargetSchema, async (target, user): Promise<ClassPreview> => {
 	const classId = await resolveClassId(user, target)
-	return classPreviewSchema.parse(
-		await firestore.runTransaction((transaction) => readJoinableClass(transaction, classId, user.id), {
-			readOnly: true,
-		}),
+	const [schoolClass, ownLinks] = await firestore.runTransaction(
+		(transaction) =>
+			Promise.all([
+				readJoinableClass(transaction, classId, user.id),
+				readLinks(transaction, classId, "parentId", user.id),
+			]),
+		{ readOnly: true },
 	)
-})
-
-export const joinClass = defineCallable(joinClassSchema, async ({ target, studentIds, relation }, user) => {
-	const classId = await resolveClassId(user, target)
-	const newLinks = studentIds.map((studentId): ParentLink => ({
-		...getParentFields(user),
-		id: getParentLinkId(user.id, studentId),
-		classId,
-		studentId,
-		relation,
-		status: "unconfirmed",
-		createdAt: Date.now(),
+	const students = schoolClass.students.map(({ id, name, number }) => ({
+		name,
+		number,
+		isLinked: ownLinks.some((link) => link.studentId === id),
 	}))
-
-	const { schoolClass, savedLinks } = await firestore.runTransaction(async (transaction) => {
-		const schoolClass = await readJoinableClass(transaction, classId, user.id)
-		for (const studentId of studentIds) requireStudentLabel(schoolClass.students, studentId)
-		const ownLinks = await readLinks(transaction, classId, "parentId", user.id)
-		const childCount = new Set([...ownLinks, ...newLinks].map((link) => link.studentId)).size
-		if (childCount > MAX_CHILDREN_PER_PARENT)
-			throw new AppError("too-many-children", `child count ${childCount} exceeds ${MAX_CHILDREN_PER_PARENT}`)
-		const savedLinks = await Promise.all(newLinks.map((link) => resolveLink(transaction, link)))
-		await applyLinkChanges(transaction, classId, { savedLinks })
-		return { schoolClass, savedLinks }
-	})
-
-	await Promise.all(
-		savedLinks.map((link) =>
-			notifyTeacher(schoolClass, link, requireStudentLabel(schoolClass.students, link.studentId)),
-		),
-	)
+	return classPreviewSchema.parse({ ...schoolClass, students })
 })
+
+export const joinClass = defineCallable(
+	joinClassSchema,
+	async ({ target, students: choices, relation }, user) => {
+		const classId = await resolveClassId(user, target)
+		const buildLink = (studentId: string): ParentLink => ({
+			...getParentFields(user),
+			id: getParentLinkId(user.id, studentId),
+			classId,
+			studentId,
+			relation,
+			status: "unconfirmed",
+			createdAt: Date.now(),
+		})
+
+		const { schoolClass, children } = await firestore.runTransaction(async (transaction) => {
+			const schoolClass = await readJoinableClass(transaction, classId, user.id)
+			const students = uniq(choices.map((choice) => requireStudent(schoolClass.students, choice)))
+			const ownLinks = await readLinks(transaction, classId, "parentId", user.id)
+			const children = await Promise.all(
+				students.map(async (student) => ({
+					student,
+					link: await resolveLink(transaction, buildLink(student.id)),
+				})),
+			)
+			const savedLinks = children.map((child) => child.link)
+			const childCount = new Set([...ownLinks, ...savedLinks].map((link) => link.studentId)).size
+			if (childCount > MAX_CHILDREN_PER_PARENT)
+				throw new AppError(
+					"too-many-children",
+					`child count ${childCount} exceeds ${MAX_CHILDREN_PER_PARENT}`,
+				)
+			await applyLinkChanges(transaction, classId, { savedLinks })
+			return { schoolClass, children }
+		})
+
+		await Promise.all(children.map(({ link, student }) => notifyTeacher(schoolClass, link, student)))
+	},
+)

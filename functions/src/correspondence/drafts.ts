@@ -17,18 +17,19 @@ import { getDefaultDueAt } from "../../../domain/correspondence/templates"
 import { schoolClassSchema } from "../../../domain/classes/schoolClass"
 import { AppError } from "../../../domain/failures"
 import { getAttachmentFileIds } from "../../../domain/media/attachment"
-import { firestore, getClassRef } from "../admin"
+import { getClassRef } from "../admin"
 import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
 import { createIfAbsent, parseOptionalDocument, readDocument } from "../documents"
 import { copyAttachment } from "../media/fileContent"
 import { deleteDetachedFiles } from "../media/mediaFiles"
+import { runOrderedTransaction } from "../requestOrder/requestOrder"
 import { notifyUnansweredParents } from "./formNotifications"
 import { getCorrespondenceRef } from "./references"
 import { toCorrespondenceDocument } from "./storedDocuments"
 
 /** Creates or replaces a draft, and publishes it when `isPublishing` is set. */
-export const saveCorrespondence = defineCallable(saveCorrespondenceSchema, async (input, user) => {
+export const saveCorrespondence = defineCallable(saveCorrespondenceSchema, async (input, user, origin) => {
 	const { classId, correspondenceId, isPublishing } = input
 	await assertClassTeacher(user.id, classId)
 	const nowMs = Date.now()
@@ -39,7 +40,7 @@ export const saveCorrespondence = defineCallable(saveCorrespondenceSchema, async
 		: { ...content, id: correspondenceId, status: "draft", remindAt: null }
 
 	const formRef = getCorrespondenceRef(input)
-	const previousAttachments = await firestore.runTransaction(async (transaction) => {
+	const previousAttachments = await runOrderedTransaction(origin, [formRef], async (transaction) => {
 		const previous = parseOptionalDocument(correspondenceSchema, await transaction.get(formRef))
 		if (!previous || previous.status === "draft") transaction.set(formRef, toCorrespondenceDocument(form))
 		else if (

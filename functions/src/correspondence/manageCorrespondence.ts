@@ -15,8 +15,14 @@ import { AppError } from "../../../domain/failures"
 import { firestore, getClassCollection } from "../admin"
 import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
-import { parseOptionalDocument, readDocument } from "../documents"
+import { parseOptionalDocument, parseRequiredDocument, readDocument } from "../documents"
 import { deleteItemFiles } from "../media/mediaFiles"
+import {
+	assertLatestRequest,
+	getRequestTimeRefs,
+	runOrderedTransaction,
+	writeRequestTimes,
+} from "../requestOrder/requestOrder"
 import { notifyUnansweredParents } from "./formNotifications"
 import { runFormUpdate } from "./formUpdates"
 import { CLOSED_FORM_FIELDS } from "./lifecycle"
@@ -33,17 +39,25 @@ function getAmendmentKey(form: Correspondence): string {
 }
 
 /** Moves the dates, adds slots and raises capacities. With `isReopening`, it also opens a closed form. */
-export const amendCorrespondence = defineCallable(amendCorrespondenceSchema, async (input, user) => {
+export const amendCorrespondence = defineCallable(amendCorrespondenceSchema, async (input, user, origin) => {
 	await assertClassTeacher(user.id, input.classId)
+	const formRef = getCorrespondenceRef(input)
 	await runFormUpdate(input, async () => {
-		const snapshot = await getCorrespondenceRef(input).get()
+		const [snapshot, ...requestTimes] = await firestore.getAll(
+			formRef,
+			...getRequestTimeRefs(origin, [formRef]),
+		)
+		assertLatestRequest(origin, requestTimes)
 		const previous = parseOptionalDocument(correspondenceSchema, snapshot)
-		if (!previous || previous.status === "draft")
+		if (!snapshot || !previous || previous.status === "draft")
 			throw new AppError("not-found", `correspondence ${input.correspondenceId} is not published`)
 		const nowMs = Date.now()
 		if (!input.isReopening) assertFormNotClosed(previous, nowMs)
 		const form = applyAmendment(previous, input.amendment, nowMs)
-		await snapshot.ref.update(toCorrespondenceDocument(form), { lastUpdateTime: snapshot.updateTime })
+		const batch = firestore.batch()
+		batch.update(formRef, toCorrespondenceDocument(form), { lastUpdateTime: snapshot.updateTime })
+		writeRequestTimes(batch, origin, requestTimes)
+		await batch.commit()
 
 		if (!input.isReopening && getAmendmentKey(form) === getAmendmentKey(previous)) return
 		await notifyUnansweredParents(input.classId, form, {
@@ -54,17 +68,20 @@ export const amendCorrespondence = defineCallable(amendCorrespondenceSchema, asy
 	})
 })
 
-export const closeCorrespondence = defineCallable(correspondenceScopeSchema, async (input, user) => {
+export const closeCorrespondence = defineCallable(correspondenceScopeSchema, async (input, user, origin) => {
 	await assertClassTeacher(user.id, input.classId)
 	const formRef = getCorrespondenceRef(input)
-	const { status } = await readDocument(correspondenceSchema, formRef)
-	if (status === "open") await formRef.update(CLOSED_FORM_FIELDS)
+	await runOrderedTransaction(origin, [formRef], async (transaction) => {
+		const form = await transaction.get(formRef)
+		if (parseRequiredDocument(correspondenceSchema, form).status === "open")
+			transaction.update(formRef, CLOSED_FORM_FIELDS)
+	})
 })
 
 /** Deletes a draft, or a published form that nobody has answered. Signed answers are never deleted here. */
-export const deleteCorrespondence = defineCallable(correspondenceScopeSchema, async (input, user) => {
+export const deleteCorrespondence = defineCallable(correspondenceScopeSchema, async (input, user, origin) => {
 	await assertClassTeacher(user.id, input.classId)
-	await firestore.runTransaction(async (transaction) => {
+	await runOrderedTransaction(origin, [getCorrespondenceRef(input)], async (transaction) => {
 		const responses = await transaction.get(
 			getClassCollection(input.classId, "responses")
 				.where("correspondenceId", "==", input.correspondenceId)

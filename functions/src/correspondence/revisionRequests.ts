@@ -5,7 +5,6 @@ import {
 	type ResponseRevision,
 	type RevisionRequest,
 } from "../../../domain/correspondence/response"
-import { isRevisionSuperseded } from "../../../domain/correspondence/revisionId"
 import type { Submitter } from "../../../domain/correspondence/submissionValidation"
 import { userSchema } from "../../../domain/auth/user"
 import { AppError } from "../../../domain/failures"
@@ -13,9 +12,15 @@ import { getParentLinkId, parentLinkSchema } from "../../../domain/roster/parent
 import { studentSchema, type Student } from "../../../domain/roster/student"
 import { getMembershipRef, getUserRef } from "../admin"
 import { parseOptionalDocument } from "../documents"
+import {
+	assertLatestRequest,
+	getRequestTimeRefs,
+	writeRequestTimes,
+	type RequestOrigin,
+} from "../requestOrder/requestOrder"
 import { getLinkRef } from "../roster/parentLinks"
 import { getStudentRef } from "../roster/students"
-import { getRevisionRef } from "./references"
+import { getResponseRef, getRevisionRef } from "./references"
 import { buildRevisionBatch, readResponseState, type ResponseState } from "./responseCommit"
 
 type RevisionContent = Omit<
@@ -34,8 +39,9 @@ interface AuthorizedRequest extends Pick<ResponseState, "form" | "response"> {
 /** Authorizes the class's teacher or a parent of the student, in the same round trip that reads the state. */
 export async function authorizeRevisionRequest(
 	request: RevisionRequest,
-	userId: string,
+	origin: RequestOrigin,
 ): Promise<AuthorizedRequest> {
+	const { userId } = origin
 	const { classId, correspondenceId, studentId, revisionId } = request
 	const state = await readResponseState(request, [
 		getUserRef(userId),
@@ -43,8 +49,9 @@ export async function authorizeRevisionRequest(
 		getLinkRef(classId, getParentLinkId(userId, studentId)),
 		getStudentRef(classId, studentId),
 		getRevisionRef(classId, revisionId),
+		...getRequestTimeRefs(origin, [getResponseRef(request)]),
 	])
-	const [userSnapshot, membershipSnapshot, linkSnapshot, studentSnapshot, revisionSnapshot] =
+	const [userSnapshot, membershipSnapshot, linkSnapshot, studentSnapshot, revisionSnapshot, ...requestTimes] =
 		state.otherSnapshots
 	invariant(linkSnapshot && studentSnapshot, "getAll returned fewer snapshots than references")
 	const user = parseOptionalDocument(userSchema, userSnapshot)
@@ -64,12 +71,7 @@ export async function authorizeRevisionRequest(
 		existingRevision.studentId === studentId
 	if (existingRevision && !isReplay)
 		throw new AppError("invalid-input", `revisionId ${revisionId} belongs to another request`)
-	// A timeout does not cancel a request, so it can arrive after the one that the user made next.
-	if (!isReplay && state.response && isRevisionSuperseded(revisionId, state.response.revisionId))
-		throw new AppError(
-			"response-superseded",
-			`revisionId ${revisionId} precedes ${state.response.revisionId}`,
-		)
+	if (!isReplay) assertLatestRequest(origin, requestTimes)
 
 	const submitter = { parentId: link && userId, isConfirmed: link?.status !== "unconfirmed" }
 	const author = { authorId: userId, authorName: user.displayName, relation: link?.relation ?? null }
@@ -86,6 +88,7 @@ export async function authorizeRevisionRequest(
 			batch.update(studentSnapshot.ref, { archived: false }, { lastUpdateTime: studentSnapshot.updateTime })
 			if (link)
 				batch.update(linkSnapshot.ref, { status: link.status }, { lastUpdateTime: linkSnapshot.updateTime })
+			writeRequestTimes(batch, origin, requestTimes)
 			return batch.commit()
 		},
 	}

@@ -4,19 +4,20 @@ import {
 	type SubmitResponseInput,
 } from "../../../domain/correspondence/response"
 import { assertSubmittable } from "../../../domain/correspondence/submissionValidation"
-import { assertAuthenticated, definePublicCallable } from "../callable"
+import { assertAuthenticated, definePublicCallable, getRequestOrigin } from "../callable"
+import type { RequestOrigin } from "../requestOrder/requestOrder"
 import { notifySigner } from "./formNotifications"
 import { runFormUpdate } from "./formUpdates"
 import { authorizeRevisionRequest } from "./revisionRequests"
 import { hashSignedContent } from "./storedDocuments"
 
 /** Stores a parent's answer, or the teacher's record of a paper one, with one read and one commit. */
-export function handleSubmitResponse(input: SubmitResponseInput, userId: string): Promise<void> {
+export function handleSubmitResponse(input: SubmitResponseInput, origin: RequestOrigin): Promise<void> {
 	const submission = submissionSchema.parse(input)
 	return runFormUpdate(input, async () => {
 		const { form, response, student, submitter, isReplay, commitRevision } = await authorizeRevisionRequest(
 			input,
-			userId,
+			origin,
 		)
 		if (isReplay) return
 		const nowMs = Date.now()
@@ -31,7 +32,7 @@ export function handleSubmitResponse(input: SubmitResponseInput, userId: string)
 			createdAt: nowMs,
 		})
 
-		if (!response?.parentId || response.parentId === userId) return
+		if (!response?.parentId || response.parentId === origin.userId) return
 		await notifySigner(response.parentId, input, {
 			id: `form-replaced_${input.revisionId}`,
 			title: `Your answer for ${student.name} was replaced`,
@@ -41,7 +42,7 @@ export function handleSubmitResponse(input: SubmitResponseInput, userId: string)
 }
 
 // The handler checks the profile within its one read; defineCallable would add a round trip for it.
-export const submitResponse = definePublicCallable(submitResponseSchema, (input, { auth }) => {
+export const submitResponse = definePublicCallable(submitResponseSchema, (input, { auth, data }) => {
 	assertAuthenticated(auth)
-	return handleSubmitResponse(input, auth.uid)
+	return handleSubmitResponse(input, getRequestOrigin(auth, data))
 })

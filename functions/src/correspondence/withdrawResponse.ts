@@ -6,11 +6,11 @@ import { runFormUpdate } from "./formUpdates"
 import { authorizeRevisionRequest } from "./revisionRequests"
 
 /** A parent withdraws their own current answer; the teacher, a paper one. */
-export const withdrawResponse = defineCallable(revisionRequestSchema, (input, user) =>
+export const withdrawResponse = defineCallable(revisionRequestSchema, (input, user, origin) =>
 	runFormUpdate(input, async () => {
 		const { form, response, submitter, isReplay, commitRevision } = await authorizeRevisionRequest(
 			input,
-			user.id,
+			origin,
 		)
 		if (isReplay || !response || !hasAnswer(response)) return
 		const nowMs = Date.now()

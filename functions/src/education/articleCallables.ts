@@ -5,30 +5,40 @@ import {
 	getArticleMediaItem,
 	saveArticleSchema,
 } from "../../../domain/education/article"
-import { firestore } from "../admin"
 import { assertOperator } from "../authorization"
 import { defineCallable } from "../callable"
-import { findDocument } from "../documents"
+import { parseOptionalDocument } from "../documents"
 import { deleteDetachedFiles, deleteItemFiles } from "../media/mediaFiles"
+import { runOrderedTransaction } from "../requestOrder/requestOrder"
 import { getArticleRef, getArticleSummaryRef, writeArticle } from "./articles"
 
 /** Creates or replaces an article. Its `status` publishes or unpublishes it. */
-export const saveArticle = defineCallable(saveArticleSchema, async ({ articleId, ...content }, user) => {
-	assertOperator(user)
-	const previous = await findDocument(articleSchema, getArticleRef(articleId))
-	const publishedAt = previous?.publishedAt ?? (content.status === "published" ? Date.now() : null)
-	await writeArticle({ ...content, id: articleId, publishedAt })
-	if (previous) {
-		await deleteDetachedFiles(
-			getArticleMediaItem(articleId),
-			getArticleFileIds(previous),
-			getArticleFileIds(content),
-		)
-	}
-})
+export const saveArticle = defineCallable(
+	saveArticleSchema,
+	async ({ articleId, ...content }, user, origin) => {
+		assertOperator(user)
+		const articleRef = getArticleRef(articleId)
+		const previous = await runOrderedTransaction(origin, [articleRef], async (transaction) => {
+			const stored = parseOptionalDocument(articleSchema, await transaction.get(articleRef))
+			const publishedAt = stored?.publishedAt ?? (content.status === "published" ? Date.now() : null)
+			writeArticle(transaction, { ...content, id: articleId, publishedAt })
+			return stored
+		})
+		if (previous) {
+			await deleteDetachedFiles(
+				getArticleMediaItem(articleId),
+				getArticleFileIds(previous),
+				getArticleFileIds(content),
+			)
+		}
+	},
+)
 
-export const deleteArticle = defineCallable(articleScopeSchema, async ({ articleId }, user) => {
+export const deleteArticle = defineCallable(articleScopeSchema, async ({ articleId }, user, origin) => {
 	assertOperator(user)
-	await firestore.batch().delete(getArticleRef(articleId)).delete(getArticleSummaryRef(articleId)).commit()
+	const articleRef = getArticleRef(articleId)
+	await runOrderedTransaction(origin, [articleRef], (transaction) => {
+		transaction.delete(articleRef).delete(getArticleSummaryRef(articleId))
+	})
 	await deleteItemFiles(getArticleMediaItem(articleId))
 })

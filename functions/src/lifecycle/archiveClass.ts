@@ -2,7 +2,7 @@ import type { Transaction } from "firebase-admin/firestore"
 import { classInviteSchema } from "../../../domain/classes/inviteCode"
 import { parseDocument } from "../../../domain/documents"
 import { classScopeSchema } from "../../../domain/schemas"
-import { firestore, getClassCollection, getClassRef } from "../admin"
+import { getClassCollection, getClassRef } from "../admin"
 import { defineCallable } from "../callable"
 import {
 	getClassInviteRef,
@@ -11,6 +11,7 @@ import {
 	writeCodeRenewal,
 } from "../classes/inviteCodes"
 import { closeOpenCorrespondence } from "../correspondence/lifecycle"
+import { runOrderedTransaction } from "../requestOrder/requestOrder"
 import { readNoticeDraftRefs, readTeacherMembership } from "./classTransactions"
 import { dropActiveCall } from "./conversations"
 import { deleteTransfer, readTransfer } from "./transferCodes"
@@ -22,8 +23,8 @@ async function setArchivedFlags(transaction: Transaction, classId: string, archi
 	for (const { ref } of memberships.docs) transaction.update(ref, { isClassArchived: archived })
 }
 
-export const archiveClass = defineCallable(classScopeSchema, async ({ classId }, user) => {
-	await firestore.runTransaction(async (transaction) => {
+export const archiveClass = defineCallable(classScopeSchema, async ({ classId }, user, origin) => {
+	await runOrderedTransaction(origin, [getClassRef(classId)], async (transaction) => {
 		const { isClassArchived } = await readTeacherMembership(transaction, classId, user.id)
 		if (isClassArchived) return
 		const [invite, transfer, draftRefs] = await Promise.all([
@@ -42,8 +43,8 @@ export const archiveClass = defineCallable(classScopeSchema, async ({ classId },
 })
 
 /** The class gets a new invite code. Its forms stay closed. */
-export const restoreClass = defineCallable(classScopeSchema, ({ classId }, user) =>
-	firestore.runTransaction(async (transaction) => {
+export const restoreClass = defineCallable(classScopeSchema, ({ classId }, user, origin) =>
+	runOrderedTransaction(origin, [getClassRef(classId)], async (transaction) => {
 		const { isClassArchived } = await readTeacherMembership(transaction, classId, user.id)
 		if (!isClassArchived) return
 		const renewal = await prepareCodeRenewal(transaction, classId)

@@ -17,7 +17,7 @@ import {
 } from "../../../domain/points/pointSummary"
 import { firestore, getClassCollection } from "../admin"
 import { parseOptionalDocument } from "../documents"
-import { getClassSummaryRef, toAwardDocument, toEntryDocument } from "./pointDocuments"
+import { getAwardRef, getClassSummaryRef, toAwardDocument, toEntryDocument } from "./pointDocuments"
 
 /** Maps an award's entries, or null if its ID is new, to its next entries. */
 type GetNextEntries = (
@@ -62,38 +62,41 @@ function writeEntries(
 	for (const entry of addedEntries) transaction.set(collection.doc(entry.id), toEntryDocument(entry))
 }
 
-/** Writes an award, its entries and every affected summary in one transaction. Resolves with the entries. */
-export function changeAward(
+/** Writes an award, its entries and every affected summary. Resolves with the entries. */
+export async function writeAwardChange(
+	transaction: Transaction,
 	{ classId, awardId }: AwardScope,
 	getNextEntries: GetNextEntries,
 ): Promise<PointEntry[]> {
-	const awardRef = getClassCollection(classId, "pointAwards").doc(awardId)
+	const awardRef = getAwardRef({ classId, awardId })
 	const classSummaryRef = getClassSummaryRef(classId)
 	const summaryCollection = getClassCollection(classId, "pointSummaries")
 	const sharedSummaryCollection = getClassCollection(classId, "sharedPointSummaries")
 
-	return firestore.runTransaction(async (transaction) => {
-		const [awardSnapshot, classSnapshot] = await transaction.getAll(awardRef, classSummaryRef)
-		const storedEntries = parseOptionalDocument(pointAwardSchema, awardSnapshot)?.entries ?? null
-		const entries = await getNextEntries(storedEntries, transaction)
-		const diff = {
-			removedEntries: differenceWith(storedEntries ?? [], entries, isEqual),
-			addedEntries: differenceWith(entries, storedEntries ?? [], isEqual),
-		}
-		// A private change does not write the shared summary, whose update time a parent can read.
-		const sharedDiff = filterEntryDiff(diff, (entry) => entry.shared)
-		const [summaries, sharedSummaries] = await Promise.all([
-			readNextSummaries(transaction, summaryCollection, diff),
-			readNextSummaries(transaction, sharedSummaryCollection, sharedDiff),
-		])
-		const classSummary =
-			parseOptionalDocument(classPointSummarySchema, classSnapshot) ?? EMPTY_CLASS_POINT_SUMMARY
+	const [awardSnapshot, classSnapshot] = await transaction.getAll(awardRef, classSummaryRef)
+	const storedEntries = parseOptionalDocument(pointAwardSchema, awardSnapshot)?.entries ?? null
+	const entries = await getNextEntries(storedEntries, transaction)
+	const diff = {
+		removedEntries: differenceWith(storedEntries ?? [], entries, isEqual),
+		addedEntries: differenceWith(entries, storedEntries ?? [], isEqual),
+	}
+	// A private change does not write the shared summary, whose update time a parent can read.
+	const sharedDiff = filterEntryDiff(diff, (entry) => entry.shared)
+	const [summaries, sharedSummaries] = await Promise.all([
+		readNextSummaries(transaction, summaryCollection, diff),
+		readNextSummaries(transaction, sharedSummaryCollection, sharedDiff),
+	])
+	const classSummary =
+		parseOptionalDocument(classPointSummarySchema, classSnapshot) ?? EMPTY_CLASS_POINT_SUMMARY
 
-		transaction.set(awardRef, toAwardDocument(entries))
-		transaction.set(classSummaryRef, updateClassSummary(classSummary, { id: awardId, entries }, summaries))
-		writeEntries(transaction, classId, diff)
-		writeSummaries(transaction, summaryCollection, summaries)
-		writeSummaries(transaction, sharedSummaryCollection, sharedSummaries)
-		return entries
-	})
+	transaction.set(awardRef, toAwardDocument(entries))
+	transaction.set(classSummaryRef, updateClassSummary(classSummary, { id: awardId, entries }, summaries))
+	writeEntries(transaction, classId, diff)
+	writeSummaries(transaction, summaryCollection, summaries)
+	writeSummaries(transaction, sharedSummaryCollection, sharedSummaries)
+	return entries
+}
+
+export function changeAward(scope: AwardScope, getNextEntries: GetNextEntries): Promise<PointEntry[]> {
+	return firestore.runTransaction((transaction) => writeAwardChange(transaction, scope, getNextEntries))
 }

@@ -14,8 +14,10 @@ import { getClassCollection, getClassRef } from "../admin"
 import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
 import { readDocument } from "../documents"
-import { changeAward } from "./changeAward"
+import { runOrderedTransaction } from "../requestOrder/requestOrder"
+import { changeAward, writeAwardChange } from "./changeAward"
 import { notifyOfSharedPoints } from "./notifyOfSharedPoints"
+import { getAwardRef } from "./pointDocuments"
 
 /** A student can leave the roster while an award is queued; the others still get it. */
 async function readActiveStudentIds(
@@ -49,24 +51,28 @@ export const revokeAward = defineCallable(awardScopeSchema, async (scope, user) 
 	await changeAward(scope, () => [])
 })
 
-export const updatePointEntries = defineCallable(updatePointEntriesSchema, async (input, user) => {
+export const updatePointEntries = defineCallable(updatePointEntriesSchema, async (input, user, origin) => {
 	await assertClassTeacher(user.id, input.classId)
 	const schoolClass = await readDocument(schoolClassSchema, getClassRef(input.classId))
 	const nowMs = Date.now()
 	const isSelected = (entry: PointEntry): boolean => input.studentIds.includes(entry.studentId)
-	const entries = await changeAward(input, (storedEntries) => {
-		if (!storedEntries?.some(isSelected))
-			throw new AppError("not-found", `award ${input.awardId} has no entry for studentIds`)
-		return storedEntries.map((entry) =>
-			isSelected(entry) ? applyEntryChanges(entry, input.changes, nowMs) : entry,
-		)
-	})
+	const entries = await runOrderedTransaction(origin, [getAwardRef(input)], (transaction) =>
+		writeAwardChange(transaction, input, (storedEntries) => {
+			if (!storedEntries?.some(isSelected))
+				throw new AppError("not-found", `award ${input.awardId} has no entry for studentIds`)
+			return storedEntries.map((entry) =>
+				isSelected(entry) ? applyEntryChanges(entry, input.changes, nowMs) : entry,
+			)
+		}),
+	)
 	await notifyOfSharedPoints(schoolClass, entries.filter(isSelected), nowMs)
 })
 
-export const deletePointEntries = defineCallable(entrySelectionSchema, async (input, user) => {
+export const deletePointEntries = defineCallable(entrySelectionSchema, async (input, user, origin) => {
 	await assertClassTeacher(user.id, input.classId)
-	await changeAward(input, (storedEntries) =>
-		(storedEntries ?? []).filter((entry) => !input.studentIds.includes(entry.studentId)),
+	await runOrderedTransaction(origin, [getAwardRef(input)], (transaction) =>
+		writeAwardChange(transaction, input, (storedEntries) =>
+			(storedEntries ?? []).filter((entry) => !input.studentIds.includes(entry.studentId)),
+		),
 	)
 })

@@ -1,8 +1,13 @@
 import type { DocumentData, DocumentReference } from "firebase-admin/firestore"
 import { toNullableDate } from "../../../domain/documents"
 import { CLASS_POINT_SUMMARY_ID } from "../../../domain/points/classPointSummary"
+import type { AwardScope } from "../../../domain/points/pointAward"
 import type { PointEntry } from "../../../domain/points/pointEntry"
 import { getClassCollection } from "../admin"
+
+export function getAwardRef({ classId, awardId }: AwardScope): DocumentReference {
+	return getClassCollection(classId, "pointAwards").doc(awardId)
+}
 
 export function getClassSummaryRef(classId: string): DocumentReference {
 	return getClassCollection(classId, "classPointSummaries").doc(CLASS_POINT_SUMMARY_ID)

@@ -1,16 +1,23 @@
 import { differenceBy } from "es-toolkit"
 import { parseDocuments } from "../../../domain/documents"
-import { AppError } from "../../../domain/failures"
-import { addStudentsSchema, assertClassSize, studentSchema } from "../../../domain/roster/student"
-import { firestore, getClassCollection } from "../admin"
+import {
+	addStudentsSchema,
+	assertClassSize,
+	assertNumberUnused,
+	studentSchema,
+} from "../../../domain/roster/student"
+import { getClassCollection } from "../admin"
 import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
+import { runOrderedTransaction } from "../requestOrder/requestOrder"
 import { getStudentRef } from "./students"
 
 /** Adds all of the students or none. A retry updates the students that it already added. */
-export const addStudents = defineCallable(addStudentsSchema, async ({ classId, students }, user) => {
+export const addStudents = defineCallable(addStudentsSchema, async ({ classId, students }, user, origin) => {
 	await assertClassTeacher(user.id, classId)
-	await firestore.runTransaction(async (transaction) => {
+	assertClassSize(students.length)
+	const studentRefs = students.map(({ id }) => getStudentRef(classId, id))
+	await runOrderedTransaction(origin, studentRefs, async (transaction) => {
 		const storedStudents = parseDocuments(
 			studentSchema,
 			await transaction.get(getClassCollection(classId, "students")),
@@ -25,11 +32,8 @@ export const addStudents = defineCallable(addStudentsSchema, async ({ classId, s
 		)
 		assertClassSize(otherStudents.length + addedStudents.length)
 
-		const usedNumbers = new Set(otherStudents.map((student) => student.number))
-		for (const { id, name, number } of addedStudents) {
-			if (usedNumbers.has(number))
-				throw new AppError("student-number-taken", `number ${number} is in use`, `No. ${number}`)
-			usedNumbers.add(number)
+		for (const [index, { id, name, number }] of addedStudents.entries()) {
+			assertNumberUnused(number, [...otherStudents, ...addedStudents.slice(0, index)])
 			transaction.set(getStudentRef(classId, id), { name, number, archived: false })
 		}
 	})

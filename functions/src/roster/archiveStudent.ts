@@ -5,11 +5,12 @@ import { parseDocuments } from "../../../domain/documents"
 import { parentLinkSchema, type ParentLink } from "../../../domain/roster/parentLink"
 import { assertClassSize, getNextStudentNumber } from "../../../domain/roster/student"
 import { studentScopeSchema } from "../../../domain/schemas"
-import { firestore, getClassCollection, getUserRef } from "../admin"
+import { getClassCollection, getUserRef } from "../admin"
 import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
 import { releaseStudentBookings } from "../correspondence/lifecycle"
 import { parseOptionalDocument } from "../documents"
+import { runOrderedTransaction } from "../requestOrder/requestOrder"
 import {
 	applyLinkChanges,
 	getArchivedLinkRef,
@@ -19,19 +20,23 @@ import {
 } from "./parentLinks"
 import { getStudentRef, readActiveStudents, readStudent } from "./students"
 
-export const archiveStudent = defineCallable(studentScopeSchema, async ({ classId, studentId }, user) => {
-	await assertClassTeacher(user.id, classId)
-	await firestore.runTransaction(async (transaction) => {
-		const student = await readStudent(transaction, classId, studentId)
-		if (student.archived) return
-		const removedLinks = await readLinks(transaction, classId, "studentId", studentId)
-		await applyLinkChanges(transaction, classId, { removedLinks })
-		for (const link of removedLinks)
-			transaction.set(getArchivedLinkRef(classId, link.id), toLinkDocument(link))
-		transaction.update(getStudentRef(classId, studentId), { archived: true })
-	})
-	await releaseStudentBookings({ classId, studentId })
-})
+export const archiveStudent = defineCallable(
+	studentScopeSchema,
+	async ({ classId, studentId }, user, origin) => {
+		await assertClassTeacher(user.id, classId)
+		const studentRef = getStudentRef(classId, studentId)
+		await runOrderedTransaction(origin, [studentRef], async (transaction) => {
+			const student = await readStudent(transaction, classId, studentId)
+			if (student.archived) return
+			const removedLinks = await readLinks(transaction, classId, "studentId", studentId)
+			await applyLinkChanges(transaction, classId, { removedLinks })
+			for (const link of removedLinks)
+				transaction.set(getArchivedLinkRef(classId, link.id), toLinkDocument(link))
+			transaction.update(studentRef, { archived: true })
+		})
+		await releaseStudentBookings({ classId, studentId })
+	},
+)
 
 /** The link with its parent's current name and photo, or null when that account has been deleted. */
 async function refreshLink(transaction: Transaction, link: ParentLink): Promise<ParentLink | null> {
@@ -39,24 +44,30 @@ async function refreshLink(transaction: Transaction, link: ParentLink): Promise<
 	return parent?.deletionRequestedAt === null ? { ...link, ...getParentFields(parent) } : null
 }
 
-export const restoreStudent = defineCallable(studentScopeSchema, async ({ classId, studentId }, user) => {
-	await assertClassTeacher(user.id, classId)
-	await firestore.runTransaction(async (transaction) => {
-		const student = await readStudent(transaction, classId, studentId)
-		if (!student.archived) return
-		const usedNumbers = (await readActiveStudents(transaction, classId)).map(({ number }) => number)
-		assertClassSize(usedNumbers.length + 1)
-		const archivedLinks = parseDocuments(
-			parentLinkSchema,
-			await transaction.get(
-				getClassCollection(classId, "archivedParentLinks").where("studentId", "==", studentId),
-			),
-		)
-		const savedLinks = compact(await Promise.all(archivedLinks.map((link) => refreshLink(transaction, link))))
+export const restoreStudent = defineCallable(
+	studentScopeSchema,
+	async ({ classId, studentId }, user, origin) => {
+		await assertClassTeacher(user.id, classId)
+		const studentRef = getStudentRef(classId, studentId)
+		await runOrderedTransaction(origin, [studentRef], async (transaction) => {
+			const student = await readStudent(transaction, classId, studentId)
+			if (!student.archived) return
+			const usedNumbers = (await readActiveStudents(transaction, classId)).map(({ number }) => number)
+			assertClassSize(usedNumbers.length + 1)
+			const archivedLinks = parseDocuments(
+				parentLinkSchema,
+				await transaction.get(
+					getClassCollection(classId, "archivedParentLinks").where("studentId", "==", studentId),
+				),
+			)
+			const savedLinks = compact(
+				await Promise.all(archivedLinks.map((link) => refreshLink(transaction, link))),
+			)
 
-		await applyLinkChanges(transaction, classId, { savedLinks })
-		for (const link of archivedLinks) transaction.delete(getArchivedLinkRef(classId, link.id))
-		const number = usedNumbers.includes(student.number) ? getNextStudentNumber(usedNumbers) : student.number
-		transaction.update(getStudentRef(classId, studentId), { archived: false, number })
-	})
-})
+			await applyLinkChanges(transaction, classId, { savedLinks })
+			for (const link of archivedLinks) transaction.delete(getArchivedLinkRef(classId, link.id))
+			const number = usedNumbers.includes(student.number) ? getNextStudentNumber(usedNumbers) : student.number
+			transaction.update(studentRef, { archived: false, number })
+		})
+	},
+)

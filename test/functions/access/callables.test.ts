@@ -21,7 +21,7 @@ const FILE = { kind: "document", name: "Plan.pdf", mime: "application/pdf", cont
 const CLASS_DETAILS = { name: "4-1", school: "Hillside", grade: 4, year: 2027 }
 const AMENDMENT = { opensAt: null, dueAt: 0, addedSlots: [], capacities: [] }
 const ENTRY_SELECTION = { awardId: "absent", studentIds: ["absent"] }
-const CHILD_SELECTION = { studentIds: ["absent"], relation: "mother" }
+const CHILD_SELECTION = { students: [{ name: "Absent", number: 99 }], relation: "mother" }
 
 async function seedClassContent(fixture) {
 	const { classId, actors } = fixture
@@ -54,6 +54,7 @@ function buildRevisionRequest({ classId, form, student }) {
 const CLASS_ROWS = [
 	["addStudents", TEACHER, withClassId({ students: [{ id: "leo", name: "Leo", number: 3 }] })],
 	["parseRosterFile", TEACHER, withClassId({ fileName: "roster.csv", contentBase64: btoa("3,Leo") })],
+	["updateStudent", TEACHER, withClassId({ studentId: "absent", name: "Leo", number: 3 })],
 	["archiveStudent", TEACHER, withClassId({ studentId: "absent" })],
 	["restoreStudent", TEACHER, withClassId({ studentId: "absent" })],
 	["purgeStudent", TEACHER, withClassId({ studentId: "absent" })],
@@ -64,6 +65,7 @@ const CLASS_ROWS = [
 	["confirmParentLinks", TEACHER, withClassId({ linkIds: ["absent"] })],
 	["blockParent", TEACHER, withClassId({ parentId: "absent" })],
 	["unblockParent", TEACHER, withClassId({ parentId: "absent" })],
+	["setNoticePinned", TEACHER, withClassId({ noticeId: "absent", isPinned: true })],
 	["sendNoticeReminder", TEACHER, withClassId({ noticeId: "absent", reminderId: randomUUID() })],
 	[
 		"saveCorrespondence",

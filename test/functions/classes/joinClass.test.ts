@@ -22,7 +22,7 @@ async function createJoinFixture(invite = {}) {
 	const joinClass = (account = newParent, overrides = {}) =>
 		invokeCallable(account, "joinClass", {
 			target: { code },
-			studentIds: [fixture.student.id],
+			students: [{ name: "Minjun", number: 1 }],
 			relation: "father",
 			...overrides,
 		})
@@ -35,7 +35,7 @@ async function failCodeLookups(account, failureCount, nowMs = Date.now()) {
 }
 
 it("previews the active students for a code in lower case with a dash and spaces", async () => {
-	const { classId, code, student, newParent } = await createJoinFixture()
+	const { classId, code, newParent } = await createJoinFixture()
 	await seedStudent(classId, { name: "Oscar", number: 2, archived: true })
 	const typedCode = ` ${code.slice(0, 3)} – ${code.slice(3)} `.toLowerCase()
 
@@ -44,8 +44,36 @@ it("previews the active students for a code in lower case with a dash and spaces
 		name: "3-2",
 		school: "Riverside Elementary",
 		teacherName: "Ms. Park",
-		students: [student],
+		students: [{ name: "Minjun", number: 1, isLinked: false }],
 	})
+})
+
+it("gives a member no student ID, and marks their own child", async () => {
+	const { classId, parent } = await createJoinFixture()
+	await seedStudent(classId, { name: "Oscar", number: 2 })
+
+	const { students } = await invokeCallable(parent, "previewClass", { classId })
+
+	expect(students).toEqual([
+		{ name: "Minjun", number: 1, isLinked: true },
+		{ name: "Oscar", number: 2, isLinked: false },
+	])
+})
+
+it("tells students of the same name apart by number", async () => {
+	const { classId, newParent, joinClass } = await createJoinFixture()
+	const { id } = await seedStudent(classId, { name: "Minjun", number: 2 })
+
+	await joinClass(newParent, { students: [{ name: "Minjun", number: 2 }] })
+
+	expect(await readMembership(classId, newParent)).toMatchObject({ studentIds: [id] })
+})
+
+it("rejects a number that belongs to another student since the preview", async () => {
+	const { classId, newParent, joinClass } = await createJoinFixture()
+	await seedStudent(classId, { name: "Oscar", number: 2 })
+
+	await expectFailure(joinClass(newParent, { students: [{ name: "Minjun", number: 2 }] }), "roster-changed")
 })
 
 it("links twins without confirming them", async () => {
@@ -53,7 +81,7 @@ it("links twins without confirming them", async () => {
 	const twin = await seedStudent(classId, { name: "Minseo", number: 2 })
 	const studentIds = [student.id, twin.id]
 
-	await joinClass(newParent, { studentIds })
+	await joinClass(newParent, { students: [student, twin] })
 
 	expect(await readMembership(classId, newParent)).toMatchObject({
 		role: "parent",
@@ -76,7 +104,7 @@ it("lets a member add a sibling without a code and keeps the confirmed link", as
 	const sibling = await seedStudent(classId, { name: "Minseo", number: 2 })
 	const studentIds = [student.id, sibling.id]
 
-	await joinClass(parent, { target: { classId }, studentIds })
+	await joinClass(parent, { target: { classId }, students: [student, sibling] })
 
 	expect(await readMembership(classId, parent)).toMatchObject({
 		studentIds,
@@ -120,9 +148,9 @@ it("rejects a blocked account", async () => {
 
 it("rejects an archived student", async () => {
 	const { classId, newParent, joinClass } = await createJoinFixture()
-	const { id } = await seedStudent(classId, { name: "Oscar", number: 2, archived: true })
+	const student = await seedStudent(classId, { name: "Oscar", number: 2, archived: true })
 
-	await expectFailure(joinClass(newParent, { studentIds: [id] }), "student-not-found")
+	await expectFailure(joinClass(newParent, { students: [student] }), "roster-changed")
 })
 
 it("accepts a student's sixth parent", async () => {
@@ -134,11 +162,23 @@ it("accepts a student's sixth parent", async () => {
 	expect(await readMembership(classId, newParent)).toMatchObject({ studentIds: [student.id] })
 })
 
-it("rejects a student's seventh parent", async () => {
+it("rejects a student's seventh parent without revealing the student's ID", async () => {
 	const { classId, student, joinClass } = await createJoinFixture()
 	await Promise.all(range(5).map(() => createLinkedParent(classId, student.id)))
 
 	await expectFailure(joinClass(), "too-many-parents")
+	await expect(joinClass()).rejects.not.toThrow(student.id)
+})
+
+it("accepts a parent's tenth child", async () => {
+	const { classId, parent, joinClass } = await createJoinFixture()
+	const students = await Promise.all(
+		range(2, 11).map((number) => seedStudent(classId, { name: "Ben", number })),
+	)
+
+	await joinClass(parent, { students })
+
+	expect((await readMembership(classId, parent)).studentIds).toHaveLength(10)
 })
 
 it("rejects a parent's eleventh child", async () => {
@@ -147,7 +187,7 @@ it("rejects a parent's eleventh child", async () => {
 		range(2, 12).map((number) => seedStudent(classId, { name: "Ben", number })),
 	)
 
-	await expectFailure(joinClass(parent, { studentIds: students.map(({ id }) => id) }), "too-many-children")
+	await expectFailure(joinClass(parent, { students }), "too-many-children")
 })
 
 it("accepts a valid code after 9 failures in an hour", async () => {

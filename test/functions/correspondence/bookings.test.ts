@@ -5,7 +5,13 @@ import { EMPTY_SUBMISSION } from "../../../domain/correspondence/response"
 import { authorizeRevisionRequest } from "../../../functions/src/correspondence/revisionRequests"
 import { handleSubmitResponse } from "../../../functions/src/correspondence/submitResponse"
 import { isWriteConflict } from "../../../functions/src/writeConflicts"
-import { AFTERSCHOOL, CONSULTATION, createFormFixture, SLOTS } from "../../support/correspondenceFixtures"
+import {
+	AFTERSCHOOL,
+	buildRequestOrigin,
+	CONSULTATION,
+	createFormFixture,
+	SLOTS,
+} from "../../support/correspondenceFixtures"
 import { createLinkedParent } from "../../support/fixtures"
 import { expectFailure, invokeCallable } from "../../support/invokeCallable"
 
@@ -29,7 +35,10 @@ describe("slots", () => {
 
 	it("fails the commit of a request that read the form before another booking", async () => {
 		const { family, otherFamily, buildRequest, submit } = await createFormFixture(CONSULTATION)
-		const staleRequest = await authorizeRevisionRequest(buildRequest(family.studentId, {}), family.parent.id)
+		const staleRequest = await authorizeRevisionRequest(
+			buildRequest(family.studentId, {}),
+			buildRequestOrigin(family.parent),
+		)
 		await submit(otherFamily, { slotId: "slot-1" })
 
 		const commit = staleRequest.commitRevision({
@@ -119,7 +128,7 @@ describe("courses", () => {
 
 		const reasons = await collectFailureReasons(
 			[...applications, ...applications].map(({ request, parent }) =>
-				handleSubmitResponse(request, parent.id),
+				handleSubmitResponse(request, { userId: parent.id, requestedAt: 1 }),
 			),
 		)
 

@@ -44,7 +44,11 @@ describe("a class after a student's purge", () => {
 		// Both send notifications that name the student.
 		await invokeCallable(teacher, "awardPoints", buildAwardRequest(classId, { studentIds, shared: true }))
 		const target = { code: await readInviteCode(classId) }
-		await invokeCallable(await createParent(), "joinClass", { target, studentIds, relation: "guardian" })
+		await invokeCallable(await createParent(), "joinClass", {
+			target,
+			students: [student],
+			relation: "guardian",
+		})
 		await invokeCallable(teacher, "archiveStudent", scope)
 		before = selectFixtureDocuments(await readDatabase(), [classId])
 

@@ -1,6 +1,7 @@
 import { range } from "es-toolkit"
 import { seedParentLink, seedStudent, seedStudents } from "../../../dev/seed/builders/classes"
 import { getUserRef } from "../../../functions/src/admin"
+import { updateStudent } from "../../../functions/src/roster/updateStudent"
 import { createLinkedParent, createTestClass, markClassArchived } from "../../support/fixtures"
 import { expectFailure, invokeCallable } from "../../support/invokeCallable"
 import { readMembership, readParentLinks, readStudents } from "../../support/rosterFixtures"
@@ -75,6 +76,62 @@ describe("addStudents", () => {
 		await markClassArchived(classId)
 
 		await expectFailure(addStudents([BEN]), "class-archived")
+	})
+})
+
+describe("updateStudent", () => {
+	async function createUpdateFixture(classmateFields = {}) {
+		const { classId, teacher, student } = await createTestClass()
+		await seedStudent(classId, { ...BEN, ...classmateFields })
+		// The handler runs in this process, because the emulator runs one request at a time.
+		const runUpdate = ({ id: studentId, ...details }) =>
+			updateStudent.run({ auth: { uid: teacher.id }, data: { classId, studentId, ...details } })
+		return { classId, student, runUpdate }
+	}
+
+	it("stores a name and a number at their limits", async () => {
+		const { classId, student, runUpdate } = await createUpdateFixture()
+		const changedStudent = { ...student, name: "a".repeat(60), number: 999 }
+
+		await runUpdate(changedStudent)
+
+		expect(await readStudents(classId)).toContainEqual(changedStudent)
+	})
+
+	it.each([
+		["a classmate's number", { number: 2 }, "student-number-taken"],
+		["number 0", { number: 0 }, "invalid-input"],
+		["number 1000", { number: 1000 }, "invalid-input"],
+		["a 61-character name", { name: "a".repeat(61) }, "invalid-input"],
+		["a missing student", { id: "absent" }, "student-not-found"],
+	])("rejects %s", async (_label, changes, reason) => {
+		const { student, runUpdate } = await createUpdateFixture()
+
+		await expectFailure(runUpdate({ ...student, ...changes }), reason)
+	})
+
+	it("accepts an archived student's number", async () => {
+		const { classId, student, runUpdate } = await createUpdateFixture({ archived: true })
+
+		await runUpdate({ ...student, number: 2 })
+
+		expect(await readStudents(classId)).toContainEqual({ ...student, number: 2 })
+	})
+
+	it("renames a student whose stored number is a duplicate", async () => {
+		const { classId, student, runUpdate } = await createUpdateFixture({ number: 1 })
+
+		await runUpdate({ ...student, name: "Min" })
+
+		expect(await readStudents(classId)).toContainEqual({ ...student, name: "Min" })
+	})
+
+	it("gives a number to one of two concurrent requests", async () => {
+		const { classId, student, runUpdate } = await createUpdateFixture()
+
+		await Promise.allSettled([runUpdate({ ...student, number: 7 }), runUpdate({ ...BEN, number: 7 })])
+
+		expect((await readStudents(classId)).filter(({ number }) => number === 7)).toHaveLength(1)
 	})
 })
 

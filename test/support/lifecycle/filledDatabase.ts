@@ -47,7 +47,7 @@ async function seedServiceData(id) {
 		Date.now(),
 	)
 	await seedArticle({ id, status: "draft" })
-	for (const name of ["signInAttempts", "signInCodes"])
+	for (const name of ["signInAttempts", "signInCodes", "requestTimes"])
 		await firestore
 			.collection(name)
 			.doc(id)
