@@ -1,4 +1,4 @@
-import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler"
+import { onSchedule, type ScheduleFunction, type ScheduleOptions } from "firebase-functions/scheduler"
 
 type Job = (nowMs: number) => Promise<unknown>
 
@@ -8,9 +8,13 @@ const JOB_TIMEOUT_SEC = 540
 export const scheduledJobs: Job[] = []
 
 /** `runJob` must be idempotent: the scheduler can run it twice, and retries it after a failure. */
-export function defineScheduledJob(schedule: string, runJob: Job): ScheduleFunction {
+export function defineScheduledJob(
+	schedule: string,
+	runJob: Job,
+	options: Pick<ScheduleOptions, "secrets"> = {},
+): ScheduleFunction {
 	scheduledJobs.push(runJob)
-	return onSchedule({ schedule, timeoutSeconds: JOB_TIMEOUT_SEC, retryCount: 1 }, async () => {
+	return onSchedule({ ...options, schedule, timeoutSeconds: JOB_TIMEOUT_SEC, retryCount: 1 }, async () => {
 		await runJob(Date.now())
 	})
 }

@@ -17,7 +17,7 @@ const COLLECTION_GROUPS = [
 		NOBODY,
 		["signInAttempts", "signInCodes", "inviteCodes", "transferCodes", "inviteRateLimits"],
 	],
-	[getRootPath, NOBODY, ["requestTimes"]],
+	[getRootPath, NOBODY, ["appleTokens", "requestTimes"]],
 	[getRootPath, NOBODY, ["adServing", "impressionTokens", "adRateLimits"]],
 	[getRootPath, OPERATOR, ["adCampaigns", "adReports", "articleSummaries"]],
 	[() => "adCampaigns/absent", OPERATOR, ["adStatistics"]],

@@ -24,7 +24,7 @@ export async function invokeCallable(account, name, input = null) {
 		headers: {
 			"Content-Type": "application/json",
 			Connection: "close",
-			...(account && { Authorization: `Bearer ${createIdToken(account)}` }),
+			...(account && { Authorization: `Bearer ${account.idToken ?? createIdToken(account)}` }),
 		},
 		body: JSON.stringify({ data: input }),
 	})

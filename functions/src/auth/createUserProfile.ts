@@ -7,6 +7,7 @@ import { AppError } from "../../../domain/failures"
 import { getUserRef } from "../admin"
 import { assertAuthenticated, definePublicCallable } from "../callable"
 import { createIfAbsent, readDocument } from "../documents"
+import { assignAppleToken } from "./appleTokens"
 
 /** Creates the profile at the first sign-in. The role comes from the verified token only. */
 export const createUserProfile = definePublicCallable(
@@ -27,6 +28,7 @@ export const createUserProfile = definePublicCallable(
 		const user = await readDocument(userSchema, userRef)
 		if (user.deletionRequestedAt !== null)
 			throw new AppError("account-being-deleted", `user ${user.id} is being deleted`)
+		await assignAppleToken(user.id, auth.token.firebase.identities)
 		return { userId: user.id, role: user.role }
 	},
 )

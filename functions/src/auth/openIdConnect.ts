@@ -4,6 +4,7 @@ import { hash } from "node:crypto"
 import * as client from "openid-client"
 import type { ProviderClaims } from "../../../domain/account/providerClaims"
 import type { SignInStart } from "../../../domain/account/signInProtocol"
+import type { AuthProvider } from "../../../domain/auth/user"
 import { storeAttempt, type AuthorizedAttempt } from "./signInRecords"
 import { readProviderSettings, type ProviderSettings } from "./signInSettings"
 
@@ -14,6 +15,7 @@ export interface VerifiedGrant {
 	attempt: AuthorizedAttempt
 	settings: ProviderSettings
 	idToken: string
+	refreshToken: string | undefined
 	claims: client.IDToken
 	/** Resolves with no claims when the provider has no UserInfo endpoint. */
 	fetchUserInfo: () => Promise<ProviderClaims>
@@ -78,5 +80,25 @@ export async function exchangeAuthorizationCode(attempt: AuthorizedAttempt): Pro
 		configuration.serverMetadata().userinfo_endpoint
 			? client.fetchUserInfo(configuration, tokens.access_token, claims.sub)
 			: {}
-	return { attempt, settings, idToken: tokens.id_token, claims, fetchUserInfo }
+	return {
+		attempt,
+		settings,
+		idToken: tokens.id_token,
+		refreshToken: tokens.refresh_token,
+		claims,
+		fetchUserInfo,
+	}
+}
+
+/** RFC 7009. The provider also accepts a token that is already invalid. */
+export async function revokeRefreshToken(provider: AuthProvider, refreshToken: string): Promise<void> {
+	const configuration = await discoverProvider(readProviderSettings(provider))
+	await client.tokenRevocation(configuration, refreshToken, { token_type_hint: "refresh_token" })
+}
+
+/** Messages only: the error objects of openid-client carry the token's claims, which must not be logged. */
+export function formatErrorChain(error: unknown): string {
+	if (error instanceof client.ResponseBodyError) return `the provider responded with error ${error.error}`
+	if (!(error instanceof Error)) return String(error)
+	return error.cause instanceof Error ? `${error.message}: ${formatErrorChain(error.cause)}` : error.message
 }

@@ -9,6 +9,7 @@ import {
 import type { SignInCredential } from "../../../domain/auth/identity"
 import type { AuthProvider } from "../../../domain/auth/user"
 import { adminApp } from "../admin"
+import { storeAppleToken } from "./appleTokens"
 import type { VerifiedGrant } from "./openIdConnect"
 
 interface ProviderDefinition {
@@ -39,6 +40,22 @@ async function createTeacherCredential(grant: VerifiedGrant): Promise<SignInCred
 	return createCustomToken(grant, { name: getNameFromClaims(claims), isTeacher: true })
 }
 
+async function createAppleCredential({
+	idToken,
+	refreshToken,
+	claims,
+	attempt,
+}: VerifiedGrant): Promise<SignInCredential> {
+	if (refreshToken) await storeAppleToken(claims.sub, refreshToken)
+	return {
+		kind: "idToken",
+		providerId: "apple.com",
+		idToken,
+		rawNonce: attempt.rawNonce,
+		displayName: getNameFromAppleUser(new URLSearchParams(attempt.authorizationResponse).get("user") ?? ""),
+	}
+}
+
 /** All that differs between providers, apart from the operator's settings. */
 export const PROVIDERS: Record<AuthProvider, ProviderDefinition> = {
 	education: {
@@ -60,13 +77,7 @@ export const PROVIDERS: Record<AuthProvider, ProviderDefinition> = {
 	apple: {
 		authorizationParameters: { scope: "openid name", response_mode: "form_post" },
 		cancelError: "user_cancelled_authorize",
-		createCredential: async ({ idToken, attempt }) => ({
-			kind: "idToken",
-			providerId: "apple.com",
-			idToken,
-			rawNonce: attempt.rawNonce,
-			displayName: getNameFromAppleUser(new URLSearchParams(attempt.authorizationResponse).get("user") ?? ""),
-		}),
+		createCredential: createAppleCredential,
 	},
 	kakao: {
 		authorizationParameters: { scope: "openid profile_nickname", prompt: "select_account" },

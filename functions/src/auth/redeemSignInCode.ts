@@ -1,21 +1,13 @@
 import { logger } from "firebase-functions"
 import { hash } from "node:crypto"
-import { ResponseBodyError } from "openid-client"
 import { redeemSignInCodeSchema } from "../../../domain/account/signInProtocol"
 import type { SignInCredential } from "../../../domain/auth/identity"
 import { AppError } from "../../../domain/failures"
 import { definePublicCallable } from "../callable"
-import { exchangeAuthorizationCode } from "./openIdConnect"
+import { exchangeAuthorizationCode, formatErrorChain } from "./openIdConnect"
 import { PROVIDERS } from "./providers"
 import { consumeSignInCode } from "./signInRecords"
 import { signInSettingsSecret } from "./signInSettings"
-
-/** Messages only: the error objects of openid-client carry the token's claims, which must not be logged. */
-function formatErrorChain(error: unknown): string {
-	if (error instanceof ResponseBodyError) return `the provider responded with error ${error.error}`
-	if (!(error instanceof Error)) return String(error)
-	return error.cause instanceof Error ? `${error.message}: ${formatErrorChain(error.cause)}` : error.message
-}
 
 /** Step 3: the device that started the attempt exchanges the sign-in code for a Firebase credential. */
 export const redeemSignInCode = definePublicCallable(

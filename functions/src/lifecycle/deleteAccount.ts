@@ -6,6 +6,8 @@ import { membershipSchema } from "../../../domain/classes/membership"
 import { parseDocument, parseDocuments } from "../../../domain/documents"
 import { AppError } from "../../../domain/failures"
 import { firestore, getUserRef } from "../admin"
+import { revokeAppleToken } from "../auth/appleTokens"
+import { signInSettingsSecret } from "../auth/signInSettings"
 import { assertAuthenticated, definePublicCallable } from "../callable"
 import { buildMembershipsQuery } from "./accountQueries"
 import { hideAccount } from "./hideAccount"
@@ -39,11 +41,16 @@ export const requestAccountDeletion = definePublicCallable(
 	},
 )
 
-/** Completes a request that failed after its commit. Its device is signed out by then and cannot retry. */
+/**
+ * Completes a request that failed after its commit: its device is signed out by then and cannot retry.
+ * Apple's token is revoked here, so that the request does not wait for Apple.
+ */
 export const handleDeletionRequested = onDocumentUpdated(
-	{ document: "users/{userId}", retry: true },
+	{ document: "users/{userId}", retry: true, secrets: [signInSettingsSecret] },
 	async ({ data, params }) => {
-		if (data?.before.get("deletionRequestedAt") === null && data.after.get("deletionRequestedAt") !== null)
-			await hideAccount(params.userId)
+		if (data?.before.get("deletionRequestedAt") !== null || data.after.get("deletionRequestedAt") === null)
+			return
+		await hideAccount(params.userId)
+		await revokeAppleToken(params.userId)
 	},
 )

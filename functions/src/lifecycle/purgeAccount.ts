@@ -1,9 +1,11 @@
 import { FieldValue } from "firebase-admin/firestore"
-import { userSchema, type User } from "../../../domain/auth/user"
+import type { z } from "zod"
+import { userSchema } from "../../../domain/auth/user"
 import { parseDocuments } from "../../../domain/documents"
 import { instantSchema } from "../../../domain/schemas"
 import { HOUR_MS } from "../../../domain/time"
 import { firestore, getClassRef, getUserRef } from "../admin"
+import { revokeDueAppleTokens, unassignAppleToken } from "../auth/appleTokens"
 import { deleteDocumentTree, deleteMatchingDocuments, updateMatchingDocuments } from "../bulkWrites"
 import { getCodeRateLimitRef } from "../classes/findClassCode"
 import { deleteMatchingFiles, mediaFiles } from "../media/mediaFiles"
@@ -37,7 +39,8 @@ async function deleteNoticeReads(userId: string): Promise<void> {
 }
 
 /** Every step is idempotent and the profile is deleted last, so the next run resumes after a failure. */
-async function purgeAccount(user: User): Promise<void> {
+async function purgeAccount(user: z.infer<typeof deletedUserSchema>): Promise<void> {
+	await unassignAppleToken(user.id, user.deletionRequestedAt)
 	// Repeated for what a concurrent request or trigger wrote after the deletion request.
 	await hideAccount(user.id)
 	for (const classId of await listTaughtClassIds(user.id)) await deleteClass(classId)
@@ -61,5 +64,9 @@ export async function purgeDeletedAccounts(nowMs: number): Promise<void> {
 		requestedAt: user.deletionRequestedAt,
 		run: () => purgeAccount(user),
 	}))
-	await runPurges(purges, nowMs)
+	try {
+		await runPurges(purges, nowMs)
+	} finally {
+		await revokeDueAppleTokens(nowMs)
+	}
 }

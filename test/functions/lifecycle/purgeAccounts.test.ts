@@ -27,7 +27,9 @@ import {
 import { fillDatabase, listFileIds, selectFixtureDocuments } from "../../support/lifecycle/filledDatabase"
 import { waitUntil } from "../../support/waitUntil"
 
-// Only this file backdates a deletion request, so its job runs purge no other test's account.
+// This process has no provider settings. appleRevocation.test.ts covers the request.
+jest.mock("../../../functions/src/auth/openIdConnect")
+
 async function requestDeletion(account, ageDays = 1) {
 	await invokeCallable(account, "requestAccountDeletion", {})
 	await getUserRef(account.id).update({ deletionRequestedAt: new Date(Date.now() - ageDays * DAY_MS) })

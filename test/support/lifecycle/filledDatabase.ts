@@ -11,6 +11,7 @@ import { DAY_MS } from "../../../domain/time"
 import { adminApp, firestore } from "../../../functions/src/admin"
 import { consumeAdQuota } from "../../../functions/src/ads/adRateLimits"
 import { createImpressionToken } from "../../../functions/src/ads/impressionTokens"
+import { assignAppleToken, storeAppleToken } from "../../../functions/src/auth/appleTokens"
 import { placeCall } from "../../../functions/src/calls/startCall"
 import { findClassCode } from "../../../functions/src/classes/findClassCode"
 import { getInviteCodeRef } from "../../../functions/src/classes/inviteCodes"
@@ -19,10 +20,13 @@ import { invokeCallable } from "../invokeCallable"
 import { filterDocuments } from "./databaseScan"
 import { createFilledClass, seedPhotoFile } from "./filledClass"
 
-/** An account with a unique name, an Auth record, a profile photo file and rate limits. */
+/** An account with a unique name, an Auth record, an Apple token, a profile photo file and rate limits. */
 async function createFilledAccount(role) {
 	const account = await seedUser(buildAccount(role, `Name ${randomUUID()}`))
 	await getAuth(adminApp).createUser({ uid: account.id })
+	const appleSubject = randomUUID()
+	await storeAppleToken(appleSubject, "refresh-token")
+	await assignAppleToken(account.id, { "apple.com": [appleSubject] })
 	await seedPhotoFile(null, "users", account.id, account)
 	await consumeAdQuota(account.id, ["requestCount"], Date.now() + DAY_MS)
 	await findClassCode(account.id, getInviteCodeRef("ZZZ000"), Date.now())

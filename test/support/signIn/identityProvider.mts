@@ -19,6 +19,8 @@ function generateSigningKey() {
 export function createIdentityProvider(issuer, providers, applePublicKey) {
 	const signingKey = generateSigningKey()
 	const logins = new Map()
+	const refreshTokensBySubject = new Map()
+	let isRevocationAvailable = true
 	const policy = interactionPolicy.base()
 	policy.add(new interactionPolicy.Prompt({ name: "select_account", requestable: true }))
 
@@ -28,10 +30,13 @@ export function createIdentityProvider(issuer, providers, applePublicKey) {
 			client_secret: clientSecret.keyId ?? clientSecret,
 			token_endpoint_auth_method: clientAuthMethod ?? "client_secret_post",
 			redirect_uris: [redirectUri],
+			grant_types: ["authorization_code", "refresh_token"],
 		})),
 		jwks: { keys: [signingKey.export({ format: "jwk" })] },
 		claims: { openid: CLAIM_NAMES },
-		features: { devInteractions: { enabled: false } },
+		features: { devInteractions: { enabled: false }, revocation: { enabled: true } },
+		// Apple issues a refresh token with every code, without the offline_access scope.
+		issueRefreshToken: (_context, client) => client.clientId === providers.apple.clientId,
 		interactions: { policy },
 		ttl: { AuthorizationCode: LIFETIME_SEC },
 		findAccount(_context, sub) {
@@ -63,6 +68,7 @@ export function createIdentityProvider(issuer, providers, applePublicKey) {
 		const idToken = context.body?.id_token
 		if (!idToken) return
 		const claims = decodeJwt(idToken)
+		refreshTokensBySubject.set(claims.sub, context.body.refresh_token)
 		const { idTokenOverrides, hasWrongSignature } = logins.get(claims.sub)
 		context.body.id_token = await new SignJWT({ ...claims, ...idTokenOverrides })
 			.setProtectedHeader(decodeProtectedHeader(idToken))
@@ -84,8 +90,18 @@ export function createIdentityProvider(issuer, providers, applePublicKey) {
 		})
 	}
 
-	return express()
+	const router = express()
 		.get("/interaction/:uid", (_request, response) => response.send(LOGIN_PAGE))
 		.post("/interaction/:uid", express.urlencoded(), handleLogin)
+		.post("/token/revocation", (_request, response, next) =>
+			isRevocationAvailable ? next() : response.sendStatus(503),
+		)
 		.use(provider.callback())
+
+	return {
+		router,
+		setRevocationAvailable: (isAvailable) => void (isRevocationAvailable = isAvailable),
+		hasValidToken: async (subject) =>
+			Boolean(await provider.RefreshToken.find(refreshTokensBySubject.get(subject))),
+	}
 }

@@ -51,7 +51,19 @@ process.env.SIGN_IN_SETTINGS = JSON.stringify({ webAppOrigins: process.argv.slic
 for (const name of ["startSignIn", "handleSignInRedirect", "redeemSignInCode"]) {
 	app.use(`/functions/${name}`, express.json(), express.urlencoded(), functions[name])
 }
-app.use(createIdentityProvider(issuer, providers, appleKeys.publicKey))
+
+const { router, ...providerCommands } = createIdentityProvider(issuer, providers, appleKeys.publicKey)
+const deletionChange = { before: { get: () => null }, after: { get: () => new Date() } }
+const commands = {
+	...providerCommands,
+	runDeletionTrigger: (userId) =>
+		functions.handleDeletionRequested.run({ data: deletionChange, params: { userId } }),
+	runPurgeJob: () => functions.purgeDeletedAccountsJob.run(),
+}
+app.post("/commands/:name", express.json(), async ({ params, body }, response) =>
+	response.json({ result: await commands[params.name](body.argument) }),
+)
+app.use(router)
 
 process.on("disconnect", () => process.exit())
 process.send(functionsUrl)

@@ -14,5 +14,15 @@ export async function startSignInServer(webAppOrigins = []) {
 		child.once("message", resolve)
 		child.once("close", () => reject(new Error(`the sign-in server exited:\n${server.log}`)))
 	})
+	/** Runs one of the `commands` in serverProcess.mts. */
+	server.runCommand = async (name, argument) => {
+		const response = await fetch(new URL(`/commands/${name}`, server.functionsUrl), {
+			method: "POST",
+			headers: { "Content-Type": "application/json", Connection: "close" },
+			body: JSON.stringify({ argument }),
+		})
+		if (!response.ok) throw new Error(`command ${name} failed: ${await response.text()}`)
+		return (await response.json()).result
+	}
 	return server
 }
