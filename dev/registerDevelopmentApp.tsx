@@ -10,7 +10,9 @@ export function registerDevelopmentApp(
 	platformDependencies: Omit<AppDependencies, "oauthClient">,
 ): AppDependencies {
 	const oauthClient = new ChooserOAuthClient()
-	const fakeServices = process.env.EXPO_PUBLIC_USE_FAKES ? createFakeServices(platformDependencies) : {}
+	const fakeServices = process.env.EXPO_PUBLIC_USE_FAKES
+		? createFakeServices(platformDependencies, platformDependencies.mediaStore)
+		: {}
 	const dependencies = { ...platformDependencies, ...fakeServices, oauthClient }
 
 	registerRootComponent(() => (

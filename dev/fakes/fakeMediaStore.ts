@@ -2,11 +2,14 @@ import type { DeviceFiles } from "../../adapters/deviceFiles"
 import type { MediaStore, MediaUpload, ProgressHandler } from "../../adapters/mediaStore"
 import { AppError } from "../../domain/failures"
 
-/** Keeps uploaded files in memory. */
+/** Keeps uploaded files in memory. Any other file is read from `seededStore`, if one is given. */
 export class FakeMediaStore implements MediaStore {
 	private readonly files = new Map<string, { upload: MediaUpload; bytes: Uint8Array }>()
 
-	constructor(private readonly deviceFiles: DeviceFiles) {}
+	constructor(
+		private readonly deviceFiles: DeviceFiles,
+		private readonly seededStore?: MediaStore,
+	) {}
 
 	async upload(file: MediaUpload, onProgress: ProgressHandler): Promise<void> {
 		if (!this.files.has(file.id)) {
@@ -20,6 +23,7 @@ export class FakeMediaStore implements MediaStore {
 
 	async getUrl(id: string): Promise<string> {
 		const file = this.files.get(id)
+		if (!file && this.seededStore) return this.seededStore.getUrl(id)
 		if (!file) throw new AppError("not-found", `file ${id} does not exist`)
 		const cachedFile = await this.deviceFiles.findFile({ area: "downloads", id })
 		if (cachedFile) return cachedFile.uri

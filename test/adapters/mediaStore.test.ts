@@ -71,6 +71,15 @@ describe.each([
 	})
 })
 
+it("reads a file that is not in the fake store from the seeded store", async () => {
+	const { device, content, file } = await createUploadFixture(10)
+	await device.mediaStore.upload(file, jest.fn())
+
+	const uri = await new FakeMediaStore(device.deviceFiles, device.mediaStore).getUrl(file.id)
+
+	expect(device.deviceFiles.getContent(uri).equals(content)).toBe(true)
+})
+
 describe("an interrupted Firestore upload", () => {
 	it("resumes at the first incomplete window", async () => {
 		const { device, content, file } = await createUploadFixture(4 * CHUNK_SIZE_BYTES)
