@@ -3,6 +3,7 @@ import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { CountBadge, Icon, layoutStyles, Row, Text, Touchable } from "../components/ui"
 import { theme } from "../helpers/theme"
+import { useBottomInset } from "../hooks/useBottomInset"
 
 const TAB_ICONS: Record<string, "megaphone" | "document-text" | "images" | "chatbubbles" | "grid"> = {
 	Notices: "megaphone",
@@ -12,9 +13,10 @@ const TAB_ICONS: Record<string, "megaphone" | "document-text" | "images" | "chat
 	More: "grid",
 }
 
-export function ClassTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
+export function ClassTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
+	const paddingBottom = useBottomInset()
 	return (
-		<View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+		<View style={[styles.bar, { paddingBottom }]}>
 			<Row role="tablist" style={layoutStyles.column}>
 				{state.routes.map(({ key, name }, index) => {
 					const isActive = index === state.index

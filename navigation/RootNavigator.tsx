@@ -1,8 +1,10 @@
 import { createStaticNavigation, DefaultTheme } from "@react-navigation/native"
 import { createURL } from "expo-linking"
 import { hide as hideSplashScreen } from "expo-splash-screen"
-import { useMemo, type ReactNode } from "react"
+import { useMemo, useState, type ReactNode } from "react"
+import { View } from "react-native"
 import { theme } from "../helpers/theme"
+import { CallBarHeightContext } from "../hooks/useBottomInset"
 import { useDependencies } from "../hooks/useDependencies"
 import { useIsSignedIn } from "../hooks/useSession"
 import { navigationRef } from "./navigationRef"
@@ -19,6 +21,7 @@ const NAVIGATION_THEME = {
 export function RootNavigator(): ReactNode {
 	const { webAppUrl } = useDependencies()
 	const isSignedIn = useIsSignedIn()
+	const [callBarHeight, setCallBarHeight] = useState(0)
 	// The class list stays under a deep link, so that Back has somewhere to go.
 	const linking = useMemo(
 		() => ({
@@ -31,14 +34,18 @@ export function RootNavigator(): ReactNode {
 
 	return (
 		<>
-			<Navigation
-				ref={navigationRef}
-				theme={NAVIGATION_THEME}
-				linking={linking}
-				documentTitle={{ enabled: false }}
-				onReady={hideSplashScreen}
-			/>
-			{isSignedIn && <SessionServices />}
+			<CallBarHeightContext value={callBarHeight}>
+				<Navigation
+					ref={navigationRef}
+					theme={NAVIGATION_THEME}
+					linking={linking}
+					documentTitle={{ enabled: false }}
+					onReady={hideSplashScreen}
+				/>
+			</CallBarHeightContext>
+			<View onLayout={({ nativeEvent }) => setCallBarHeight(nativeEvent.layout.height)}>
+				{isSignedIn && <SessionServices />}
+			</View>
 		</>
 	)
 }

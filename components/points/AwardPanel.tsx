@@ -5,7 +5,7 @@ import { pointDetailsSchema, type PointDetails } from "../../domain/points/point
 import type { PointPreset } from "../../domain/points/pointPreset"
 import { formatAmount, formatAward } from "../../helpers/formatPoints"
 import { theme } from "../../helpers/theme"
-import { useBottomInset } from "../../hooks/useBottomInset"
+import { useBottomInset, useKeyboardOffset } from "../../hooks/useBottomInset"
 import { createId } from "../../lib/createId"
 import { Button, Chip, Column, layoutStyles, Row, SwitchRow, TextField } from "../ui"
 import { AmountStepper } from "./AmountStepper"
@@ -21,6 +21,7 @@ interface AwardPanelProps {
 /** The confirm sheet. It is not modal, so the selection can change while it is open. */
 export function AwardPanel({ title, presets, onConfirm }: AwardPanelProps): ReactNode {
 	const bottomInset = useBottomInset()
+	const keyboardOffset = useKeyboardOffset()
 	const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION
 	// Fixed at mount, so that a double tap confirms the same award.
 	const [awardId] = useState(createId)
@@ -47,7 +48,7 @@ export function AwardPanel({ title, presets, onConfirm }: AwardPanelProps): Reac
 	}
 
 	return (
-		<KeyboardStickyView offset={{ opened: bottomInset }}>
+		<KeyboardStickyView offset={{ opened: keyboardOffset }}>
 			<Column
 				gap="sm"
 				style={[

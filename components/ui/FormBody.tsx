@@ -3,7 +3,7 @@ import { View } from "react-native"
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller"
 import type { Failure } from "../../domain/failures"
 import { theme } from "../../helpers/theme"
-import { useBottomInset } from "../../hooks/useBottomInset"
+import { useKeyboardOffset } from "../../hooks/useBottomInset"
 import { FailureBanner } from "./FailureBanner"
 import { Footer } from "./Footer"
 import { layoutStyles } from "./layoutStyles"
@@ -23,7 +23,7 @@ export function FormBody({ footer, failure, children }: FormBodyProps): ReactNod
 	const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null)
 	const contentRef = useRef<View>(null)
 	const [footerHeight, setFooterHeight] = useState(0)
-	const bottomInset = useBottomInset()
+	const keyboardOffset = useKeyboardOffset()
 
 	const scrollToView = useCallback((view: View) => {
 		if (!contentRef.current) return
@@ -44,7 +44,7 @@ export function FormBody({ footer, failure, children }: FormBodyProps): ReactNod
 					<ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
 				</View>
 			</KeyboardAwareScrollView>
-			<KeyboardStickyView offset={{ opened: bottomInset }}>
+			<KeyboardStickyView offset={{ opened: keyboardOffset }}>
 				<Footer onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
 					<FailureBanner failure={failure} />
 					{footer}
