@@ -9,6 +9,9 @@ import { useOperation } from "../../hooks/useOperation"
 import { saveNoteList } from "../../services/notes/noteListOperations"
 import { BottomSheet, FailureBanner, FormTextField, OnlineButton } from "../ui"
 
+/** Android opens no keyboard for a field that is focused before the sheet's window has the input focus. */
+const FOCUS_DELAY_MS = 150
+
 interface ListEntrySheetProps {
 	listName: NoteListName
 	entries: string[]
@@ -56,6 +59,7 @@ export function ListEntrySheet({
 				/>
 			}
 			onClose={onClose}
+			onShown={() => setTimeout(() => form.setFocus("nextEntry"), FOCUS_DELAY_MS)}
 		>
 			<FormTextField
 				control={form.control}
@@ -64,7 +68,6 @@ export function ListEntrySheet({
 				hint={
 					listName === "areas" && previousEntry !== null ? "Existing notes get the new name too." : undefined
 				}
-				autoFocus
 				enterKeyHint="done"
 				onSubmitEditing={() => void handleSave()}
 			/>

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactNode } from "react"
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native"
-import { KeyboardAvoidingView } from "react-native-keyboard-controller"
+import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native"
+import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
 import { IconButton } from "./IconButton"
@@ -39,54 +39,65 @@ export function BottomSheet({
 		if (isVisible && Platform.OS === "android") return () => handleHidden()
 	}, [isVisible])
 
+	// A tap outside a field is the usual way to hide the keyboard, and closing would discard the typed text.
+	function handleScrimPress(): void {
+		if (KeyboardController.isVisible()) Keyboard.dismiss()
+		else onClose()
+	}
+
 	return (
-		<Modal
-			visible={isVisible}
-			aria-label={title}
-			transparent
-			animationType="fade"
-			statusBarTranslucent
-			navigationBarTranslucent
-			onRequestClose={onClose}
-			onShow={onShown}
-			onDismiss={onHidden}
-		>
-			<KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.scrim}>
-				<Pressable
-					aria-hidden
-					tabIndex={-1}
-					onPress={onClose}
-					style={[layoutStyles.fill, { minHeight: top + theme.spacing.xl }]}
-				/>
-				<View
-					onAccessibilityEscape={onClose}
-					style={[layoutStyles.column, styles.sheet, { paddingBottom: bottom + theme.spacing.lg }]}
-				>
-					<Row justify="space-between" style={styles.header}>
-						<Text role="heading" variant="heading">
-							{title}
-						</Text>
-						<IconButton icon="close" label="Close" color="secondaryText" onPress={onClose} />
-					</Row>
-					<ScrollView
-						keyboardShouldPersistTaps="handled"
-						alwaysBounceVertical={false}
-						contentContainerStyle={styles.content}
+		<View style={styles.modalHost}>
+			<Modal
+				visible={isVisible}
+				aria-label={title}
+				transparent
+				animationType="fade"
+				statusBarTranslucent
+				navigationBarTranslucent
+				onRequestClose={onClose}
+				onShow={onShown}
+				onDismiss={onHidden}
+			>
+				<KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.scrim}>
+					<Pressable
+						aria-hidden
+						testID="sheet-scrim"
+						tabIndex={-1}
+						onPress={handleScrimPress}
+						style={[layoutStyles.fill, { minHeight: top + theme.spacing.xl }]}
+					/>
+					<View
+						onAccessibilityEscape={onClose}
+						style={[layoutStyles.column, styles.sheet, { paddingBottom: bottom + theme.spacing.lg }]}
 					>
-						{children}
-					</ScrollView>
-					{footer ? (
-						<Column gap="sm" style={styles.footer}>
-							{footer}
-						</Column>
-					) : null}
-				</View>
-			</KeyboardAvoidingView>
-		</Modal>
+						<Row justify="space-between" style={styles.header}>
+							<Text role="heading" variant="heading">
+								{title}
+							</Text>
+							<IconButton icon="close" label="Close" color="secondaryText" onPress={onClose} />
+						</Row>
+						<ScrollView
+							keyboardShouldPersistTaps="handled"
+							alwaysBounceVertical={false}
+							contentContainerStyle={styles.content}
+						>
+							{children}
+						</ScrollView>
+						{footer ? (
+							<Column gap="sm" style={styles.footer}>
+								{footer}
+							</Column>
+						) : null}
+					</View>
+				</KeyboardAvoidingView>
+			</Modal>
+		</View>
 	)
 }
 
 const styles = StyleSheet.create({
+	// If iOS rejects the presentation, Modal's empty screen-sized view would otherwise take every touch.
+	modalHost: { position: "absolute", width: 0, height: 0, overflow: "hidden" },
 	scrim: { flex: 1, backgroundColor: theme.colors.scrim },
 	sheet: {
 		flexShrink: 1,

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from "react"
-import { AccessibilityInfo, StyleSheet } from "react-native"
+import { AccessibilityInfo, StyleSheet, View } from "react-native"
+import { useKeyboardState } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message"
 import { theme } from "../../helpers/theme"
@@ -57,17 +58,17 @@ const TOAST_CONFIG: ToastConfig = {
 /** Draws the toasts of lib/toast.ts. A full-screen modal needs its own host. */
 export function ToastHost(): ReactNode {
 	const { bottom } = useSafeAreaInsets()
+	// The library avoids the keyboard only on iOS, and an edge-to-edge Android window is not resized for it.
+	const keyboardHeight = useKeyboardState((state) => state.height)
 	return (
-		<Toast
-			config={TOAST_CONFIG}
-			position="bottom"
-			bottomOffset={bottom + BOTTOM_OFFSET}
-			keyboardOffset={BOTTOM_OFFSET}
-		/>
+		<View testID="toast-host" style={[styles.host, { bottom: Math.max(bottom, keyboardHeight) }]}>
+			<Toast config={TOAST_CONFIG} position="bottom" bottomOffset={BOTTOM_OFFSET} avoidKeyboard={false} />
+		</View>
 	)
 }
 
 const styles = StyleSheet.create({
+	host: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "box-none" },
 	card: {
 		width: "92%",
 		maxWidth: 480,
