@@ -60,3 +60,10 @@ it("has an iOS usage string of its own for each permission that features need", 
 		NSPhotoLibraryUsageDescription: ownText,
 	})
 })
+
+it("excludes the app's data from Android's backups and device transfers", () => {
+	expect(nativeConfig.android.manifest.manifest.application[0].$).toMatchObject({
+		"android:allowBackup": "false",
+		"android:dataExtractionRules": "@xml/data_extraction_rules",
+	})
+})
