@@ -24,6 +24,15 @@ function restrictImports(layer, directories, patterns = []) {
 	}
 }
 
+/** These pass the type check and may pass tests on Node, but throw on a phone. */
+const HERMES_MISSING_PROPERTIES = [
+	{ property: "toSorted" },
+	{ object: "Array", property: "fromAsync" },
+	{ object: "Map", property: "groupBy" },
+	{ object: "Object", property: "groupBy" },
+	{ object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+].map((restriction) => ({ ...restriction, message: "Hermes does not implement it." }))
+
 export default defineConfig(
 	globalIgnores(["**/dist", ".cache", "**/.expo", "android", "ios", "functions/build"]),
 	js.configs.recommended,
@@ -56,6 +65,11 @@ export default defineConfig(
 			globals: { module: "writable", require: "readonly", __dirname: "readonly", process: "readonly" },
 		},
 		rules: { "@typescript-eslint/no-require-imports": "off" },
+	},
+	{
+		files: ["**/*.{ts,tsx}"],
+		ignores: ["bench/**", "functions/**", "scripts/**", "test/**"],
+		rules: { "no-restricted-properties": ["error", ...HERMES_MISSING_PROPERTIES] },
 	},
 	restrictImports("navigation", ["functions"], [FIREBASE_IMPORT, PLATFORM_IMPORT]),
 	restrictImports("screens", ["navigation", "functions"], [FIREBASE_IMPORT, PLATFORM_IMPORT]),
