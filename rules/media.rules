@@ -50,7 +50,8 @@ match /mediaFiles/{fileId} {
 	}
 
 	function isValidNewFile(file) {
-		let maxSizeMb = file.itemCollection in ['classRecords', 'threads'] ? 300 : 20;
+		let isRecording = file.itemCollection in ['classRecords', 'threads'] && !file.mime.matches('image/.*');
+		let maxSizeMb = isRecording ? 300 : 20;
 		return hasExactKeys(file, ['classId', 'itemCollection', 'itemId', 'ownerId', 'name', 'mime', 'sizeBytes', 'isComplete', 'createdAt'])
 			&& isId(fileId)
 			&& (file.classId == null || isId(file.classId))

@@ -44,12 +44,18 @@ match /classes/{classId} {
 	}
 
 	match /classRecords/{recordId} {
+		// As in the app, a fraction of a second past the limit is accepted.
+		function isWithinDurationLimit(attachment) {
+			return attachment.durationSec == null || attachment.durationSec < (attachment.kind == 'video' ? 301 : 3601);
+		}
+
 		function isValidRecord(record) {
 			return isValidObservation(record, ['studentIds', 'kind', 'attachment'])
 				&& isIdList(record.studentIds, 100)
 				&& (record.kind == 'note'
 					? record.attachment == null && record.text != ''
-					: record.kind in ['photo', 'video', 'audio'] && isAttachment(record.attachment) && record.attachment.kind == record.kind);
+					: record.kind in ['photo', 'video', 'audio'] && isAttachment(record.attachment) && record.attachment.kind == record.kind
+						&& isWithinDurationLimit(record.attachment));
 		}
 
 		// A record that gains a student becomes private in the same write.

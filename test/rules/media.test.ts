@@ -99,6 +99,21 @@ defineAccessTable("mediaFiles", seedFiles, [
 		NOBODY,
 		(request) => createFile(request, { sizeBytes: 20 * 1024 * 1024 + 1 }),
 	],
+	...[
+		["image/jpeg", 20],
+		["video/mp4", 300],
+	].flatMap(([mime, maxSizeMb]) => {
+		const createRecordFile = (excessBytes) => (request) =>
+			createFile(request, {
+				itemCollection: "classRecords",
+				mime,
+				sizeBytes: maxSizeMb * 1024 * 1024 + excessBytes,
+			})
+		return [
+			[`create ${maxSizeMb} MB of ${mime} for a record`, ["teacher"], createRecordFile(0)],
+			[`create over ${maxSizeMb} MB of ${mime} for a record`, NOBODY, createRecordFile(1)],
+		]
+	}),
 	[
 		"mark complete",
 		["teacher"],
@@ -142,7 +157,14 @@ async function seedThreadItem(fixture) {
 	return { item: { classId, itemCollection: "threads", itemId: threadId } }
 }
 
-defineAccessTable("files of a thread", seedThreadItem, [["create", PARTICIPANTS, createFile]])
+defineAccessTable("files of a thread", seedThreadItem, [
+	["create", PARTICIPANTS, createFile],
+	[
+		"create a photo over 20 MB",
+		NOBODY,
+		(request) => createFile(request, { mime: "image/jpeg", sizeBytes: 20 * 1024 * 1024 + 1 }),
+	],
+])
 
 async function seedArchivedThreadItem(fixture) {
 	await markClassArchived(fixture.classId)

@@ -137,6 +137,10 @@ async function seedRecordFixture({ classId, student, classmate }) {
 	}
 }
 
+function createRecording(kind, durationSec) {
+	return createItem({ kind, attachment: { ...VIDEO, kind, durationSec } })
+}
+
 defineAccessTable("classRecords", seedRecordFixture, [
 	...COMMON_ROWS,
 	[
@@ -150,10 +154,20 @@ defineAccessTable("classRecords", seedRecordFixture, [
 		({ db, classPath, classmate }) => getDoc(doc(db, classPath, "students", classmate.id)),
 	],
 	["create a video without text", ["teacher"], createItem({ kind: "video", attachment: VIDEO, text: "" })],
+	["create a video of 300.9 s", ["teacher"], createRecording("video", 300.9)],
+	["create a video of 301 s", NOBODY, createRecording("video", 301)],
+	["create a video of unknown duration", ["teacher"], createRecording("video", null)],
+	["create audio of 3,600 s", ["teacher"], createRecording("audio", 3600)],
+	["create audio of 3,601 s", NOBODY, createRecording("audio", 3601)],
 	["create a video without a file", NOBODY, createItem({ kind: "video" })],
 	["create a photo with a video file", NOBODY, createItem({ kind: "photo", attachment: VIDEO })],
 	["create without students", NOBODY, createItem({ studentIds: [] })],
 	["create for a purged student", NOBODY, createItem({ studentIds: ["purged"] })],
+	[
+		"create for 100 students",
+		["teacher"],
+		createItem({ studentIds: Array.from({ length: 100 }, () => randomUUID()) }),
+	],
 	[
 		"create for 101 students",
 		NOBODY,
