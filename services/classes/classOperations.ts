@@ -10,7 +10,7 @@ import { getClassRef } from "../references"
 export const createClass = defineOrderedCommand("createClass", createClassSchema)
 export const renewInviteCode = defineCommand("renewInviteCode", renewInviteCodeSchema)
 export const previewClass = defineRequest("previewClass", joinTargetSchema, classPreviewSchema)
-export const joinClass = defineCommand("joinClass", joinClassSchema)
+export const joinClass = defineOrderedCommand("joinClass", joinClassSchema)
 
 export function updateClassDetails(
 	context: ServiceContext,

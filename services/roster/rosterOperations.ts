@@ -14,7 +14,7 @@ import {
 } from "../../domain/roster/linkChanges"
 import { addStudentsSchema, updateStudentSchema, type StudentDetails } from "../../domain/roster/student"
 import { studentScopeSchema, type ClassScope, type StudentScope } from "../../domain/schemas"
-import { defineCommand, defineOrderedCommand, defineRequest } from "../callables"
+import { defineOrderedCommand, defineRequest } from "../callables"
 import { joinClass } from "../classes/classOperations"
 import type { ServiceContext } from "../context"
 
@@ -22,10 +22,10 @@ export const addStudents = defineOrderedCommand("addStudents", addStudentsSchema
 export const updateStudent = defineOrderedCommand("updateStudent", updateStudentSchema)
 export const archiveStudent = defineOrderedCommand("archiveStudent", studentScopeSchema)
 export const restoreStudent = defineOrderedCommand("restoreStudent", studentScopeSchema)
-export const confirmParentLinks = defineCommand("confirmParentLinks", confirmParentLinksSchema)
-export const unlinkParent = defineCommand("unlinkParent", unlinkParentSchema)
-export const blockParent = defineCommand("blockParent", parentScopeSchema)
-export const unblockParent = defineCommand("unblockParent", parentScopeSchema)
+export const confirmParentLinks = defineOrderedCommand("confirmParentLinks", confirmParentLinksSchema)
+export const unlinkParent = defineOrderedCommand("unlinkParent", unlinkParentSchema)
+export const blockParent = defineOrderedCommand("blockParent", parentScopeSchema)
+export const unblockParent = defineOrderedCommand("unblockParent", parentScopeSchema)
 
 const parseRosterFile = defineRequest("parseRosterFile", parseRosterFileSchema, parsedRosterSchema)
 

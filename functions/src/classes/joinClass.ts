@@ -25,7 +25,14 @@ import { firestore, getClassRef } from "../admin"
 import { assertClassMember, assertRole } from "../authorization"
 import { defineCallable } from "../callable"
 import { sendNotifications } from "../notifications/sendNotifications"
-import { applyLinkChanges, getBlockedAccountRef, getParentFields, readLinks } from "../roster/parentLinks"
+import { applyOrderedUpdate } from "../requestOrder/requestOrder"
+import {
+	applyLinkChanges,
+	getBlockedAccountRef,
+	getLinkRef,
+	getParentFields,
+	readLinks,
+} from "../roster/parentLinks"
 import { readActiveStudents } from "../roster/students"
 import { resolveInviteCode } from "./resolveInviteCode"
 
@@ -105,7 +112,7 @@ export const previewClass = defineCallable(joinTargetSchema, async (target, user
 
 export const joinClass = defineCallable(
 	joinClassSchema,
-	async ({ target, students: choices, relation }, user) => {
+	async ({ target, students: choices, relation }, user, origin) => {
 		const classId = await resolveClassId(user, target)
 		const buildLink = (studentId: string): ParentLink => ({
 			...getParentFields(user),
@@ -134,7 +141,10 @@ export const joinClass = defineCallable(
 					"too-many-children",
 					`child count ${childCount} exceeds ${MAX_CHILDREN_PER_PARENT}`,
 				)
-			await applyLinkChanges(transaction, classId, { savedLinks })
+			const linkRefs = savedLinks.map((link) => getLinkRef(classId, link.id))
+			await applyOrderedUpdate(transaction, origin, linkRefs, () =>
+				applyLinkChanges(transaction, classId, { savedLinks }),
+			)
 			return { schoolClass, children }
 		})
 

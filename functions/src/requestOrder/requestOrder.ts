@@ -36,6 +36,11 @@ export function assertLatestRequest({ requestedAt }: RequestOrigin, snapshots: D
 	if (requestedAt < latestRequestedAt) throw new SupersededRequestError(requestedAt, latestRequestedAt)
 }
 
+/** For work that precedes a request's ordered transaction. */
+export async function checkRequestOrder(origin: RequestOrigin, targetRef: DocumentReference): Promise<void> {
+	assertLatestRequest(origin, await firestore.getAll(...getRequestTimeRefs(origin, [targetRef])))
+}
+
 /** `writer` must be the one that changes the targets. */
 export function writeRequestTimes(
 	writer: DocumentWriter,
@@ -47,19 +52,30 @@ export function writeRequestTimes(
 	for (const { ref } of snapshots) writer.set(ref, { requestedAt: new Date(requestedAt), expiresAt })
 }
 
-/** Runs a transaction, unless the account has changed one of `targetRefs` with a later request. */
+type TargetUpdate<Result> = (transaction: Transaction) => Result | Promise<Result>
+
+/** Runs `updateTargets`, unless the account has changed one of `targetRefs` with a later request. */
+export async function applyOrderedUpdate<Result>(
+	transaction: Transaction,
+	origin: RequestOrigin,
+	targetRefs: DocumentReference[],
+	updateTargets: TargetUpdate<Result>,
+): Promise<Result> {
+	const snapshots = await transaction.getAll(...getRequestTimeRefs(origin, targetRefs))
+	assertLatestRequest(origin, snapshots)
+	const result = await updateTargets(transaction)
+	writeRequestTimes(transaction, origin, snapshots)
+	return result
+}
+
 export function runOrderedTransaction<Result>(
 	origin: RequestOrigin,
 	targetRefs: DocumentReference[],
-	updateTargets: (transaction: Transaction) => Result | Promise<Result>,
+	updateTargets: TargetUpdate<Result>,
 ): Promise<Result> {
-	return firestore.runTransaction(async (transaction) => {
-		const snapshots = await transaction.getAll(...getRequestTimeRefs(origin, targetRefs))
-		assertLatestRequest(origin, snapshots)
-		const result = await updateTargets(transaction)
-		writeRequestTimes(transaction, origin, snapshots)
-		return result
-	})
+	return firestore.runTransaction((transaction) =>
+		applyOrderedUpdate(transaction, origin, targetRefs, updateTargets),
+	)
 }
 
 export function deleteExpiredRequestTimes(nowMs: number): Promise<void> {

@@ -1,14 +1,15 @@
-import { FieldValue } from "firebase-admin/firestore"
+import { FieldValue, type Transaction } from "firebase-admin/firestore"
 import { parseDocuments } from "../../../domain/documents"
 import { AppError } from "../../../domain/failures"
 import { isLinkUnconfirmed, parentScopeSchema, unlinkParentSchema } from "../../../domain/roster/linkChanges"
 import { getParentLinkId, parentLinkSchema, type ParentLink } from "../../../domain/roster/parentLink"
-import { firestore, getClassCollection } from "../admin"
+import { getClassCollection } from "../admin"
 import { assertClassMember, assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
 import { prepareCodeRenewal, writeCodeRenewal } from "../classes/inviteCodes"
 import { voidParentResponses } from "../correspondence/lifecycle"
 import { findDocument } from "../documents"
+import { checkRequestOrder, runOrderedTransaction } from "../requestOrder/requestOrder"
 import { applyLinkChanges, getBlockedAccountRef, getLinkRef, readLinks } from "./parentLinks"
 
 /**
@@ -26,19 +27,18 @@ async function voidResponses(links: ParentLink[], cause: "wrong-child" | "blocke
 /** Removes a link to the wrong child, for the teacher or for that parent. */
 export const unlinkParent = defineCallable(
 	unlinkParentSchema,
-	async ({ classId, parentId, studentId }, user) => {
+	async ({ classId, parentId, studentId }, user, origin) => {
 		const isOwnLink = parentId === user.id
 		if (!isOwnLink) await assertClassTeacher(user.id, classId)
-		const link = await findDocument(
-			parentLinkSchema,
-			getLinkRef(classId, getParentLinkId(parentId, studentId)),
-		)
+		const linkRef = getLinkRef(classId, getParentLinkId(parentId, studentId))
+		const link = await findDocument(parentLinkSchema, linkRef)
 		if (!link) return
 		// Checked only now, because a parent who retries the removal of a last link is no longer a member.
 		if (isOwnLink) await assertClassMember(user.id, classId)
 
+		await checkRequestOrder(origin, linkRef)
 		await voidResponses([link], "wrong-child")
-		await firestore.runTransaction((transaction) =>
+		await runOrderedTransaction(origin, [linkRef], (transaction) =>
 			applyLinkChanges(transaction, classId, { removedLinks: [link] }),
 		)
 		await voidResponses([link], "wrong-child")
@@ -46,36 +46,48 @@ export const unlinkParent = defineCallable(
 )
 
 /** Removes all of the parent's links, records the block and renews the code. Resolves with the links. */
-function commitBlock(classId: string, parentId: string): Promise<ParentLink[]> {
+async function commitBlock(
+	transaction: Transaction,
+	classId: string,
+	parentId: string,
+): Promise<ParentLink[]> {
 	const blockRef = getBlockedAccountRef(classId, parentId)
-	return firestore.runTransaction(async (transaction) => {
-		if ((await transaction.get(blockRef)).exists) return []
-		const removedLinks = await readLinks(transaction, classId, "parentId", parentId)
-		const parentName = removedLinks[0]?.parentName
-		if (parentName === undefined)
-			throw new AppError("not-found", `parent ${parentId} has no link in class ${classId}`)
-		const archivedLinks = await transaction.get(
-			getClassCollection(classId, "archivedParentLinks").where("parentId", "==", parentId),
-		)
-		const renewal = await prepareCodeRenewal(transaction, classId)
+	if ((await transaction.get(blockRef)).exists) return []
+	const removedLinks = await readLinks(transaction, classId, "parentId", parentId)
+	const parentName = removedLinks[0]?.parentName
+	if (parentName === undefined)
+		throw new AppError("not-found", `parent ${parentId} has no link in class ${classId}`)
+	const archivedLinks = await transaction.get(
+		getClassCollection(classId, "archivedParentLinks").where("parentId", "==", parentId),
+	)
+	const renewal = await prepareCodeRenewal(transaction, classId)
 
-		await applyLinkChanges(transaction, classId, { removedLinks })
-		for (const archivedLink of archivedLinks.docs) transaction.delete(archivedLink.ref)
-		transaction.create(blockRef, { parentId, parentName, blockedAt: FieldValue.serverTimestamp() })
-		writeCodeRenewal(transaction, renewal)
-		return removedLinks
-	})
+	await applyLinkChanges(transaction, classId, { removedLinks })
+	for (const archivedLink of archivedLinks.docs) transaction.delete(archivedLink.ref)
+	transaction.create(blockRef, { parentId, parentName, blockedAt: FieldValue.serverTimestamp() })
+	writeCodeRenewal(transaction, renewal)
+	return removedLinks
 }
 
-export const blockParent = defineCallable(parentScopeSchema, async ({ classId, parentId }, user) => {
+export const blockParent = defineCallable(parentScopeSchema, async ({ classId, parentId }, user, origin) => {
 	await assertClassTeacher(user.id, classId)
+	const blockRef = getBlockedAccountRef(classId, parentId)
+	await checkRequestOrder(origin, blockRef)
 	const links = await getClassCollection(classId, "parentLinks").where("parentId", "==", parentId).get()
 	await voidResponses(parseDocuments(parentLinkSchema, links), "blocked")
-	const removedLinks = await commitBlock(classId, parentId)
+	const removedLinks = await runOrderedTransaction(origin, [blockRef], (transaction) =>
+		commitBlock(transaction, classId, parentId),
+	)
 	await voidResponses(removedLinks, "blocked")
 })
 
-export const unblockParent = defineCallable(parentScopeSchema, async ({ classId, parentId }, user) => {
-	await assertClassTeacher(user.id, classId)
-	await getBlockedAccountRef(classId, parentId).delete()
-})
+export const unblockParent = defineCallable(
+	parentScopeSchema,
+	async ({ classId, parentId }, user, origin) => {
+		await assertClassTeacher(user.id, classId)
+		const blockRef = getBlockedAccountRef(classId, parentId)
+		await runOrderedTransaction(origin, [blockRef], (transaction) => {
+			transaction.delete(blockRef)
+		})
+	},
+)

@@ -3,6 +3,7 @@ import { buildCampaign } from "../../../dev/seed/builders/campaignFields"
 import { seedArticle } from "../../../dev/seed/builders/education"
 import { seedNotice } from "../../../dev/seed/builders/notices"
 import { buildAwardRequest } from "../../../dev/seed/builders/points"
+import { getParentLinkId } from "../../../domain/roster/parentLink"
 import { HOUR_MS } from "../../../domain/time"
 import { firestore } from "../../../functions/src/admin"
 import { deleteExpiredRequestTimes } from "../../../functions/src/requestOrder/requestOrder"
@@ -100,6 +101,14 @@ const TARGETS = {
 		const details = { name: "Min", number: 1 }
 		return [teacher, () => ({ classId, studentId, ...details, students: [{ id: studentId, ...details }] })]
 	},
+	link({ teacher, classId, family: { parent, studentId } }) {
+		const linkIds = [getParentLinkId(parent.id, studentId)]
+		return [teacher, () => ({ classId, parentId: parent.id, studentId, linkIds })]
+	},
+	ownLink({ classId, family: { parent, studentId } }) {
+		const selection = { target: { classId }, students: [{ name: "Minjun", number: 1 }], relation: "mother" }
+		return [parent, () => ({ classId, parentId: parent.id, studentId, ...selection })]
+	},
 	class({ teacher, classId }) {
 		const details = { name: "4-1", school: "Hillside", grade: 4, year: 2027 }
 		return [teacher, () => ({ classId, details, timeZone: "UTC" })]
@@ -135,6 +144,9 @@ it.each([
 	["closeCorrespondence", "amendCorrespondence", "form"],
 	["addStudents", "updateStudent", "student"],
 	["archiveStudent", "restoreStudent", "student"],
+	["unlinkParent", "confirmParentLinks", "link"],
+	["unlinkParent", "joinClass", "ownLink"],
+	["unblockParent", "blockParent", "link"],
 	["createClass", "createClass", "class"],
 	["archiveClass", "restoreClass", "class"],
 	["setNoticePinned", "setNoticePinned", "notice"],
@@ -152,6 +164,23 @@ it.each([
 		invokeCallable(account, earlierName, { ...buildInput(), ...EARLIER }),
 		"request-superseded",
 	)
+})
+
+it.each([
+	["unlinkParent", "confirmParentLinks"],
+	["blockParent", "unblockParent"],
+])("voids no answer when %s arrives after a later %s", async (earlierName, laterName) => {
+	const fixture = await createFormFixture()
+	const [teacher, buildInput] = TARGETS.link(fixture)
+	await fixture.submit(fixture.family, YES)
+	await invokeCallable(teacher, laterName, { ...buildInput(), ...LATER })
+
+	await expectFailure(
+		invokeCallable(teacher, earlierName, { ...buildInput(), ...EARLIER }),
+		"request-superseded",
+	)
+
+	expect(await fixture.readResponse(fixture.family)).toMatchObject({ kind: "submission" })
 })
 
 it("accepts an earlier request for another target", async () => {
