@@ -1,4 +1,4 @@
-const { getDefaultConfig } = require("expo/metro-config")
 const path = require("node:path")
+const { createMetroConfig } = require("../scripts/createMetroConfig")
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] }
+module.exports = { ...createMetroConfig(__dirname), watchFolders: [path.dirname(__dirname)] }

@@ -5,9 +5,12 @@ const EXPORT_TIMEOUT_MS = 900_000
 
 beforeAll(() => exportRelease(["ios", "android"], ["--source-maps"]), EXPORT_TIMEOUT_MS)
 
+function listSources(platform) {
+	return JSON.parse(readFileSync(`${getReleasePaths(platform).bundlePath}.map`, "utf8")).sources
+}
+
 function listProjectSources(platform) {
-	const { sources } = JSON.parse(readFileSync(`${getReleasePaths(platform).bundlePath}.map`, "utf8"))
-	return sources.filter((source) => !source.includes("node_modules"))
+	return listSources(platform).filter((source) => !source.includes("node_modules"))
 }
 
 describe.each(["ios", "android"])("the %s release bundle", (platform) => {
@@ -17,6 +20,10 @@ describe.each(["ios", "android"])("the %s release bundle", (platform) => {
 
 	it("holds the phone adapters", () => {
 		expect(listProjectSources(platform)).toContain("/adapters/phone/createPhoneDependencies.ts")
+	})
+
+	it("holds one build of react-hook-form", () => {
+		expect(listSources(platform).filter((source) => source.includes("/react-hook-form/"))).toHaveLength(1)
 	})
 
 	it("holds no dev, test, server or browser module", () => {
