@@ -1,6 +1,5 @@
 import { Nunito_400Regular } from "@expo-google-fonts/nunito/400Regular"
 import { Nunito_700Bold } from "@expo-google-fonts/nunito/700Bold"
-import Ionicons from "@expo/vector-icons/Ionicons"
 import { useFonts } from "expo-font"
 import { preventAutoHideAsync } from "expo-splash-screen"
 import { StatusBar } from "expo-status-bar"
@@ -15,11 +14,12 @@ import { SessionProvider } from "./components/SessionProvider"
 import { SheetProvider } from "./components/ui/SheetProvider"
 import { ToastHost } from "./components/ui/ToastHost"
 import { DependenciesContext } from "./hooks/useDependencies"
+import { Ionicons } from "./lib/ionicons"
 import { RootNavigator } from "./navigation/RootNavigator"
 import { subscribeToConnectivity } from "./services/connectivity"
 import { createAppStore } from "./store/createAppStore"
 
-// Imported by subpath: the packages' roots add 5 MB of unused fonts to the bundle.
+// Nunito is imported by subpath: the package's root adds every weight to the bundle.
 const FONTS = { Nunito_400Regular, Nunito_700Bold, ...Ionicons.font }
 
 // RootNavigator hides the splash screen once the first screen is drawn.

@@ -2,3 +2,8 @@ declare module "*.wav" {
 	const assetId: number
 	export default assetId
 }
+
+declare module "*.ttf" {
+	const assetId: number
+	export default assetId
+}

@@ -1,3 +1,4 @@
-import type Ionicons from "@expo/vector-icons/Ionicons"
+import type glyphMap from "../assets/ionicons/glyphMap.json"
 
-export type IconName = keyof typeof Ionicons.glyphMap
+/** The bundled subset of Ionicons. After using a new name, run `npm run generate:icon-font`. */
+export type IconName = keyof typeof glyphMap

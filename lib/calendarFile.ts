@@ -1,13 +1,15 @@
-import { invariant } from "es-toolkit"
-import { getRandomValues } from "expo-crypto"
-import { createEvent, type EventAttributes } from "ics"
+import { getRandomValues, randomUUID } from "expo-crypto"
+import createCalendar, { ICalCalendarMethod, type ICalEventData } from "ical-generator"
 
-// ics generates a default UID with crypto.getRandomValues even when it is given one, and Hermes has no crypto.
-if (!("crypto" in globalThis)) Object.assign(globalThis, { crypto: { getRandomValues } })
+// Hermes has no crypto. ical-generator calls randomUUID even for an event with an ID,
+// and Firestore falls back to Math.random without getRandomValues.
+if (!("crypto" in globalThis)) Object.assign(globalThis, { crypto: { getRandomValues, randomUUID } })
 
 /** The text of an .ics file with one event. */
-export function buildCalendarFile(event: EventAttributes): string {
-	const { error, value } = createEvent({ productId: "Bellpost", ...event })
-	invariant(value, `calendar event ${event.uid} is invalid: ${error?.message}`)
-	return value
+export function buildCalendarFile(event: ICalEventData): string {
+	return createCalendar({
+		prodId: { company: "Bellpost", product: "Bellpost" },
+		method: ICalCalendarMethod.PUBLISH,
+		events: [event],
+	}).toString()
 }

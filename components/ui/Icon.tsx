@@ -1,7 +1,7 @@
-import Ionicons from "@expo/vector-icons/Ionicons"
 import type { ReactNode } from "react"
 import type { IconName } from "../../helpers/iconName"
 import { theme, type ColorName } from "../../helpers/theme"
+import { Ionicons } from "../../lib/ionicons"
 
 interface IconProps {
 	name: IconName

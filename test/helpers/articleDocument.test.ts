@@ -4,6 +4,7 @@ import { renderMarkdown } from "../../helpers/renderMarkdown"
 it.each([
 	["## Steps", "<h2>Steps</h2>"],
 	["[Guide](https://example.com/a)", '<p><a href="https://example.com/a">Guide</a></p>'],
+	["See example.com", '<p>See <a href="http://example.com">example.com</a></p>'],
 	["<script>alert(1)</script>", "<p>&lt;script&gt;alert(1)&lt;/script&gt;</p>"],
 	["[Run](javascript:alert(1))", "<p>[Run](javascript:alert(1))</p>"],
 	["[Open](bellpost://settings)", "<p>[Open](bellpost://settings)</p>"],

@@ -22,12 +22,12 @@ export function CalendarButton({ form, slot, studentId, studentName }: CalendarB
 	async function shareEvent(): Promise<void> {
 		const text = buildCalendarFile({
 			// The UID omits the slot, so that importing a changed booking updates the first event.
-			uid: `${form.id}_${studentId}@bellpost`,
-			title: `${form.title}: ${studentName}`,
+			id: `${form.id}_${studentId}@bellpost`,
+			summary: `${form.title}: ${studentName}`,
 			description: `With ${schoolClass.teacherName}, ${className}`,
 			location: schoolClass.school,
-			start: slot.startAt,
-			end: getSlotEndAt(slot),
+			start: new Date(slot.startAt),
+			end: new Date(getSlotEndAt(slot)),
 		})
 		await shareTextFile(context, { name: "Consultation.ics", mime: "text/calendar", text })
 	}
