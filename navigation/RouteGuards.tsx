@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
-import { EmptyState, ResultView, Screen } from "../components/ui"
+import { NoAccessScreen } from "../components/NoAccessScreen"
+import { PendingPage, Screen } from "../components/ui"
 import type { Role } from "../domain/auth/user"
 import { failureMessages } from "../domain/failureMessages"
 import { useCurrentClass } from "../hooks/useCurrentClass"
@@ -15,42 +16,29 @@ interface RoleGuardProps {
 export function RoleGuard({ requiredRole, children }: RoleGuardProps): ReactNode {
 	if (useSession().role === requiredRole) return children
 	return (
-		<Screen title="Bellpost">
-			<EmptyState
-				icon="lock-closed"
-				tone="blue"
-				title={`For ${requiredRole}s`}
-				message={`Only a ${requiredRole} can open this page.`}
-			/>
-		</Screen>
+		<NoAccessScreen title={`For ${requiredRole}s`} message={`Only a ${requiredRole} can open this page.`} />
 	)
 }
 
 export function ActiveClassGuard({ children }: { children: ReactNode }): ReactNode {
-	const { className, membership } = useCurrentClass()
-	if (!membership.isClassArchived) return children
-	return (
-		<Screen title={className}>
-			<EmptyState icon="archive" tone="blue" title="Read-only" message={failureMessages["class-archived"]} />
-		</Screen>
-	)
+	if (!useCurrentClass().membership.isClassArchived) return children
+	return <NoAccessScreen icon="archive" title="Read-only" message={failureMessages["class-archived"]} />
 }
 
 export function OperatorGuard({ children }: { children: ReactNode }): ReactNode {
 	const profile = useSubscription(profileSubscription, {})
 	if (profile.data?.isOperator) return children
+	if (profile.data === undefined) {
+		return (
+			<Screen title="Bellpost">
+				<PendingPage failure={profile.failure} />
+			</Screen>
+		)
+	}
 	return (
-		<Screen title="Bellpost">
-			<ResultView result={profile}>
-				{() => (
-					<EmptyState
-						icon="lock-closed"
-						tone="blue"
-						title="You don't have access to this"
-						message="This page is for the people who run Bellpost."
-					/>
-				)}
-			</ResultView>
-		</Screen>
+		<NoAccessScreen
+			title="You don't have access to this"
+			message="This page is for the people who run Bellpost."
+		/>
 	)
 }

@@ -30,7 +30,9 @@ export function ClassHeading({ schoolClass, subtitle, trailing }: ClassHeadingPr
 				</Text>
 			</View>
 			<Column isFlexible>
-				<Text variant="heading">{formatClassName(schoolClass.name)}</Text>
+				<Text variant="heading" numberOfLines={3}>
+					{formatClassName(schoolClass.name)}
+				</Text>
 				<Text variant="detail" color="secondaryText">
 					{subtitle}
 				</Text>

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native"
 import { useMemo, type ReactNode } from "react"
 import { formatClassName } from "../../domain/classes/schoolClass"
 import { CurrentClassContext, type CurrentClass } from "../../hooks/useCurrentClass"
@@ -6,7 +5,8 @@ import { useSession } from "../../hooks/useSession"
 import { useIsOnline } from "../../hooks/useStore"
 import { useSubscription } from "../../hooks/useSubscription"
 import { classSubscription, membershipsSubscription } from "../../services/classes/classSubscriptions"
-import { EmptyState, PageScroll, PendingState, Screen } from "../ui"
+import { NoAccessScreen } from "../NoAccessScreen"
+import { PendingPage, Screen } from "../ui"
 
 const NO_ACCESS_TEXT = {
 	teacher: {
@@ -26,7 +26,6 @@ interface ClassProviderProps {
 
 /** Supplies `useCurrentClass` to a class's screen, and replaces the screen when the membership ends. */
 export function ClassProvider({ classId, children }: ClassProviderProps): ReactNode {
-	const navigation = useNavigation()
 	const { role } = useSession()
 	const isOnline = useIsOnline()
 	const memberships = useSubscription(membershipsSubscription, {})
@@ -52,24 +51,10 @@ export function ClassProvider({ classId, children }: ClassProviderProps): ReactN
 	if (currentClass) return <CurrentClassContext value={currentClass}>{children}</CurrentClassContext>
 
 	const hasNoAccess = memberships.data && !membership && (memberships.isLive || !isOnline)
+	if (hasNoAccess) return <NoAccessScreen {...NO_ACCESS_TEXT[role]} />
 	return (
 		<Screen title="Class">
-			<PageScroll>
-				{hasNoAccess ? (
-					<EmptyState
-						icon="lock-closed"
-						tone="blue"
-						{...NO_ACCESS_TEXT[role]}
-
-						action={{
-							label: "My classes",
-							onPress: () => navigation.navigate("ClassList", undefined, { pop: true }),
-						}}
-					/>
-				) : (
-					<PendingState failure={memberships.failure ?? classResult.failure} />
-				)}
-			</PageScroll>
+			<PendingPage failure={memberships.failure ?? classResult.failure} />
 		</Screen>
 	)
 }

@@ -11,10 +11,10 @@ import { theme } from "../../helpers/theme"
 import { useNow } from "../../hooks/useNow"
 import { useMemberStudents } from "../../hooks/useStudents"
 import { useAppDispatch } from "../../hooks/useStore"
-import { useSubscription } from "../../hooks/useSubscription"
+import { useSubscription, type QueryResult } from "../../hooks/useSubscription"
 import { restartFailedListeners } from "../../services/subscriptions/subscription"
 import { classSubscription } from "../../services/classes/classSubscriptions"
-import { Banner, Column, GroupTitle, ListCard, Row, Tag, Text, Touchable } from "../ui"
+import { Banner, GroupTitle, layoutStyles, ListCard, Row, Tag, Text, Touchable, TrailingRow } from "../ui"
 import { TypeBadge } from "./TypeBadge"
 import { useUnansweredForms } from "./useCorrespondence"
 
@@ -41,78 +41,75 @@ function ToDoRow({ classId, form, studentId, membership }: ToDoItem): ReactNode 
 		>
 			<Row gap="md" style={styles.row}>
 				<TypeBadge type={form.type} />
-				<Row gap="xs" canWrap isFlexible>
-					<Column style={styles.text}>
-						<Text variant="strong">{form.title}</Text>
-						<Text variant="detail" color="secondaryText">
-							{student ? `${formatTask(form)} for ${student.label}` : formatTask(form)}
-						</Text>
-					</Column>
-					{timeZone ? <Tag {...getDueStatus(form, timeZone, nowMs)} /> : null}
-				</Row>
+				<TrailingRow
+					trailing={timeZone ? <Tag {...getDueStatus(form, timeZone, nowMs)} /> : null}
+					minTextWidth={146}
+					style={layoutStyles.fill}
+				>
+					<Text variant="strong">{form.title}</Text>
+					<Text variant="detail" color="secondaryText">
+						{student ? `${formatTask(form)} for ${student.label}` : formatTask(form)}
+					</Text>
+				</TrailingRow>
 			</Row>
 		</Touchable>
 	)
 }
 
-/** Hooks cannot run in a loop, so each level of this recursion adds the items of one class. */
-function ToDoCollector({
-	memberships: [membership, ...remaining],
-	items,
-}: {
-	memberships: Membership[]
-	items: ToDoItem[]
-}): ReactNode {
-	if (membership) {
-		return (
-			<ClassToDoItems membership={membership}>
-				{(classItems) => <ToDoCollector memberships={remaining} items={[...items, ...classItems]} />}
-			</ClassToDoItems>
-		)
-	}
-	if (items.length === 0) return null
-	return (
-		<>
-			<GroupTitle title="To do" />
-			<ListCard>
-				{sortBy(items, [({ form }) => form.dueAt]).map((item) => (
-					<ToDoRow key={`${item.classId}/${item.form.id}/${item.studentId}`} {...item} />
-				))}
-			</ListCard>
-		</>
-	)
-}
-
-function ClassToDoItems({
-	membership,
-	children,
-}: {
-	membership: Membership
-	children: (items: ToDoItem[]) => ReactNode
-}): ReactNode {
+function ToDoSection({ results }: { results: QueryResult<ToDoItem[]>[] }): ReactNode {
 	const dispatch = useAppDispatch()
-	const { data: forms = [], failure } = useUnansweredForms(membership)
+	const items = results.flatMap(({ data = [] }) => data)
+	const failure = results.find((result) => result.failure)?.failure
+	const retryAction = { label: "Try again", onPress: () => dispatch(restartFailedListeners()) }
 	return (
 		<>
+			{(failure || items.length > 0) && <GroupTitle title="To do" />}
 			{failure && (
 				<Banner
 					title="Some forms may be missing from To do"
-					message={getFailureMessage(failure)}
-					action={{ label: "Try again", onPress: () => dispatch(restartFailedListeners()) }}
+					message={
+						failure.reason === "offline"
+							? "They will load when you're back online."
+							: getFailureMessage(failure)
+					}
+					action={failure.reason === "offline" ? undefined : retryAction}
 				/>
 			)}
-			{children(forms.map((form) => ({ ...form, membership })))}
+			{items.length > 0 && (
+				<ListCard>
+					{sortBy(items, [({ form }) => form.dueAt]).map((item) => (
+						<ToDoRow key={`${item.classId}/${item.form.id}/${item.studentId}`} {...item} />
+					))}
+				</ListCard>
+			)}
 		</>
 	)
 }
 
-/** Every unanswered form of a parent's children, soonest first. It renders nothing when there is none. */
-export function ToDoList({ memberships }: { memberships: Membership[] }): ReactNode {
-	return <ToDoCollector memberships={memberships} items={[]} />
+interface ToDoListProps {
+	memberships: Membership[]
+	/** The results of the classes before `memberships`. */
+	results?: QueryResult<ToDoItem[]>[]
 }
 
-const styles = StyleSheet.create({
-	row: { paddingVertical: theme.spacing.md },
-	// The due tag wraps below when it would leave the text less than this width.
-	text: { flexGrow: 1, flexBasis: 150 },
-})
+/** Hooks cannot run in a loop, so each level of this recursion adds the result of one class. */
+function ClassToDoCollector({
+	membership,
+	memberships,
+	results,
+}: Required<ToDoListProps> & { membership: Membership }): ReactNode {
+	const forms = useUnansweredForms(membership)
+	const result = { ...forms, data: forms.data?.map((form) => ({ ...form, membership })) }
+	return <ToDoList memberships={memberships} results={[...results, result]} />
+}
+
+/** Every unanswered form of a parent's children, soonest first. It renders nothing when there is none. */
+export function ToDoList({
+	memberships: [membership, ...remaining],
+	results = [],
+}: ToDoListProps): ReactNode {
+	if (!membership) return <ToDoSection results={results} />
+	return <ClassToDoCollector membership={membership} memberships={remaining} results={results} />
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: theme.spacing.md } })

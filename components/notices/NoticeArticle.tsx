@@ -6,7 +6,7 @@ import { useIsScreenActive } from "../../hooks/useIsScreenActive"
 import { useSession } from "../../hooks/useSession"
 import { markNoticeRead } from "../../services/notices/noticeOperations"
 import { AttachmentList } from "../media/AttachmentList"
-import { Avatar, Card, Column, LinkedText, Row, Text } from "../ui"
+import { Avatar, Card, layoutStyles, LinkedText, Row, Text, TrailingRow } from "../ui"
 import { NoticeDate } from "./NoticeDate"
 import { PinnedTag } from "./PinnedTag"
 import { useIsNoticeUnread } from "./useIsNoticeUnread"
@@ -32,11 +32,12 @@ export function NoticeArticle({ notice }: { notice: Notice }): ReactNode {
 					photoFileId={schoolClass.teacherPhotoFileId}
 					size={40}
 				/>
-				<Column isFlexible>
-					<Text variant="label">{schoolClass.teacherName}</Text>
+				<TrailingRow trailing={notice.isPinned && <PinnedTag />} minTextWidth={100} style={layoutStyles.fill}>
+					<Text variant="label" numberOfLines={2}>
+						{schoolClass.teacherName}
+					</Text>
 					<NoticeDate notice={notice} />
-				</Column>
-				{notice.isPinned && <PinnedTag />}
+				</TrailingRow>
 			</Row>
 			<Text role="heading" variant="title">
 				{notice.title}

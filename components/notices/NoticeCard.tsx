@@ -1,5 +1,5 @@
 import type { ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
 import type { Notice } from "../../domain/notices/notice"
 import { theme } from "../../helpers/theme"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
@@ -10,6 +10,10 @@ import { PinnedTag } from "./PinnedTag"
 import { ReadProgress } from "./ReadProgress"
 import { useIsNoticeUnread } from "./useIsNoticeUnread"
 
+/** In points at the default text size. Below it, a date beside the title would truncate the title. */
+const INLINE_DATE_MIN_WIDTH = 300
+const UNREAD_DOT_SIZE = 10
+
 interface NoticeCardProps {
 	notice: Notice
 	onPress: () => void
@@ -18,21 +22,31 @@ interface NoticeCardProps {
 export function NoticeCard({ notice, onPress }: NoticeCardProps): ReactNode {
 	const { isTeacher } = useCurrentClass()
 	const isUnread = useIsNoticeUnread(notice)
+	const { width, fontScale } = useWindowDimensions()
+	const isDateInline = !notice.isPinned && width / fontScale >= INLINE_DATE_MIN_WIDTH
+	const titleLineHeight =
+		theme.typography.heading.lineHeight * Math.min(fontScale, theme.maxFontScale.content)
 	return (
 		<Card onPress={onPress}>
 			<Column gap="sm">
-				{notice.isPinned && (
-					<Row gap="sm" justify="space-between">
-						<PinnedTag />
+				{!isDateInline && (
+					<Row gap="sm" justify="space-between" canWrap>
+						{notice.isPinned && <PinnedTag />}
 						<NoticeDate notice={notice} isShort />
 					</Row>
 				)}
 				<Row gap="sm" align="flex-start">
-					{isUnread && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
+					{isUnread && (
+						<View
+							role="img"
+							aria-label="Unread"
+							style={[styles.unreadDot, { marginTop: (titleLineHeight - UNREAD_DOT_SIZE) / 2 }]}
+						/>
+					)}
 					<Text variant="heading" numberOfLines={3} style={layoutStyles.fill}>
 						{notice.title}
 					</Text>
-					{!notice.isPinned && (
+					{isDateInline && (
 						<View style={styles.date}>
 							<NoticeDate notice={notice} isShort />
 						</View>
@@ -45,14 +59,13 @@ export function NoticeCard({ notice, onPress }: NoticeCardProps): ReactNode {
 	)
 }
 
-// The margins center the dot and the date on the title's first line.
 const styles = StyleSheet.create({
 	unreadDot: {
-		width: 10,
-		height: 10,
-		marginTop: 7,
+		width: UNREAD_DOT_SIZE,
+		height: UNREAD_DOT_SIZE,
 		borderRadius: theme.radius.pill,
 		backgroundColor: theme.colors.primary,
 	},
+	// The margin centers the date on the title's first line.
 	date: { maxWidth: "42%", marginTop: theme.spacing.xs },
 })

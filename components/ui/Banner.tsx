@@ -7,6 +7,10 @@ import { Icon } from "./Icon"
 import { Column, Row } from "./Stack"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
+import { TrailingRow } from "./TrailingRow"
+
+const MIN_TITLE_WIDTH = 120
+const MIN_MESSAGE_WIDTH = 170
 
 interface BannerProps {
 	title: string
@@ -25,6 +29,13 @@ export function Banner({
 	action,
 }: BannerProps): ReactNode {
 	useVoiceOverAnnouncement(tone === "danger" ? title : undefined)
+	const actionLink = action && (
+		<Touchable onPress={() => action.onPress()} style={styles.action}>
+			<Text variant="label" color={tone} style={styles.actionLabel}>
+				{action.label}
+			</Text>
+		</Touchable>
+	)
 	return (
 		<Row
 			gap="md"
@@ -33,34 +44,34 @@ export function Banner({
 			style={[styles.banner, { backgroundColor: getTintColor(tone) }]}
 		>
 			<Icon name={icon} color={tone} />
-			<Column isFlexible style={styles.text}>
-				<Text variant="label" color={tone}>
-					{title}
-				</Text>
-				{message ? (
-					<Text variant="detail" color={tone}>
-						{message}
+			<TrailingRow
+				trailing={actionLink}
+				minTextWidth={message ? MIN_MESSAGE_WIDTH : MIN_TITLE_WIDTH}
+				style={styles.content}
+			>
+				<Column style={styles.text}>
+					<Text variant="label" color={tone}>
+						{title}
 					</Text>
-				) : null}
-			</Column>
-			{action && (
-				<Touchable onPress={() => action.onPress()} style={styles.action}>
-					<Text variant="label" color={tone} style={styles.actionLabel}>
-						{action.label}
-					</Text>
-				</Touchable>
-			)}
+					{message ? (
+						<Text variant="detail" color={tone}>
+							{message}
+						</Text>
+					) : null}
+				</Column>
+			</TrailingRow>{" "}
 		</Row>
 	)
 }
 
 const styles = StyleSheet.create({
 	banner: { paddingHorizontal: theme.spacing.lg, borderRadius: theme.radius.md },
-	text: { paddingVertical: theme.spacing.md },
+	content: { flex: 1, rowGap: 0, paddingVertical: theme.spacing.xs },
+	text: { paddingVertical: theme.spacing.sm },
 	action: {
 		minHeight: theme.touchTargetSize,
 		minWidth: theme.touchTargetSize,
-		maxWidth: "40%",
+		maxWidth: "100%",
 		justifyContent: "center",
 	},
 	actionLabel: { textDecorationLine: "underline" },

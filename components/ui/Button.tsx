@@ -1,4 +1,4 @@
-import type { ReactNode } from "react"
+import { createContext, use, type ReactNode } from "react"
 import { ActivityIndicator, StyleSheet } from "react-native"
 import type { IconName } from "../../helpers/iconName"
 import { theme, type ColorName } from "../../helpers/theme"
@@ -21,6 +21,9 @@ const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
 	danger: { background: "danger", foreground: "inverseText" },
 	text: { background: "transparent", foreground: "primary" },
 }
+
+/** True inside a screen's header. */
+export const HeaderContext = createContext(false)
 
 export interface ButtonProps {
 	label: string
@@ -49,6 +52,7 @@ export function Button({
 	onPress,
 }: ButtonProps): ReactNode {
 	const { background, foreground, border } = colors
+	const maxFontScale = theme.maxFontScale[use(HeaderContext) && isCompact ? "header" : "content"]
 	return (
 		<Touchable
 			aria-label={accessibilityLabel}
@@ -66,7 +70,12 @@ export function Button({
 		>
 			{isLoading && <ActivityIndicator aria-hidden color={theme.colors[foreground]} />}
 			{icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 20} color={foreground} />}
-			<Text variant={isCompact ? "label" : "strong"} color={foreground} isCentered>
+			<Text
+				variant={isCompact ? "label" : "strong"}
+				color={foreground}
+				isCentered
+				maxFontSizeMultiplier={maxFontScale}
+			>
 				{label}
 			</Text>
 		</Touchable>

@@ -4,6 +4,7 @@ import type { IconName } from "../../helpers/iconName"
 import { theme, type Tone } from "../../helpers/theme"
 import { Button, type ButtonProps } from "./Button"
 import { IconBadge } from "./IconBadge"
+import { PageScroll } from "./PageScroll"
 import { Column } from "./Stack"
 import { Text } from "./Text"
 
@@ -32,6 +33,15 @@ export function EmptyState({ icon, tone = "primary", title, message, action }: E
 	)
 }
 
+/** An EmptyState as a screen's whole body. It scrolls, since large text can exceed a small screen. */
+export function EmptyPage(props: EmptyStateProps): ReactNode {
+	return (
+		<PageScroll>
+			<EmptyState {...props} />
+		</PageScroll>
+	)
+}
+
 const styles = StyleSheet.create({
-	container: { alignSelf: "center", maxWidth: 380, paddingHorizontal: theme.spacing.xl, paddingVertical: 56 },
+	container: { alignSelf: "center", maxWidth: 380, paddingHorizontal: theme.spacing.lg, paddingVertical: 56 },
 })

@@ -1,11 +1,10 @@
 import { tokenize } from "linkifyjs"
 import { useMemo, type ReactNode } from "react"
 import { StyleSheet } from "react-native"
+import { isOpenableUrl } from "../../helpers/isOpenableUrl"
 import type { ColorName } from "../../helpers/theme"
 import { useDependencies } from "../../hooks/useDependencies"
 import { Text, type TextProps } from "./Text"
-
-const OPENABLE_URL_PATTERN = /^(https?|mailto):/i
 
 interface LinkedTextProps extends Omit<TextProps, "children"> {
 	text: string
@@ -20,7 +19,7 @@ export function LinkedText({ text, linkColor = "blue", ...props }: LinkedTextPro
 		<Text selectable {...props}>
 			{tokens.map((token, index) => {
 				const url = token.toHref("https")
-				if (!token.isLink || !OPENABLE_URL_PATTERN.test(url)) return token.toString()
+				if (!token.isLink || !isOpenableUrl(url)) return token.toString()
 				return (
 					<Text
 						key={index}

@@ -2,9 +2,10 @@ import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { theme, type ColorName } from "../../helpers/theme"
 import { Icon } from "./Icon"
-import { Column } from "./Stack"
+import { layoutStyles } from "./layoutStyles"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
+import { TrailingRow } from "./TrailingRow"
 
 interface ListRowProps {
 	title: string
@@ -29,7 +30,7 @@ export function ListRow({
 	const content = (
 		<>
 			{leading}
-			<Column isFlexible>
+			<TrailingRow trailing={trailing} style={layoutStyles.fill}>
 				<Text variant="strong" color={titleColor}>
 					{title}
 				</Text>
@@ -38,8 +39,7 @@ export function ListRow({
 						{subtitle}
 					</Text>
 				) : null}
-			</Column>
-			{trailing}
+			</TrailingRow>
 			{hasChevron && <Icon name="chevron-forward" />}
 		</>
 	)

@@ -12,7 +12,7 @@ export function OfflineBar(): ReactNode {
 	return (
 		<Row gap="sm" justify="center" role="status" aria-live="polite" style={styles.bar}>
 			<Icon name="cloud-offline" size={16} color="inverseText" />
-			<Text variant="label" color="inverseText">
+			<Text variant="label" maxFontSizeMultiplier={theme.maxFontScale.header} color="inverseText">
 				Offline
 			</Text>
 		</Row>

@@ -7,7 +7,7 @@ import { useAppDispatch } from "../../hooks/useStore"
 import type { QueryResult } from "../../hooks/useSubscription"
 import { restartFailedListeners } from "../../services/subscriptions/subscription"
 import { Card } from "./Card"
-import { EmptyState } from "./EmptyState"
+import { EmptyPage, EmptyState } from "./EmptyState"
 import { PageScroll } from "./PageScroll"
 import { Column } from "./Stack"
 
@@ -78,7 +78,7 @@ export function ResultView<Data>({ result: { data, failure }, children }: Result
 	if (data === undefined) return <PendingPage failure={failure} />
 	if (data === null)
 		return (
-			<EmptyState icon="trash" tone="blue" title="No longer available" message="It may have been deleted." />
+			<EmptyPage icon="trash" tone="blue" title="No longer available" message="It may have been deleted." />
 		)
 	return children(data)
 }

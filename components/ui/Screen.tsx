@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
 import { CurrentClassContext } from "../../hooks/useCurrentClass"
+import { HeaderContext } from "./Button"
 import { IconButton } from "./IconButton"
 import { layoutStyles } from "./layoutStyles"
 import { OfflineBar } from "./OfflineBar"
@@ -48,17 +49,22 @@ export function Screen({
 							variant="title"
 							color="primary"
 							numberOfLines={1}
-							maxFontSizeMultiplier={1.4}
+							maxFontSizeMultiplier={theme.maxFontScale.header}
 						>
 							{title}
 						</Text>
 						{subtitle ? (
-							<Text variant="caption" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+							<Text
+								variant="caption"
+								color="secondaryText"
+								numberOfLines={1}
+								maxFontSizeMultiplier={theme.maxFontScale.header}
+							>
 								{isClassArchived ? `Archived · ${subtitle}` : subtitle}
 							</Text>
 						) : null}
 					</Column>
-					{action}
+					<HeaderContext value>{action}</HeaderContext>
 				</Row>
 			</View>
 			<OfflineBar />

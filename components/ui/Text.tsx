@@ -17,7 +17,7 @@ export function Text({
 }: TextProps): ReactNode {
 	return (
 		<NativeText
-			maxFontSizeMultiplier={2}
+			maxFontSizeMultiplier={theme.maxFontScale.content}
 			style={[
 				styles.text,
 				theme.typography[variant],

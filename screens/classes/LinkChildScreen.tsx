@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react"
 import { ChildSelectionForm } from "../../components/classes/ChildSelectionForm"
-import { EmptyState, PendingPage, Screen } from "../../components/ui"
+import { EmptyPage, PendingPage, Screen } from "../../components/ui"
 import type { ClassPreview } from "../../domain/classes/joinClass"
 import type { ClassScope } from "../../domain/schemas"
 import { useCloseScreen } from "../../hooks/useCloseScreen"
@@ -37,7 +37,7 @@ export function LinkChildScreen({
 		<Screen title={wrongStudentId ? "Pick the right child" : "Add a sibling"} subtitle={className}>
 			{!preview && <PendingPage failure={lookup.failure} onRetry={() => lookup.run({ classId })} />}
 			{preview && !hasCandidates && (
-				<EmptyState
+				<EmptyPage
 					icon="people"
 					tone="blue"
 					title="No other students"

@@ -9,7 +9,7 @@ import { useCurrentClass } from "../../hooks/useCurrentClass"
 
 type Status = Correspondence["status"]
 
-/** Below this width, the icon of the header button would truncate the title. */
+/** In points at the default text size. Below it, the icon of the header button would truncate the title. */
 const MIN_WIDTH_WITH_ICON = 340
 
 const SEGMENT_TEXT = {
@@ -33,7 +33,8 @@ const SEGMENT_TEXT = {
 export function CorrespondenceListScreen(): ReactNode {
 	const navigation = useNavigation()
 	const { classId, className, canEdit } = useCurrentClass()
-	const isNarrow = useWindowDimensions().width < MIN_WIDTH_WITH_ICON
+	const { width, fontScale } = useWindowDimensions()
+	const isNarrow = width / fontScale < MIN_WIDTH_WITH_ICON
 	const [chosenStatus, setChosenStatus] = useState<Status>("open")
 	const statuses: Status[] = canEdit ? ["open", "draft", "closed"] : ["open", "closed"]
 	// Archiving the class removes Drafts while this tab stays mounted.

@@ -2,7 +2,7 @@ import type { StaticScreenProps } from "@react-navigation/native"
 import { sortBy } from "es-toolkit"
 import type { ReactNode } from "react"
 import { ArchivedStudentRow } from "../../components/roster/ArchivedStudentRow"
-import { Banner, EmptyState, ListCard, PageScroll, ResultView, Screen } from "../../components/ui"
+import { Banner, EmptyPage, ListCard, PageScroll, ResultView, Screen } from "../../components/ui"
 import type { ClassScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useSubscription } from "../../hooks/useSubscription"
@@ -16,7 +16,7 @@ export function ArchivedStudentsScreen({ route }: StaticScreenProps<ClassScope>)
 			<ResultView result={result}>
 				{(students) =>
 					students.length === 0 ? (
-						<EmptyState
+						<EmptyPage
 							icon="archive"
 							tone="blue"
 							title="No archived students"

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { BlockedAccountRow } from "../../components/roster/BlockedAccountRow"
-import { Banner, EmptyState, ListCard, PageScroll, ResultView, Screen } from "../../components/ui"
+import { Banner, EmptyPage, ListCard, PageScroll, ResultView, Screen } from "../../components/ui"
 import type { ClassScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useSubscription } from "../../hooks/useSubscription"
@@ -15,7 +15,7 @@ export function BlockedAccountsScreen({ route }: StaticScreenProps<ClassScope>):
 			<ResultView result={result}>
 				{(accounts) =>
 					accounts.length === 0 ? (
-						<EmptyState
+						<EmptyPage
 							icon="ban"
 							tone="blue"
 							title="Nobody is blocked"

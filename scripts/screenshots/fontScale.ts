@@ -4,6 +4,8 @@ import type { TextProps } from "react-native"
 import { EXPORT_DIRECTORY } from "../browser/webApp"
 
 const BUNDLE_DIRECTORY = `${EXPORT_DIRECTORY}/_expo/static/js/web`
+/** Time for components that depend on `fontScale` to render. */
+const RENDER_DELAY_MS = 100
 
 interface ReactFiber {
 	type: unknown
@@ -51,6 +53,6 @@ export async function setFontScale(page: Page, fontScale: number): Promise<void>
 	await page.evaluate(
 		`globalThis.fontScale = ${fontScale}; visualViewport.dispatchEvent(new Event("resize"))`,
 	)
-	await page.evaluate("new Promise(requestIdleCallback)")
+	await page.waitForTimeout(RENDER_DELAY_MS)
 	await page.locator('[dir="auto"], [dir="auto"] :is(span, a)').evaluateAll(scaleTextElements, fontScale)
 }

@@ -79,6 +79,15 @@ it("does not offer a teacher to link a child", async () => {
 	expect(await screen.findByText("Only a parent can open this page.")).toBeOnTheScreen()
 })
 
+it("leads from a denied route to the class list", async () => {
+	const { classId, parent } = await createTestClass()
+	await renderAppAs(parent, `/classes/${classId}/roster`)
+
+	await pressControl("button", "My classes")
+
+	expect(await screen.findByRole("heading", { name: "My classes" })).toBeOnTheScreen()
+})
+
 it("opens no form in an archived class", async () => {
 	const { classId, teacher } = await createTestClass()
 	await markClassArchived(classId)

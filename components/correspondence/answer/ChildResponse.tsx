@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native"
 import { useState, type ReactNode } from "react"
 import type { Correspondence } from "../../../domain/correspondence/correspondence"
 import type { SubmissionStatus } from "../../../domain/correspondence/submissionStatus"
@@ -40,6 +41,24 @@ function OtherAnswerBanner({
 			icon="people"
 			title={`${event} for ${student.label} (${formatDayAndTime(status.submittedAt, timeZone, useNow())})`}
 			message={isClosed ? undefined : consequence}
+		/>
+	)
+}
+
+function ClosedBanner({ isAnswered }: { isAnswered: boolean }): ReactNode {
+	const navigation = useNavigation()
+	const { classId, membership } = useCurrentClass()
+	if (membership.isClassArchived) return <Banner tone="blue" icon="lock-closed" title="This form is closed" />
+	return (
+		<Banner
+			tone={isAnswered ? "blue" : "warning"}
+			icon="lock-closed"
+			title="This form is closed"
+			message={`Message the teacher if you ${isAnswered ? "need to change the" : "still need to"} answer.`}
+			action={{
+				label: "Open chat",
+				onPress: () => navigation.navigate("ClassHome", { classId, screen: "Chat" }, { pop: true }),
+			}}
 		/>
 	)
 }
@@ -103,14 +122,7 @@ export function ChildResponse({
 	return (
 		<PageScroll>
 			{children}
-			{isClosed && (
-				<Banner
-					tone={status ? "blue" : "warning"}
-					icon="lock-closed"
-					title="This form is closed"
-					message={`Message the teacher if you ${status ? "need to change the" : "still need to"} answer.`}
-				/>
-			)}
+			{isClosed && <ClosedBanner isAnswered={status !== undefined} />}
 			{otherAnswerBanner}
 			{current && <Receipt form={form} studentName={student.label} revision={current} isCurrent />}
 			{current && !isClosed && (

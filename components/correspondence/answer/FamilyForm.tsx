@@ -5,7 +5,6 @@ import {
 	isAnsweredFor,
 	type StudentSubmissions,
 } from "../../../domain/correspondence/submissionStatus"
-import { formatDayAndTime } from "../../../helpers/correspondence/formatCorrespondence"
 import { useCurrentClass } from "../../../hooks/useCurrentClass"
 import { useNow } from "../../../hooks/useNow"
 import { useStudents, type LabeledStudent } from "../../../hooks/useStudents"
@@ -28,7 +27,7 @@ function LoadedFamilyForm({
 	submissions,
 	initialStudentId,
 }: LoadedFamilyFormProps): ReactNode {
-	const { membership, timeZone } = useCurrentClass()
+	const { className, membership } = useCurrentClass()
 	const nowMs = useNow()
 	const unansweredStudents = students.filter(
 		({ id }) => !isAnsweredFor(findSubmissionStatus(submissions, form.id, id), membership.userId),
@@ -37,7 +36,6 @@ function LoadedFamilyForm({
 	const student = students.find(({ id }) => id === selectedId) ?? students[0]
 	if (!student) return null
 	const isClosed = isFormClosed(form, nowMs) || membership.isClassArchived
-	const dueText = isClosed ? "Closed" : `Due ${formatDayAndTime(form.dueAt, timeZone, nowMs)}`
 
 	function handleSubmitted({ id, label }: LabeledStudent): void {
 		const nextStudent = unansweredStudents.find((sibling) => sibling.id !== id)
@@ -48,7 +46,7 @@ function LoadedFamilyForm({
 	}
 
 	return (
-		<Screen title={form.title} subtitle={`For ${student.label} · ${dueText}`}>
+		<Screen title={form.title} subtitle={`For ${student.label} · ${className}`}>
 			<ChildResponse
 				key={student.id}
 				form={form}

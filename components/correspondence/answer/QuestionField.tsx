@@ -4,7 +4,7 @@ import { useController, type Control } from "react-hook-form"
 import { StyleSheet } from "react-native"
 import type { Question } from "../../../domain/correspondence/correspondence"
 import type { Submission } from "../../../domain/correspondence/response"
-import { ChoiceRow, Field, TextField } from "../../ui"
+import { ChoiceRow, Field, Text, TextField } from "../../ui"
 
 interface QuestionFieldProps {
 	control: Control<Submission>
@@ -40,7 +40,12 @@ export function QuestionField({ control, question, index }: QuestionFieldProps):
 		)
 	}
 	return (
-		<Field {...fieldProps} hint={kind === "multi" ? "Choose all that apply" : undefined} focusRef={field.ref}>
+		<Field {...fieldProps} focusRef={field.ref}>
+			{kind === "multi" && (
+				<Text variant="detail" color="secondaryText">
+					Choose all that apply
+				</Text>
+			)}
 			{options.map((option, optionIndex) => (
 				<ChoiceRow
 					key={optionIndex}

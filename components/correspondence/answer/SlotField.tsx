@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit"
 import type { ReactNode } from "react"
 import { useController, type Control } from "react-hook-form"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
 import type { Slot } from "../../../domain/correspondence/correspondence"
 import type { Submission } from "../../../domain/correspondence/response"
 import { DECLINED_SLOT_LABEL } from "../../../domain/correspondence/results"
@@ -13,6 +13,9 @@ import { useNow } from "../../../hooks/useNow"
 import { useToday } from "../../../hooks/useToday"
 import { Card, ChoiceRow, Column, Field, Row, Text, Touchable } from "../../ui"
 
+/** In points at the default text size. Below it, a time would wrap inside its tile. */
+const THREE_COLUMN_MIN_WIDTH = 300
+
 interface SlotTileProps {
 	slot: Slot
 	isAvailable: boolean
@@ -22,9 +25,10 @@ interface SlotTileProps {
 
 function SlotTile({ slot, isAvailable, isSelected, onPress }: SlotTileProps): ReactNode {
 	const { timeZone } = useCurrentClass()
+	const { width, fontScale } = useWindowDimensions()
 	const unselectedColor = isAvailable ? "text" : "secondaryText"
 	return (
-		<View style={styles.cell}>
+		<View style={[styles.cell, width / fontScale < THREE_COLUMN_MIN_WIDTH && styles.wideCell]}>
 			<Touchable
 				role="radio"
 				aria-label={formatSlot(slot, timeZone)}
@@ -113,6 +117,7 @@ const styles = StyleSheet.create({
 	heading: { paddingHorizontal: theme.spacing.xs, paddingTop: theme.spacing.xs },
 	grid: { margin: -theme.spacing.xs },
 	cell: { width: "33.33%", padding: theme.spacing.xs },
+	wideCell: { width: "50%" },
 	tile: {
 		minHeight: theme.touchTargetSize,
 		justifyContent: "center",

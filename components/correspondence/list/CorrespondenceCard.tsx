@@ -84,7 +84,7 @@ export function CorrespondenceCard({ form, onPress }: FormProps & { onPress: () 
 						{TYPE_APPEARANCES[form.type].label}
 						{form.signatureRequired && " · Signature required"}
 					</Text>
-					<Text variant="heading" numberOfLines={2}>
+					<Text variant="heading" numberOfLines={3}>
 						{form.title}
 					</Text>
 				</Column>

@@ -84,7 +84,7 @@ export function Receipt({ form, studentName, revision, isCurrent }: ReceiptProps
 				</ReceiptLine>
 			))}
 			{revision.signature && <SignatureLine signature={revision.signature} />}
-			<ReceiptLine label="Receipt code (SHA-256)">
+			<ReceiptLine label="Receipt code">
 				<Text variant="caption" selectable>
 					{revision.contentHash}
 				</Text>

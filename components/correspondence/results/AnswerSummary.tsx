@@ -167,7 +167,7 @@ export function AnswerSummary({ form, results }: ResultsProps): ReactNode {
 
 const styles = StyleSheet.create({
 	card: { gap: theme.spacing.xs },
-	bar: { minHeight: theme.touchTargetSize },
+	bar: { minHeight: theme.touchTargetSize, paddingBottom: theme.spacing.sm },
 	entries: {
 		marginTop: theme.spacing.xs,
 		paddingHorizontal: theme.spacing.md,

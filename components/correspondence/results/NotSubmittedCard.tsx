@@ -17,7 +17,7 @@ import { createId } from "../../../lib/createId"
 import { showToast } from "../../../lib/toast"
 import { remindUnansweredParents } from "../../../services/correspondence/correspondenceOperations"
 import { submissionSummarySubscription } from "../../../services/correspondence/correspondenceSubscriptions"
-import { Avatar, Button, Card, Column, ListRow, Row, Text } from "../../ui"
+import { Avatar, Button, Card, ListRow, Text, TrailingRow } from "../../ui"
 import type { ResultsProps } from "./resultsProps"
 
 function RemindButton({ form, results }: ResultsProps): ReactNode {
@@ -69,17 +69,18 @@ export function NotSubmittedCard({ form, results }: ResultsProps): ReactNode {
 
 	return (
 		<Card style={styles.card}>
-			<Row gap="sm" style={styles.header}>
-				<Column isFlexible>
-					<Text role="heading" variant="strong">{`Not submitted (${missingResults.length})`}</Text>
-					{remindedAt ? (
-						<Text variant="caption" color="secondaryText">
-							Reminded {formatDayAndTime(remindedAt, timeZone, nowMs)}
-						</Text>
-					) : null}
-				</Column>
-				{canEdit && !isFormClosed(form, nowMs) && <RemindButton form={form} results={results} />}
-			</Row>
+			<TrailingRow
+				trailing={canEdit && !isFormClosed(form, nowMs) && <RemindButton form={form} results={results} />}
+				minTextWidth={120}
+				style={styles.header}
+			>
+				<Text role="heading" variant="strong">{`Not submitted (${missingResults.length})`}</Text>
+				{remindedAt ? (
+					<Text variant="caption" color="secondaryText">
+						Reminded {formatDayAndTime(remindedAt, timeZone, nowMs)}
+					</Text>
+				) : null}
+			</TrailingRow>
 			{missingResults.map(({ student, links, removalLabel }) => (
 				<ListRow
 					key={student.id}

@@ -3,7 +3,7 @@ import { useController, type Control } from "react-hook-form"
 import { StyleSheet } from "react-native"
 import type { Submission } from "../../../domain/correspondence/response"
 import { theme } from "../../../helpers/theme"
-import { Button, Card, Field, layoutStyles, Row, Text, TextField } from "../../ui"
+import { Button, Card, Field, Row, Text, TextField, TrailingRow } from "../../ui"
 import { SignaturePad } from "./SignaturePad"
 
 interface SignatureFieldProps {
@@ -18,33 +18,31 @@ export function SignatureField({ control, signerName }: SignatureFieldProps): Re
 	const strokes = signature?.kind === "drawn" ? signature.strokes : []
 	const setStrokes = (nextStrokes: string[]): void => field.onChange({ kind: "drawn", strokes: nextStrokes })
 	const setName = (name: string): void => field.onChange({ kind: "typed", name })
+	const strokeButtons = !isTyped && (
+		<Row>
+			<Button
+				label="Undo"
+				variant="text"
+				isCompact
+				isDisabled={strokes.length === 0}
+				onPress={() => setStrokes(strokes.slice(0, -1))}
+			/>
+			<Button
+				label="Clear"
+				variant="text"
+				isCompact
+				isDisabled={strokes.length === 0}
+				onPress={() => setStrokes([])}
+			/>
+		</Row>
+	)
 
 	return (
 		<Card style={styles.card}>
 			<Field error={fieldState.error?.message} focusRef={field.ref}>
-				<Row style={styles.header}>
-					<Text variant="strong" style={layoutStyles.fill}>
-						Your signature
-					</Text>
-					{!isTyped && (
-						<>
-							<Button
-								label="Undo"
-								variant="text"
-								isCompact
-								isDisabled={strokes.length === 0}
-								onPress={() => setStrokes(strokes.slice(0, -1))}
-							/>
-							<Button
-								label="Clear"
-								variant="text"
-								isCompact
-								isDisabled={strokes.length === 0}
-								onPress={() => setStrokes([])}
-							/>
-						</>
-					)}
-				</Row>
+				<TrailingRow trailing={strokeButtons} minTextWidth={110} style={styles.header}>
+					<Text variant="strong">Your signature</Text>
+				</TrailingRow>
 				{isTyped ? (
 					<TextField
 						label="Your full name"

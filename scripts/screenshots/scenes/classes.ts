@@ -1,9 +1,11 @@
 import type { Page } from "playwright-core"
 import { demoAccounts } from "../../../dev/accounts/demoAccounts"
+import { seedUser } from "../../../dev/seed/builders/classes"
 import type { Scene } from "../scene"
+import { GUARD_TARGETS, stallRequests } from "../stallRequests"
 import { clickControl } from "../steps"
 
-const { teacher, secondTeacher, parent, twinsParent, unconfirmedParent, operator } = demoAccounts
+const { teacher, secondTeacher, parent, newParent, twinsParent, unconfirmedParent, operator } = demoAccounts
 const CLASS_PATH = "/classes/class-3-2"
 
 async function submitCode(page: Page, expectedText: string): Promise<void> {
@@ -20,6 +22,14 @@ export const classScenes: Scene[] = [
 	{ name: "classes-teacher-edit", account: teacher, path: `${CLASS_PATH}/settings/edit` },
 	{ name: "classes-operator-list", account: operator, path: "/" },
 	{ name: "classes-parent-list", account: parent, path: "/" },
+	{ name: "classes-parent-no-classes", account: newParent, path: "/", setUp: () => seedUser(newParent) },
+	{
+		name: "classes-parent-to-do-failed",
+		account: parent,
+		path: "/",
+		setUp: (page) => stallRequests(page, GUARD_TARGETS),
+		prepare: (page) => page.getByText("Some forms may be missing").first().waitFor(),
+	},
 	{
 		name: "classes-parent-wrong-code",
 		account: parent,

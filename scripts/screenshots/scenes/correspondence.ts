@@ -1,4 +1,6 @@
 import { demoAccounts, type Account } from "../../../dev/accounts/demoAccounts"
+import type { CorrespondenceResponse } from "../../../domain/correspondence/response"
+import { getResponseRef } from "../../../functions/src/correspondence/references"
 import { drawSignature } from "../../browser/signaturePad"
 import type { Scene } from "../scene"
 import { chainSteps, clickControl, type Step } from "../steps"
@@ -14,6 +16,12 @@ function defineScene(name: string, account: Account, path: string, ...steps: Ste
 		path,
 		prepare: chainSteps(...steps),
 	}
+}
+
+function setAmaraResponseKind(kind: CorrespondenceResponse["kind"]): Promise<unknown> {
+	return getResponseRef({ classId: "class-3-2", correspondenceId: "museum-trip", studentId: "amara" }).update(
+		{ kind },
+	)
 }
 
 export const correspondenceScenes: Scene[] = [
@@ -36,11 +44,16 @@ export const correspondenceScenes: Scene[] = [
 	defineScene("results-survey", teacher, `${FORMS}/museum-trip`, clickControl("button", /^No: /)),
 	defineScene("results-slots", teacher, `${FORMS}/midyear-consultations`, clickControl("button", /^Monday/)),
 	defineScene("results-clubs", teacher, `${FORMS}/term-2-clubs`),
-	defineScene("by-student", teacher, `${FORMS}/museum-trip`, clickControl("tab", "By student")),
+	{
+		...defineScene("by-student", teacher, `${FORMS}/museum-trip`, clickControl("tab", "By student")),
+		setUp: () => setAmaraResponseKind("void"),
+		cleanUp: () => setAmaraResponseKind("submission"),
+	},
 	defineScene("table", teacher, `${FORMS}/museum-trip`, clickControl("tab", "Table")),
 	defineScene("export", teacher, `${FORMS}/midyear-consultations`, clickControl("button", "Export")),
 	defineScene("options", teacher, `${FORMS}/term-2-clubs`, clickControl("button", "Form options")),
 	defineScene("remind", teacher, `${FORMS}/museum-trip`, clickControl("button", "Remind")),
+	defineScene("preview", teacher, `${FORMS}/museum-trip/preview`),
 	defineScene("amend", teacher, `${FORMS}/term-2-clubs/amend`),
 	defineScene("two-parents", teacher, `${FORMS}/museum-trip/students/chloe`),
 	defineScene(
@@ -51,7 +64,6 @@ export const correspondenceScenes: Scene[] = [
 	),
 	defineScene("not-submitted", teacher, `${FORMS}/museum-trip/students/ben`),
 	defineScene("paper", teacher, `${FORMS}/museum-trip/students/ben/paper`),
-	defineScene("to-do", parent, "/"),
 	defineScene("list", parent, FORMS),
 	defineScene("list-twins", twinsParent, FORMS),
 	defineScene("sign", parent, `${FORMS}/museum-trip`, clickControl("radio", "Yes"), drawSignature),

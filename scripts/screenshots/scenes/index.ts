@@ -6,6 +6,7 @@ import { chatScenes } from "./chat"
 import { classScenes } from "./classes"
 import { correspondenceScenes } from "./correspondence"
 import { educationScenes } from "./education"
+import { guardScenes } from "./guards"
 import { lifecycleScenes } from "./lifecycle"
 import { noteScenes } from "./notes"
 import { noticeScenes } from "./notices"
@@ -33,4 +34,5 @@ export const scenes: Scene[] = [
 	...operatorScenes,
 	...settingsScenes,
 	...lifecycleScenes,
+	...guardScenes,
 ]

@@ -5,8 +5,6 @@ import { clickControl } from "../steps"
 const { teacher, secondTeacher, parent } = demoAccounts
 
 export const lifecycleScenes: Scene[] = [
-	{ name: "lifecycle-teacher-class-list", account: teacher, path: "/" },
-	{ name: "lifecycle-teacher-options", account: teacher, path: "/classes/class-3-2/settings" },
 	{
 		name: "lifecycle-teacher-archive",
 		account: teacher,
@@ -31,11 +29,6 @@ export const lifecycleScenes: Scene[] = [
 			await page.getByRole("button", { name: "Continue" }).click()
 			await page.getByRole("button", { name: "Take over class" }).waitFor()
 		},
-	},
-	{
-		name: "lifecycle-teacher-archived-students",
-		account: teacher,
-		path: "/classes/class-3-2/roster/archived",
 	},
 	{
 		name: "lifecycle-teacher-purge-student",

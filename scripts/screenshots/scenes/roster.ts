@@ -1,8 +1,10 @@
-import { demoAccounts } from "../../../dev/accounts/demoAccounts"
+import { demoAccounts, type Account } from "../../../dev/accounts/demoAccounts"
+import { seedClass, seedInviteCode, seedUser } from "../../../dev/seed/builders/classes"
 import type { Scene } from "../scene"
 import { clickControl } from "../steps"
 
 const CLASS_PATH = "/classes/class-3-2"
+const NEW_TEACHER: Account = { id: "teacher-lund", name: "Mr. Lund", role: "teacher" }
 const PASTED_LIST =
 	"New students, spring term\n28. Zoe\n29. Aarav Shah\n30. 박서연\n12. Lucas Meyer\n31. Aarav Shah\nTotal: 5"
 
@@ -18,6 +20,13 @@ function buildScene(name: string, path: string, buttonName?: string): Scene {
 
 export const rosterScenes: Scene[] = [
 	buildScene("list", "roster"),
+	{
+		name: "roster-teacher-no-students",
+		account: NEW_TEACHER,
+		path: "/classes/class-4-1/roster",
+		setUp: async () =>
+			seedInviteCode(await seedClass(await seedUser(NEW_TEACHER), { id: "class-4-1", name: "4-1" })),
+	},
 	buildScene("add-menu", "roster", "Add students"),
 	buildScene("confirm-all", "roster", "Confirm all"),
 	buildScene("new-student", "roster/edit"),

@@ -184,9 +184,21 @@ it("keeps the chosen courses when applications are not open yet", async () => {
 	expect(screen.getByRole("checkbox", { name: /Art/ })).toBeChecked()
 })
 
-it("says that To do may be incomplete when a class's forms are not saved on an offline device", async () => {
-	const device = await renderAppAs((await createTestClass()).parent)
-	await screen.findByText("Class 3-2")
+it("opens the chat tab from a closed form", async () => {
+	const { path, family } = await createFormFixture({ status: "closed" })
+	await renderAppAs(family.parent, path)
+
+	await pressButton("Open chat")
+
+	expect(await screen.findByRole("tab", { name: "Chat" })).toBeSelected()
+})
+
+it("says once that To do may be incomplete when two classes' forms are not saved on an offline device", async () => {
+	const { parent } = await createTestClass()
+	const { classId } = await createTestClass()
+	await seedParentLink(classId, parent, (await seedStudent(classId, { name: "Yuna", number: 2 })).id)
+	const device = await renderAppAs(parent)
+	await waitUntil(() => expect(screen.getAllByText("Class 3-2")).toHaveLength(2))
 	await setIsOnline(device, false)
 	await device.storage.multiRemove(
 		(await device.storage.getAllKeys()).filter((key) => key.includes('"status":"open"')),
