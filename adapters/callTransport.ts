@@ -23,8 +23,8 @@ export interface CallTransport {
 	/** May be called before `start` or `answer`, and lasts until `end`. */
 	mute: (isMuted: boolean) => void
 	/**
-	 * Records the other participant's voice. Turning it off stops the capture at once and resolves with the
-	 * staged track, or with null when nothing was recorded.
+	 * Records the other participant's voice. Turning it on resolves with the empty track. Turning it off
+	 * stops the capture at once and resolves with the staged track. Null means that nothing is recorded.
 	 */
 	setRecording: (isRecording: boolean) => Promise<Attachment | null>
 	/** Releases the microphone. Turn a recording off first to keep it. */

@@ -8,6 +8,7 @@ import type { DateTimeInputProps } from "./dateTimeInput"
 import type { DeviceFiles } from "./deviceFiles"
 import type { HtmlViewProps } from "./htmlView"
 import type { KeyValueStorage } from "./keyValueStorage"
+import type { Locks } from "./locks"
 import type { MediaPicker } from "./mediaPicker"
 import type { MediaProcessor } from "./mediaProcessor"
 import type { MediaStore } from "./mediaStore"
@@ -21,6 +22,7 @@ import type { TextLinkProps } from "./textLink"
 /** What differs between the phone and the PC. */
 export interface DeviceAdapters {
 	storage: KeyValueStorage
+	locks: Locks
 	connectivity: Connectivity
 	permissions: Permissions
 	deviceFiles: DeviceFiles

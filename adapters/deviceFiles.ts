@@ -1,7 +1,10 @@
 import type { LocalFile } from "../domain/media/localFile"
 
-/** The system may clear "downloads" when space is low. "uploads" holds unsent files and is kept. */
-export type StorageArea = "downloads" | "uploads"
+/**
+ * The system may clear "downloads" when space is low, and keeps the others. Only "uploads" is ever sent;
+ * "originals" holds picked files, which can have GPS data, until they are compressed.
+ */
+export type StorageArea = "downloads" | "uploads" | "originals"
 
 export interface FileKey {
 	area: StorageArea
@@ -20,8 +23,10 @@ export interface DeviceFiles {
 	getSizeBytes: (uri: string) => Promise<number>
 	findFile: (key: FileKey) => Promise<LocalFile | null>
 	createWriter: (key: FileKey, description: Pick<LocalFile, "name" | "mime">) => FileWriter
+	/** Commits what an interrupted writer had appended in "uploads". Resolves with the file, or null if it has none. */
+	recoverUpload: (id: string, description: Pick<LocalFile, "name" | "mime">) => Promise<LocalFile | null>
 	/** Takes over a temporary file; `source.uri` is invalid afterwards. */
 	moveFile: (key: FileKey, source: Omit<LocalFile, "sizeBytes">) => Promise<LocalFile>
 	deleteFile: (key: FileKey) => Promise<void>
-	clearArea: (area: StorageArea) => Promise<void>
+	clearArea: (area: StorageArea, isKept?: (id: string) => boolean) => Promise<void>
 }

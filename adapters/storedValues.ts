@@ -1,4 +1,4 @@
-import { attempt } from "es-toolkit"
+import { attempt, compact, uniq } from "es-toolkit"
 import type { z } from "zod"
 import type { KeyValueStorage } from "./keyValueStorage"
 import { AppError } from "../domain/failures"
@@ -27,6 +27,17 @@ export async function findStoredKeys(storage: KeyValueStorage, prefix: string): 
 	return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix))
 }
 
+/** The values of the keys that start with `prefix`, without those that do not match `schema`. */
+export async function readStoredValues<Value extends object>(
+	storage: KeyValueStorage,
+	prefix: string,
+	schema: z.ZodType<Value>,
+): Promise<Value[]> {
+	const keys = await findStoredKeys(storage, prefix)
+	const values = await Promise.all(keys.map((key) => readStoredValue(storage, key, schema)))
+	return values.filter((value) => value !== undefined)
+}
+
 export async function removeStoredValues(storage: KeyValueStorage, prefix: string): Promise<void> {
 	const keys = await findStoredKeys(storage, prefix)
 	if (keys.length > 0) await storage.multiRemove(keys)
@@ -35,4 +46,9 @@ export async function removeStoredValues(storage: KeyValueStorage, prefix: strin
 /** The key for one account's data. Sign-out removes every key with the prefix `getUserKey(userId, "")`. */
 export function getUserKey(userId: string, name: string): string {
 	return `user/${userId}/${name}`
+}
+
+/** The accounts that have a key from `getUserKey` on this device. */
+export async function findStoredUserIds(storage: KeyValueStorage): Promise<string[]> {
+	return uniq(compact((await findStoredKeys(storage, "user/")).map((key) => key.split("/")[1])))
 }

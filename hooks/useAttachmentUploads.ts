@@ -4,18 +4,16 @@ import type { Attachment } from "../domain/media/attachment"
 import type { MediaItem } from "../domain/media/mediaFile"
 import { logError } from "../helpers/logError"
 import { releaseAttachment, uploadAttachment } from "../services/media/attachments"
+import type { DraftFiles } from "./useDraftFiles"
 import { useSession } from "./useSession"
 import { useStableValue } from "./useSubscription"
 
 export type UploadState =
 	{ status: "uploading"; progress: number } | { status: "failed"; failure: Failure } | { status: "complete" }
 
-export interface AttachmentUploads {
+export interface AttachmentUploads extends DraftFiles {
 	getUploadState: (attachment: Attachment) => UploadState
 	retryUpload: (attachment: Attachment) => void
-	/** Tracks the compression of picked files that are not yet in the list. */
-	setIsStaging: (isStaging: boolean) => void
-	isStaging: boolean
 	/** Why the item cannot be saved yet, in the user's words; null when every upload is complete. */
 	blockingMessage: string | null
 	/** Deletes the staged copies. Call it once the item is saved or discarded. */
@@ -27,12 +25,12 @@ export function useAttachmentUploads(
 	item: MediaItem,
 	attachments: Attachment[],
 	savedAttachments: Attachment[],
+	{ isStaging, addFiles }: DraftFiles,
 ): AttachmentUploads {
 	const { context } = useSession()
 	const stableItem = useStableValue(item)
 	const startedIdsRef = useRef(new Set<string>())
 	const [states, setStates] = useState<Record<string, UploadState>>({})
-	const [isStaging, setIsStaging] = useState(false)
 	const isSaved = ({ fileId }: Attachment): boolean =>
 		savedAttachments.some((saved) => saved.fileId === fileId)
 	const stagedAttachments = useStableValue(attachments.filter((attachment) => !isSaved(attachment)))
@@ -78,7 +76,7 @@ export function useAttachmentUploads(
 		getUploadState,
 		retryUpload: startUpload,
 		isStaging,
-		setIsStaging,
+		addFiles,
 		blockingMessage: getBlockingMessage(),
 		releaseFiles,
 	}

@@ -1,5 +1,5 @@
 import Toast from "react-native-toast-message"
-import { getFailureMessage, toFailure } from "../domain/failures"
+import { formatFailures, getFailureMessage, toFailure, type Failure } from "../domain/failures"
 import { logError } from "../helpers/logError"
 
 export interface ToastAction {
@@ -25,6 +25,10 @@ export function showToast(message: string, action?: ToastAction): void {
 
 export function showErrorToast(message: string, action?: ToastAction): void {
 	showTypedToast("error", message, action)
+}
+
+export function showFailuresToast(failures: Failure[]): void {
+	showErrorToast(formatFailures(failures))
 }
 
 /** Shows the user-facing text for a caught error. */

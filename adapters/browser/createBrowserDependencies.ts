@@ -11,6 +11,7 @@ import { BrowserHtmlView } from "./BrowserHtmlView"
 import { BrowserTextLink } from "./BrowserTextLink"
 import { createBrowserCallTransport } from "./callTransport"
 import { browserDeviceFiles } from "./deviceFiles"
+import { browserLocks } from "./locks"
 import { browserMediaProcessor } from "./mediaProcessor"
 import { createBrowserNotifier } from "./notifier"
 import { browserPermissions } from "./permissions"
@@ -21,6 +22,7 @@ export function createBrowserDependencies(backend: Backend): Omit<AppDependencie
 	return {
 		...backend,
 		storage: AsyncStorage,
+		locks: browserLocks,
 		connectivity: browserConnectivity,
 		permissions: browserPermissions,
 		deviceFiles: browserDeviceFiles,

@@ -1,9 +1,14 @@
-import { del, get, keys, set } from "idb-keyval"
+import { compact } from "es-toolkit"
+import { del, delMany, get, getMany, keys, set } from "idb-keyval"
 import { toSafeFileName, type LocalFile } from "../../domain/media/localFile"
-import type { DeviceFiles, FileKey } from "../deviceFiles"
+import { logError } from "../../helpers/logError"
+import type { DeviceFiles, FileKey, FileWriter } from "../deviceFiles"
 
 // A blob URL has the app's origin, so a type that a browser would run as a page is stored as plain bytes.
 const PASSIVE_MIME_PATTERN = /^(image\/(jpeg|png)|(audio|video)\/[\w.-]+)(;|$)/
+
+/** An upload's writer saves a segment at this size, which is one second of a call track. */
+const SEGMENT_SIZE_BYTES = 16_000
 
 const objectUrls = new Map<string, string>()
 
@@ -42,6 +47,44 @@ async function storeFile(
 	return toLocalFile(storageKey, file)
 }
 
+/** IndexedDB sorts keys as text, so the padding keeps the segments in order. */
+function toSegmentKey(key: FileKey, index: number): string {
+	return `${toStorageKey(key)}/${String(index).padStart(8, "0")}`
+}
+
+async function findStorageKeys(prefix: string): Promise<string[]> {
+	return (await keys<string>()).filter((storageKey) => storageKey.startsWith(prefix))
+}
+
+function createWriter(key: FileKey, description: Pick<LocalFile, "name" | "mime">): FileWriter {
+	const segments: Blob[] = []
+	const segmentKeys: string[] = []
+	let segment = new Blob()
+	return {
+		append(bytes) {
+			segment = new Blob([segment, new Uint8Array(bytes)])
+			if (segment.size < SEGMENT_SIZE_BYTES) return
+			if (key.area === "uploads") {
+				const segmentKey = toSegmentKey(key, segments.length)
+				segmentKeys.push(segmentKey)
+				set(segmentKey, segment).catch(logError)
+			}
+			segments.push(segment)
+			segment = new Blob()
+		},
+		async commit() {
+			const file = await storeFile(key, [...segments, segment], description)
+			if (segmentKeys.length > 0) await delMany(segmentKeys)
+			return file
+		},
+	}
+}
+
+async function findFile(key: FileKey): Promise<LocalFile | null> {
+	const file = await get<File>(toStorageKey(key))
+	return file ? toLocalFile(toStorageKey(key), file) : null
+}
+
 /** Keeps files as blobs in IndexedDB. */
 export const browserDeviceFiles: DeviceFiles = {
 	async readBytes(uri, offset, length) {
@@ -49,21 +92,21 @@ export const browserDeviceFiles: DeviceFiles = {
 		return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer())
 	},
 	getSizeBytes: async (uri) => (await fetchBlob(uri)).size,
-	async findFile(key) {
-		const file = await get<File>(toStorageKey(key))
-		return file ? toLocalFile(toStorageKey(key), file) : null
-	},
-	createWriter(key, description) {
-		const parts: Blob[] = []
-		return {
-			append: (bytes) => parts.push(new Blob([new Uint8Array(bytes)])),
-			commit: () => storeFile(key, parts, description),
-		}
+	findFile,
+	createWriter,
+	async recoverUpload(id, description) {
+		const key: FileKey = { area: "uploads", id }
+		const segmentKeys = await findStorageKeys(`${toStorageKey(key)}/`)
+		if (segmentKeys.length > 0 && !(await findFile(key)))
+			await storeFile(key, compact(await getMany<Blob>(segmentKeys)), description)
+		await delMany(segmentKeys)
+		return findFile(key)
 	},
 	moveFile: async (key, source) => storeFile(key, [await fetchBlob(source.uri)], source),
 	deleteFile: (key) => deleteStoredFile(toStorageKey(key)),
-	async clearArea(area) {
-		const storageKeys = (await keys<string>()).filter((storageKey) => storageKey.startsWith(`${area}/`))
-		await Promise.all(storageKeys.map(deleteStoredFile))
+	async clearArea(area, isKept) {
+		const storageKeys = await findStorageKeys(`${area}/`)
+		const deletedKeys = storageKeys.filter((storageKey) => !isKept?.(storageKey.split("/")[1] ?? ""))
+		await Promise.all(deletedKeys.map(deleteStoredFile))
 	},
 }

@@ -10,6 +10,7 @@ import { PhoneHtmlView } from "./PhoneHtmlView"
 import { PhoneTextLink } from "./PhoneTextLink"
 import { createPhoneCallTransport } from "./callTransport"
 import { phoneDeviceFiles } from "./deviceFiles"
+import { createPhoneLocks } from "./locks"
 import { phoneMediaProcessor } from "./mediaProcessor"
 import { createPhoneNotifier } from "./notifier"
 import { phonePermissions } from "./permissions"
@@ -21,6 +22,7 @@ export function createPhoneDependencies(backend: Backend): Omit<AppDependencies,
 	return {
 		...backend,
 		storage: AsyncStorage,
+		locks: createPhoneLocks(),
 		connectivity: createPhoneConnectivity(),
 		permissions: phonePermissions,
 		deviceFiles: phoneDeviceFiles,

@@ -5,14 +5,19 @@ import type { DeviceFiles, FileKey, StorageArea } from "../deviceFiles"
 export const RECORDING_DIRECTORY_NAME = "Recordings"
 /** The cache directories where the pickers and the recorder leave the originals that uploads are made from. */
 const SOURCE_DIRECTORY_NAMES = ["ImagePicker", "DocumentPicker", RECORDING_DIRECTORY_NAME]
+const PARTIAL_EXTENSION = ".partial"
 
 function getAreaDirectory(area: StorageArea): Directory {
-	return new Directory(area === "uploads" ? Paths.document : Paths.cache, area)
+	return new Directory(area === "downloads" ? Paths.cache : Paths.document, area)
 }
 
 /** Each file has its own directory, so that it keeps the name that other apps show for it. */
 function getFileDirectory({ area, id }: FileKey): Directory {
 	return new Directory(getAreaDirectory(area), id)
+}
+
+function getPartialFile({ area, id }: FileKey): File {
+	return new File(getAreaDirectory(area), `${id}${PARTIAL_EXTENSION}`)
 }
 
 function deleteDirectory(directory: Directory): void {
@@ -59,7 +64,7 @@ export const phoneDeviceFiles: DeviceFiles = {
 		return file instanceof File ? toLocalFile(file) : null
 	},
 	createWriter(key, { name }) {
-		const partialFile = new File(getAreaDirectory(key.area), `${key.id}.partial`)
+		const partialFile = getPartialFile(key)
 		partialFile.create({ intermediates: true, overwrite: true })
 		return {
 			// On iOS, File.write with `append` raises an Objective-C exception when the disk is full.
@@ -68,10 +73,18 @@ export const phoneDeviceFiles: DeviceFiles = {
 			commit: () => moveIntoDirectory(partialFile, key, name),
 		}
 	},
+	recoverUpload(id, { name }) {
+		const key: FileKey = { area: "uploads", id }
+		const partialFile = getPartialFile(key)
+		return partialFile.exists ? moveIntoDirectory(partialFile, key, name) : phoneDeviceFiles.findFile(key)
+	},
 	moveFile: (key, source) => moveIntoDirectory(new File(source.uri), key, source.name),
 	deleteFile: async (key) => deleteDirectory(getFileDirectory(key)),
-	async clearArea(area) {
-		deleteDirectory(getAreaDirectory(area))
+	async clearArea(area, isKept) {
+		const directory = getAreaDirectory(area)
+		for (const entry of directory.exists ? directory.list() : []) {
+			if (!isKept?.(entry.name.replace(PARTIAL_EXTENSION, ""))) entry.delete()
+		}
 		if (area === "uploads")
 			for (const name of SOURCE_DIRECTORY_NAMES) deleteDirectory(new Directory(Paths.cache, name))
 	},

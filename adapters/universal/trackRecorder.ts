@@ -1,10 +1,8 @@
-import { MAX_TRACK_SAMPLE_COUNT, TRACK_SAMPLE_RATE_HZ } from "../../domain/calls/recordingTrack"
+import { buildTrackAttachment, MAX_TRACK_SAMPLE_COUNT } from "../../domain/calls/recordingTrack"
 import type { Attachment } from "../../domain/media/attachment"
 import { logError } from "../../helpers/logError"
 import { createId } from "../../lib/createId"
 import type { DeviceFiles, FileWriter } from "../deviceFiles"
-
-const TRACK_FILE = { name: "Call recording.pcm", mime: "application/octet-stream" }
 
 type CaptureAudio = (onSamples: (samples: Int16Array) => void) => () => void
 
@@ -37,12 +35,14 @@ export class TrackRecorder {
 
 	constructor(private readonly deviceFiles: DeviceFiles) {}
 
-	startTrack(captureAudio: CaptureAudio, onFull: () => void): void {
-		if (this.track) return
+	/** Returns the new, empty track, or null when one is open already. */
+	startTrack(captureAudio: CaptureAudio, onFull: () => void): Attachment | null {
+		if (this.track) return null
 		const fileId = createId()
+		const emptyTrack = buildTrackAttachment(fileId, 0)
 		const track: OpenTrack = {
 			fileId,
-			writer: this.deviceFiles.createWriter({ area: "uploads", id: fileId }, TRACK_FILE),
+			writer: this.deviceFiles.createWriter({ area: "uploads", id: fileId }, emptyTrack),
 			sampleCount: 0,
 			isFull: false,
 			stopCapture: captureAudio((samples) => {
@@ -52,6 +52,7 @@ export class TrackRecorder {
 			}),
 		}
 		this.track = track
+		return emptyTrack
 	}
 
 	/** Stops the capture at once. Resolves with the staged track, or with null when it has no samples. */
@@ -65,14 +66,7 @@ export class TrackRecorder {
 			await this.deviceFiles.deleteFile({ area: "uploads", id: fileId })
 			return null
 		}
-		return {
-			...TRACK_FILE,
-			fileId,
-			thumbnailFileId: null,
-			kind: "audio",
-			sizeBytes,
-			durationSec: sampleCount / TRACK_SAMPLE_RATE_HZ,
-		}
+		return buildTrackAttachment(fileId, sizeBytes)
 	}
 
 	discardTrack(): void {

@@ -50,9 +50,8 @@ export class WebRtcCallTransport implements CallTransport {
 
 	async setRecording(isRecording: boolean): Promise<Attachment | null> {
 		if (!isRecording) return this.recorder.finishTrack()
-		if (this.media && this.connection)
-			this.recorder.startTrack(this.media.captureRemoteAudio, this.connection.onRecordingFull)
-		return null
+		if (!this.media || !this.connection) return null
+		return this.recorder.startTrack(this.media.captureRemoteAudio, this.connection.onRecordingFull)
 	}
 
 	end(): void {

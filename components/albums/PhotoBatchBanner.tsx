@@ -16,7 +16,7 @@ export function PhotoBatchBanner({
 				tone="blue"
 				icon="hourglass"
 				title={`Preparing photo ${preparation.index + 1} of ${preparation.fileCount}`}
-				message="Keep Bellpost open for a moment."
+				message="You can keep using Bellpost."
 			/>
 		)
 	}

@@ -1,10 +1,9 @@
-import { useRef, useState, type ReactNode } from "react"
+import { useRef, type ReactNode } from "react"
 import { ActivityIndicator, StyleSheet, type TextInput, type TextInputKeyPressEvent } from "react-native"
 import { z } from "zod"
 import { messageTextSchema } from "../../domain/chat/message"
 import type { ThreadScope } from "../../domain/chat/thread"
 import { theme } from "../../helpers/theme"
-import type { FileSource } from "../../hooks/useFilePicker"
 import { useSheets } from "../../hooks/useSheets"
 import { showFailureToast } from "../../lib/toast"
 import { Column, IconButton, Row, TextField } from "../ui"
@@ -24,9 +23,8 @@ export function Composer({ scope }: { scope: ThreadScope }): ReactNode {
 	const inputRef = useRef<TextInput>(null)
 	const { showMenu } = useSheets()
 	const hasTwoPanes = useHasTwoPanes()
-	const { enqueueMessage, enqueuePhotos } = useMessageSender(scope)
+	const { enqueueMessage, enqueuePhotos, isPreparingPhotos } = useMessageSender(scope)
 	const { value: draft = "", setValue: setDraft } = useMessageDraft(scope)
-	const [isPreparingPhotos, setIsPreparingPhotos] = useState(false)
 	const { data: text, error } = messageTextSchema.safeParse(draft)
 
 	function handleSend(): void {
@@ -45,18 +43,12 @@ export function Composer({ scope }: { scope: ThreadScope }): ReactNode {
 		handleSend()
 	}
 
-	async function sendPhotos(source: FileSource): Promise<void> {
-		setIsPreparingPhotos(true)
-		await enqueuePhotos(source).catch(showFailureToast)
-		setIsPreparingPhotos(false)
-	}
-
 	function handlePhotoMenu(): void {
 		showMenu({
 			title: "Send a photo",
 			actions: [
-				{ label: "Take a photo", icon: "camera", onPress: () => void sendPhotos("photoCamera") },
-				{ label: "Choose from gallery", icon: "images", onPress: () => void sendPhotos("photoGallery") },
+				{ label: "Take a photo", icon: "camera", onPress: () => void enqueuePhotos("photoCamera") },
+				{ label: "Choose from gallery", icon: "images", onPress: () => void enqueuePhotos("photoGallery") },
 			],
 		})
 	}

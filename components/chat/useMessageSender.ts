@@ -1,23 +1,27 @@
 import type { MessageContent } from "../../domain/chat/message"
 import type { ThreadScope } from "../../domain/chat/thread"
-import { formatFailures } from "../../domain/failures"
 import { MAX_ATTACHMENT_COUNT } from "../../domain/media/attachment"
 import { useFilePicker, type FileSource } from "../../hooks/useFilePicker"
+import { useFileStaging } from "../../hooks/useFileStaging"
 import { useSession } from "../../hooks/useSession"
 import { createId } from "../../lib/createId"
-import { showErrorToast } from "../../lib/toast"
 import { sendMessageWrite } from "../../services/chat/outboxWrites"
-import { stageAttachments } from "../../services/media/attachments"
+import { enqueuePhoto } from "../../services/media/enqueuePhoto"
 
 interface MessageSender {
 	enqueueMessage: (content: MessageContent) => Promise<void>
 	/** Opens a picker and queues one message for each photo. */
 	enqueuePhotos: (source: FileSource) => Promise<void>
+	isPreparingPhotos: boolean
 }
 
 export function useMessageSender(scope: ThreadScope): MessageSender {
-	const { context, outbox } = useSession()
+	const { outbox } = useSession()
 	const pickFiles = useFilePicker()
+	const { progress, addFiles } = useFileStaging(
+		{ kind: "chat", classId: scope.classId, threadId: scope.threadId },
+		{ deliverAttachment: (attachment, original) => enqueuePhoto(outbox, attachment, original) },
+	)
 
 	function enqueueMessage(content: MessageContent): Promise<void> {
 		const messageId = createId()
@@ -25,13 +29,8 @@ export function useMessageSender(scope: ThreadScope): MessageSender {
 	}
 
 	async function enqueuePhotos(source: FileSource): Promise<void> {
-		const { attachments, failures } = await stageAttachments(
-			context,
-			await pickFiles(source, MAX_ATTACHMENT_COUNT),
-		)
-		if (failures.length > 0) showErrorToast(formatFailures(failures))
-		for (const photo of attachments) await enqueueMessage({ text: "", photo })
+		addFiles(await pickFiles(source, MAX_ATTACHMENT_COUNT))
 	}
 
-	return { enqueueMessage, enqueuePhotos }
+	return { enqueueMessage, enqueuePhotos, isPreparingPhotos: progress !== null }
 }

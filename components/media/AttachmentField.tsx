@@ -1,14 +1,12 @@
 import type { ReactNode, Ref } from "react"
 import { failureMessages } from "../../domain/failureMessages"
-import { formatFailures } from "../../domain/failures"
 import { MAX_ATTACHMENT_COUNT, type Attachment } from "../../domain/media/attachment"
 import { logError } from "../../helpers/logError"
 import type { AttachmentUploads, UploadState } from "../../hooks/useAttachmentUploads"
 import { useFilePicker, type FileSource } from "../../hooks/useFilePicker"
 import { useSession } from "../../hooks/useSession"
 import { useSheets } from "../../hooks/useSheets"
-import { showErrorToast } from "../../lib/toast"
-import { discardAttachment, stageAttachments } from "../../services/media/attachments"
+import { discardAttachment } from "../../services/media/attachments"
 import { Button, Field, IconButton, ProgressBar, Row, Text } from "../ui"
 import { AttachmentRow } from "./AttachmentRow"
 
@@ -46,12 +44,7 @@ export function AttachmentField({
 	const remainingCount = MAX_ATTACHMENT_COUNT - attachments.length
 
 	async function addFiles(source: FileSource): Promise<void> {
-		const files = await pickFiles(source, remainingCount)
-		uploads.setIsStaging(true)
-		const staged = await stageAttachments(context, files)
-		onChange([...attachments, ...staged.attachments])
-		uploads.setIsStaging(false)
-		if (staged.failures.length > 0) showErrorToast(formatFailures(staged.failures))
+		uploads.addFiles(await pickFiles(source, remainingCount))
 	}
 
 	function handleAdd(): void {

@@ -51,9 +51,9 @@ export function EditNoteForm({ note, studentName }: { note: ProgressNote; studen
 		defaultValues: { area: note.area, text: note.text, date: note.date, photo: note.photo },
 	})
 	const draft = useFormDraft(form, `note/${classId}/${note.id}`, draftSchema)
-	const capture = useCapture((photo) => form.setValue("photo", photo))
+	const capture = useCapture(draft, (photo) => form.setValue("photo", photo))
 	const photo = useWatch({ control: form.control, name: "photo" })
-	const uploads = useAttachmentUploads(getNoteKey(scope), compact([photo]), compact([note.photo]))
+	const uploads = useAttachmentUploads(getNoteKey(scope), compact([photo]), compact([note.photo]), capture)
 	const update = useOperation(updateNote, {
 		isFailureInline: true,
 		onSuccess() {
@@ -74,7 +74,7 @@ export function EditNoteForm({ note, studentName }: { note: ProgressNote; studen
 			<OnlineButton
 				label="Save changes"
 				offlineAction="save changes"
-				isDisabled={capture.isStaging || uploads.blockingMessage !== null}
+				isDisabled={uploads.blockingMessage !== null}
 				isLoading={update.isPending}
 				onPress={form.handleSubmit((content) => update.run({ ...scope, content }))}
 			/>

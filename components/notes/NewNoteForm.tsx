@@ -6,7 +6,6 @@ import { useCloseScreen } from "../../hooks/useCloseScreen"
 import type { LabeledStudent } from "../../hooks/useStudents"
 import { SharingField } from "../observations/SharingField"
 import { StudentsField } from "../observations/StudentsField"
-import { useCapture } from "../observations/useCapture"
 import { RestoredDraftBanner } from "../RestoredDraftBanner"
 import { formatStudentNames } from "../students/formatStudentNames"
 import { Button, Card, FormBody, Icon, Row, Text } from "../ui"
@@ -23,8 +22,11 @@ interface NewNoteFormProps {
 
 export function NewNoteForm({ students, areas, target, onAreaUsed }: NewNoteFormProps): ReactNode {
 	const closeScreen = useCloseScreen()
-	const { form, isDraftRestored, discardDraft, saveNotes, failure } = useNewNoteForm(students, areas, target)
-	const capture = useCapture((photo) => form.setValue("photo", photo))
+	const { form, capture, isDraftRestored, discardDraft, saveNotes, failure } = useNewNoteForm(
+		students,
+		areas,
+		target,
+	)
 	const studentIds = useWatch({ control: form.control, name: "studentIds" })
 	const nextStudent = findNextStudent(students, studentIds)
 	const selectedNames = formatStudentNames(students.filter(({ id }) => studentIds.includes(id)))

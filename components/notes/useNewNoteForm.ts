@@ -11,21 +11,25 @@ import { useSession } from "../../hooks/useSession"
 import type { LabeledStudent } from "../../hooks/useStudents"
 import { releaseAttachment } from "../../services/media/attachments"
 import { enqueueNote } from "../../services/notes/outboxWrites"
+import { useCapture, type Capture } from "../observations/useCapture"
 import { useQueuedSubmit } from "../observations/useQueuedSubmit"
 import { useToday } from "../../hooks/useToday"
 
 const formSchema = noteContentSchema.extend({ studentIds: z.array(z.string()), shared: z.boolean() })
-// A draft without content is ignored, so that it cannot replace the student whom the teacher has just chosen.
-const draftSchema = formSchema
-	.extend({ text: z.string() })
-	.refine(({ text, photo }) => text.trim() !== "" || photo !== null)
+const draftSchema = formSchema.extend({ text: z.string() })
 export type NewNoteValues = z.infer<typeof formSchema>
 export type NoteTarget = Pick<NewNoteValues, "studentIds" | "area">
 
 const EMPTY_CONTENT = { text: "", photo: null, shared: false }
 
+/** A draft without content is ignored, so that it cannot replace the student whom the teacher has just chosen. */
+function hasContent({ text, photo }: NewNoteValues): boolean {
+	return text.trim() !== "" || photo !== null
+}
+
 interface NewNoteForm {
 	form: UseFormReturn<NewNoteValues>
+	capture: Capture
 	isDraftRestored: boolean
 	discardDraft: () => void
 	/** Queues one note for each student, then empties the form for `nextStudentIds`, keeping subject and date. */
@@ -46,7 +50,12 @@ export function useNewNoteForm(students: LabeledStudent[], areas: string[], targ
 		),
 		defaultValues,
 	})
-	const draft = useFormDraft(form, `note/${classId}/new`, draftSchema)
+	const draft = useFormDraft(form, `note/${classId}/new`, draftSchema, hasContent)
+	const capture = useCapture(
+		draft,
+		(photo) => form.setValue("photo", photo),
+		() => draft.saveDraft(form.getValues()),
+	)
 	const { submitForm, failure } = useQueuedSubmit(form)
 
 	function resetForm(values: NewNoteValues): void {
@@ -65,11 +74,14 @@ export function useNewNoteForm(students: LabeledStudent[], areas: string[], targ
 				form.setValue("studentIds", studentIds.slice(index))
 				throw error
 			}
+			// Nor must saving the draft after a restart.
+			draft.saveDraft({ ...fields, studentIds: studentIds.slice(index + 1) })
 		}
 	}
 
 	return {
 		form,
+		capture,
 		failure,
 		isDraftRestored: draft.isRestored,
 		discardDraft: () => resetForm(defaultValues),

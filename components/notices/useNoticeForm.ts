@@ -1,10 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm, useWatch, type UseFormReturn } from "react-hook-form"
 import { z } from "zod"
+import { appendAttachment } from "../../domain/media/attachment"
 import { getNoticeMediaItem, noticeContentSchema, type NoticeContent } from "../../domain/notices/notice"
 import { logError } from "../../helpers/logError"
 import { useAttachmentUploads, type AttachmentUploads } from "../../hooks/useAttachmentUploads"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { useDraftFiles } from "../../hooks/useDraftFiles"
 import { useFormDraft } from "../../hooks/useFormDraft"
 import { useSession } from "../../hooks/useSession"
 import { createId } from "../../lib/createId"
@@ -50,22 +52,22 @@ export function useNoticeForm(saved: Partial<NoticeFormValues> | null): NoticeFo
 			...saved,
 		},
 	})
-	const { isRestored, clearDraft, discardDraft } = useFormDraft(
-		form,
-		`notice/${classId}/${saved?.noticeId ?? "new"}`,
-		storedValuesSchema,
-	)
+	const draft = useFormDraft(form, `notice/${classId}/${saved?.noticeId ?? "new"}`, storedValuesSchema)
 	const [noticeId, attachments] = useWatch({ control: form.control, name: ["noticeId", "attachments"] })
+	const files = useDraftFiles(draft, (attachment) =>
+		form.setValue("attachments", appendAttachment(form.getValues("attachments"), attachment)),
+	)
 	const uploads = useAttachmentUploads(
 		getNoticeMediaItem({ classId, noticeId }),
 		attachments,
 		saved?.attachments ?? [],
+		files,
 	)
 
 	return {
 		form,
 		uploads,
-		isRestored,
+		isRestored: draft.isRestored,
 		submitForm(onValid) {
 			form
 				.handleSubmit((values) => {
@@ -75,11 +77,11 @@ export function useNoticeForm(saved: Partial<NoticeFormValues> | null): NoticeFo
 				.catch(logError)
 		},
 		releaseLocalCopy() {
-			clearDraft()
+			draft.clearDraft()
 			uploads.releaseFiles()
 		},
 		discardChanges() {
-			discardDraft()
+			draft.discardDraft()
 			for (const attachment of attachments) discardAttachment(context, attachment).catch(logError)
 		},
 	}

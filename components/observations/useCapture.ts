@@ -1,13 +1,11 @@
 import { capitalize } from "es-toolkit"
-import { useEffect, useRef, useState } from "react"
+import { useState } from "react"
 import { failureMessages } from "../../domain/failureMessages"
-import { toFailure } from "../../domain/failures"
 import type { Attachment } from "../../domain/media/attachment"
-import type { PickedFile } from "../../domain/media/localFile"
 import type { IconName } from "../../helpers/iconName"
+import { useDraftFiles, type DraftFiles } from "../../hooks/useDraftFiles"
 import { useFilePicker, type FileSource } from "../../hooks/useFilePicker"
-import { useSession } from "../../hooks/useSession"
-import { releaseAttachment, stageAttachment } from "../../services/media/attachments"
+import type { FormDraft } from "../../hooks/useFormDraft"
 
 export interface CaptureSource {
 	label: string
@@ -15,11 +13,8 @@ export interface CaptureSource {
 	onPress: () => void
 }
 
-export interface Capture {
+export interface Capture extends DraftFiles {
 	getPickerSources: (kind: "photo" | "video") => CaptureSource[]
-	/** Accepts a promise, so that `isStaging` also covers the encoding of a recording. */
-	stageFile: (file: PickedFile | Promise<PickedFile>) => void
-	isStaging: boolean
 	/** Why the last file was not added, in the user's words. */
 	errorMessage: string | undefined
 	clearError: () => void
@@ -31,39 +26,30 @@ function removeFileName(attachment: Attachment): Attachment {
 	return { ...attachment, name: `${capitalize(attachment.kind)}${extension}` }
 }
 
-/** Checks a file against the media limits and keeps it on the device until it is sent. */
-export function useCapture(onStaged: (attachment: Attachment) => void): Capture {
-	const { context } = useSession()
+/** The one file of a note or record form. `onPick` is called before the file is compressed. */
+export function useCapture(
+	draft: FormDraft,
+	onStaged: (attachment: Attachment) => void,
+	onPick?: () => void,
+): Capture {
 	const pickFiles = useFilePicker()
-	const [isStaging, setIsStaging] = useState(false)
 	const [errorMessage, setErrorMessage] = useState<string>()
 	const clearError = (): void => setErrorMessage(undefined)
-	const isMountedRef = useRef(false)
+	const draftFiles = useDraftFiles(
+		draft,
+		(attachment) => onStaged(removeFileName(attachment)),
+		([failure]) => setErrorMessage(failure && failureMessages[failure.reason]),
+	)
 
-	useEffect(() => {
-		isMountedRef.current = true
-		return () => {
-			isMountedRef.current = false
-		}
-	}, [])
-
-	async function stageFile(file: PickedFile | Promise<PickedFile>): Promise<void> {
-		setIsStaging(true)
+	const addFiles: DraftFiles["addFiles"] = (files) => {
+		if (files.length === 0) return
 		clearError()
-		try {
-			const attachment = await stageAttachment(context, await file)
-			// Once the form has closed, nothing else would delete the staged file.
-			if (isMountedRef.current) onStaged(removeFileName(attachment))
-			else await releaseAttachment(context, attachment)
-		} catch (error) {
-			setErrorMessage(failureMessages[toFailure(error).reason])
-		}
-		setIsStaging(false)
+		onPick?.()
+		draftFiles.addFiles(files)
 	}
 
 	async function pickFile(source: FileSource): Promise<void> {
-		const [file] = await pickFiles(source)
-		if (file) await stageFile(file)
+		addFiles(await pickFiles(source))
 	}
 
 	return {
@@ -71,8 +57,8 @@ export function useCapture(onStaged: (attachment: Attachment) => void): Capture 
 			{ label: "Camera", icon: "camera", onPress: () => void pickFile(`${kind}Camera`) },
 			{ label: "Gallery", icon: "images", onPress: () => void pickFile(`${kind}Gallery`) },
 		],
-		stageFile: (file) => void stageFile(file),
-		isStaging,
+		addFiles,
+		isStaging: draftFiles.isStaging,
 		errorMessage,
 		clearError,
 	}

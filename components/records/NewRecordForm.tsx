@@ -32,10 +32,10 @@ import { useLeaveConfirmation } from "./useLeaveConfirmation"
 const SEGMENTS = recordKindSchema.options.map((value) => ({ value, label: RECORD_KINDS[value].label }))
 const EMPTY_CONTENT = { text: "", attachment: null, shared: false }
 
-// A draft without content is ignored, so that it cannot replace the type that the teacher has just chosen.
-const draftSchema = newRecordSchema.refine(
-	({ text, attachment }) => text.trim() !== "" || attachment !== null,
-)
+/** A draft without content is ignored, so that it cannot replace the type that the teacher has just chosen. */
+function hasContent({ text, attachment }: NewRecord): boolean {
+	return text.trim() !== "" || attachment !== null
+}
 
 interface NewRecordFormProps {
 	students: LabeledStudent[]
@@ -49,13 +49,17 @@ export function NewRecordForm({ students, initialValues }: NewRecordFormProps): 
 	const confirmAudience = useAudienceConfirmation()
 	const defaultValues = { ...initialValues, ...EMPTY_CONTENT }
 	const form = useForm<NewRecord>({ resolver: zodResolver(buildNewRecordSchema(students)), defaultValues })
-	const draft = useFormDraft(form, `record/${classId}/new`, draftSchema)
+	const draft = useFormDraft(form, `record/${classId}/new`, newRecordSchema, hasContent)
 	const { submitForm, failure } = useQueuedSubmit(form)
-	const capture = useCapture((staged) => form.setValue("attachment", staged, { shouldValidate: true }))
-	const recorder = useAudioRecorder(capture.stageFile)
+	const capture = useCapture(
+		draft,
+		(staged) => form.setValue("attachment", staged, { shouldValidate: true }),
+		() => draft.saveDraft(form.getValues()),
+	)
+	const recorder = useAudioRecorder((file) => capture.addFiles([file]))
 	const [kind, attachment] = useWatch({ control: form.control, name: ["kind", "attachment"] })
 	const isCapturing = capture.isStaging || recorder.durationSec !== null
-	useLeaveConfirmation(isCapturing)
+	useLeaveConfirmation(recorder.durationSec !== null)
 
 	function resetForm(values: NewRecord): void {
 		form.reset(values)

@@ -1,17 +1,16 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native"
 import { useSheets } from "../../hooks/useSheets"
 
-/** Asks before the screen closes while a capture is unfinished, because the draft does not hold it yet. */
-export function useLeaveConfirmation(isCapturing: boolean): void {
+/** Asks before the screen closes during a recording, which closing would stop. */
+export function useLeaveConfirmation(isRecording: boolean): void {
 	const navigation = useNavigation()
 	const { showConfirmation } = useSheets()
-	usePreventRemove(isCapturing, ({ data }) =>
+	usePreventRemove(isRecording, ({ data }) =>
 		showConfirmation({
 			title: "Leave before it's finished?",
-			message: "What you are recording or adding isn't saved yet, and will be lost.",
+			message: "Recording stops. What you have so far stays in your unfinished record.",
 			confirmLabel: "Leave",
 			cancelLabel: "Stay",
-			isDestructive: true,
 			onConfirm: () => navigation.dispatch(data.action),
 		}),
 	)

@@ -1,25 +1,24 @@
 import type { ReactNode } from "react"
 import { formatCount } from "../../helpers/formatText"
+import { logError } from "../../helpers/logError"
+import { useSession } from "../../hooks/useSession"
 import { useSheets, type ConfirmationOptions } from "../../hooks/useSheets"
 import { useAppDispatch } from "../../hooks/useStore"
-import { useUnsentCount } from "../../hooks/useUnsentCount"
 import { showFailureToast } from "../../lib/toast"
 import { endSession } from "../../services/auth/session"
 import { Icon, ListRow } from "../ui"
+import { describeUnsentWork, type UnsentWorkSummary } from "./describeUnsentWork"
 
-function buildConfirmation(unsentCount: number): Omit<ConfirmationOptions, "onConfirm"> {
-	if (unsentCount === 0) {
-		return {
-			title: "Sign out?",
-			message:
-				"Your classes stay in your account. Offline copies and anything you haven't finished writing are removed from this device.",
-			confirmLabel: "Sign out",
-		}
-	}
+const CONFIRMATION = {
+	title: "Sign out?",
+	message: "Your classes stay in your account. Everything saved on this device for offline use is removed.",
+	confirmLabel: "Sign out",
+}
+
+function buildWarning({ itemCount, text }: UnsentWorkSummary): Omit<ConfirmationOptions, "onConfirm"> {
 	return {
-		title: `${formatCount(unsentCount, "item hasn't", "items haven't")} been sent`,
-		message:
-			"Signing out deletes unsent messages, photos, points, notes and records. To keep them, stay signed in until they've been sent.",
+		title: `${formatCount(itemCount, "item hasn't", "items haven't")} been sent`,
+		message: `Signing out deletes ${text} from this device. To keep your work, stay signed in until it has been sent.`,
 		confirmLabel: "Delete and sign out",
 		cancelLabel: "Stay signed in",
 		isDestructive: true,
@@ -27,13 +26,15 @@ function buildConfirmation(unsentCount: number): Omit<ConfirmationOptions, "onCo
 }
 
 export function SignOutRow(): ReactNode {
+	const { context } = useSession()
 	const dispatch = useAppDispatch()
-	const unsentCount = useUnsentCount()
 	const { showConfirmation } = useSheets()
 
-	function handlePress(): void {
+	async function confirmSignOut(): Promise<void> {
+		// Unreadable storage must not prevent a sign-out.
+		const unsentWork = await describeUnsentWork(context).catch(logError)
 		showConfirmation({
-			...buildConfirmation(unsentCount),
+			...(unsentWork?.itemCount ? buildWarning(unsentWork) : CONFIRMATION),
 			onConfirm: () => void dispatch(endSession()).catch(showFailureToast),
 		})
 	}
@@ -43,7 +44,7 @@ export function SignOutRow(): ReactNode {
 			title="Sign out"
 			leading={<Icon name="log-out-outline" size={22} />}
 			hasChevron={false}
-			onPress={handlePress}
+			onPress={() => void confirmSignOut().catch(showFailureToast)}
 		/>
 	)
 }

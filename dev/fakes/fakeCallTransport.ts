@@ -44,12 +44,12 @@ export class FakeCallTransport implements CallTransport {
 	async setRecording(isRecording: boolean): Promise<Attachment | null> {
 		if (!isRecording) return this.recorder.finishTrack()
 		if (!this.connection) return null
-		this.recorder.startTrack((handleSamples) => {
+		const track = this.recorder.startTrack((handleSamples) => {
 			this.handleSamples = handleSamples
 			return () => (this.handleSamples = null)
 		}, this.connection.onRecordingFull)
 		this.receiveSamples(this.scriptedVoice)
-		return null
+		return track
 	}
 
 	end(): void {

@@ -1,6 +1,6 @@
 import { clamp } from "es-toolkit"
 import { z } from "zod"
-import { attachmentSchema } from "../media/attachment"
+import { attachmentSchema, type Attachment } from "../media/attachment"
 import { MAX_DURATION_SEC } from "../media/localFile"
 import { idSchema } from "../schemas"
 import { callScopeSchema } from "./callLog"
@@ -15,6 +15,18 @@ export type RecordingTrack = z.infer<typeof recordingTrackSchema>
 
 export const trackUploadSchema = callScopeSchema.extend({ recordingId: idSchema, track: attachmentSchema })
 export type TrackUpload = z.infer<typeof trackUploadSchema>
+
+export function buildTrackAttachment(fileId: string, sizeBytes: number): Attachment {
+	return {
+		fileId,
+		thumbnailFileId: null,
+		kind: "audio",
+		name: "Call recording.pcm",
+		mime: "application/octet-stream",
+		sizeBytes,
+		durationSec: sizeBytes / Int16Array.BYTES_PER_ELEMENT / TRACK_SAMPLE_RATE_HZ,
+	}
+}
 
 export function getRecordingTrackId(recordingId: string, userId: string): string {
 	return `${recordingId}_${userId}`

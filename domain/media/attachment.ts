@@ -1,3 +1,4 @@
+import { unionBy } from "es-toolkit"
 import { z } from "zod"
 import { idSchema } from "../schemas"
 
@@ -21,6 +22,11 @@ export type Attachment = z.infer<typeof attachmentSchema>
 export const attachmentListSchema = z
 	.array(attachmentSchema)
 	.max(MAX_ATTACHMENT_COUNT, `Attach up to ${MAX_ATTACHMENT_COUNT} files`)
+
+/** A restart can deliver an attachment to its draft a second time. */
+export function appendAttachment(attachments: Attachment[], attachment: Attachment): Attachment[] {
+	return unionBy(attachments, [attachment], ({ fileId }) => fileId)
+}
 
 export function getAttachmentFileIds({ fileId, thumbnailFileId }: Attachment): string[] {
 	return thumbnailFileId === null ? [fileId] : [fileId, thumbnailFileId]

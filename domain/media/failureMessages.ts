@@ -1,6 +1,7 @@
 export const mediaFailureMessages = {
 	"file-empty": "This file is empty.",
 	"file-missing": "This file is no longer on this device. Please add it again.",
+	"file-interrupted": "Bellpost kept closing while it prepared this file. Please add it again.",
 	"photo-unreadable": "This photo can't be opened. Try a JPEG or PNG copy.",
 	"photo-too-large": "Photos can be up to 20 MB.",
 	"document-too-large": "Documents can be up to 20 MB.",

@@ -14,10 +14,11 @@ import { useSession } from "../../hooks/useSession"
 import { useSubscription } from "../../hooks/useSubscription"
 import { deleteAlbum } from "../../services/albums/albumOperations"
 import { albumSubscription } from "../../services/albums/albumSubscriptions"
+import { deleteOriginals } from "../../services/media/originals"
 
 export function AlbumDetailScreen({ route }: StaticScreenProps<AlbumScope>): ReactNode {
 	const { classId, albumId } = route.params
-	const { outbox } = useSession()
+	const { context, outbox } = useSession()
 	const { className, canEdit } = useCurrentClass()
 	const closeScreen = useCloseScreen()
 	const [selectedIds, setSelectedIds] = useState<string[] | null>(null)
@@ -26,6 +27,7 @@ export function AlbumDetailScreen({ route }: StaticScreenProps<AlbumScope>): Rea
 	const { data, failure } = useSubscription(albumSubscription, { classId, albumId })
 	const deletion = useOperation(deleteAlbum, {
 		onSuccess() {
+			deleteOriginals(context, { kind: "album", classId, albumId }).catch(logError)
 			for (const upload of uploads) outbox.discardItem(upload.id).catch(logError)
 			closeScreen("Album deleted")
 		},

@@ -23,6 +23,13 @@ import { api } from "../../store/api"
 import type { AppThunk } from "../../store/createAppStore"
 import { selectSession, setSession } from "../../store/sessionSlice"
 import { defineRequest } from "../callables"
+import {
+	deleteAccountWork,
+	deleteExpiredWork,
+	deleteUnreferencedFiles,
+	readUnsentWork,
+	reclaimAccountWork,
+} from "./unsentWork"
 
 export const SESSION_KEY = "session"
 
@@ -49,15 +56,23 @@ async function createSession(dependencies: AppDependencies, credential: SignInCr
 	return createUserProfile(dependencies, { fallbackName })
 }
 
-function deleteLocalData(userId: string): AppThunk<Promise<unknown>> {
-	return (_dispatch, _getState, { dependencies: { storage, deviceFiles, notifier }, queryCache }) =>
-		Promise.all([
+/** Removes an ended session and its copies of the server's data from the device. Unsent work stays. */
+function removeStoredSession(userId: string): AppThunk<Promise<void>> {
+	return async (_dispatch, _getState, { dependencies, queryCache }) => {
+		const { storage, deviceFiles, notifier } = dependencies
+		await Promise.all([
 			queryCache.evictEntries(() => true),
-			removeStoredValues(storage, getUserKey(userId, "")),
 			deviceFiles.clearArea("downloads"),
-			deviceFiles.clearArea("uploads"),
 			notifier.dismissAll(),
+			deleteUnreferencedFiles(dependencies),
 		])
+		// Another tab of the browser may have stored the next account's session by now.
+		const storedUserId = (await readStoredValue(storage, SESSION_KEY, sessionSchema))?.userId
+		if (storedUserId !== userId) return
+		await deleteExpiredWork(dependencies)
+		// Removed last: if the app stops before this line, the next start repeats the cleanup.
+		await storage.removeItem(SESSION_KEY)
+	}
 }
 
 function startSession(credential: SignInCredential): AppThunk<Promise<void>> {
@@ -67,11 +82,15 @@ function startSession(credential: SignInCredential): AppThunk<Promise<void>> {
 			const session = await applyRequestTimeout(createSession(dependencies, credential))
 			// A session that is still stored belongs to a sign-out that did not finish.
 			const previous = await readStoredValue(storage, SESSION_KEY, sessionSchema)
-			if (previous && previous.userId !== session.userId) await dispatch(deleteLocalData(previous.userId))
+			if (previous && previous.userId !== session.userId) await dispatch(removeStoredSession(previous.userId))
+			await reclaimAccountWork(dependencies, session.userId)
 			await writeStoredValue(storage, SESSION_KEY, session)
 			dispatch(setSession(session))
 		} catch (error) {
+			const userId = auth.currentUser?.uid
 			await signOut(auth)
+			if (userId && toFailure(error).reason === "account-being-deleted")
+				await deleteAccountWork(dependencies, userId)
 			throw error
 		}
 	}
@@ -90,33 +109,48 @@ export function signInWithProvider(provider: AuthProvider): AppThunk<Promise<voi
 	}
 }
 
-/** Signs out and removes everything of the account from this device, unsent writes included. */
+function resetSessionState(): AppThunk {
+	return (dispatch) => {
+		dispatch(setSession(null))
+		dispatch(api.util.resetApiState())
+	}
+}
+
+/** Signs out and removes everything of the account from this device, unsent work included. */
 export function endSession(): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { dependencies: { auth, storage } }) => {
 		const session = selectSession(getState())
 		if (!session) return
-		dispatch(setSession(null))
-		dispatch(api.util.resetApiState())
-		await signOut(auth)
-		await dispatch(deleteLocalData(session.userId))
-		// Removed last: if the app stops before this line, the next start repeats the cleanup.
-		await storage.removeItem(SESSION_KEY)
+		dispatch(resetSessionState())
+		// Removed first: after an interruption, the next start cannot tell a sign-out from a revoked token.
+		await removeStoredValues(storage, getUserKey(session.userId, "")).finally(() => signOut(auth))
+		await dispatch(removeStoredSession(session.userId))
 	}
 }
 
 /**
  * Restores the session from disk, because Firebase Auth awaits a network reply before it reports its
- * user. The session ends when Auth reports another user or none. Returns the unsubscribe function.
+ * user. The session ends when Auth reports another user or none; `onWorkKept` is then called if unsent
+ * work awaits the account's next sign-in. Returns the unsubscribe function.
  */
-export function restoreSession(): AppThunk<() => void> {
-	return (dispatch, getState, { dependencies: { auth, storage } }) => {
+export function restoreSession(onWorkKept: () => void): AppThunk<() => void> {
+	return (dispatch, getState, { dependencies }) => {
+		const { auth, storage } = dependencies
 		const restoration = readStoredValue(storage, SESSION_KEY, sessionSchema)
 			.catch(logError)
-			.then((session) => dispatch(setSession(session ?? null)))
-		return onAuthStateChanged(auth, async () => {
+			.then((session) => {
+				dispatch(setSession(session ?? null))
+				deleteExpiredWork(dependencies, session?.userId).catch(logError)
+			})
+
+		async function handleAuthChange(): Promise<void> {
 			await restoration
 			const session = selectSession(getState())
-			if (session && session.userId !== auth.currentUser?.uid) await dispatch(endSession()).catch(logError)
-		})
+			if (!session || session.userId === auth.currentUser?.uid) return
+			dispatch(resetSessionState())
+			await dispatch(removeStoredSession(session.userId))
+			if ((await readUnsentWork(storage, session.userId)).length > 0) onWorkKept()
+		}
+		return onAuthStateChanged(auth, () => void handleAuthChange().catch(logError))
 	}
 }

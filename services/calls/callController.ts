@@ -164,6 +164,7 @@ export class CallController {
 		clearInterval(this.ringTimer)
 		this.unsubscribe()
 		if (this.isSignedIn()) this.recording.applyRequest(this.scope, null)
+		else this.recording.abandonTrack()
 		this.media.close()
 	}
 

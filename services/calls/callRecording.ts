@@ -1,12 +1,14 @@
+import { noop } from "es-toolkit"
 import { isRecordingStarted, type CallScope, type RecordingRequest } from "../../domain/calls/callLog"
 import { toFailure, type Failure } from "../../domain/failures"
+import type { Attachment } from "../../domain/media/attachment"
 import { logError } from "../../helpers/logError"
 import { applyRequestTimeout } from "../../helpers/timeout"
 import { createId } from "../../lib/createId"
 import type { ServiceContext } from "../context"
 import type { Outbox } from "../outbox/outbox"
 import { updateCall } from "./callOperations"
-import { uploadTrackWrite } from "./outboxWrites"
+import { enqueueTrackWhenFinished } from "./openTracks"
 
 type RecordingActionKind = "requestRecording" | "acknowledgeRecording" | "stopRecording"
 
@@ -19,6 +21,7 @@ export class CallRecording {
 	/** Null until the call is answered. */
 	private scope: CallScope | null = null
 	private request: RecordingRequest | null = null
+	private resolveTrack: (track: Promise<Attachment | null> | null) => void = noop
 
 	constructor(
 		private readonly context: ServiceContext,
@@ -48,14 +51,32 @@ export class CallRecording {
 		this.scope = scope
 		this.request = request
 		if (nextId === previousId) return
-		if (previousId) this.saveTrack(scope, previousId).catch(this.handleError)
-		if (nextId) this.context.callTransport.setRecording(true).catch(this.handleError)
+		if (previousId) this.resolveTrack(this.stopCapture())
+		if (nextId) this.recordTrack(scope, nextId).catch(this.handleError)
 	}
 
-	private async saveTrack(scope: CallScope, recordingId: string): Promise<void> {
-		const track = await this.context.callTransport.setRecording(false)
+	/** Leaves the open track unfinished. If the device keeps it, the account's next session uploads it. */
+	abandonTrack(): void {
+		this.resolveTrack(null)
+	}
+
+	private async recordTrack(scope: CallScope, recordingId: string): Promise<void> {
+		const finishedTrack = new Promise<Attachment | null>((resolve) => (this.resolveTrack = resolve))
+		const track = await this.context.callTransport.setRecording(true)
 		if (track)
-			await this.outbox.enqueueWrite(uploadTrackWrite, track.fileId, { ...scope, recordingId, track })
+			await enqueueTrackWhenFinished(
+				this.context,
+				this.outbox,
+				{ ...scope, recordingId, track },
+				finishedTrack,
+			)
+	}
+
+	private stopCapture(): Promise<Attachment | null> {
+		return this.context.callTransport.setRecording(false).catch((error: unknown) => {
+			this.handleError(error)
+			return null
+		})
 	}
 
 	private readonly handleError = (error: unknown): void => {

@@ -1,6 +1,6 @@
 import { noop } from "es-toolkit"
 import type { ProgressHandler } from "../../adapters/mediaStore"
-import { AppError, toFailure, type Failure } from "../../domain/failures"
+import { AppError } from "../../domain/failures"
 import { getAttachmentFileIds, type Attachment } from "../../domain/media/attachment"
 import { assertWithinMediaLimits, type PickedFile } from "../../domain/media/localFile"
 import type { MediaItem } from "../../domain/media/mediaFile"
@@ -14,9 +14,9 @@ function replaceExtension(name: string, extension: string): string {
 
 async function stageFile(
 	{ deviceFiles }: ServiceContext,
+	fileId: string,
 	source: { uri: string; name: string; mime: string },
 ): Promise<Pick<Attachment, "fileId" | "name" | "mime" | "sizeBytes">> {
-	const fileId = createId()
 	try {
 		const { sizeBytes } = await deviceFiles.moveFile({ area: "uploads", id: fileId }, source)
 		return { fileId, name: source.name, mime: source.mime, sizeBytes }
@@ -33,6 +33,7 @@ export async function stageResizedPhoto(
 	context: ServiceContext,
 	photo: PickedFile,
 	maxDimensionPx: number,
+	fileId = createId(),
 ): Promise<Attachment> {
 	assertWithinMediaLimits(photo)
 	const { uri, mime } = await context.mediaProcessor
@@ -44,7 +45,7 @@ export async function stageResizedPhoto(
 				photo.name,
 			)
 		})
-	const file = await stageFile(context, {
+	const file = await stageFile(context, fileId, {
 		uri,
 		name: replaceExtension(photo.name, mime === "image/png" ? "png" : "jpg"),
 		mime,
@@ -53,34 +54,26 @@ export async function stageResizedPhoto(
 }
 
 /** Checks the limits, compresses the file and keeps it on the device, across restarts, until it is released. */
-export async function stageAttachment(context: ServiceContext, file: PickedFile): Promise<Attachment> {
+export async function stageAttachment(
+	context: ServiceContext,
+	file: PickedFile,
+	{ fileId, thumbnailFileId } = { fileId: createId(), thumbnailFileId: createId() },
+): Promise<Attachment> {
 	const { kind, durationSec } = file
 	if (kind === "photo") {
-		const photo = await stageResizedPhoto(context, file, PHOTO_DIMENSION_PX)
-		const thumbnail = await stageResizedPhoto(context, file, THUMBNAIL_DIMENSION_PX)
-		return { ...photo, thumbnailFileId: thumbnail.fileId }
+		const photo = await stageResizedPhoto(context, file, PHOTO_DIMENSION_PX, fileId)
+		await stageResizedPhoto(context, file, THUMBNAIL_DIMENSION_PX, thumbnailFileId)
+		return { ...photo, thumbnailFileId }
 	}
 	assertWithinMediaLimits(file)
 	const { uri, mime } = kind === "video" ? await context.mediaProcessor.compressVideo(file) : file
 	const name = mime === "video/mp4" ? replaceExtension(file.name, "mp4") : file.name
-	return { ...(await stageFile(context, { uri, name, mime })), kind, thumbnailFileId: null, durationSec }
-}
-
-/** Stages files one at a time. A file that fails is named in `failures`, and the rest go on. */
-export async function stageAttachments(
-	context: ServiceContext,
-	files: PickedFile[],
-): Promise<{ attachments: Attachment[]; failures: Failure[] }> {
-	const attachments: Attachment[] = []
-	const failures: Failure[] = []
-	for (const file of files) {
-		try {
-			attachments.push(await stageAttachment(context, file))
-		} catch (error) {
-			failures.push({ ...toFailure(error), subject: file.name })
-		}
+	return {
+		...(await stageFile(context, fileId, { uri, name, mime })),
+		kind,
+		thumbnailFileId: null,
+		durationSec,
 	}
-	return { attachments, failures }
 }
 
 /** Uploads a staged attachment. Calling it again resumes, or returns at once when it is complete. */

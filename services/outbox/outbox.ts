@@ -130,6 +130,12 @@ export class Outbox {
 		this.store.dispatch(addOutboxItems([item]))
 	}
 
+	/** Another tab of the browser may have sent or discarded the item, and released its files. */
+	private async removeItemIfUnstored(id: string): Promise<void> {
+		const json = await this.context.storage.getItem(getItemKey(this.context, id)).catch(logError)
+		if (json === null) this.store.dispatch(removeOutboxItems([id]))
+	}
+
 	private async releaseItem(item: OutboxItem): Promise<void> {
 		const write = this.getWrite(item)
 		await write.release?.(this.context, write.schema.parse(item.payload))
@@ -180,6 +186,7 @@ export class Outbox {
 			await write.upload?.(this.context, payload, (progress) =>
 				this.updateItem(id, { progress, failure: null }),
 			)
+			await this.removeItemIfUnstored(id)
 			if (!this.isRunning || !this.findItem(id)) return null
 			await applyRequestTimeout(write.send(this.context, payload))
 		} catch (error) {
@@ -189,6 +196,7 @@ export class Outbox {
 				return failure
 			}
 			if (failure.reason === "unknown") logError(error)
+			await this.removeItemIfUnstored(id)
 			if (this.findItem(id)) await this.saveItem({ ...item, status: "failed", failure }).catch(logError)
 			// With full storage, the item stays queued on disk and is rejected again after a restart.
 			this.updateItem(id, { status: "failed", failure })

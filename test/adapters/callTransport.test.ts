@@ -101,6 +101,16 @@ describe.each([
 		expect([...deviceFiles.getContent(file.uri)]).toEqual([2, 0, 3, 0])
 	})
 
+	it("leaves the audio of an unfinished track recoverable under the ID from its start", async () => {
+		const { transport, receiveSamples, deviceFiles } = await connectSides(await createSides())
+
+		const track = await transport.setRecording(true)
+		receiveSamples(Int16Array.of(2, 3))
+
+		const file = await deviceFiles.recoverUpload(track.fileId, track)
+		expect([...deviceFiles.getContent(file.uri)]).toEqual([2, 0, 3, 0])
+	})
+
 	it("writes each batch as it arrives and stops at 60 minutes", async () => {
 		const { transport, receiveSamples, deviceFiles, connection } = await connectSides(await createSides())
 		let sizeBytes = 0

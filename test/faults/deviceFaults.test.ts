@@ -2,8 +2,9 @@ import { buildAwardRequest } from "../../dev/seed/builders/points"
 import { seedAttachment } from "../../dev/seed/builders/media"
 import { toFailure } from "../../domain/failures"
 import { HOUR_MS } from "../../domain/time"
+import { messagesSubscription } from "../../services/chat/chatSubscriptions"
 import { sendMessageWrite } from "../../services/chat/outboxWrites"
-import { stageAttachment, stageAttachments } from "../../services/media/attachments"
+import { stageAttachment } from "../../services/media/attachments"
 import { awardPointsWrite } from "../../services/points/outboxWrites"
 import { selectOutboxItems } from "../../store/outboxSlice"
 import { createSignedInDevice, startServices } from "../support/device/testDevice"
@@ -64,6 +65,26 @@ describe("storage", () => {
 		restartOnline()
 
 		await waitForOutbox([{ id: "Second", status: "sent" }])
+	})
+
+	it("replaces a corrupt cache entry with the server's result", async () => {
+		const parameters = { ...fixture.scope, limitCount: 30 }
+		const key = `cache/${device.userId}/messages/${JSON.stringify(parameters)}`
+		await device.storage.setItem(key, '[{"truncated')
+		device.connectivity.setIsOnline(true)
+
+		services.openSubscription(messagesSubscription, parameters)
+
+		await waitUntil(async () => expect(await device.storage.getItem(key)).toBe("[]"))
+	})
+
+	it("shows the server's result while storage is full", async () => {
+		device.storage.isFull = true
+		device.connectivity.setIsOnline(true)
+
+		const getEntry = services.openSubscription(messagesSubscription, { ...fixture.scope, limitCount: 30 })
+
+		await waitUntil(() => expect(getEntry()).toMatchObject({ data: [], isLive: true, failure: null }))
 	})
 
 	it("restores the outbox after a failed read", async () => {
@@ -132,9 +153,9 @@ describe("attachments", () => {
 		const file = device.mediaPicker.selectFile({ kind: "document", name: "Plan.pdf" })
 		device.deviceFiles.files.delete(file.uri)
 
-		const { failures } = await stageAttachments(device, [file])
+		const failure = await stageAttachment(device, file).catch(toFailure)
 
-		expect(failures).toEqual([{ reason: "file-missing", subject: "Plan.pdf" }])
+		expect(failure).toEqual({ reason: "file-missing", subject: "Plan.pdf" })
 	})
 })
 

@@ -85,6 +85,42 @@ it("does not send a discarded item", async () => {
 	await waitUntil(() => expect(write.sentTexts).toEqual(["b"]))
 })
 
+describe("with a second tab on the same storage", () => {
+	/** Both tabs hold item "a". The second one's upload of it waits for `secondUpload` to be settled. */
+	async function openTwoTabs() {
+		const device = createLocalDevice()
+		const firstWrite = createRecordingWrite(undefined, { upload: () => new Promise(() => {}) })
+		const firstTab = startServices(device, [firstWrite])
+		await enqueueTexts(firstTab.outbox, firstWrite, ["a"])
+		const secondUpload = {}
+		const upload = () => new Promise((resolve, reject) => Object.assign(secondUpload, { resolve, reject }))
+		const secondWrite = createRecordingWrite(undefined, { upload })
+		const secondTab = startServices(device, [secondWrite])
+		await waitUntil(() => expect(getStatuses(secondTab.store)).toEqual(["queued"]))
+		return { firstTab, secondTab, secondUpload, sentTexts: secondWrite.sentTexts }
+	}
+
+	it("does not send an item that the other tab discarded", async () => {
+		const { firstTab, secondTab, secondUpload, sentTexts } = await openTwoTabs()
+
+		await firstTab.outbox.discardItem("a")
+		secondUpload.resolve()
+
+		await waitUntil(() => expect(getStatuses(secondTab.store)).not.toEqual(["queued"]))
+		expect(sentTexts).toEqual([])
+	})
+
+	it("does not fail an item whose file the other tab released", async () => {
+		const { firstTab, secondTab, secondUpload } = await openTwoTabs()
+
+		await firstTab.outbox.discardItem("a")
+		secondUpload.reject(new AppError("file-missing", "staged file is missing"))
+
+		await waitUntil(() => expect(getStatuses(secondTab.store)).not.toEqual(["queued"]))
+		expect(getStatuses(secondTab.store)).toEqual([])
+	})
+})
+
 it("shows nothing as queued when storage is full", async () => {
 	const device = createLocalDevice()
 	const write = createRecordingWrite()

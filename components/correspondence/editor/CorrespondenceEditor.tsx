@@ -4,9 +4,11 @@ import { FormProvider, useForm, useWatch } from "react-hook-form"
 import { StyleSheet } from "react-native"
 import type { CorrespondenceContent } from "../../../domain/correspondence/correspondence"
 import { normalizeContent } from "../../../domain/correspondence/correspondenceInput"
+import { appendAttachment } from "../../../domain/media/attachment"
 import { useAttachmentUploads } from "../../../hooks/useAttachmentUploads"
 import { useCloseScreen } from "../../../hooks/useCloseScreen"
 import { useCurrentClass } from "../../../hooks/useCurrentClass"
+import { useDraftFiles } from "../../../hooks/useDraftFiles"
 import { useFormDraft } from "../../../hooks/useFormDraft"
 import { useOperation } from "../../../hooks/useOperation"
 import { createId } from "../../../lib/createId"
@@ -60,10 +62,14 @@ export function CorrespondenceEditor({
 	})
 	const draft = useFormDraft(form, `correspondence/${classId}/${storageName}`, editorValuesSchema)
 	const [itemId, attachments] = useWatch({ control: form.control, name: ["correspondenceId", "attachments"] })
+	const files = useDraftFiles(draft, (attachment) =>
+		form.setValue("attachments", appendAttachment(form.getValues("attachments"), attachment)),
+	)
 	const uploads = useAttachmentUploads(
 		{ classId, itemCollection: "correspondence", itemId },
 		attachments,
 		initialContent.attachments,
+		files,
 	)
 	const save = useOperation(saveCorrespondence, {
 		isFailureInline: true,

@@ -11,10 +11,12 @@ import {
 	type SaveArticleInput,
 } from "../../../domain/education/article"
 import { toMonth } from "../../../domain/education/articleMonths"
+import { appendAttachment } from "../../../domain/media/attachment"
 import { getDeviceTimeZone } from "../../../helpers/formatDate"
 import { theme } from "../../../helpers/theme"
 import { useAttachmentUploads } from "../../../hooks/useAttachmentUploads"
 import { useCloseScreen } from "../../../hooks/useCloseScreen"
+import { useDraftFiles } from "../../../hooks/useDraftFiles"
 import { useFormDraft } from "../../../hooks/useFormDraft"
 import { useOperation } from "../../../hooks/useOperation"
 import { createId } from "../../../lib/createId"
@@ -60,10 +62,14 @@ export function ArticleForm({ article }: { article: Article | null }): ReactNode
 	const form = useForm<SaveArticleInput>({ resolver: zodResolver(saveArticleSchema), defaultValues })
 	const draft = useFormDraft(form, `article/${article?.id ?? "new"}`, draftSchema)
 	const [articleId, attachments] = useWatch({ control: form.control, name: ["articleId", "attachments"] })
+	const files = useDraftFiles(draft, (attachment) =>
+		form.setValue("attachments", appendAttachment(form.getValues("attachments"), attachment)),
+	)
 	const uploads = useAttachmentUploads(
 		getArticleMediaItem(articleId),
 		attachments,
 		article?.attachments ?? [],
+		files,
 	)
 	// Errors are shown beside the fields.
 	const showFields = (): void => setMode("write")

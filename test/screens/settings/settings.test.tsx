@@ -181,6 +181,16 @@ describe("session", () => {
 		expect(readStoredText(device)).toContain("Running late")
 	})
 
+	it("names the unsent work that a sign-out would delete", async () => {
+		const { storage, userId } = await renderWithUnsentMessage()
+		await storage.setItem(`user/${userId}/drafts/message/c1/t1`, '"Half-written"')
+		await storage.setItem(`user/${userId}/drafts/message/c1/t2`, '""')
+
+		await pressButton("Sign out")
+
+		expect(await screen.findByText(/^Signing out deletes 1 message and 1 draft from/)).toBeOnTheScreen()
+	})
+
 	it("deletes unsent items when the user signs out offline", async () => {
 		const device = await renderWithUnsentMessage()
 
@@ -198,7 +208,7 @@ describe("session", () => {
 		await fillField("Your name", "Unsaved name")
 		await pressButton("Back")
 
-		await signOutThroughScreens()
+		await signOutThroughScreens("Delete and sign out")
 
 		await waitUntil(() => expect(readStoredText(device)).toBe("[]"))
 		expect([...device.deviceFiles.listUris("downloads"), ...device.deviceFiles.listUris("uploads")]).toEqual(

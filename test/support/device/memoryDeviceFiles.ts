@@ -7,6 +7,8 @@ function toUri({ area, id }) {
 /** One device's file system. */
 export class MemoryDeviceFiles {
 	files = new Map()
+	/** What each uncommitted writer has appended, by URI. */
+	partialFiles = new Map()
 
 	storeFile(key, { name, mime }, content) {
 		const file = { uri: toUri(key), name, mime, sizeBytes: content.length }
@@ -42,10 +44,22 @@ export class MemoryDeviceFiles {
 
 	createWriter(key, description) {
 		const parts = []
+		this.partialFiles.set(toUri(key), parts)
 		return {
 			append: (bytes) => parts.push(Buffer.from(bytes)),
-			commit: async () => this.storeFile(key, description, Buffer.concat(parts)),
+			commit: async () => this.commitParts(key, description, parts),
 		}
+	}
+
+	commitParts(key, description, parts) {
+		this.partialFiles.delete(toUri(key))
+		return this.storeFile(key, description, Buffer.concat(parts))
+	}
+
+	async recoverUpload(id, description) {
+		const key = { area: "uploads", id }
+		const parts = this.partialFiles.get(toUri(key))
+		return parts ? this.commitParts(key, description, parts) : this.findFile(key)
 	}
 
 	async moveFile(key, source) {
@@ -58,7 +72,12 @@ export class MemoryDeviceFiles {
 		this.files.delete(toUri(key))
 	}
 
-	async clearArea(area) {
-		for (const uri of this.listUris(area)) this.files.delete(uri)
+	async clearArea(area, isKept) {
+		const prefix = toUri({ area, id: "" })
+		for (const files of [this.files, this.partialFiles]) {
+			for (const uri of files.keys()) {
+				if (uri.startsWith(prefix) && !isKept?.(uri.slice(prefix.length))) files.delete(uri)
+			}
+		}
 	}
 }

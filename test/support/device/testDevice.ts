@@ -3,6 +3,7 @@ import { getReactNativePersistence } from "firebase/auth"
 import { randomUUID } from "node:crypto"
 import { FirestoreMediaStore } from "../../../adapters/firestore/mediaStore"
 import { FirestorePushGateway } from "../../../adapters/firestore/pushGateway"
+import { createPhoneLocks } from "../../../adapters/phone/locks"
 import { ChooserOAuthClient } from "../../../dev/accounts/chooserOAuthClient"
 import { createEmulatorBackend } from "../../../dev/emulators/emulatorBackend"
 import { LOOPBACK_HOST, readPortOffset } from "../../../dev/emulators/environment"
@@ -28,6 +29,7 @@ function createProcessDependencies(device, appName) {
 	return {
 		...backend,
 		...createFakeServices({ ...device, ...backend }),
+		locks: createPhoneLocks(),
 		mediaStore: new FirestoreMediaStore(backend, device.deviceFiles),
 		pushGateway: new FirestorePushGateway(backend, device.storage),
 	}
