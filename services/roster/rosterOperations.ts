@@ -14,7 +14,7 @@ import {
 } from "../../domain/roster/linkChanges"
 import { addStudentsSchema, updateStudentSchema, type StudentDetails } from "../../domain/roster/student"
 import { studentScopeSchema, type ClassScope, type StudentScope } from "../../domain/schemas"
-import { defineOrderedCommand, defineRequest } from "../callables"
+import { defineCommand, defineOrderedCommand, defineRequest } from "../callables"
 import { joinClass } from "../classes/classOperations"
 import type { ServiceContext } from "../context"
 
@@ -24,8 +24,8 @@ export const archiveStudent = defineOrderedCommand("archiveStudent", studentScop
 export const restoreStudent = defineOrderedCommand("restoreStudent", studentScopeSchema)
 export const confirmParentLinks = defineOrderedCommand("confirmParentLinks", confirmParentLinksSchema)
 export const unlinkParent = defineOrderedCommand("unlinkParent", unlinkParentSchema)
-export const blockParent = defineOrderedCommand("blockParent", parentScopeSchema)
-export const unblockParent = defineOrderedCommand("unblockParent", parentScopeSchema)
+export const blockParent = defineCommand("blockParent", parentScopeSchema)
+export const unblockParent = defineCommand("unblockParent", parentScopeSchema)
 
 const parseRosterFile = defineRequest("parseRosterFile", parseRosterFileSchema, parsedRosterSchema)
 

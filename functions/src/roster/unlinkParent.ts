@@ -1,9 +1,9 @@
-import { FieldValue, type Transaction } from "firebase-admin/firestore"
+import { FieldValue } from "firebase-admin/firestore"
 import { parseDocuments } from "../../../domain/documents"
 import { AppError } from "../../../domain/failures"
 import { isLinkUnconfirmed, parentScopeSchema, unlinkParentSchema } from "../../../domain/roster/linkChanges"
 import { getParentLinkId, parentLinkSchema, type ParentLink } from "../../../domain/roster/parentLink"
-import { getClassCollection } from "../admin"
+import { firestore, getClassCollection } from "../admin"
 import { assertClassMember, assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
 import { prepareCodeRenewal, writeCodeRenewal } from "../classes/inviteCodes"
@@ -46,48 +46,36 @@ export const unlinkParent = defineCallable(
 )
 
 /** Removes all of the parent's links, records the block and renews the code. Resolves with the links. */
-async function commitBlock(
-	transaction: Transaction,
-	classId: string,
-	parentId: string,
-): Promise<ParentLink[]> {
+function commitBlock(classId: string, parentId: string): Promise<ParentLink[]> {
 	const blockRef = getBlockedAccountRef(classId, parentId)
-	if ((await transaction.get(blockRef)).exists) return []
-	const removedLinks = await readLinks(transaction, classId, "parentId", parentId)
-	const parentName = removedLinks[0]?.parentName
-	if (parentName === undefined)
-		throw new AppError("not-found", `parent ${parentId} has no link in class ${classId}`)
-	const archivedLinks = await transaction.get(
-		getClassCollection(classId, "archivedParentLinks").where("parentId", "==", parentId),
-	)
-	const renewal = await prepareCodeRenewal(transaction, classId)
+	return firestore.runTransaction(async (transaction) => {
+		if ((await transaction.get(blockRef)).exists) return []
+		const removedLinks = await readLinks(transaction, classId, "parentId", parentId)
+		const parentName = removedLinks[0]?.parentName
+		if (parentName === undefined)
+			throw new AppError("not-found", `parent ${parentId} has no link in class ${classId}`)
+		const archivedLinks = await transaction.get(
+			getClassCollection(classId, "archivedParentLinks").where("parentId", "==", parentId),
+		)
+		const renewal = await prepareCodeRenewal(transaction, classId)
 
-	await applyLinkChanges(transaction, classId, { removedLinks })
-	for (const archivedLink of archivedLinks.docs) transaction.delete(archivedLink.ref)
-	transaction.create(blockRef, { parentId, parentName, blockedAt: FieldValue.serverTimestamp() })
-	writeCodeRenewal(transaction, renewal)
-	return removedLinks
+		await applyLinkChanges(transaction, classId, { removedLinks })
+		for (const archivedLink of archivedLinks.docs) transaction.delete(archivedLink.ref)
+		transaction.create(blockRef, { parentId, parentName, blockedAt: FieldValue.serverTimestamp() })
+		writeCodeRenewal(transaction, renewal)
+		return removedLinks
+	})
 }
 
-export const blockParent = defineCallable(parentScopeSchema, async ({ classId, parentId }, user, origin) => {
+export const blockParent = defineCallable(parentScopeSchema, async ({ classId, parentId }, user) => {
 	await assertClassTeacher(user.id, classId)
-	const blockRef = getBlockedAccountRef(classId, parentId)
-	await checkRequestOrder(origin, blockRef)
 	const links = await getClassCollection(classId, "parentLinks").where("parentId", "==", parentId).get()
 	await voidResponses(parseDocuments(parentLinkSchema, links), "blocked")
-	const removedLinks = await runOrderedTransaction(origin, [blockRef], (transaction) =>
-		commitBlock(transaction, classId, parentId),
-	)
+	const removedLinks = await commitBlock(classId, parentId)
 	await voidResponses(removedLinks, "blocked")
 })
 
-export const unblockParent = defineCallable(
-	parentScopeSchema,
-	async ({ classId, parentId }, user, origin) => {
-		await assertClassTeacher(user.id, classId)
-		const blockRef = getBlockedAccountRef(classId, parentId)
-		await runOrderedTransaction(origin, [blockRef], (transaction) => {
-			transaction.delete(blockRef)
-		})
-	},
-)
+export const unblockParent = defineCallable(parentScopeSchema, async ({ classId, parentId }, user) => {
+	await assertClassTeacher(user.id, classId)
+	await getBlockedAccountRef(classId, parentId).delete()
+})
