@@ -18,17 +18,20 @@ const ESM_PACKAGES = [
 ]
 
 const EMULATOR_SETUP = "<rootDir>/test/support/selectWorkerEmulators.ts"
-const RETRY_SETUP = "<rootDir>/test/support/retryListenerTests.ts"
+const TRANSFORMER = "<rootDir>/test/support/transformer.js"
+const SOURCE_PATTERN = "\\.[jt]sx?$"
 
 /** Runs the phone code, with the Firebase SDK's React Native build, against the emulators. */
 function definePhoneProject(platform, directories) {
 	const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`)
+	const [, babelOptions] = preset.transform[SOURCE_PATTERN]
+	const transformer = [TRANSFORMER, babelOptions]
 	return {
 		...preset,
 		displayName: platform,
 		testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts?(x)`),
 		testEnvironment: "<rootDir>/test/support/phoneEnvironment.js",
-		transform: { ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+		transform: { ...preset.transform, [SOURCE_PATTERN]: transformer, "\\.mjs$": transformer },
 		transformIgnorePatterns: [
 			`/node_modules/(?!${ESM_PACKAGES.join("|")})`,
 			...preset.transformIgnorePatterns.slice(1),
@@ -39,7 +42,7 @@ function definePhoneProject(platform, directories) {
 			"react-native-gesture-handler/jestSetup",
 			"<rootDir>/test/support/nativeMocks.tsx",
 		],
-		setupFilesAfterEnv: ["<rootDir>/test/support/setupPhoneTests.ts", RETRY_SETUP],
+		setupFilesAfterEnv: ["<rootDir>/test/support/setupPhoneTests.ts"],
 	}
 }
 
@@ -49,7 +52,7 @@ function defineNodeProject(displayName, directories) {
 		testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts`),
 		testEnvironment: "node",
 		setupFiles: [EMULATOR_SETUP],
-		transform: { "\\.[jt]s$": "babel-jest" },
+		transform: { [SOURCE_PATTERN]: TRANSFORMER },
 		// These packages are published only as ES modules.
 		transformIgnorePatterns: ["/node_modules/(?!openid-client|oauth4webapi|jose|expo|pretty-bytes)"],
 	}
@@ -57,12 +60,11 @@ function defineNodeProject(displayName, directories) {
 
 module.exports = {
 	projects: [
-		defineNodeProject("node", ["domain", "helpers", "rules", "functions", "release"]),
+		defineNodeProject("node", ["domain", "helpers", "dev", "rules", "functions", "release"]),
 		definePhoneProject("ios", ["acceptance", "screens"]),
 		definePhoneProject("android", ["acceptance", "services", "adapters", "faults"]),
 		{
 			...defineNodeProject("pc", ["pc"]),
-			setupFilesAfterEnv: [RETRY_SETUP],
 			globalSetup: "<rootDir>/test/support/setupPcTests.ts",
 		},
 	],

@@ -20,7 +20,7 @@ export function createEmulatorBackend(
 	const clients = createFirebaseClients({ options, functionsRegion: "us-central1", appName }, persistence)
 	const ports = getEmulatorPorts(portOffset)
 	connectAuthEmulator(clients.auth, `http://${host}:${ports.auth}`, { disableWarnings: true })
-	connectFirestoreEmulator(clients.firestore, host, ports.firestore)
+	connectFirestoreEmulator(clients.firestore, host, ports.listenProxy)
 	connectRestFirestoreEmulator(clients.restFirestore, host, ports.firestore)
 	connectFunctionsEmulator(clients.functions, host, ports.functions)
 	return { ...clients, webAppUrl: `http://${host}:${EXPO_PORT}` }

@@ -12,6 +12,7 @@ export const PORT_OFFSET_LIMIT = 50
 const BASE_PORTS = {
 	auth: 9099,
 	firestore: 8080,
+	listenProxy: 8180,
 	functions: 5001,
 	hub: 4400,
 	logging: 4500,

@@ -3,6 +3,7 @@ import { createWriteStream, existsSync, mkdirSync, rmSync, writeFileSync } from 
 import { createInterface } from "node:readline"
 import firebaseConfig from "../../firebase.json"
 import { applyEmulatorEnvironment } from "../emulators/environment"
+import { startListenProxy } from "../emulators/listenProxy/listenProxy"
 import { EMULATOR_PROJECT_ID, getEmulatorPorts, type EmulatorPorts } from "../emulators/ports"
 import { assertPortsFree, assertProgramInstalled } from "./prerequisites"
 import { startProcess, waitForExit } from "./processes"
@@ -83,5 +84,6 @@ export async function startEmulators(host: string, portOffset: number): Promise<
 		},
 	})
 	await waitUntilReady(emulators, logPath)
+	await startListenProxy(host, ports)
 	return emulators
 }

@@ -4,7 +4,6 @@ import { toFailure, type Failure } from "../../domain/failures"
 import { logError } from "../../helpers/logError"
 import { REQUEST_TIMEOUT_MS } from "../../helpers/timeout"
 import type { StoreServices } from "../../store/createAppStore"
-import { refreshMemberships } from "../classes/refreshMemberships"
 import type { ServiceContext } from "../context"
 
 export interface SubscriptionEntry<Data> {
@@ -89,7 +88,6 @@ export class EntryListener<Data> {
 	private handleAccessLoss(): void {
 		this.services.queryCache.evictEntries((key) => key === this.options.cacheKey).catch(logError)
 		this.deleteRemovedDownloads([])
-		refreshMemberships(this.context).catch(logError)
 	}
 
 	private updateEntry(changes: Partial<SubscriptionEntry<Data>>): void {

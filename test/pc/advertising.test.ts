@@ -1,30 +1,16 @@
 import { seedServableCampaigns } from "../../dev/seed/builders/ads"
 import { seedArticle } from "../../dev/seed/builders/education"
 import { getCampaignRef } from "../../functions/src/ads/references"
-import { openAppPage } from "../../scripts/browser/appPage"
-import { launchChromium } from "../../scripts/browser/chromium"
-import { serveWebApp } from "../../scripts/browser/webApp"
 import { requestIsolatedAd } from "../support/ads"
 import { createParent } from "../support/fixtures"
 import { invokeCallable } from "../support/invokeCallable"
 import { waitUntil } from "../support/waitUntil"
-
-let browser, server
-
-beforeAll(async () => {
-	server = await serveWebApp()
-	browser = await launchChromium()
-})
-
-afterAll(async () => {
-	await browser.close()
-	server.close()
-})
+import { openPageAs } from "./support/appPages"
 
 /** Requests to example.com are answered in the browser and listed in `outsideUrls`. */
 async function openParentPage() {
 	const parent = await createParent()
-	const page = await openAppPage(browser, server.url, parent)
+	const page = await openPageAs(parent)
 	const outsideUrls = []
 	await page.context().route("https://example.com/**", (route) => {
 		outsideUrls.push(route.request().url())

@@ -4,29 +4,13 @@ import sharp from "sharp"
 import { seedAlbum, seedPhotos } from "../../dev/seed/builders/albums"
 import { drawSchoolScene } from "../../dev/seed/illustrations/schoolScenes"
 import { createSamplePhoto } from "../../dev/seed/sampleFiles"
-import { openAppPage } from "../../scripts/browser/appPage"
-import { launchChromium } from "../../scripts/browser/chromium"
-import { serveWebApp } from "../../scripts/browser/webApp"
 import { createTestClass } from "../support/fixtures"
 import { waitUntil } from "../support/waitUntil"
+import { openPageAs } from "./support/appPages"
 
 const RED = [1, 0, 0]
 const BLUE = [0, 0, 1]
 const WHITE = [1, 1, 1]
-
-let browser, server
-
-beforeAll(async () => {
-	server = await serveWebApp()
-	browser = await launchChromium()
-})
-
-afterEach(() => Promise.all(browser.contexts().map((context) => context.close())))
-
-afterAll(async () => {
-	await browser.close()
-	server.close()
-})
 
 /** A 3200 × 1600 image whose left half is red and whose right half is `rightFill`. */
 function drawHalves(rightFill) {
@@ -39,7 +23,7 @@ function drawHalves(rightFill) {
 /** Adds `file` to an album through the app and returns the bytes that Save then downloads. */
 async function uploadAndDownload(file) {
 	const { classId, teacher } = await createTestClass()
-	const page = await openAppPage(browser, server.url, teacher)
+	const page = await openPageAs(teacher)
 	await page.goto(`/classes/${classId}/albums/${await seedAlbum(classId)}`)
 	const [chooser] = await Promise.all([
 		page.waitForEvent("filechooser"),
@@ -121,7 +105,7 @@ describe("viewing", () => {
 	})
 
 	beforeEach(async () => {
-		page = await openAppPage(browser, server.url, parent)
+		page = await openPageAs(parent)
 		await page.goto(albumPath)
 	})
 

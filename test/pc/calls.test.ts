@@ -1,4 +1,3 @@
-import { retry } from "es-toolkit"
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
@@ -70,13 +69,8 @@ async function measureToneSeconds(recordingIndex, frequencyHz) {
 	return amplitudes.filter((amplitude) => amplitude >= MIN_AUDIBLE_AMPLITUDE).length / 10
 }
 
-function closeBrowsers() {
-	return Promise.all(browsers.splice(0).map((browser) => browser.close()))
-}
-
 /** One call with two recordings. The parent is muted throughout the first, and the hang-up ends the second. */
 async function runRecordedCall() {
-	await closeBrowsers()
 	const fixture = await createTestThread()
 	scope = fixture.scope
 	teacherPage = await openPageWithTone(fixture.teacher, fixture.path, TEACHER_TONE_HZ)
@@ -99,12 +93,11 @@ async function runRecordedCall() {
 beforeAll(async () => {
 	temporaryDirectory = mkdtempSync(join(tmpdir(), "bellpost-tones-"))
 	server = await serveWebApp()
-	// Jest does not retry beforeAll; retryListenerTests.ts gives the reason for retrying.
-	await retry(runRecordedCall, 2)
+	await runRecordedCall()
 }, SETUP_TIMEOUT_MS)
 
 afterAll(async () => {
-	await closeBrowsers()
+	await Promise.all(browsers.map((browser) => browser.close()))
 	server.close()
 	rmSync(temporaryDirectory, { recursive: true })
 })

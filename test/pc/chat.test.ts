@@ -1,28 +1,18 @@
 import { range } from "es-toolkit"
 import { seedMessages } from "../../dev/seed/builders/chat"
-import { openAppPage } from "../../scripts/browser/appPage"
-import { launchChromium } from "../../scripts/browser/chromium"
-import { serveWebApp } from "../../scripts/browser/webApp"
 import { createFatherThread, createTestThread, readMessageTexts } from "../support/threadFixtures"
 import { waitUntil } from "../support/waitUntil"
+import { openPageAs } from "./support/appPages"
 
-let server, browser, page, fixture
+let page, fixture
 
-// The tests share the teacher's chat tab in a wide window, and each uses its own thread.
-beforeAll(async () => {
-	server = await serveWebApp()
-	browser = await launchChromium()
+beforeEach(async () => {
 	fixture = await createTestThread()
-	page = await openAppPage(browser, server.url, fixture.teacher, {
+	page = await openPageAs(fixture.teacher, {
 		viewport: { width: 1280, height: 800 },
 		permissions: ["notifications"],
 	})
 	await page.goto(`/classes/${fixture.classId}/threads`)
-})
-
-afterAll(async () => {
-	await browser.close()
-	server.close()
 })
 
 async function openNewThread(parentName) {

@@ -1,23 +1,9 @@
-import { launchChromium } from "../../scripts/browser/chromium"
-import { openAppPage } from "../../scripts/browser/appPage"
-import { serveWebApp } from "../../scripts/browser/webApp"
 import { createParent, createTeacher } from "../support/fixtures"
+import { openPageAs } from "./support/appPages"
 import { createClassWithConsent, joinAndSignConsent, readInviteCode } from "./support/coreJobSteps"
 
-let browser, server
-
-beforeAll(async () => {
-	server = await serveWebApp()
-	browser = await launchChromium()
-})
-
-afterAll(async () => {
-	await browser.close()
-	server.close()
-})
-
 async function openClassList(account) {
-	const page = await openAppPage(browser, server.url, account, { permissions: ["notifications"] })
+	const page = await openPageAs(account, { permissions: ["notifications"] })
 	await page.goto("/")
 	return page
 }

@@ -1,26 +1,12 @@
 import { seedNotice } from "../../dev/seed/builders/notices"
-import { openAppPage } from "../../scripts/browser/appPage"
-import { launchChromium } from "../../scripts/browser/chromium"
-import { serveWebApp } from "../../scripts/browser/webApp"
 import { createTestClass } from "../support/fixtures"
-
-let browser, server
-
-beforeAll(async () => {
-	server = await serveWebApp()
-	browser = await launchChromium()
-})
-
-afterAll(async () => {
-	await browser.close()
-	server.close()
-})
+import { getAppUrl, openPageAs } from "./support/appPages"
 
 it("opens a link in a notice with Enter", async () => {
 	const { classId, parent } = await createTestClass()
-	const url = `${server.url}/metadata.json`
+	const url = `${getAppUrl()}/metadata.json`
 	const noticeId = await seedNotice(classId, { body: `See ${url}` })
-	const page = await openAppPage(browser, server.url, parent)
+	const page = await openPageAs(parent)
 	await page.goto(`/classes/${classId}/notices/${noticeId}`)
 
 	const [tab] = await Promise.all([
@@ -33,7 +19,7 @@ it("opens a link in a notice with Enter", async () => {
 })
 
 it("opens the data page from Welcome with Enter", async () => {
-	const page = await openAppPage(browser, server.url, null)
+	const page = await openPageAs(null)
 	await page.goto("/welcome")
 
 	await page.getByRole("link", { name: "How we handle your data" }).press("Enter")

@@ -1,21 +1,7 @@
 import { range } from "es-toolkit"
-import { openAppPage } from "../../scripts/browser/appPage"
-import { launchChromium } from "../../scripts/browser/chromium"
 import { drawSignature } from "../../scripts/browser/signaturePad"
-import { serveWebApp } from "../../scripts/browser/webApp"
 import { createFormFixture } from "../support/correspondenceFixtures"
-
-let browser, server
-
-beforeAll(async () => {
-	server = await serveWebApp()
-	browser = await launchChromium()
-})
-
-afterAll(async () => {
-	await browser.close()
-	server.close()
-})
+import { openPageAs } from "./support/appPages"
 
 /** Opens a form that is long enough to scroll and asks only for a signature. */
 async function openSignatureForm(browserOptions) {
@@ -24,7 +10,7 @@ async function openSignatureForm(browserOptions) {
 		questions: [],
 		signatureRequired: true,
 	})
-	const page = await openAppPage(browser, server.url, fixture.family.parent, browserOptions)
+	const page = await openPageAs(fixture.family.parent, browserOptions)
 	await page.goto(fixture.path)
 	return { ...fixture, page }
 }

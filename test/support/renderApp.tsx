@@ -1,7 +1,6 @@
 import { act, cleanupAsync, fireEvent, render, screen, waitFor } from "@testing-library/react-native"
 import { Linking } from "react-native"
 import { App } from "../../App"
-import { refreshMemberships } from "../../services/classes/refreshMemberships"
 import { createSignedInDevice, restartDevice } from "./device/testDevice"
 
 /** Opens the app on `device`, at a deep-link path if given. One app is on screen at a time. */
@@ -15,11 +14,7 @@ export async function renderApp(device, path) {
 
 /** Signs `account` in on a new device, opens the app and returns the device. */
 export async function renderAppAs(account, path) {
-	const device = await renderApp(await createSignedInDevice(account), path)
-	// The emulator can drop a write that commits while a listener is being added. This query follows the
-	// app's first listeners on the same stream, so they are established once it returns.
-	await refreshMemberships(device)
-	return device
+	return renderApp(await createSignedInDevice(account), path)
 }
 
 export async function restartApp(device, path) {

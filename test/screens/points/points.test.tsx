@@ -4,7 +4,7 @@ import { seedPointAwards, seedPointPreset } from "../../../dev/seed/builders/poi
 import { resolvePresets } from "../../../domain/points/pointPreset"
 import { DAY_MS } from "../../../domain/time"
 import { getClassCollection } from "../../../functions/src/admin"
-import * as pointFormatting from "../../../helpers/formatPoints"
+import { formatPoints } from "../../../helpers/formatPoints"
 import { createTestClass, markClassArchived, readAll } from "../../support/fixtures"
 import {
 	fillField,
@@ -15,6 +15,8 @@ import {
 	setIsOnline,
 } from "../../support/renderApp"
 import { waitUntil } from "../../support/waitUntil"
+
+jest.mock("../../../helpers/formatPoints", () => require("../../support/formatPointsSpy"))
 
 let classId, teacher, student, classmate, gridPath
 
@@ -47,13 +49,11 @@ describe("grid", () => {
 		)
 		await openGrid()
 		expect(screen.getAllByLabelText(/, 0 points$/)).toHaveLength(60)
-		// Each render of a tile formats its label once.
-		const formatPoints = jest.spyOn(pointFormatting, "formatPoints")
+		formatPoints.mockClear()
 
 		fireEvent.press(screen.getByLabelText("Ben, 0 points"))
 
 		expect(formatPoints).toHaveBeenCalledTimes(1)
-		formatPoints.mockRestore()
 	})
 
 	it("shows an offline award in the total at once and after a restart", async () => {
