@@ -1,14 +1,10 @@
 import { limit, orderBy, query, where, type Query } from "firebase/firestore"
 import { noteListSchema, type NoteListName } from "../../domain/notes/noteList"
 import { progressNoteSchema, type NoteScope } from "../../domain/notes/progressNote"
-import {
-	MAX_DATE,
-	MIN_DATE,
-	tombstoneSchema,
-	type StudentDateScope,
-} from "../../domain/observations/observation"
+import { tombstoneSchema } from "../../domain/observations/observation"
 import type { ClassScope } from "../../domain/schemas"
 import type { ServiceContext } from "../context"
+import { buildDatePageConstraints, type StudentDatePage } from "../observations/datePageConstraints"
 import { buildSharedListOptions } from "../observations/sharedListOptions"
 import { getClassCollection, getClassDocument } from "../references"
 import {
@@ -18,35 +14,21 @@ import {
 } from "../subscriptions/firestoreSubscriptions"
 
 /** For the teacher. */
-export function buildStudentNotesQuery(
-	context: ServiceContext,
-	{ classId, studentId, startDate, endDate, limitCount }: StudentDateScope & PageLimit,
-): Query {
+export function buildStudentNotesQuery(context: ServiceContext, page: StudentDatePage): Query {
 	return query(
-		getClassCollection(context, classId, "progressNotes"),
-		where("studentId", "==", studentId),
-		where("date", ">=", startDate ?? MIN_DATE),
-		where("date", "<=", endDate ?? MAX_DATE),
-		orderBy("date", "desc"),
-		orderBy("createdAt", "desc"),
-		limit(limitCount),
+		getClassCollection(context, page.classId, "progressNotes"),
+		where("studentId", "==", page.studentId),
+		...buildDatePageConstraints(page),
 	)
 }
 
 /** For the student's confirmed parents and the teacher. */
-export function buildSharedStudentNotesQuery(
-	context: ServiceContext,
-	{ classId, studentId, startDate, endDate, limitCount }: StudentDateScope & PageLimit,
-): Query {
+export function buildSharedStudentNotesQuery(context: ServiceContext, page: StudentDatePage): Query {
 	return query(
-		getClassCollection(context, classId, "progressNotes"),
-		where("studentId", "==", studentId),
+		getClassCollection(context, page.classId, "progressNotes"),
+		where("studentId", "==", page.studentId),
 		where("shared", "==", true),
-		where("date", ">=", startDate ?? MIN_DATE),
-		where("date", "<=", endDate ?? MAX_DATE),
-		orderBy("date", "desc"),
-		orderBy("createdAt", "desc"),
-		limit(limitCount),
+		...buildDatePageConstraints(page),
 	)
 }
 

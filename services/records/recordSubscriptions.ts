@@ -1,13 +1,9 @@
 import { limit, orderBy, query, where, type Query } from "firebase/firestore"
-import {
-	MAX_DATE,
-	MIN_DATE,
-	tombstoneSchema,
-	type StudentDateScope,
-} from "../../domain/observations/observation"
+import { tombstoneSchema } from "../../domain/observations/observation"
 import { classRecordSchema, type RecordScope } from "../../domain/records/classRecord"
 import type { ClassScope } from "../../domain/schemas"
 import type { ServiceContext } from "../context"
+import { buildDatePageConstraints, type StudentDatePage } from "../observations/datePageConstraints"
 import { buildSharedListOptions } from "../observations/sharedListOptions"
 import { getClassCollection, getClassDocument } from "../references"
 import {
@@ -17,35 +13,21 @@ import {
 } from "../subscriptions/firestoreSubscriptions"
 
 /** For the teacher. */
-export function buildStudentRecordsQuery(
-	context: ServiceContext,
-	{ classId, studentId, startDate, endDate, limitCount }: StudentDateScope & PageLimit,
-): Query {
+export function buildStudentRecordsQuery(context: ServiceContext, page: StudentDatePage): Query {
 	return query(
-		getClassCollection(context, classId, "classRecords"),
-		where("studentIds", "array-contains", studentId),
-		where("date", ">=", startDate ?? MIN_DATE),
-		where("date", "<=", endDate ?? MAX_DATE),
-		orderBy("date", "desc"),
-		orderBy("createdAt", "desc"),
-		limit(limitCount),
+		getClassCollection(context, page.classId, "classRecords"),
+		where("studentIds", "array-contains", page.studentId),
+		...buildDatePageConstraints(page),
 	)
 }
 
 /** For the student's confirmed parents and the teacher. */
-export function buildSharedStudentRecordsQuery(
-	context: ServiceContext,
-	{ classId, studentId, startDate, endDate, limitCount }: StudentDateScope & PageLimit,
-): Query {
+export function buildSharedStudentRecordsQuery(context: ServiceContext, page: StudentDatePage): Query {
 	return query(
-		getClassCollection(context, classId, "classRecords"),
-		where("studentIds", "array-contains", studentId),
+		getClassCollection(context, page.classId, "classRecords"),
+		where("studentIds", "array-contains", page.studentId),
 		where("shared", "==", true),
-		where("date", ">=", startDate ?? MIN_DATE),
-		where("date", "<=", endDate ?? MAX_DATE),
-		orderBy("date", "desc"),
-		orderBy("createdAt", "desc"),
-		limit(limitCount),
+		...buildDatePageConstraints(page),
 	)
 }
 

@@ -30,14 +30,23 @@ function resolveCollectionName(baseText, sourceFiles) {
 	return sourceFiles.map((file) => declarationPattern.exec(file.text)?.[1]).find(Boolean)
 }
 
+/** Replaces each `...buildConstraints` spread in a query's text with that function's declaration. */
+function inlineSpreadConstraints(queryText, sourceFiles) {
+	const declarations = sourceFiles.flatMap((file) => file.statements.filter(ts.isFunctionDeclaration))
+	return queryText.replace(/\.\.\.(build\w+Constraints)/g, (_spread, functionName) =>
+		declarations.find(({ name }) => name.text === functionName).getText(),
+	)
+}
+
 /** Every filtered or ordered Firestore query in the app and the functions. */
 export function listSourceQueries() {
 	const sourceFiles = parseSourceFiles()
 	return sourceFiles.flatMap((file) =>
 		findQueryCalls(file).flatMap((call) => {
-			const matches = [...call.getText().matchAll(CONSTRAINT_PATTERN)]
+			const queryText = inlineSpreadConstraints(call.getText(), sourceFiles)
+			const matches = [...queryText.matchAll(CONSTRAINT_PATTERN)]
 			if (matches.length === 0) return []
-			const baseText = call.getText().slice(0, matches[0].index)
+			const baseText = queryText.slice(0, matches[0].index)
 			return {
 				path: file.fileName,
 				collectionName: resolveCollectionName(baseText, [file, ...sourceFiles]),
