@@ -11,7 +11,7 @@ import type { ObservationPayload } from "../../services/observations/observation
 import type { OutboxWrite } from "../../services/outbox/outboxWrite"
 
 /** With fewer rows the list may not scroll, so it would never ask for the next page. */
-const MIN_ROW_COUNT = 10
+export const MIN_ROW_COUNT = 8
 
 export interface TimelineEntry<Item> {
 	id: string

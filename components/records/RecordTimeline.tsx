@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import type { ReactElement, ReactNode } from "react"
 import type { ClassRecord } from "../../domain/records/classRecord"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { usePagedSubscription } from "../../hooks/usePagedSubscription"
+import { DEFAULT_PAGE_SIZE, usePagedSubscription } from "../../hooks/usePagedSubscription"
 import { useStudents } from "../../hooks/useStudents"
 import { recordWrite } from "../../services/records/outboxWrites"
 import { recordsSubscription } from "../../services/records/recordSubscriptions"
@@ -10,7 +10,7 @@ import { ROW_BADGE_SIZE } from "../observations/ObservationRow"
 import { Timeline } from "../observations/Timeline"
 import { TimelineCard } from "../observations/TimelineCard"
 import { useObservationMenu } from "../observations/useObservationMenu"
-import { applyFallback, useTimeline, type TimelineEntry } from "../observations/useTimeline"
+import { applyFallback, MIN_ROW_COUNT, useTimeline, type TimelineEntry } from "../observations/useTimeline"
 import { formatStudentNames } from "../students/formatStudentNames"
 import { IconBadge } from "../ui"
 import { RECORD_KINDS } from "./recordKinds"
@@ -29,7 +29,8 @@ export function RecordTimeline({ studentId, header, empty }: RecordTimelineProps
 	const rosterCount = useStudents().data?.length
 	const openMenu = useObservationMenu("classRecords")
 	const setSharing = useRecordSharing()
-	const filtered = usePagedSubscription(recordsSubscription, { classId, studentId })
+	const pageSize = studentId === null ? DEFAULT_PAGE_SIZE : MIN_ROW_COUNT
+	const filtered = usePagedSubscription(recordsSubscription, { classId, studentId }, pageSize)
 	const unfiltered = usePagedSubscription(recordsSubscription, { classId, studentId: null })
 	const timeline = useTimeline({
 		write: recordWrite,

@@ -8,7 +8,7 @@ import {
 	type SnapshotMetadata,
 } from "firebase/firestore"
 import { z } from "zod"
-import { parseDocument, parseDocuments } from "../../domain/documents"
+import { parseDocument } from "../../domain/documents"
 import type { ServiceContext } from "../context"
 import type { SnapshotObserver } from "./entryListener"
 import { defineSubscription, type Subscription, type SubscriptionOptions } from "./subscription"
@@ -36,6 +36,19 @@ function createSnapshotHandler<Snapshot extends { metadata: SnapshotMetadata }, 
 	}
 }
 
+/** Returns a parser for one listener's snapshots that validates only the documents that changed. */
+function createListParser<Item>(itemSchema: z.ZodType<Item>): (snapshot: QuerySnapshot) => Item[] {
+	const itemsByPath = new Map<string, Item>()
+	return (snapshot) => {
+		for (const change of snapshot.docChanges()) itemsByPath.delete(change.doc.ref.path)
+		return snapshot.docs.map((document) => {
+			const item = itemsByPath.get(document.ref.path) ?? parseDocument(itemSchema, document)
+			itemsByPath.set(document.ref.path, item)
+			return item
+		})
+	}
+}
+
 /** `name` must be unique in the app; it is the endpoint name and part of the cache key. */
 export function defineListSubscription<Parameters, Item>(
 	name: string,
@@ -50,7 +63,7 @@ export function defineListSubscription<Parameters, Item>(
 			onSnapshot(
 				buildQuery(context, parameters),
 				LISTEN_OPTIONS,
-				createSnapshotHandler(observer, (snapshot: QuerySnapshot) => parseDocuments(itemSchema, snapshot)),
+				createSnapshotHandler(observer, createListParser(itemSchema)),
 				observer.onError,
 			),
 		options,
