@@ -60,7 +60,7 @@ export default defineConfig(
 		},
 	},
 	{
-		files: ["**/*.js", "test/**"],
+		files: ["**/*.js", "test/**", "**/*.bench.*"],
 		languageOptions: {
 			globals: { module: "writable", require: "readonly", __dirname: "readonly", process: "readonly" },
 		},

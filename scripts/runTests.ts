@@ -8,8 +8,5 @@ runScript(async () => {
 	process.env.JAVA_TOOL_OPTIONS ??= "-XX:TieredStopAtLevel=1 -XX:+UseSerialGC"
 	// Each Jest worker has its own emulators, because one set runs functions one at a time.
 	const portOffsets = await provideEmulators(clamp(availableParallelism() - 1, 2, 4))
-	const env = { ...process.env, WORKER_PORT_OFFSETS: portOffsets.join(",") }
-	await waitForExit(
-		startProcess("jest", [`--maxWorkers=${portOffsets.length}`, ...process.argv.slice(2)], { env }),
-	)
+	await waitForExit(startProcess("jest", [`--maxWorkers=${portOffsets.length}`, ...process.argv.slice(2)]))
 })

@@ -5,7 +5,7 @@ const { transformSync } = require("esbuild")
 const BABEL_SOURCE_PATTERN = /@flow|jest\s*\.mock\(/
 
 /** Uses esbuild where it can, because Babel takes minutes for the app's modules when the cache is empty. */
-exports.createTransformer = (babelOptions) => {
+module.exports.createTransformer = (babelOptions) => {
 	const babelTransformer = babelJest.createTransformer(babelOptions)
 	return {
 		process(source, path, options) {
