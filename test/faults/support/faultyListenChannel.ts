@@ -1,3 +1,4 @@
+import { URL } from "node:url"
 import { WAIT_TIMEOUT_MS } from "../../support/waitUntil"
 
 const DONE_STATE = 4
@@ -17,6 +18,11 @@ export class FaultyListenChannel {
 	createRequestClass() {
 		const interceptRequest = (request) => this.interceptRequest(request)
 		return class extends globalThis.nodeNetworking.XMLHttpRequest {
+			open(method, url, ...options) {
+				this.requestUrl = new URL(url)
+				super.open(method, url, ...options)
+			}
+
 			send(body) {
 				if (!interceptRequest(this)) super.send(body)
 			}
