@@ -7,7 +7,8 @@ import { buildListEntrySchema, NOTE_LISTS, type NoteListName } from "../../domai
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useOperation } from "../../hooks/useOperation"
 import { saveNoteList } from "../../services/notes/noteListOperations"
-import { BottomSheet, FailureBanner, FormTextField, OnlineButton } from "../ui"
+import { FormSheet } from "../FormSheet"
+import { FailureBanner, FormTextField, OnlineButton } from "../ui"
 
 /** Android opens no keyboard for a field that is focused before the sheet's window has the input focus. */
 const FOCUS_DELAY_MS = 150
@@ -47,8 +48,7 @@ export function ListEntrySheet({
 	})
 
 	return (
-		<BottomSheet
-			isVisible
+		<FormSheet
 			title={previousEntry === null ? `New ${noun}` : `Edit ${noun}`}
 			footer={
 				<OnlineButton
@@ -58,6 +58,7 @@ export function ListEntrySheet({
 					onPress={handleSave}
 				/>
 			}
+			isDirty={form.formState.isDirty}
 			onClose={onClose}
 			onShown={() => setTimeout(() => form.setFocus("nextEntry"), FOCUS_DELAY_MS)}
 		>
@@ -72,6 +73,6 @@ export function ListEntrySheet({
 				onSubmitEditing={() => void handleSave()}
 			/>
 			<FailureBanner failure={save.failure} />
-		</BottomSheet>
+		</FormSheet>
 	)
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react"
 import type { OperationState } from "../../hooks/useOperation"
-import { BottomSheet, Button, Column, FailureBanner, OnlineButton, Row, Text } from "../ui"
+import { FormSheet } from "../FormSheet"
+import { Button, Column, FailureBanner, OnlineButton, Row, Text } from "../ui"
 
 interface EditorAction extends Pick<OperationState<never>, "isPending" | "failure"> {
 	onPress: () => void
@@ -11,12 +12,20 @@ interface EditorSheetProps {
 	save: EditorAction
 	/** Omitted for an item that is not saved yet. `message` names what is lost. */
 	deletion?: EditorAction & { label: string; message: string }
+	isDirty: boolean
 	onClose: () => void
 	children: ReactNode
 }
 
-/** A short form in a sheet. It confirms a deletion in place, because iOS presents one sheet at a time. */
-export function EditorSheet({ title, save, deletion, onClose, children }: EditorSheetProps): ReactNode {
+/** A FormSheet with Save and Delete buttons. It also confirms a deletion in place. */
+export function EditorSheet({
+	title,
+	save,
+	deletion,
+	isDirty,
+	onClose,
+	children,
+}: EditorSheetProps): ReactNode {
 	const [isConfirming, setIsConfirming] = useState(false)
 	const confirmation = isConfirming ? deletion : undefined
 	const { failure, isPending, onPress } = confirmation ?? save
@@ -47,13 +56,13 @@ export function EditorSheet({ title, save, deletion, onClose, children }: Editor
 	)
 
 	return (
-		<BottomSheet
-			isVisible
+		<FormSheet
 			title={confirmation ? `${confirmation.label}?` : title}
 			footer={footer}
+			isDirty={isDirty}
 			onClose={onClose}
 		>
 			{confirmation ? <Text color="secondaryText">{confirmation.message}</Text> : children}
-		</BottomSheet>
+		</FormSheet>
 	)
 }

@@ -24,7 +24,7 @@ export function EntrySheet({ group, onClose }: EntrySheetProps): ReactNode {
 	const recipients = useStudents().data?.filter(({ id }) => group.studentIds.includes(id)) ?? []
 	const isGroupAward = group.studentIds.length > 1
 	const [student, setStudent] = useState<LabeledStudent | undefined>(isGroupAward ? undefined : recipients[0])
-	const { control, handleSubmit } = useForm<PointDetails>({
+	const { control, formState, handleSubmit } = useForm<PointDetails>({
 		resolver: zodResolver(pointDetailsSchema),
 		defaultValues: group,
 	})
@@ -43,6 +43,7 @@ export function EntrySheet({ group, onClose }: EntrySheetProps): ReactNode {
 				message: `“${formatAward(group)}” will be deleted for ${student?.label ?? studentCountText}. Totals and reports change to match.`,
 				onPress: () => deletion.run(selection),
 			}}
+			isDirty={formState.isDirty}
 			onClose={onClose}
 		>
 			{isGroupAward && (

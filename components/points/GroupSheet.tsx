@@ -19,7 +19,7 @@ interface GroupSheetProps {
 export function GroupSheet({ group, isNew, onClose }: GroupSheetProps): ReactNode {
 	const { classId } = useCurrentClass()
 	const students = useStudents().data ?? []
-	const { control, handleSubmit } = useForm({
+	const { control, formState, handleSubmit } = useForm({
 		resolver: zodResolver(studentGroupInputSchema),
 		defaultValues: group,
 	})
@@ -38,6 +38,7 @@ export function GroupSheet({ group, isNew, onClose }: GroupSheetProps): ReactNod
 			title={isNew ? "New group" : "Edit group"}
 			save={{ ...save, onPress: handleSubmit((values) => save.run({ classId, ...values })) }}
 			deletion={isNew ? undefined : deletionAction}
+			isDirty={formState.isDirty}
 			onClose={onClose}
 		>
 			<FormTextField control={control} name="name" label="Group name" placeholder="Table 1" />

@@ -21,7 +21,7 @@ interface PresetSheetProps {
 
 export function PresetSheet({ preset, isNew, onClose }: PresetSheetProps): ReactNode {
 	const { classId } = useCurrentClass()
-	const { control, handleSubmit } = useForm<PointDetails>({
+	const { control, formState, handleSubmit } = useForm<PointDetails>({
 		resolver: zodResolver(pointDetailsSchema),
 		defaultValues: preset,
 	})
@@ -42,6 +42,7 @@ export function PresetSheet({ preset, isNew, onClose }: PresetSheetProps): React
 				onPress: handleSubmit((details) => save.run({ ...preset, ...details, classId, icon })),
 			}}
 			deletion={isNew ? undefined : deletionAction}
+			isDirty={formState.isDirty || icon !== preset.icon}
 			onClose={onClose}
 		>
 			<PointDetailsFields control={control} sharingHint="You can still change this for each award." />
