@@ -1,3 +1,4 @@
+import { sum, union } from "es-toolkit"
 import type { z } from "zod"
 import type { KeyValueStorage } from "../adapters/keyValueStorage"
 import { findStoredKeys, readStoredValue } from "../adapters/storedValues"
@@ -35,7 +36,7 @@ export class QueryCache {
 		const entrySizes = await this.loadEntrySizes()
 		entrySizes.delete(key)
 		entrySizes.set(key, sizeBytes)
-		let totalBytes = [...entrySizes.values()].reduce((sum, size) => sum + size, 0)
+		let totalBytes = sum([...entrySizes.values()])
 		const evictedKeys: string[] = []
 		for (const [oldestKey, oldestSizeBytes] of entrySizes) {
 			if (totalBytes <= MAX_CACHE_BYTES) break
@@ -53,7 +54,9 @@ export class QueryCache {
 
 	async evictEntries(isEvicted: (key: string) => boolean): Promise<void> {
 		const entrySizes = await this.loadEntrySizes()
-		await this.removeEntries(entrySizes, [...entrySizes.keys()].filter(isEvicted))
+		// `entrySizes` lacks what another tab of the browser has written since it was loaded.
+		const storedKeys = await findStoredKeys(this.storage, CACHE_KEY_PREFIX)
+		await this.removeEntries(entrySizes, union([...entrySizes.keys()], storedKeys).filter(isEvicted))
 	}
 
 	private async removeEntries(entrySizes: Map<string, number>, keys: string[]): Promise<void> {

@@ -61,3 +61,14 @@ it("drops an outdated entry when storage is too full to replace it", async () =>
 
 	expect(await storage.getAllKeys()).toEqual([])
 })
+
+it("evicts an entry that another browser tab wrote", async () => {
+	const storage = new MemoryStorage()
+	const cache = new QueryCache(storage)
+	await cache.writeEntry("cache/a", "first tab")
+	await new QueryCache(storage).writeEntry("cache/b", "second tab")
+
+	await cache.evictEntries(() => true)
+
+	expect(await storage.getAllKeys()).toEqual([])
+})
