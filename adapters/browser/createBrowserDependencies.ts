@@ -35,7 +35,7 @@ export function createBrowserDependencies(backend: Backend): Omit<AppDependencie
 		audio: browserAudio,
 		notifier: createBrowserNotifier(),
 		mediaStore,
-		pushGateway: new FirestorePushGateway(backend, AsyncStorage),
+		pushGateway: new FirestorePushGateway(backend, AsyncStorage, browserLocks),
 		callTransport: createBrowserCallTransport(backend),
 		adSlot: createCampaignAdSlot(backend, mediaStore),
 	}

@@ -1,4 +1,3 @@
-import { Mutex } from "es-toolkit"
 import {
 	collection,
 	getDocsFromServer,
@@ -19,6 +18,7 @@ import {
 import { logError } from "../../helpers/logError"
 import type { FirebaseClients } from "../../lib/firebase"
 import type { KeyValueStorage } from "../keyValueStorage"
+import type { Locks } from "../locks"
 import type { MessageHandler, PushGateway } from "../pushGateway"
 import { getUserKey, readStoredValue, writeStoredValue } from "../storedValues"
 
@@ -35,12 +35,11 @@ function getCursorKey(userId: string): string {
 /** Listens to the account's notification requests. A cursor on the device records what it has received. */
 export class FirestorePushGateway implements PushGateway {
 	private readonly handlers = new Set<MessageHandler>()
-	// The listener and the background check can run at once, and both advance the cursor.
-	private readonly cursorMutex = new Mutex()
 
 	constructor(
 		private readonly firebase: FirebaseClients,
 		private readonly storage: KeyValueStorage,
+		private readonly locks: Locks,
 	) {}
 
 	register(userId: string): () => void {
@@ -88,9 +87,9 @@ export class FirestorePushGateway implements PushGateway {
 	}
 
 	/** Returns the snapshot's undelivered requests, oldest first, and moves the cursor past them. */
-	private async takeUndelivered(userId: string, snapshot: QuerySnapshot): Promise<NotificationRequest[]> {
-		await this.cursorMutex.acquire()
-		try {
+	private takeUndelivered(userId: string, snapshot: QuerySnapshot): Promise<NotificationRequest[]> {
+		// The listener, the background check and other tabs can run at once, and each advances the cursor.
+		return this.locks.runExclusive(getCursorKey(userId), async () => {
 			const cursor = await this.readCursor(userId)
 			const messages = parseDocuments(notificationRequestSchema, snapshot)
 				.filter(({ id, createdAt }) => createdAt >= cursor.createdAt && !cursor.deliveredIds.includes(id))
@@ -101,8 +100,6 @@ export class FirestorePushGateway implements PushGateway {
 				deliveredIds: [...cursor.deliveredIds, ...messages.map(({ id }) => id)].slice(-MAX_BACKLOG_COUNT),
 			})
 			return messages
-		} finally {
-			this.cursorMutex.release()
-		}
+		})
 	}
 }

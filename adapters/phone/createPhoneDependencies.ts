@@ -18,11 +18,12 @@ import { PhoneDateTimeInput } from "./PhoneDateTimeInput"
 import { phoneSharing } from "./sharing"
 
 export function createPhoneDependencies(backend: Backend): Omit<AppDependencies, "oauthClient"> {
+	const locks = createPhoneLocks()
 	const mediaStore = new FirestoreMediaStore(backend, phoneDeviceFiles)
 	return {
 		...backend,
 		storage: AsyncStorage,
-		locks: createPhoneLocks(),
+		locks,
 		connectivity: createPhoneConnectivity(),
 		permissions: phonePermissions,
 		deviceFiles: phoneDeviceFiles,
@@ -35,7 +36,7 @@ export function createPhoneDependencies(backend: Backend): Omit<AppDependencies,
 		audio: phoneAudio,
 		notifier: createPhoneNotifier(),
 		mediaStore,
-		pushGateway: new FirestorePushGateway(backend, AsyncStorage),
+		pushGateway: new FirestorePushGateway(backend, AsyncStorage, locks),
 		callTransport: createPhoneCallTransport(backend),
 		adSlot: createCampaignAdSlot(backend, mediaStore),
 	}

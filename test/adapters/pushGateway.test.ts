@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto"
+import { FirestorePushGateway } from "../../adapters/firestore/pushGateway"
 import { FakePushGateway } from "../../dev/fakes/fakePushGateway"
 import { sendNotifications } from "../../functions/src/notifications/sendNotifications"
 import { createSignedInDevice, restartDevice } from "../support/device/testDevice"
@@ -83,4 +84,14 @@ it("keeps the delivery cursor across a restart", async () => {
 	await restartDevice(device)
 
 	expect(await device.pushGateway.fetchUndelivered(userId)).toMatchObject([{ title: "after" }])
+})
+
+it("delivers a message to one of two browser tabs", async () => {
+	const { device, userId, sendMessage } = await createFirestoreFixture()
+	const gateways = [device.pushGateway, new FirestorePushGateway(device, device.storage, device.locks)]
+	await sendMessage(userId, "once")
+
+	const messages = await Promise.all(gateways.map((gateway) => gateway.fetchUndelivered(userId)))
+
+	expect(messages.flat()).toMatchObject([{ title: "once" }])
 })

@@ -26,12 +26,13 @@ afterEach(() => {
 function createProcessDependencies(device, appName) {
 	const address = { host: LOOPBACK_HOST, portOffset: readPortOffset(), appName }
 	const backend = createEmulatorBackend(address, getReactNativePersistence(device.storage))
+	const locks = createPhoneLocks()
 	return {
 		...backend,
 		...createFakeServices({ ...device, ...backend }),
-		locks: createPhoneLocks(),
+		locks,
 		mediaStore: new FirestoreMediaStore(backend, device.deviceFiles),
-		pushGateway: new FirestorePushGateway(backend, device.storage),
+		pushGateway: new FirestorePushGateway(backend, device.storage, locks),
 	}
 }
 
