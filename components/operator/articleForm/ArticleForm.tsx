@@ -90,6 +90,11 @@ export function ArticleForm({ article }: { article: Article | null }): ReactNode
 		form.setFocus("attachments")
 	}
 
+	function discardChanges(): void {
+		uploads.releaseFiles()
+		draft.discardDraft()
+	}
+
 	function buildAction(label: string, status: Article["status"]): ButtonProps {
 		return {
 			label,
@@ -115,7 +120,7 @@ export function ArticleForm({ article }: { article: Article | null }): ReactNode
 			</View>
 			{mode === "write" ? (
 				<FormBody failure={save.failure} footer={buttons}>
-					{draft.isRestored && <RestoredDraftBanner onDiscard={draft.discardDraft} />}
+					{draft.isRestored && <RestoredDraftBanner onDiscard={discardChanges} />}
 					<ArticleFields control={form.control} uploads={uploads} />
 				</FormBody>
 			) : (

@@ -197,6 +197,20 @@ describe("article editor", () => {
 		expect(await screen.findByText("Write the article before you publish it")).toBeOnTheScreen()
 	})
 
+	it("deletes the staged attachments of a discarded draft", async () => {
+		const device = await renderOperatorApp("/operator/articles/new")
+		device.mediaPicker.selectFile()
+		await pressButton("Add attachment")
+		await pressButton("Choose photos")
+		await screen.findByRole("button", { name: /^Remove /, disabled: false })
+		await restartApp(device, "/operator/articles/new")
+
+		await pressButton("Discard")
+		await pressButton("Discard unsaved work")
+
+		await waitUntil(() => expect(device.deviceFiles.listUris("uploads")).toEqual([]))
+	})
+
 	it("unpublishes an article", async () => {
 		const article = await seedArticle()
 		await renderOperatorApp(`/operator/articles/${article.id}`)
