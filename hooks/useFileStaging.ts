@@ -3,7 +3,7 @@ import { toFailure, type Failure } from "../domain/failures"
 import type { PickedFile } from "../domain/media/localFile"
 import type { Original, OriginalTarget } from "../domain/media/original"
 import { logError } from "../helpers/logError"
-import { showFailuresToast } from "../lib/toast"
+import { showSkippedFilesToast } from "../lib/toast"
 import { readOriginals, saveOriginals } from "../services/media/originals"
 import {
 	stageOriginals,
@@ -31,7 +31,7 @@ export interface FileStaging {
 /** Saves picked files, then compresses and delivers them. It resumes those that a restart interrupted. */
 export function useFileStaging(
 	target: OriginalTarget,
-	{ deliverAttachment, onFailures = showFailuresToast, canResume = true }: FileStagingOptions,
+	{ deliverAttachment, onFailures = showSkippedFilesToast, canResume = true }: FileStagingOptions,
 ): FileStaging {
 	const { context } = useSession()
 	const stableTarget = useStableValue(target)

@@ -1,8 +1,8 @@
 import { isEqual, without } from "es-toolkit"
 import { useRef, useState } from "react"
-import { AppError, getFailureMessage, isTransientFailure, toFailure, type Failure } from "../domain/failures"
-import { logError } from "../helpers/logError"
+import { AppError, getFailureMessage, isTransientFailure, type Failure } from "../domain/failures"
 import { applyRequestTimeout } from "../helpers/timeout"
+import { toLoggedFailure } from "../helpers/toLoggedFailure"
 import { showErrorToast } from "../lib/toast"
 import type { Operation } from "../services/context"
 import { selectIsOnline } from "../store/connectivitySlice"
@@ -42,8 +42,7 @@ export function useOperation<Input, Output>(
 	const [failure, setFailure] = useState<Failure | null>(null)
 
 	function handleError(error: unknown, input: Input): void {
-		const nextFailure = toFailure(error)
-		if (nextFailure.reason === "unknown") logError(error)
+		const nextFailure = toLoggedFailure(error)
 		setFailure(nextFailure)
 		onFailure?.(nextFailure)
 		if (isFailureInline) return

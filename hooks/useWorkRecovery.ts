@@ -1,6 +1,6 @@
 import { useEffect } from "react"
 import { logError } from "../helpers/logError"
-import { showFailuresToast } from "../lib/toast"
+import { showSkippedFilesToast } from "../lib/toast"
 import { recoverTracks } from "../services/calls/openTracks"
 import type { ServiceContext } from "../services/context"
 import { enqueuePhoto } from "../services/media/enqueuePhoto"
@@ -14,7 +14,7 @@ async function recoverPhotos(context: ServiceContext, outbox: Outbox): Promise<v
 	const failures = await stageOriginals(context, originals, (attachment, original) =>
 		enqueuePhoto(outbox, attachment, original),
 	)
-	if (failures.length > 0) showFailuresToast(failures)
+	if (failures.length > 0) showSkippedFilesToast(failures)
 }
 
 /** Queues the photos and call tracks that a restart, or the end of a session, kept from the outbox. */

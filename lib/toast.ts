@@ -1,6 +1,6 @@
 import Toast from "react-native-toast-message"
-import { formatFailures, getFailureMessage, toFailure, type Failure } from "../domain/failures"
-import { logError } from "../helpers/logError"
+import { formatFailures, getFailureMessage, type Failure } from "../domain/failures"
+import { toLoggedFailure } from "../helpers/toLoggedFailure"
 
 export interface ToastAction {
 	label: string
@@ -27,13 +27,11 @@ export function showErrorToast(message: string, action?: ToastAction): void {
 	showTypedToast("error", message, action)
 }
 
-export function showFailuresToast(failures: Failure[]): void {
+export function showSkippedFilesToast(failures: Failure[]): void {
 	showErrorToast(formatFailures(failures))
 }
 
 /** Shows the user-facing text for a caught error. */
 export function showFailureToast(error: unknown): void {
-	const failure = toFailure(error)
-	if (failure.reason === "unknown") logError(error)
-	showErrorToast(getFailureMessage(failure))
+	showErrorToast(getFailureMessage(toLoggedFailure(error)))
 }

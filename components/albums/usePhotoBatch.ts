@@ -6,7 +6,7 @@ import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useFilePicker } from "../../hooks/useFilePicker"
 import { useFileStaging } from "../../hooks/useFileStaging"
 import { useSession } from "../../hooks/useSession"
-import { showFailuresToast } from "../../lib/toast"
+import { showSkippedFilesToast } from "../../lib/toast"
 import { enqueuePhoto } from "../../services/media/enqueuePhoto"
 import type { StagingProgress } from "../../services/media/stageOriginals"
 
@@ -32,7 +32,7 @@ export function usePhotoBatch(albumId: string): PhotoBatchState {
 			deliverAttachment: (attachment, original) => enqueuePhoto(outbox, attachment, original),
 			onFailures(batchFailures) {
 				setFailures(batchFailures)
-				if (!navigation.isFocused()) showFailuresToast(batchFailures)
+				if (!navigation.isFocused()) showSkippedFilesToast(batchFailures)
 			},
 		},
 	)

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react"
 import type { FieldValues, UseFormReturn } from "react-hook-form"
-import { toFailure, type Failure } from "../../domain/failures"
-import { logError } from "../../helpers/logError"
+import type { Failure } from "../../domain/failures"
+import { toLoggedFailure } from "../../helpers/toLoggedFailure"
 
 interface QueuedSubmit<Values> {
 	submitForm: (enqueueValues: (values: Values) => Promise<void>) => void
@@ -22,9 +22,7 @@ export function useQueuedSubmit<Values extends FieldValues>(
 			await form.handleSubmit(enqueueValues)()
 			setFailure(null)
 		} catch (error) {
-			const nextFailure = toFailure(error)
-			if (nextFailure.reason === "unknown") logError(error)
-			setFailure(nextFailure)
+			setFailure(toLoggedFailure(error))
 		}
 		isSubmittingRef.current = false
 	}

@@ -24,12 +24,7 @@ export const correspondenceRoutes = {
 		layout: renderTeacherWriteLayout,
 		linking: `${LIST_PATH}/new/:templateId`,
 	},
-	CorrespondenceDetail: {
-		screen: CorrespondenceDetailScreen,
-		linking: FORM_PATH,
-		// From iOS 26, swipe-back starts anywhere on the screen by default, which includes the signature pad.
-		options: { fullScreenGestureEnabled: false },
-	},
+	CorrespondenceDetail: { screen: CorrespondenceDetailScreen, linking: FORM_PATH },
 	CorrespondenceDraft: {
 		screen: CorrespondenceDraftScreen,
 		layout: renderTeacherWriteLayout,

@@ -8,9 +8,10 @@ import {
 } from "../../domain/calls/callLog"
 import type { CallAction, IceServer } from "../../domain/calls/callRequests"
 import { RING_TIMEOUT_MS } from "../../domain/calls/callTransitions"
-import { toFailure, type Failure } from "../../domain/failures"
+import type { Failure } from "../../domain/failures"
 import { logError } from "../../helpers/logError"
 import { applyRequestTimeout, REQUEST_TIMEOUT_MS } from "../../helpers/timeout"
+import { toLoggedFailure } from "../../helpers/toLoggedFailure"
 import { createId } from "../../lib/createId"
 import {
 	closeCall,
@@ -132,11 +133,7 @@ export class CallController {
 		this.recording.applyRequest(this.scope, log.recordingRequest)
 	}
 
-	private readonly handleError = (error: unknown): void => {
-		const failure = toFailure(error)
-		if (failure.reason === "unknown") logError(error)
-		this.dropCall(failure)
-	}
+	private readonly handleError = (error: unknown): void => this.dropCall(toLoggedFailure(error))
 
 	private dropCall(failure: Failure | null): void {
 		if (this.isFinished) return

@@ -1,8 +1,9 @@
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query"
 import { difference, noop } from "es-toolkit"
-import { toFailure, type Failure } from "../../domain/failures"
+import type { Failure } from "../../domain/failures"
 import { logError } from "../../helpers/logError"
 import { REQUEST_TIMEOUT_MS } from "../../helpers/timeout"
+import { toLoggedFailure } from "../../helpers/toLoggedFailure"
 import type { StoreServices } from "../../store/createAppStore"
 import type { ServiceContext } from "../context"
 
@@ -79,8 +80,7 @@ export class EntryListener<Data> {
 	private handleError(error: unknown): void {
 		clearTimeout(this.timer)
 		this.services.failedListeners.add(this.restartListener)
-		const failure = toFailure(error)
-		if (failure.reason === "unknown") logError(error)
+		const failure = toLoggedFailure(error)
 		if (failure.reason === "permission-denied") this.handleAccessLoss()
 		this.updateEntry({ data: undefined, isLive: false, failure })
 	}
