@@ -49,6 +49,11 @@ export function formatDuration(durationSec: number): string {
 	return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, "0")}`
 }
 
+/** "America/Los Angeles". */
+export function formatTimeZone(timeZone: string): string {
+	return timeZone.replaceAll("_", " ")
+}
+
 export function getDeviceTimeZone(): string {
 	return Intl.DateTimeFormat().resolvedOptions().timeZone
 }

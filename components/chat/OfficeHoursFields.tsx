@@ -2,6 +2,7 @@ import { xor } from "es-toolkit"
 import type { ReactNode } from "react"
 import { useController, type Control } from "react-hook-form"
 import type { OfficeHoursForm } from "../../domain/chat/officeHours"
+import { formatTimeZone } from "../../helpers/formatDate"
 import { formatWeekday, WEEKDAYS } from "../../helpers/formatOfficeHours"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { Card, Chip, DateTimeField, Field, Row } from "../ui"
@@ -31,7 +32,7 @@ export function OfficeHoursFields({ control }: { control: Control<OfficeHoursFor
 				label="Until"
 				mode="time"
 				value={end.field.value}
-				hint={`In the class's time zone, ${timeZone.replaceAll("_", " ")}`}
+				hint={`In the class's time zone, ${formatTimeZone(timeZone)}`}
 				error={end.fieldState.error?.message}
 				focusRef={end.field.ref}
 				onChange={end.field.onChange}

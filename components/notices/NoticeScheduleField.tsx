@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { useController, type Control } from "react-hook-form"
 import { addDays } from "../../domain/time"
-import { getDeviceTimeZone } from "../../helpers/formatDate"
+import { formatTimeZone, getDeviceTimeZone } from "../../helpers/formatDate"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useToday } from "../../hooks/useToday"
 import { Card, DateTimeField, SwitchRow } from "../ui"
@@ -27,7 +27,11 @@ export function NoticeScheduleField({ control }: { control: Control<NoticeFormVa
 					mode="datetime"
 					value={field.value}
 					minimum={`${today}T00:00`}
-					hint={timeZone === getDeviceTimeZone() ? undefined : `In the class's time zone, ${timeZone}`}
+					hint={
+						timeZone === getDeviceTimeZone()
+							? undefined
+							: `In the class's time zone, ${formatTimeZone(timeZone)}`
+					}
 					error={fieldState.error?.message}
 					focusRef={field.ref}
 					onChange={field.onChange}

@@ -6,6 +6,7 @@ import { RestoreClassCard } from "../../components/lifecycle/RestoreClassCard"
 import { Card, IconBadge, ListCard, ListRow, PageScroll, Row, Screen, Tag } from "../../components/ui"
 import { formatGrade } from "../../domain/classes/classDetails"
 import type { ClassScope } from "../../domain/schemas"
+import { formatTimeZone } from "../../helpers/formatDate"
 import { formatOfficeHours } from "../../helpers/formatOfficeHours"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 
@@ -21,7 +22,7 @@ export function ClassSettingsScreen(_props: StaticScreenProps<ClassScope>): Reac
 						{schoolClass.archived && <Tag label="Archived" icon="archive" tone="warning" />}
 						<Tag label={formatGrade(schoolClass.grade)} icon="school" />
 						<Tag label={String(schoolClass.year)} icon="calendar" />
-						<Tag label={schoolClass.timeZone.replaceAll("_", " ")} icon="globe" />
+						<Tag label={formatTimeZone(schoolClass.timeZone)} icon="globe" />
 					</Row>
 				</Card>
 				{canEdit && (

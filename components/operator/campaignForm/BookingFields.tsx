@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
 import { Controller, useWatch } from "react-hook-form"
 import { currencySchema } from "../../../domain/ads/money"
+import { formatTimeZone } from "../../../helpers/formatDate"
 import { Card, DateTimeField, Divider, FormTextField, SwitchRow } from "../../ui"
 import { ChipField } from "../ChipField"
 import type { CampaignFormControl } from "./campaignFormSchema"
@@ -39,7 +40,7 @@ export function BookingFields({ control, hasImpressions }: BookingFieldsProps): 
 	return (
 		<Card>
 			{renderDateField("startDate", "First day")}
-			{renderDateField("endDate", "Last day", `Time zone: ${timeZone.replaceAll("_", " ")}`)}
+			{renderDateField("endDate", "Last day", `Time zone: ${formatTimeZone(timeZone)}`)}
 			<Divider />
 			<Controller
 				control={control}
