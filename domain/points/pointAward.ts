@@ -15,6 +15,7 @@ export type AwardScope = z.infer<typeof awardScopeSchema>
 
 /** Some or all of one award's entries. */
 export const entrySelectionSchema = awardScopeSchema.extend({ studentIds: studentIdsSchema })
+export type EntrySelection = z.infer<typeof entrySelectionSchema>
 
 export const awardRequestSchema = entrySelectionSchema.extend({
 	...pointDetailsSchema.shape,
@@ -36,13 +37,17 @@ export interface EntryGroup extends PointDetails {
 	studentIds: string[]
 }
 
+export function getPointEntryId(awardId: string, studentId: string): string {
+	return `${awardId}_${studentId}`
+}
+
 export function buildAwardEntries(request: AwardRequest, timeZone: string, nowMs: number): PointEntry[] {
 	const { awardId, amount, reason, shared } = request
 	// A device clock that runs ahead must not put an award in a future week.
 	const awardedAt = Math.min(request.awardedAt, nowMs)
 	const date = toCalendarDate(awardedAt, timeZone)
 	return uniq(request.studentIds).map((studentId) => ({
-		id: `${awardId}_${studentId}`,
+		id: getPointEntryId(awardId, studentId),
 		awardId,
 		studentId,
 		amount,

@@ -24,7 +24,7 @@ export const archiveStudent = defineOrderedCommand("archiveStudent", studentScop
 export const restoreStudent = defineOrderedCommand("restoreStudent", studentScopeSchema)
 export const confirmParentLinks = defineOrderedCommand("confirmParentLinks", confirmParentLinksSchema)
 export const unlinkParent = defineOrderedCommand("unlinkParent", unlinkParentSchema)
-export const blockParent = defineCommand("blockParent", parentScopeSchema)
+export const blockParent = defineOrderedCommand("blockParent", parentScopeSchema)
 export const unblockParent = defineCommand("unblockParent", parentScopeSchema)
 
 const parseRosterFile = defineRequest("parseRosterFile", parseRosterFileSchema, parsedRosterSchema)

@@ -10,22 +10,24 @@ import {
 	type AwardRequest,
 } from "../../../domain/points/pointAward"
 import { applyEntryChanges, type PointEntry } from "../../../domain/points/pointEntry"
-import { getClassCollection, getClassRef } from "../admin"
+import { getClassRef } from "../admin"
 import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
 import { readDocument } from "../documents"
 import { runOrderedTransaction } from "../requestOrder/requestOrder"
+import { getStudentRef } from "../roster/students"
 import { changeAward, writeAwardChange } from "./changeAward"
 import { notifyOfSharedPoints } from "./notifyOfSharedPoints"
-import { getAwardRef } from "./pointDocuments"
+import { getEntryRefs } from "./pointDocuments"
 
 /** A student can leave the roster while an award is queued; the others still get it. */
 async function readActiveStudentIds(
 	transaction: Transaction,
 	{ classId, studentIds }: AwardRequest,
 ): Promise<string[]> {
-	const students = getClassCollection(classId, "students")
-	const snapshots = await transaction.getAll(...studentIds.map((studentId) => students.doc(studentId)))
+	const snapshots = await transaction.getAll(
+		...studentIds.map((studentId) => getStudentRef(classId, studentId)),
+	)
 	const activeIds = snapshots.filter((snapshot) => snapshot.get("archived") === false).map(({ id }) => id)
 	if (activeIds.length === 0)
 		throw new AppError("student-not-found", `studentIds has no active student of class ${classId}`)
@@ -56,7 +58,7 @@ export const updatePointEntries = defineCallable(updatePointEntriesSchema, async
 	const schoolClass = await readDocument(schoolClassSchema, getClassRef(input.classId))
 	const nowMs = Date.now()
 	const isSelected = (entry: PointEntry): boolean => input.studentIds.includes(entry.studentId)
-	const entries = await runOrderedTransaction(origin, [getAwardRef(input)], (transaction) =>
+	const entries = await runOrderedTransaction(origin, getEntryRefs(input), (transaction) =>
 		writeAwardChange(transaction, input, (storedEntries) => {
 			if (!storedEntries?.some(isSelected))
 				throw new AppError("not-found", `award ${input.awardId} has no entry for studentIds`)
@@ -70,7 +72,7 @@ export const updatePointEntries = defineCallable(updatePointEntriesSchema, async
 
 export const deletePointEntries = defineCallable(entrySelectionSchema, async (input, user, origin) => {
 	await assertClassTeacher(user.id, input.classId)
-	await runOrderedTransaction(origin, [getAwardRef(input)], (transaction) =>
+	await runOrderedTransaction(origin, getEntryRefs(input), (transaction) =>
 		writeAwardChange(transaction, input, (storedEntries) =>
 			(storedEntries ?? []).filter((entry) => !input.studentIds.includes(entry.studentId)),
 		),

@@ -1,12 +1,17 @@
 import type { DocumentData, DocumentReference } from "firebase-admin/firestore"
 import { toNullableDate } from "../../../domain/documents"
 import { CLASS_POINT_SUMMARY_ID } from "../../../domain/points/classPointSummary"
-import type { AwardScope } from "../../../domain/points/pointAward"
+import { getPointEntryId, type AwardScope, type EntrySelection } from "../../../domain/points/pointAward"
 import type { PointEntry } from "../../../domain/points/pointEntry"
 import { getClassCollection } from "../admin"
 
 export function getAwardRef({ classId, awardId }: AwardScope): DocumentReference {
 	return getClassCollection(classId, "pointAwards").doc(awardId)
+}
+
+export function getEntryRefs({ classId, awardId, studentIds }: EntrySelection): DocumentReference[] {
+	const entries = getClassCollection(classId, "pointEntries")
+	return studentIds.map((studentId) => entries.doc(getPointEntryId(awardId, studentId)))
 }
 
 export function getClassSummaryRef(classId: string): DocumentReference {

@@ -9,7 +9,12 @@ import { defineCallable } from "../callable"
 import { prepareCodeRenewal, writeCodeRenewal } from "../classes/inviteCodes"
 import { voidParentResponses } from "../correspondence/lifecycle"
 import { findDocument } from "../documents"
-import { checkRequestOrder, runOrderedTransaction } from "../requestOrder/requestOrder"
+import {
+	applyOrderedUpdate,
+	checkRequestOrder,
+	runOrderedTransaction,
+	type RequestOrigin,
+} from "../requestOrder/requestOrder"
 import { applyLinkChanges, getBlockedAccountRef, getLinkRef, readLinks } from "./parentLinks"
 
 /**
@@ -46,7 +51,7 @@ export const unlinkParent = defineCallable(
 )
 
 /** Removes all of the parent's links, records the block and renews the code. Resolves with the links. */
-function commitBlock(classId: string, parentId: string): Promise<ParentLink[]> {
+function commitBlock(classId: string, parentId: string, origin: RequestOrigin): Promise<ParentLink[]> {
 	const blockRef = getBlockedAccountRef(classId, parentId)
 	return firestore.runTransaction(async (transaction) => {
 		if ((await transaction.get(blockRef)).exists) return []
@@ -59,7 +64,10 @@ function commitBlock(classId: string, parentId: string): Promise<ParentLink[]> {
 		)
 		const renewal = await prepareCodeRenewal(transaction, classId)
 
-		await applyLinkChanges(transaction, classId, { removedLinks })
+		const linkRefs = removedLinks.map((link) => getLinkRef(classId, link.id))
+		await applyOrderedUpdate(transaction, origin, linkRefs, () =>
+			applyLinkChanges(transaction, classId, { removedLinks }),
+		)
 		for (const archivedLink of archivedLinks.docs) transaction.delete(archivedLink.ref)
 		transaction.create(blockRef, { parentId, parentName, blockedAt: FieldValue.serverTimestamp() })
 		writeCodeRenewal(transaction, renewal)
@@ -67,11 +75,12 @@ function commitBlock(classId: string, parentId: string): Promise<ParentLink[]> {
 	})
 }
 
-export const blockParent = defineCallable(parentScopeSchema, async ({ classId, parentId }, user) => {
+export const blockParent = defineCallable(parentScopeSchema, async ({ classId, parentId }, user, origin) => {
 	await assertClassTeacher(user.id, classId)
 	const links = await getClassCollection(classId, "parentLinks").where("parentId", "==", parentId).get()
+	for (const { ref } of links.docs) await checkRequestOrder(origin, ref)
 	await voidResponses(parseDocuments(parentLinkSchema, links), "blocked")
-	const removedLinks = await commitBlock(classId, parentId)
+	const removedLinks = await commitBlock(classId, parentId, origin)
 	await voidResponses(removedLinks, "blocked")
 })
 

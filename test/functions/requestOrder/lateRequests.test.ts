@@ -2,13 +2,13 @@ import { randomUUID } from "node:crypto"
 import { buildCampaign } from "../../../dev/seed/builders/campaignFields"
 import { seedArticle } from "../../../dev/seed/builders/education"
 import { seedNotice } from "../../../dev/seed/builders/notices"
-import { buildAwardRequest } from "../../../dev/seed/builders/points"
+import { buildAwardRequest, seedPointAwards } from "../../../dev/seed/builders/points"
 import { getParentLinkId } from "../../../domain/roster/parentLink"
 import { HOUR_MS } from "../../../domain/time"
-import { firestore } from "../../../functions/src/admin"
+import { firestore, getClassCollection } from "../../../functions/src/admin"
 import { deleteExpiredRequestTimes } from "../../../functions/src/requestOrder/requestOrder"
 import { createFormFixture } from "../../support/correspondenceFixtures"
-import { createOperator } from "../../support/fixtures"
+import { createOperator, readAll } from "../../support/fixtures"
 import { expectFailure, invokeCallable } from "../../support/invokeCallable"
 import { readStudents } from "../../support/rosterFixtures"
 
@@ -160,23 +160,26 @@ it.each([
 	)
 })
 
-it("voids no answer when an unlink arrives after a later confirmation", async () => {
-	const { classId, teacher, family, submit, readResponse } = await createFormFixture()
-	const { parent, studentId } = family
-	await submit(family, YES)
-	await invokeCallable(teacher, "confirmParentLinks", {
-		classId,
-		linkIds: [getParentLinkId(parent.id, studentId)],
-		...LATER,
-	})
+it.each(["unlinkParent", "blockParent"])(
+	"voids no answer when %s arrives after a later confirmation",
+	async (name) => {
+		const { classId, teacher, family, submit, readResponse } = await createFormFixture()
+		const { parent, studentId } = family
+		await submit(family, YES)
+		await invokeCallable(teacher, "confirmParentLinks", {
+			classId,
+			linkIds: [getParentLinkId(parent.id, studentId)],
+			...LATER,
+		})
 
-	await expectFailure(
-		invokeCallable(teacher, "unlinkParent", { classId, parentId: parent.id, studentId, ...EARLIER }),
-		"request-superseded",
-	)
+		await expectFailure(
+			invokeCallable(teacher, name, { classId, parentId: parent.id, studentId, ...EARLIER }),
+			"request-superseded",
+		)
 
-	expect(await readResponse(family)).toMatchObject({ kind: "submission" })
-})
+		expect(await readResponse(family)).toMatchObject({ kind: "submission" })
+	},
+)
 
 it("accepts an earlier request for another target", async () => {
 	const { classId, teacher, family, otherFamily } = await createFormFixture()
@@ -185,6 +188,30 @@ it("accepts an earlier request for another target", async () => {
 	await invokeCallable(teacher, "archiveStudent", { classId, studentId: otherFamily.studentId, ...EARLIER })
 
 	expect(await readStudents(classId)).toMatchObject([{ archived: true }, { archived: true }])
+})
+
+it("accepts an earlier correction of another student's entry in the same award", async () => {
+	const { classId, teacher, family, otherFamily } = await createFormFixture()
+	const [award] = await seedPointAwards(classId, [
+		{ studentIds: [family.studentId, otherFamily.studentId], shared: true },
+	])
+	const correction = { ...award, changes: { shared: false } }
+	await invokeCallable(teacher, "updatePointEntries", {
+		...correction,
+		studentIds: [family.studentId],
+		...LATER,
+	})
+
+	await invokeCallable(teacher, "updatePointEntries", {
+		...correction,
+		studentIds: [otherFamily.studentId],
+		...EARLIER,
+	})
+
+	expect(await readAll(getClassCollection(classId, "pointEntries"))).toMatchObject([
+		{ shared: false },
+		{ shared: false },
+	])
 })
 
 it("deletes only expired request times", async () => {
