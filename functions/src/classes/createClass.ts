@@ -6,6 +6,7 @@ import { assertRole } from "../authorization"
 import { defineCallable } from "../callable"
 import { runOrderedTransaction } from "../requestOrder/requestOrder"
 import { prepareCodeRenewal, writeCodeRenewal } from "./inviteCodes"
+import { getTeacherFields } from "./teacherFields"
 
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5]
 
@@ -27,10 +28,7 @@ export const createClass = defineCallable(
 			transaction.create(classRef, {
 				...details,
 				timeZone,
-				teacherId: user.id,
-				// displayName is empty until the user enters one; the profile trigger then replaces this copy.
-				teacherName: user.displayName || "Teacher",
-				teacherPhotoFileId: user.photoFileId,
+				...getTeacherFields(user),
 				officeHoursStart: null,
 				officeHoursEnd: null,
 				officeDays: MONDAY_TO_FRIDAY,

@@ -1,3 +1,4 @@
 export { createClass } from "./createClass"
-export { joinClass, previewClass } from "./joinClass"
+export { joinClass } from "./joinClass"
+export { previewClass } from "./previewClass"
 export { renewInviteCode } from "./renewInviteCode"

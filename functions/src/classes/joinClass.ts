@@ -1,17 +1,8 @@
-import { sortBy, uniq } from "es-toolkit"
+import { uniq } from "es-toolkit"
 import type { Transaction } from "firebase-admin/firestore"
 import type { User } from "../../../domain/auth/user"
-import {
-	classPreviewSchema,
-	isSameStudentChoice,
-	joinClassSchema,
-	joinTargetSchema,
-	type ClassPreview,
-	type JoinTarget,
-	type StudentChoice,
-} from "../../../domain/classes/joinClass"
-import { formatClassName, schoolClassSchema, type SchoolClass } from "../../../domain/classes/schoolClass"
-import { parseDocument } from "../../../domain/documents"
+import { isSameStudentChoice, joinClassSchema, type StudentChoice } from "../../../domain/classes/joinClass"
+import { formatClassName } from "../../../domain/classes/schoolClass"
 import { AppError } from "../../../domain/failures"
 import {
 	formatRelationToStudent,
@@ -19,46 +10,34 @@ import {
 	MAX_CHILDREN_PER_PARENT,
 	MAX_PARENTS_PER_STUDENT,
 	type ParentLink,
+	type Relation,
 } from "../../../domain/roster/parentLink"
 import { getStudentLabel, type Student } from "../../../domain/roster/student"
-import { firestore, getClassRef } from "../admin"
-import { assertClassMember, assertRole } from "../authorization"
+import { firestore } from "../admin"
 import { defineCallable } from "../callable"
 import { sendNotifications } from "../notifications/sendNotifications"
-import { applyOrderedUpdate } from "../requestOrder/requestOrder"
-import {
-	applyLinkChanges,
-	getBlockedAccountRef,
-	getLinkRef,
-	getParentFields,
-	readLinks,
-} from "../roster/parentLinks"
-import { readActiveStudents } from "../roster/students"
-import { resolveInviteCode } from "./resolveInviteCode"
+import { applyOrderedUpdate, type RequestOrigin } from "../requestOrder/requestOrder"
+import { applyLinkChanges, getLinkRef, getParentFields, readLinks } from "../roster/parentLinks"
+import { readJoinableClass, resolveClassId, type JoinableClass } from "./joinableClass"
 
-type JoinableClass = SchoolClass & { students: Student[] }
-
-async function resolveClassId(user: User, target: JoinTarget): Promise<string> {
-	assertRole(user, "parent")
-	if ("code" in target) return resolveInviteCode(user.id, target.code, Date.now())
-	await assertClassMember(user.id, target.classId)
-	return target.classId
+/** Both the name and the number must match, so that a renumbering since the preview links no other child. */
+function requireStudent(students: Student[], choice: StudentChoice): Student {
+	const student = students.find((candidate) => isSameStudentChoice(candidate, choice))
+	if (!student)
+		throw new AppError("roster-changed", `no active student with number ${choice.number} has that name`)
+	return student
 }
 
-async function readJoinableClass(
-	transaction: Transaction,
-	classId: string,
-	parentId: string,
-): Promise<JoinableClass> {
-	const [classSnapshot, block, students] = await Promise.all([
-		transaction.get(getClassRef(classId)),
-		transaction.get(getBlockedAccountRef(classId, parentId)),
-		readActiveStudents(transaction, classId),
-	])
-	if (!classSnapshot.exists || classSnapshot.get("archived"))
-		throw new AppError("invite-code-not-found", `class ${classId} is deleted or archived`)
-	if (block.exists) throw new AppError("account-blocked", `user ${parentId} is blocked in class ${classId}`)
-	return { ...parseDocument(schoolClassSchema, classSnapshot), students: sortBy(students, ["number"]) }
+function buildNewLink(parent: User, classId: string, studentId: string, relation: Relation): ParentLink {
+	return {
+		...getParentFields(parent),
+		id: getParentLinkId(parent.id, studentId),
+		classId,
+		studentId,
+		relation,
+		status: "unconfirmed",
+		createdAt: Date.now(),
+	}
 }
 
 /** The stored link when there is one, so that a retry neither resets its status nor notifies again. */
@@ -71,12 +50,20 @@ async function resolveLink(transaction: Transaction, newLink: ParentLink): Promi
 	return storedLink ?? newLink
 }
 
-/** Both the name and the number must match, so that a renumbering since the preview links no other child. */
-function requireStudent(students: Student[], choice: StudentChoice): Student {
-	const student = students.find((candidate) => isSameStudentChoice(candidate, choice))
-	if (!student)
-		throw new AppError("roster-changed", `no active student with number ${choice.number} has that name`)
-	return student
+async function saveLinks(
+	transaction: Transaction,
+	origin: RequestOrigin,
+	classId: string,
+	savedLinks: ParentLink[],
+): Promise<void> {
+	const ownLinks = await readLinks(transaction, classId, "parentId", origin.userId)
+	const childCount = new Set([...ownLinks, ...savedLinks].map((link) => link.studentId)).size
+	if (childCount > MAX_CHILDREN_PER_PARENT)
+		throw new AppError("too-many-children", `child count ${childCount} exceeds ${MAX_CHILDREN_PER_PARENT}`)
+	const linkRefs = savedLinks.map((link) => getLinkRef(classId, link.id))
+	await applyOrderedUpdate(transaction, origin, linkRefs, () =>
+		applyLinkChanges(transaction, classId, { savedLinks }),
+	)
 }
 
 function notifyTeacher(schoolClass: JoinableClass, link: ParentLink, student: Student): Promise<void> {
@@ -92,62 +79,22 @@ function notifyTeacher(schoolClass: JoinableClass, link: ParentLink, student: St
 	})
 }
 
-export const previewClass = defineCallable(joinTargetSchema, async (target, user): Promise<ClassPreview> => {
-	const classId = await resolveClassId(user, target)
-	const [schoolClass, ownLinks] = await firestore.runTransaction(
-		(transaction) =>
-			Promise.all([
-				readJoinableClass(transaction, classId, user.id),
-				readLinks(transaction, classId, "parentId", user.id),
-			]),
-		{ readOnly: true },
+export const joinClass = defineCallable(joinClassSchema, async (input, user, origin) => {
+	const classId = await resolveClassId(user, input.target)
+	const result = await firestore.runTransaction(async (transaction) => {
+		const schoolClass = await readJoinableClass(transaction, classId, user.id)
+		const students = uniq(input.students.map((choice) => requireStudent(schoolClass.students, choice)))
+		const children = await Promise.all(
+			students.map(async (student) => ({
+				student,
+				link: await resolveLink(transaction, buildNewLink(user, classId, student.id, input.relation)),
+			})),
+		)
+		const links = children.map((child) => child.link)
+		await saveLinks(transaction, origin, classId, links)
+		return { schoolClass, children }
+	})
+	await Promise.all(
+		result.children.map(({ link, student }) => notifyTeacher(result.schoolClass, link, student)),
 	)
-	const students = schoolClass.students.map(({ id, name, number }) => ({
-		name,
-		number,
-		isLinked: ownLinks.some((link) => link.studentId === id),
-	}))
-	return classPreviewSchema.parse({ ...schoolClass, students })
 })
-
-export const joinClass = defineCallable(
-	joinClassSchema,
-	async ({ target, students: choices, relation }, user, origin) => {
-		const classId = await resolveClassId(user, target)
-		const buildLink = (studentId: string): ParentLink => ({
-			...getParentFields(user),
-			id: getParentLinkId(user.id, studentId),
-			classId,
-			studentId,
-			relation,
-			status: "unconfirmed",
-			createdAt: Date.now(),
-		})
-
-		const { schoolClass, children } = await firestore.runTransaction(async (transaction) => {
-			const schoolClass = await readJoinableClass(transaction, classId, user.id)
-			const students = uniq(choices.map((choice) => requireStudent(schoolClass.students, choice)))
-			const ownLinks = await readLinks(transaction, classId, "parentId", user.id)
-			const children = await Promise.all(
-				students.map(async (student) => ({
-					student,
-					link: await resolveLink(transaction, buildLink(student.id)),
-				})),
-			)
-			const savedLinks = children.map((child) => child.link)
-			const childCount = new Set([...ownLinks, ...savedLinks].map((link) => link.studentId)).size
-			if (childCount > MAX_CHILDREN_PER_PARENT)
-				throw new AppError(
-					"too-many-children",
-					`child count ${childCount} exceeds ${MAX_CHILDREN_PER_PARENT}`,
-				)
-			const linkRefs = savedLinks.map((link) => getLinkRef(classId, link.id))
-			await applyOrderedUpdate(transaction, origin, linkRefs, () =>
-				applyLinkChanges(transaction, classId, { savedLinks }),
-			)
-			return { schoolClass, children }
-		})
-
-		await Promise.all(children.map(({ link, student }) => notifyTeacher(schoolClass, link, student)))
-	},
-)

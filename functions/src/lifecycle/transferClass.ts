@@ -13,6 +13,7 @@ import { firestore, getClassCollection, getClassRef, getMembershipRef, getUserRe
 import { assertRole } from "../authorization"
 import { defineCallable } from "../callable"
 import { findClassCode } from "../classes/findClassCode"
+import { getTeacherFields } from "../classes/teacherFields"
 import { readDocument } from "../documents"
 import { readNoticeDraftRefs, readTeacherMembership } from "./classTransactions"
 import { deleteTransfer, getTransferCodeRef, readTransfer } from "./transferCodes"
@@ -57,11 +58,7 @@ async function commitTransfer(
 	const draftRefs = await readNoticeDraftRefs(transaction, classId)
 
 	deleteTransfer(transaction, classId, transfer)
-	transaction.update(getClassRef(classId), {
-		teacherId: userId,
-		teacherName: teacher.displayName || "Teacher",
-		teacherPhotoFileId: teacher.photoFileId,
-	})
+	transaction.update(getClassRef(classId), getTeacherFields(teacher))
 	transaction.delete(getMembershipRef(classId, membership.userId))
 	transaction.set(getMembershipRef(classId, userId), {
 		...membership,
