@@ -5,6 +5,7 @@ import { classFailureMessages } from "./classes/failureMessages"
 import { correspondenceFailureMessages } from "./correspondence/failureMessages"
 import { lifecycleFailureMessages } from "./lifecycle/failureMessages"
 import { mediaFailureMessages } from "./media/failureMessages"
+import { noticeFailureMessages } from "./notices/failureMessages"
 import { rosterFailureMessages } from "./roster/failureMessages"
 
 /** Maps each machine-readable failure reason to the text that users see. */
@@ -22,9 +23,6 @@ export const failureMessages = {
 	"storage-full": "This device is out of storage space. Free some space and try again.",
 	"class-archived": "This class is archived, so it can't be changed.",
 	"student-not-found": "This student is no longer on the roster.",
-	"notice-already-published":
-		"This notice has already been published. Open it and choose Edit; your changes are kept.",
-	"too-many-pinned-notices": "Up to 5 notices can be pinned. Unpin one first.",
 	...accountFailureMessages,
 	...adFailureMessages,
 	...callFailureMessages,
@@ -32,5 +30,6 @@ export const failureMessages = {
 	...correspondenceFailureMessages,
 	...lifecycleFailureMessages,
 	...mediaFailureMessages,
+	...noticeFailureMessages,
 	...rosterFailureMessages,
 }

@@ -26,10 +26,14 @@ export function selectDisplayName(candidates: unknown[]): string {
 	return candidates.map((candidate) => displayNameSchema.safeParse(candidate).data).find(Boolean) ?? ""
 }
 
+function joinNameClaims(givenName: unknown, familyName: unknown): string {
+	return joinNameParts(selectDisplayName([givenName]), selectDisplayName([familyName]))
+}
+
 export function getNameFromClaims(claims: ProviderClaims): string {
 	return selectDisplayName([
 		claims.name,
-		joinNameParts(selectDisplayName([claims.given_name]), selectDisplayName([claims.family_name])),
+		joinNameClaims(claims.given_name, claims.family_name),
 		claims.nickname,
 	])
 }
@@ -41,5 +45,5 @@ const appleUserSchema = z.object({
 /** Apple sends the name only at the first authorization, as JSON in the response's `user` parameter. */
 export function getNameFromAppleUser(userJson: string): string {
 	const [, user] = attempt(() => appleUserSchema.parse(JSON.parse(userJson)))
-	return joinNameParts(selectDisplayName([user?.name.firstName]), selectDisplayName([user?.name.lastName]))
+	return joinNameClaims(user?.name.firstName, user?.name.lastName)
 }

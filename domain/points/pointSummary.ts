@@ -1,7 +1,7 @@
 import { difference, range, sortBy, sumBy, union } from "es-toolkit"
 import { z } from "zod"
 import { idSchema } from "../schemas"
-import { addDays, getWeekStart } from "../time"
+import { addDays, DAYS_PER_WEEK, getWeekStart } from "../time"
 import type { PointEntry } from "./pointEntry"
 
 /** The points of one week or reason. `earned` and `deducted` are both magnitudes. */
@@ -103,7 +103,7 @@ export function summarizeEntries(entries: PointEntry[]): PointSummary {
 /** The `weekCount` consecutive weeks that end with the week of `lastDate`, including those without points. */
 export function listRecentWeeks({ weeks }: PointSummary, lastDate: string, weekCount: number): Subtotal[] {
 	return range(1 - weekCount, 1).map((weekOffset) => {
-		const key = addDays(getWeekStart(lastDate), weekOffset * 7)
+		const key = addDays(getWeekStart(lastDate), weekOffset * DAYS_PER_WEEK)
 		return weeks.find((week) => week.key === key) ?? { key, earned: 0, deducted: 0 }
 	})
 }

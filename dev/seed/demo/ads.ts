@@ -2,7 +2,7 @@ import { kebabCase, range, sum } from "es-toolkit"
 import { getCampaignMediaItem } from "../../../domain/ads/campaign"
 import type { AdCreative } from "../../../domain/ads/creative"
 import { sumDeliveries, type DailyStatistic } from "../../../domain/ads/statistics"
-import { addDays, parseWallClock, toCalendarDate } from "../../../domain/time"
+import { addDays, toCalendarDate } from "../../../domain/time"
 import { demoAccounts } from "../../accounts/demoAccounts"
 import { seedAdReport, seedCampaign } from "../builders/ads"
 import { seedUser } from "../builders/classes"
@@ -10,11 +10,11 @@ import { seedAttachment } from "../builders/media"
 import { DEMO_TIME_ZONE, getDemoInstant } from "../demoSchool"
 import { createSamplePhoto } from "../sampleFiles"
 import { DEMO_CAMPAIGNS, type DemoCampaign, type DemoCreative } from "./adCampaigns"
+import { isWeekend } from "./schoolDays"
 
 /** Lower at weekends, with a deterministic variation from day to day. */
 function getTrafficWeight(date: string, dayIndex: number): number {
-	const isWeekend = [0, 6].includes(parseWallClock(date).day())
-	return (isWeekend ? 0.65 : 1) + 0.12 * Math.sin(dayIndex * 2.3)
+	return (isWeekend(date) ? 0.65 : 1) + 0.12 * Math.sin(dayIndex * 2.3)
 }
 
 function buildHistory(

@@ -2,9 +2,10 @@ import { hash } from "node:crypto"
 import { range } from "es-toolkit"
 import { resolvePresets } from "../../../domain/points/pointPreset"
 import type { StudentGroup } from "../../../domain/points/studentGroup"
-import { toWallClock } from "../../../domain/time"
+import { toCalendarDate } from "../../../domain/time"
 import { seedPointAwards, seedPointPreset, seedStudentGroup, type SeedAward } from "../builders/points"
 import { DEMO_TIME_ZONE, demoClasses, getDemoInstant, type DemoClass } from "../demoSchool"
+import { isWeekend } from "./schoolDays"
 
 const TERM_DAY_COUNT = 84
 const GROUP_NAMES = ["Otters", "Pandas", "Robins", "Tigers"]
@@ -56,7 +57,7 @@ function buildDayAwards(demoClass: DemoClass, nowMs: number, dayOffset: number):
 			awardedAt: getDemoInstant(nowMs, dayOffset, "11:15"),
 		}))
 	const isSchoolTime = (instantMs: number): boolean =>
-		instantMs <= nowMs && ![0, 6].includes(toWallClock(instantMs, DEMO_TIME_ZONE).day())
+		instantMs <= nowMs && !isWeekend(toCalendarDate(instantMs, DEMO_TIME_ZONE))
 
 	return [...individualAwards, ...groupAwards]
 		.map((award, index) => ({ ...award, awardId: `day${dayOffset}-award-${index}` }))

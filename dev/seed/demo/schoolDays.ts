@@ -3,8 +3,12 @@ import type { Observation } from "../../../domain/observations/observation"
 import { addDays, MINUTE_MS, parseWallClock, toCalendarDate, toInstant } from "../../../domain/time"
 import { DEMO_TIME_ZONE } from "../demoSchool"
 
+export function isWeekend(date: string): boolean {
+	return [0, 6].includes(parseWallClock(date).day())
+}
+
 function skipWeekend(date: string): string {
-	return [0, 6].includes(parseWallClock(date).day()) ? skipWeekend(addDays(date, -1)) : date
+	return isWeekend(date) ? skipWeekend(addDays(date, -1)) : date
 }
 
 /** A time that is not after `nowMs`, `minuteCount` minutes before the end of the school day `schoolDayIndex` weekdays ago. */

@@ -8,9 +8,8 @@ import {
 	type ResponseScope,
 } from "../../../domain/correspondence/response"
 import { applyRevision, moveBookings } from "../../../domain/correspondence/revisions"
-import { AppError } from "../../../domain/failures"
 import { firestore } from "../admin"
-import { parseOptionalDocument } from "../documents"
+import { parseOptionalDocument, parseRequiredDocument } from "../documents"
 import { getCorrespondenceRef, getResponseRef, getRevisionRef } from "./references"
 import {
 	toCorrespondenceDocument,
@@ -40,8 +39,7 @@ export async function readResponseState(
 		...otherRefs,
 	)
 	invariant(formSnapshot && responseSnapshot, "getAll returned fewer snapshots than references")
-	const form = parseOptionalDocument(correspondenceSchema, formSnapshot)
-	if (!form) throw new AppError("not-found", `correspondence ${scope.correspondenceId} does not exist`)
+	const form = parseRequiredDocument(correspondenceSchema, formSnapshot)
 	const response = parseOptionalDocument(correspondenceResponseSchema, responseSnapshot)
 	return { classId: scope.classId, form, formSnapshot, response, responseSnapshot, otherSnapshots }
 }

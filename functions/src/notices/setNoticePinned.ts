@@ -1,8 +1,9 @@
 import { AppError } from "../../../domain/failures"
-import { MAX_PINNED_NOTICE_COUNT, setNoticePinnedSchema } from "../../../domain/notices/notice"
+import { MAX_PINNED_NOTICE_COUNT, noticeSchema, setNoticePinnedSchema } from "../../../domain/notices/notice"
 import { getClassCollection } from "../admin"
 import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
+import { parseRequiredDocument } from "../documents"
 import { runOrderedTransaction } from "../requestOrder/requestOrder"
 import { getNoticeRef } from "./references"
 
@@ -13,9 +14,8 @@ export const setNoticePinned = defineCallable(
 		await assertClassTeacher(user.id, classId)
 		const noticeRef = getNoticeRef(classId, noticeId)
 		await runOrderedTransaction(origin, [noticeRef], async (transaction) => {
-			const notice = await transaction.get(noticeRef)
-			if (!notice.exists) throw new AppError("not-found", `notice ${noticeId} does not exist`)
-			if (isPinned && !notice.get("isPinned")) {
+			const notice = parseRequiredDocument(noticeSchema, await transaction.get(noticeRef))
+			if (isPinned && !notice.isPinned) {
 				const { size: pinnedCount } = await transaction.get(
 					getClassCollection(classId, "notices").where("isPinned", "==", true).select(),
 				)
