@@ -3,8 +3,8 @@ import { parseDocuments } from "../../../domain/documents"
 import { summarizeAreas } from "../../../domain/observations/observationSummary"
 import { firestore, getClassCollection } from "../admin"
 
-const countedRecordSchema = z.object({ shared: z.boolean() })
-const countedNoteSchema = countedRecordSchema.extend({ area: z.string(), date: z.string() })
+const countedNoteSchema = z.object({ shared: z.boolean(), area: z.string(), date: z.string() })
+type CountedNote = z.infer<typeof countedNoteSchema>
 
 /** Recounts from the student's items, so the result is the same for any order or repetition of triggers. */
 export function refreshObservationSummaries(classId: string, studentId: string): Promise<void> {
@@ -14,25 +14,29 @@ export function refreshObservationSummaries(classId: string, studentId: string):
 		"array-contains",
 		studentId,
 	)
+	const sharedRecordsQuery = getClassCollection(classId, "classRecords")
+		.where("shared", "==", true)
+		.where("studentIds", "array-contains", studentId)
 
 	return firestore.runTransaction(async (transaction) => {
-		const [noteSnapshot, recordSnapshot] = await Promise.all([
+		// A count is billed as one read for each 1,000 matches.
+		const [noteSnapshot, records, sharedRecords] = await Promise.all([
 			transaction.get(notesQuery.select("area", "date", "shared")),
-			transaction.get(recordsQuery.select("shared")),
+			transaction.get(recordsQuery.count()),
+			transaction.get(sharedRecordsQuery.count()),
 		])
 		const notes = parseDocuments(countedNoteSchema, noteSnapshot)
-		const records = parseDocuments(countedRecordSchema, recordSnapshot)
+		const sharedNotes = notes.filter((note) => note.shared)
 
-		function writeSummary(collectionName: string, isCounted: (item: { shared: boolean }) => boolean): void {
+		function writeSummary(collectionName: string, countedNotes: CountedNote[], recordCount: number): void {
 			const summaryRef = getClassCollection(classId, collectionName).doc(studentId)
-			const areas = summarizeAreas(notes.filter(isCounted))
-			const recordCount = records.filter(isCounted).length
+			const areas = summarizeAreas(countedNotes)
 			// Deleting an empty summary leaves nothing behind when a student or a class is purged.
 			if (areas.length === 0 && recordCount === 0) transaction.delete(summaryRef)
 			else transaction.set(summaryRef, { studentId, areas, recordCount })
 		}
 
-		writeSummary("observationSummaries", () => true)
-		writeSummary("sharedObservationSummaries", (item) => item.shared)
+		writeSummary("observationSummaries", notes, records.data().count)
+		writeSummary("sharedObservationSummaries", sharedNotes, sharedRecords.data().count)
 	})
 }

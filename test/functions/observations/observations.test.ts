@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { seedAttachment } from "../../../dev/seed/builders/media"
 import { seedNote, seedNotes } from "../../../dev/seed/builders/notes"
-import { seedRecord } from "../../../dev/seed/builders/records"
+import { seedRecord, seedRecords } from "../../../dev/seed/builders/records"
 import { HOUR_MS, MINUTE_MS } from "../../../domain/time"
 import { getClassCollection } from "../../../functions/src/admin"
 import { mediaFiles } from "../../../functions/src/media/mediaFiles"
@@ -43,6 +43,23 @@ describe("summaries", () => {
 				recordCount: 0,
 				areas: [{ area: "Math", noteCount: 1, latestDate: "2027-01-04" }],
 			},
+		])
+	})
+
+	it("counts all of a student's records, and the shared ones separately", async () => {
+		await seedRecords(classId, [
+			{ studentIds: ["ben"] },
+			{ studentIds: ["ben", "leo"], shared: true },
+			{ studentIds: ["leo"], shared: true },
+		])
+
+		expect(await readSummaries()).toMatchObject([
+			{ id: "ben", recordCount: 2 },
+			{ id: "leo", recordCount: 2 },
+		])
+		expect(await readSharedSummaries()).toMatchObject([
+			{ id: "ben", recordCount: 1 },
+			{ id: "leo", recordCount: 2 },
 		])
 	})
 
