@@ -1,4 +1,4 @@
-import type { LocalFile } from "../domain/media/localFile"
+import type { FileDescription, LocalFile } from "../domain/media/localFile"
 
 /**
  * The system may clear "downloads" when space is low, and keeps the others. Only "uploads" is ever sent;
@@ -22,9 +22,9 @@ export interface DeviceFiles {
 	readBytes: (uri: string, offset: number, length: number) => Promise<Uint8Array>
 	getSizeBytes: (uri: string) => Promise<number>
 	findFile: (key: FileKey) => Promise<LocalFile | null>
-	createWriter: (key: FileKey, description: Pick<LocalFile, "name" | "mime">) => FileWriter
+	createWriter: (key: FileKey, description: FileDescription) => FileWriter
 	/** Commits what an interrupted writer had appended in "uploads". Resolves with the file, or null if it has none. */
-	recoverUpload: (id: string, description: Pick<LocalFile, "name" | "mime">) => Promise<LocalFile | null>
+	recoverUpload: (id: string, description: FileDescription) => Promise<LocalFile | null>
 	/** Takes over a temporary file; `source.uri` is invalid afterwards. */
 	moveFile: (key: FileKey, source: Omit<LocalFile, "sizeBytes">) => Promise<LocalFile>
 	deleteFile: (key: FileKey) => Promise<void>

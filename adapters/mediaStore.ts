@@ -1,4 +1,4 @@
-import type { LocalFile } from "../domain/media/localFile"
+import type { FileDescription, LocalFile } from "../domain/media/localFile"
 import type { MediaItem } from "../domain/media/mediaFile"
 
 export interface MediaUpload extends LocalFile {
@@ -12,7 +12,10 @@ export type ProgressHandler = (fraction: number) => void
 
 export interface MediaStore {
 	upload: (file: MediaUpload, onProgress: ProgressHandler) => Promise<void>
-	/** Resolves with the URI of a local copy. No public URL exists. */
-	getUrl: (id: string) => Promise<string>
+	/**
+	 * Resolves with the URI of a local copy. No public URL exists. A small file's copy may take `description`
+	 * in place of its stored name and type, which saves a request.
+	 */
+	getUrl: (id: string, description?: FileDescription) => Promise<string>
 	remove: (id: string) => Promise<void>
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react"
 import { toFailure, type Failure } from "../domain/failures"
+import type { FileDescription } from "../domain/media/localFile"
 import { getMediaUri } from "../services/media/mediaFiles"
 import { useSession } from "./useSession"
 import { useIsOnline } from "./useStore"
@@ -10,7 +11,10 @@ interface MediaUriState {
 }
 
 /** Downloads a media file if needed. A failed download is retried on reconnect and by `retry`. */
-export function useMediaUri(fileId: string | null): MediaUriState & { retry: () => void } {
+export function useMediaUri(
+	fileId: string | null,
+	description?: FileDescription,
+): MediaUriState & { retry: () => void } {
 	const { context } = useSession()
 	const isOnline = useIsOnline()
 	const [attemptCount, setAttemptCount] = useState(0)
@@ -19,14 +23,14 @@ export function useMediaUri(fileId: string | null): MediaUriState & { retry: () 
 	useEffect(() => {
 		if (fileId === null) return
 		let isCurrent = true
-		getMediaUri(context, fileId).then(
+		getMediaUri(context, fileId, description).then(
 			(uri) => isCurrent && setResult({ fileId, uri, failure: null }),
 			(error: unknown) => isCurrent && setResult({ fileId, uri: null, failure: toFailure(error) }),
 		)
 		return () => {
 			isCurrent = false
 		}
-	}, [context, fileId, isOnline, attemptCount])
+	}, [context, fileId, description, isOnline, attemptCount])
 
 	function retryDownload(): void {
 		setResult(undefined)

@@ -14,6 +14,7 @@ import { httpsCallable } from "firebase/functions"
 import { z } from "zod"
 import { parseDocument } from "../../domain/documents"
 import { AppError } from "../../domain/failures"
+import type { FileDescription } from "../../domain/media/localFile"
 import { CHUNK_SIZE_BYTES, countChunks, mediaFileSchema } from "../../domain/media/mediaFile"
 import { retryAfterRejection } from "../../helpers/retryAfterRejection"
 import { applyRequestTimeout } from "../../helpers/timeout"
@@ -25,6 +26,11 @@ import type { MediaStore, MediaUpload, ProgressHandler } from "../mediaStore"
 const WINDOW_SIZE = 2
 
 const chunkSchema = z.object({ data: z.string() })
+
+interface FileHead extends FileDescription {
+	chunkCount: number
+	firstChunk: Uint8Array
+}
 
 async function writeToDevice<Result>(write: () => Result | Promise<Result>): Promise<Result> {
 	try {
@@ -51,9 +57,10 @@ export class FirestoreMediaStore implements MediaStore {
 		onProgress(1)
 	}
 
-	getUrl(id: string): Promise<string> {
+	getUrl(id: string, description?: FileDescription): Promise<string> {
 		const download =
-			this.pendingDownloads.get(id) ?? this.downloadFile(id).finally(() => this.pendingDownloads.delete(id))
+			this.pendingDownloads.get(id) ??
+			this.downloadFile(id, description).finally(() => this.pendingDownloads.delete(id))
 		this.pendingDownloads.set(id, download)
 		return download
 	}
@@ -121,23 +128,34 @@ export class FirestoreMediaStore implements MediaStore {
 		return toByteArray(parseDocument(chunkSchema, snapshot).data)
 	}
 
-	private async downloadFile(id: string): Promise<string> {
+	private async downloadHead(id: string, description?: FileDescription): Promise<FileHead> {
+		const firstChunkDownload = this.downloadChunk(id, 0)
+		if (description) {
+			const firstChunk = await firstChunkDownload
+			// Only a file's last chunk is short.
+			if (firstChunk.length < CHUNK_SIZE_BYTES) return { ...description, chunkCount: 1, firstChunk }
+		}
+		const [snapshot, firstChunk] = await Promise.all([
+			applyRequestTimeout(getDoc(this.getFileRef(id))),
+			firstChunkDownload,
+		])
+		const { name, mime, sizeBytes, isComplete } = parseDocument(mediaFileSchema, snapshot)
+		if (!isComplete) throw new AppError("not-found", `file ${id} is incomplete`)
+		return { name, mime, chunkCount: countChunks(sizeBytes), firstChunk }
+	}
+
+	private async downloadFile(id: string, description?: FileDescription): Promise<string> {
 		const cachedFile = await this.deviceFiles.findFile({ area: "downloads", id })
 		if (cachedFile) return cachedFile.uri
 
 		await this.firebase.auth.authStateReady()
 		const userId = this.firebase.auth.currentUser?.uid
-		// Thumbnails and most photos have one chunk, so they arrive in one round trip.
-		const [snapshot, firstChunk] = await Promise.all([
-			applyRequestTimeout(getDoc(this.getFileRef(id))),
-			this.downloadChunk(id, 0),
-		])
-		const file = parseDocument(mediaFileSchema, snapshot)
-		if (!file.isComplete) throw new AppError("not-found", `file ${id} is incomplete`)
-
-		const writer = await writeToDevice(() => this.deviceFiles.createWriter({ area: "downloads", id }, file))
+		const { name, mime, chunkCount, firstChunk } = await this.downloadHead(id, description)
+		const writer = await writeToDevice(() =>
+			this.deviceFiles.createWriter({ area: "downloads", id }, { name, mime }),
+		)
 		await writeToDevice(() => writer.append(firstChunk))
-		for (const indexes of chunk(range(1, countChunks(file.sizeBytes)), WINDOW_SIZE)) {
+		for (const indexes of chunk(range(1, chunkCount), WINDOW_SIZE)) {
 			const chunks = await Promise.all(indexes.map((index) => this.downloadChunk(id, index)))
 			for (const bytes of chunks) await writeToDevice(() => writer.append(bytes))
 		}

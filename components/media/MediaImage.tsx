@@ -3,6 +3,7 @@ import type { ReactNode } from "react"
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native"
 import { theme } from "../../helpers/theme"
 import { useMediaUri } from "../../hooks/useMediaUri"
+import { THUMBNAIL_DESCRIPTION } from "../../services/media/mediaFiles"
 import { Icon } from "../ui"
 
 interface MediaImageProps {
@@ -13,7 +14,7 @@ interface MediaImageProps {
 }
 
 export function MediaImage({ fileId, label, contentFit = "cover", style }: MediaImageProps): ReactNode {
-	const { uri, failure } = useMediaUri(fileId)
+	const { uri, failure } = useMediaUri(fileId, THUMBNAIL_DESCRIPTION)
 	return (
 		<View aria-busy={!uri && !failure} style={[styles.frame, style]}>
 			{uri ? (

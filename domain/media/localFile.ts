@@ -19,6 +19,8 @@ export interface LocalFile {
 	sizeBytes: number
 }
 
+export type FileDescription = Pick<LocalFile, "name" | "mime">
+
 /** A file from a picker, the camera or the microphone. */
 export interface PickedFile extends LocalFile {
 	kind: MediaKind

@@ -1,15 +1,20 @@
 import { fromByteArray } from "base64-js"
 import type { Attachment } from "../../domain/media/attachment"
+import type { FileDescription } from "../../domain/media/localFile"
 import { createId } from "../../lib/createId"
 import type { ServiceContext } from "../context"
+
+/** For an image that is only displayed. Decoders take the format from the content, so it also serves a PNG. */
+export const THUMBNAIL_DESCRIPTION: FileDescription = { name: "Photo.jpg", mime: "image/jpeg" }
 
 /** The URI of a local copy: the staged file while it is unsent, otherwise the download. */
 export async function getMediaUri(
 	{ deviceFiles, mediaStore }: ServiceContext,
 	fileId: string,
+	description?: FileDescription,
 ): Promise<string> {
 	const stagedFile = await deviceFiles.findFile({ area: "uploads", id: fileId })
-	return stagedFile?.uri ?? mediaStore.getUrl(fileId)
+	return stagedFile?.uri ?? mediaStore.getUrl(fileId, description)
 }
 
 export async function openAttachment(

@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from "node:crypto"
 import { FakeMediaStore } from "../../dev/fakes/fakeMediaStore"
 import { CHUNK_SIZE_BYTES } from "../../domain/media/mediaFile"
+import { THUMBNAIL_DESCRIPTION } from "../../services/media/mediaFiles"
 import { createSignedInDevice } from "../support/device/testDevice"
 import { createTestClass } from "../support/fixtures"
 
@@ -48,6 +49,19 @@ describe.each([
 		},
 	)
 
+	it.each([CHUNK_SIZE_BYTES - 1, CHUNK_SIZE_BYTES, CHUNK_SIZE_BYTES + 1])(
+		"returns all %i bytes when given a description",
+		async (sizeBytes) => {
+			const { device, content, file } = await createUploadFixture(sizeBytes)
+			const store = createStore(device)
+			await store.upload(file, jest.fn())
+
+			const uri = await store.getUrl(file.id, THUMBNAIL_DESCRIPTION)
+
+			expect(device.deviceFiles.getContent(uri).equals(content)).toBe(true)
+		},
+	)
+
 	it("reports completion for a repeated upload", async () => {
 		const { device, file } = await createUploadFixture(10)
 		const store = createStore(device)
@@ -69,6 +83,17 @@ describe.each([
 
 		await expect(store.getUrl(file.id)).rejects.toThrow()
 	})
+})
+
+it("downloads a described one-chunk file in one request", async () => {
+	const { device, file } = await createUploadFixture(10)
+	await device.mediaStore.upload(file, jest.fn())
+	const fetchSpy = jest.spyOn(globalThis, "fetch")
+
+	await device.mediaStore.getUrl(file.id, THUMBNAIL_DESCRIPTION)
+
+	expect(fetchSpy).toHaveBeenCalledTimes(1)
+	fetchSpy.mockRestore()
 })
 
 it("reads a file that is not in the fake store from the seeded store", async () => {
