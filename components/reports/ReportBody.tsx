@@ -66,13 +66,12 @@ export function ReportBody({
 	const totalLabel = isParentView ? "Shared points" : "Points"
 
 	const points = useStudentPoints(scope)
+	const timeline = useReportTimeline(scope, filter, points.pendingDiff)
 	const observations = useSubscription(
 		isParentView ? sharedObservationSummarySubscription : observationSummarySubscription,
 		{ classId, studentId: student.id },
 	).data
 	const sharedComment = useSubscription(studentTermCommentSubscription, isParentView ? scope : null).data?.[0]
-	// Subscribed last, so that the cards above the timeline do not wait for its queries.
-	const timeline = useReportTimeline(scope, filter, points.pendingDiff)
 	const items = timeline.data?.flatMap((day) => day.items) ?? []
 	const sharingTimes = [sharedComment?.editedAt ?? 0, ...items.map((item) => item.sharedAt ?? 0)]
 	const isNew = useNewItemCheck(scope, Math.max(...sharingTimes))
