@@ -90,6 +90,24 @@ describe("uploads", () => {
 			bottomRight: WHITE,
 		})
 	})
+
+	it("uploads every photo of a batch whose compression a reload interrupted", async () => {
+		const { classId, teacher } = await createTestClass()
+		const page = await openPageAs(teacher)
+		await page.goto(`/classes/${classId}/albums/${await seedAlbum(classId)}`)
+		const buffer = await drawHalves("blue").jpeg().toBuffer()
+		await page.evaluate("window.createImageBitmap = () => new Promise(() => { window.isDecoding = true }); 0")
+		const [chooser] = await Promise.all([
+			page.waitForEvent("filechooser"),
+			page.getByRole("button", { name: "Add photos" }).click(),
+		])
+		await chooser.setFiles(["A.jpg", "B.jpg"].map((name) => ({ name, mimeType: "image/jpeg", buffer })))
+		await page.waitForFunction("window.isDecoding")
+
+		await page.reload()
+
+		await waitUntil(async () => expect(await page.getByText(/· 2 photos$/).count()).toBe(1))
+	})
 })
 
 describe("viewing", () => {
@@ -115,10 +133,22 @@ describe("viewing", () => {
 		await page.getByRole("dialog").locator("img").nth(5).waitFor({ state: "attached" })
 	}
 
+	/** Each move has a set time, because the viewer takes its direction from the velocity, which a delay zeroes. */
 	async function dragPointer(deltaX, deltaY) {
+		const devTools = await page.context().newCDPSession(page)
 		await page.mouse.move(350, 400)
 		await page.mouse.down()
-		await page.mouse.move(350 + deltaX, 400 + deltaY, { steps: 30 })
+		const startSec = Date.now() / 1000
+		for (let step = 1; step <= 30; step++) {
+			await devTools.send("Input.dispatchMouseEvent", {
+				type: "mouseMoved",
+				button: "left",
+				x: 350 + (deltaX * step) / 30,
+				y: 400 + (deltaY * step) / 30,
+				timestamp: startSec + step / 100,
+			})
+		}
+		await page.mouse.move(350 + deltaX, 400 + deltaY)
 		await page.mouse.up()
 	}
 

@@ -69,7 +69,7 @@ async function measureToneSeconds(recordingIndex, frequencyHz) {
 	return amplitudes.filter((amplitude) => amplitude >= MIN_AUDIBLE_AMPLITUDE).length / 10
 }
 
-/** One call with two recordings. The parent is muted throughout the first, and the hang-up ends the second. */
+/** One call with two recordings. The parent is muted throughout the first, and reloads during the second. */
 async function runRecordedCall() {
 	const fixture = await createTestThread()
 	scope = fixture.scope
@@ -87,6 +87,7 @@ async function runRecordedCall() {
 	await teacherPage.getByText("This call is being recorded").waitFor({ state: "hidden" })
 	await parentPage.getByRole("switch", { name: "Mute" }).click()
 	await recordAudio()
+	await parentPage.reload()
 	await teacherPage.getByRole("button", { name: "End call" }).click()
 }
 
