@@ -12,8 +12,8 @@ import { formatErrorChain, revokeRefreshToken } from "./openIdConnect"
 
 /** A sign-in that has reached no profile by then is abandoned. */
 const UNASSIGNED_LIFETIME_MS = HOUR_MS
-/** Ends before the 30 days within which an account's data is erased. */
-const RETRY_PERIOD_MS = 21 * DAY_MS
+/** Leaves 14 days for backups to expire, within the 30 in which an account's data is erased. */
+const RETRY_PERIOD_MS = 14 * DAY_MS
 
 /** A token has either the `userId` of its account or a `revokeAt`. */
 const appleTokens = firestore.collection("appleTokens")

@@ -129,8 +129,8 @@ describe("after a deletion whose revocation failed", () => {
 		expect(await readTokenState()).toEqual({ isValid: false, isStored: false })
 	})
 
-	it("deletes the token after 21 days", async () => {
-		await purgeAccount(account, 21)
+	it("deletes the token after 14 days", async () => {
+		await purgeAccount(account, 14)
 
 		expect(await readTokenState()).toEqual({ isValid: true, isStored: false })
 	})
