@@ -17,7 +17,10 @@ const ESM_PACKAGES = [
 	"uuid",
 ]
 
-const EMULATOR_SETUP = "<rootDir>/test/support/selectWorkerEmulators.ts"
+const COMMON_SETUP = [
+	"<rootDir>/test/support/selectWorkerEmulators.ts",
+	"<rootDir>/test/support/limitStackTraces.ts",
+]
 const TRANSFORMER = "<rootDir>/test/support/transformer.js"
 const SOURCE_PATTERN = "\\.[jt]sx?$"
 
@@ -37,7 +40,7 @@ function definePhoneProject(platform, directories) {
 			...preset.transformIgnorePatterns.slice(1),
 		],
 		setupFiles: [
-			EMULATOR_SETUP,
+			...COMMON_SETUP,
 			...preset.setupFiles,
 			"react-native-gesture-handler/jestSetup",
 			"<rootDir>/test/support/nativeMocks.tsx",
@@ -51,7 +54,7 @@ function defineNodeProject(displayName, directories) {
 		displayName,
 		testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts`),
 		testEnvironment: "node",
-		setupFiles: [EMULATOR_SETUP],
+		setupFiles: COMMON_SETUP,
 		transform: { [SOURCE_PATTERN]: TRANSFORMER },
 		// These packages are published only as ES modules.
 		transformIgnorePatterns: ["/node_modules/(?!openid-client|oauth4webapi|jose|expo|pretty-bytes)"],
@@ -68,6 +71,7 @@ module.exports = {
 			globalSetup: "<rootDir>/test/support/setupPcTests.ts",
 		},
 	],
+	testSequencer: "<rootDir>/test/support/testSequencer.js",
 	testTimeout: 90_000,
 	workerIdleMemoryLimit: "1500MB",
 	// The Firestore SDK leaves a 45 s timer after it is terminated.

@@ -7,8 +7,6 @@ import { WAIT_TIMEOUT_MS } from "./waitUntil"
 
 // Expo's setup replaces fetch with one that needs its native module.
 Object.assign(globalThis, globalThis.nodeNetworking)
-// React captures a stack trace for each element, and Jest raises the limit to 100 frames.
-Error.stackTraceLimit = 10
 AppState.currentState = "active"
 Linking.openURL.mockResolvedValue(true)
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS })
