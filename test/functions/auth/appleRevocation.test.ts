@@ -121,7 +121,7 @@ describe("after a deletion whose revocation failed", () => {
 	})
 
 	it("revokes the token in a later run of the purge job", async () => {
-		await purgeAccount(account, 20)
+		await purgeAccount(account, 13)
 		await server.runCommand("setRevocationAvailable", true)
 
 		await server.runCommand("runPurgeJob")
