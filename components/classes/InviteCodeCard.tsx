@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
+import { ActivityIndicator, StyleSheet, View } from "react-native"
 import { getFailureMessage } from "../../domain/failures"
 import { theme } from "../../helpers/theme"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { useAppDispatch } from "../../hooks/useStore"
+import { restartFailedListeners } from "../../services/subscriptions/subscription"
 import { Button, Icon, ListCard, ListRow, Row, Text } from "../ui"
 import { InviteCodeText } from "./InviteCodeText"
 import { useClassInvite } from "./useClassInvite"
@@ -11,6 +13,7 @@ import { useInviteActions } from "./useInviteActions"
 
 export function InviteCodeCard(): ReactNode {
 	const navigation = useNavigation()
+	const dispatch = useAppDispatch()
 	const { classId } = useCurrentClass()
 	const { data: invite, failure, isExpired } = useClassInvite(classId)
 	const { shareInvite, renewInvite, isRenewing } = useInviteActions()
@@ -31,6 +34,17 @@ export function InviteCodeCard(): ReactNode {
 					)}
 					{failure && <Text variant="detail">{getFailureMessage(failure)}</Text>}
 				</View>
+				{invite === undefined && !failure && (
+					<ActivityIndicator aria-label="Loading" color={theme.colors.primary} />
+				)}
+				{failure && failure.reason !== "offline" && (
+					<Button
+						label="Try again"
+						variant="secondary"
+						isCompact
+						onPress={() => dispatch(restartFailedListeners())}
+					/>
+				)}
 				{activeInvite && (
 					<Button
 						label="Share"

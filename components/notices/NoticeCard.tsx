@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native"
 import type { Notice } from "../../domain/notices/notice"
 import { theme } from "../../helpers/theme"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { useScaledWidth } from "../../hooks/useScaledWidth"
 import { Card, Column, layoutStyles, Row, Text } from "../ui"
 import { NoticeDate } from "./NoticeDate"
 import { NoticePreview } from "./NoticePreview"
@@ -22,8 +23,8 @@ interface NoticeCardProps {
 export function NoticeCard({ notice, onPress }: NoticeCardProps): ReactNode {
 	const { isTeacher } = useCurrentClass()
 	const isUnread = useIsNoticeUnread(notice)
-	const { width, fontScale } = useWindowDimensions()
-	const isDateInline = !notice.isPinned && width / fontScale >= INLINE_DATE_MIN_WIDTH
+	const { fontScale } = useWindowDimensions()
+	const isDateInline = useScaledWidth() >= INLINE_DATE_MIN_WIDTH && !notice.isPinned
 	const titleLineHeight =
 		theme.typography.heading.lineHeight * Math.min(fontScale, theme.maxFontScale.content)
 	return (

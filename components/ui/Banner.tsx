@@ -59,7 +59,7 @@ export function Banner({
 						</Text>
 					) : null}
 				</Column>
-			</TrailingRow>{" "}
+			</TrailingRow>
 		</Row>
 	)
 }

@@ -1,5 +1,14 @@
 import { useEffect, useEffectEvent, type ReactNode } from "react"
-import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native"
+import {
+	Keyboard,
+	Modal,
+	Platform,
+	Pressable,
+	ScrollView,
+	StyleSheet,
+	useWindowDimensions,
+	View,
+} from "react-native"
 import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
@@ -21,7 +30,10 @@ interface BottomSheetProps {
 	children: ReactNode
 }
 
-/** A toast is drawn under an open sheet, so a sheet shows its own failures inline. */
+/**
+ * A centered dialog on a wide window. A toast is drawn under an open sheet, so a sheet shows its own
+ * failures inline.
+ */
 export function BottomSheet({
 	isVisible,
 	title,
@@ -32,6 +44,7 @@ export function BottomSheet({
 	children,
 }: BottomSheetProps): ReactNode {
 	const { top, bottom } = useSafeAreaInsets()
+	const isDialog = useWindowDimensions().width > theme.maxColumnWidth
 	const handleHidden = useEffectEvent(() => onHidden?.())
 
 	// Modal does not call onDismiss on Android.
@@ -58,20 +71,29 @@ export function BottomSheet({
 				onShow={onShown}
 				onDismiss={onHidden}
 			>
-				<KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.scrim}>
+				<KeyboardAvoidingView
+					behavior="padding"
+					keyboardVerticalOffset={-bottom}
+					style={[styles.scrim, isDialog && styles.dialogScrim]}
+				>
 					<Pressable
 						aria-hidden
 						testID="sheet-scrim"
 						tabIndex={-1}
 						onPress={handleScrimPress}
-						style={[layoutStyles.fill, { minHeight: top + theme.spacing.xl }]}
+						style={StyleSheet.absoluteFill}
 					/>
 					<View
 						onAccessibilityEscape={onClose}
-						style={[layoutStyles.column, styles.sheet, { paddingBottom: bottom + theme.spacing.lg }]}
+						style={[
+							layoutStyles.column,
+							styles.sheet,
+							isDialog && styles.dialog,
+							{ marginTop: top + theme.spacing.xl, paddingBottom: bottom + theme.spacing.lg },
+						]}
 					>
 						<Row justify="space-between" style={styles.header}>
-							<Text role="heading" variant="heading">
+							<Text role="heading" variant="heading" maxFontSizeMultiplier={theme.maxFontScale.header}>
 								{title}
 							</Text>
 							<IconButton icon="close" label="Close" color="secondaryText" onPress={onClose} />
@@ -98,13 +120,15 @@ export function BottomSheet({
 const styles = StyleSheet.create({
 	// If iOS rejects the presentation, Modal's empty screen-sized view would otherwise take every touch.
 	modalHost: { position: "absolute", width: 0, height: 0, overflow: "hidden" },
-	scrim: { flex: 1, backgroundColor: theme.colors.scrim },
+	scrim: { flex: 1, justifyContent: "flex-end", backgroundColor: theme.colors.scrim },
+	dialogScrim: { justifyContent: "center" },
 	sheet: {
 		flexShrink: 1,
 		borderTopLeftRadius: theme.radius.lg,
 		borderTopRightRadius: theme.radius.lg,
 		backgroundColor: theme.colors.surface,
 	},
+	dialog: { maxWidth: 520, marginBottom: theme.spacing.xl, borderRadius: theme.radius.lg },
 	header: { paddingTop: theme.spacing.md, paddingLeft: theme.spacing.lg, paddingRight: theme.spacing.sm },
 	content: { gap: theme.spacing.md, paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.xs },
 	footer: { paddingHorizontal: theme.spacing.lg, paddingTop: theme.spacing.lg },

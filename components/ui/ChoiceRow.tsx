@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native"
 import { theme } from "../../helpers/theme"
 import { Icon } from "./Icon"
 import { layoutStyles } from "./layoutStyles"
-import { Column } from "./Stack"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
+import { TrailingRow } from "./TrailingRow"
 
 const ICONS = {
 	radio: { selected: "radio-button-on", unselected: "radio-button-off" },
@@ -42,7 +42,7 @@ export function ChoiceRow({
 			style={[layoutStyles.input, styles.row, isDisabled && styles.disabled, isSelected && styles.selected]}
 		>
 			<Icon name={ICONS[role][isSelected ? "selected" : "unselected"]} size={22} color={color} />
-			<Column isFlexible>
+			<TrailingRow trailing={trailing} minTextWidth={100} style={layoutStyles.fill}>
 				<Text variant={isSelected ? "strong" : "body"} color={color}>
 					{label}
 				</Text>
@@ -51,8 +51,7 @@ export function ChoiceRow({
 						{description}
 					</Text>
 				) : null}
-			</Column>
-			{trailing}
+			</TrailingRow>
 		</Touchable>
 	)
 }

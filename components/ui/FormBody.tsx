@@ -36,6 +36,8 @@ export function FormBody({ footer, failure, children }: FormBodyProps): ReactNod
 		<>
 			<KeyboardAwareScrollView
 				ref={scrollRef}
+				// Lets the keyboard scroll a page that has no fields.
+				tabIndex={0}
 				bottomOffset={footerHeight + theme.spacing.xl}
 				keyboardShouldPersistTaps="handled"
 				style={layoutStyles.fill}

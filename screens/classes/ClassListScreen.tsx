@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
-import { useWindowDimensions } from "react-native"
 import { ClassSections } from "../../components/classes/ClassSections"
 import { Avatar, Button, Column, ResultView, Screen, Touchable } from "../../components/ui"
+import { useScaledWidth } from "../../hooks/useScaledWidth"
 import { useSession } from "../../hooks/useSession"
 import { useSubscription } from "../../hooks/useSubscription"
 import { profileSubscription } from "../../services/auth/profile"
@@ -26,7 +26,7 @@ const ROLE_TEXT = {
 
 export function ClassListScreen(): ReactNode {
 	const navigation = useNavigation()
-	const { width, fontScale } = useWindowDimensions()
+	const isNarrow = useScaledWidth() < FULL_LABEL_MIN_WIDTH
 	const { userId, role } = useSession()
 	const profile = useSubscription(profileSubscription, {}).data
 	const memberships = useSubscription(membershipsSubscription, {})
@@ -44,7 +44,7 @@ export function ClassListScreen(): ReactNode {
 			action={
 				<>
 					<Button
-						label={width / fontScale < FULL_LABEL_MIN_WIDTH ? shortLabel : label}
+						label={isNarrow ? shortLabel : label}
 						accessibilityLabel={label}
 						icon="add"
 						isCompact

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native"
 import { useState, type ReactNode } from "react"
-import { useWindowDimensions } from "react-native"
 import { CorrespondenceCard } from "../../components/correspondence/list/CorrespondenceCard"
 import { useFormLists } from "../../components/correspondence/list/useFormLists"
 import { Button, EmptyState, ResultList, Screen, SegmentedControl } from "../../components/ui"
 import type { Correspondence } from "../../domain/correspondence/correspondence"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { useScaledWidth } from "../../hooks/useScaledWidth"
 
 type Status = Correspondence["status"]
 
@@ -33,8 +33,7 @@ const SEGMENT_TEXT = {
 export function CorrespondenceListScreen(): ReactNode {
 	const navigation = useNavigation()
 	const { classId, className, canEdit } = useCurrentClass()
-	const { width, fontScale } = useWindowDimensions()
-	const isNarrow = width / fontScale < MIN_WIDTH_WITH_ICON
+	const isNarrow = useScaledWidth() < MIN_WIDTH_WITH_ICON
 	const [chosenStatus, setChosenStatus] = useState<Status>("open")
 	const statuses: Status[] = canEdit ? ["open", "draft", "closed"] : ["open", "closed"]
 	// Archiving the class removes Drafts while this tab stays mounted.

@@ -70,7 +70,12 @@ export function SignaturePad({ strokes, signerName, isInvalid, onStrokeEnd }: Si
 				<View style={styles.guide}>
 					{shownStrokes.length === 0 && <Text color="secondaryText">Sign here</Text>}
 					<View style={styles.line} />
-					<Text variant="caption" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+					<Text
+						variant="caption"
+						color="secondaryText"
+						numberOfLines={1}
+						maxFontSizeMultiplier={theme.maxFontScale.header}
+					>
 						{signerName}
 					</Text>
 				</View>
