@@ -65,6 +65,9 @@ export function FormTextField<Values extends FieldValues, Output>({
 	)
 }
 
+// Makes a browser's textarea grow with its text, as a phone's input does. React Native ignores it.
+const CONTENT_SIZING = { fieldSizing: "content" }
+
 const styles = StyleSheet.create({
 	// A line height misaligns the text of a single-line input on iOS.
 	input: {
@@ -74,6 +77,6 @@ const styles = StyleSheet.create({
 		color: theme.colors.text,
 		outlineColor: theme.colors.primary,
 	},
-	multiline: { minHeight: 140, textAlignVertical: "top" },
+	multiline: { ...CONTENT_SIZING, minHeight: 140, textAlignVertical: "top" },
 	invalid: { borderColor: theme.colors.danger, outlineColor: theme.colors.danger },
 })

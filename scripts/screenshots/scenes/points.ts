@@ -16,7 +16,7 @@ async function selectStudents(page: Page): Promise<void> {
 }
 
 async function awardOffline(page: Page): Promise<void> {
-	await page.getByRole("checkbox", { name: /Amara, .* points/ }).waitFor()
+	await page.getByRole("checkbox", { name: /Amara.* points/ }).waitFor()
 	await selectStudents(page)
 	await page.context().setOffline(true)
 	await page.getByRole("button", { name: /^Give/ }).click()
