@@ -57,7 +57,7 @@ export function CallView({ call, controller, canMinimize, onLeave }: CallViewPro
 				{recordingRequest && (
 					<RecordingIndicator call={call} request={recordingRequest} recording={controller.recording} />
 				)}
-				<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.details}>
+				<ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.details}>
 					{hasAvatar && (
 						<View style={[styles.outerRing, phase !== "ended" && styles.activeRing]}>
 							<View style={styles.innerRing}>

@@ -97,12 +97,8 @@ export function Composer({ scope }: { scope: ThreadScope }): ReactNode {
 	)
 }
 
-// Makes a browser's textarea grow with its text, as a phone's input does. React Native ignores it.
-const CONTENT_SIZING = { fieldSizing: "content" }
-
 const styles = StyleSheet.create({
 	input: {
-		...CONTENT_SIZING,
 		minHeight: theme.touchTargetSize,
 		maxHeight: 132,
 		paddingVertical: 10,

@@ -54,6 +54,8 @@ export function TimelineList({ scope, peer }: TimelineListProps): ReactNode {
 			ref={listRef}
 			inverted
 			aria-label={`Chat with ${peer.name}`}
+			// A keyboard can scroll the list only if it takes focus.
+			tabIndex={0}
 			data={rows}
 			renderItem={({ item }) => (
 				<View style={styles.row}>

@@ -3,7 +3,10 @@ import { StyleSheet, View } from "react-native"
 import type { PointDetails } from "../../domain/points/pointEntry"
 import { formatAmount } from "../../helpers/formatPoints"
 import { getTintColor, theme } from "../../helpers/theme"
-import { Column, layoutStyles, Row, Text, Touchable } from "../ui"
+import { Column, Row, Text, Touchable, TrailingRow } from "../ui"
+
+/** The amount badge and one word of the reason, in points. */
+const MIN_CONTENT_WIDTH = 132
 
 interface PointRowProps {
 	details: PointDetails
@@ -33,20 +36,15 @@ export function PointRow({ details, subtitle, trailing, onEdit }: PointRowProps)
 		</Row>
 	)
 	return (
-		<Row gap="sm">
+		<TrailingRow trailing={trailing} minTextWidth={MIN_CONTENT_WIDTH}>
 			{onEdit ? (
-				<Touchable
-					accessibilityHint="Opens it for editing"
-					onPress={() => onEdit()}
-					style={layoutStyles.fill}
-				>
+				<Touchable accessibilityHint="Opens it for editing" onPress={() => onEdit()}>
 					{content}
 				</Touchable>
 			) : (
-				<Column isFlexible>{content}</Column>
+				content
 			)}
-			{trailing}
-		</Row>
+		</TrailingRow>
 	)
 }
 

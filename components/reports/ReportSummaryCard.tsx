@@ -41,7 +41,7 @@ export function ReportSummaryCard({
 			<Row gap="md">
 				<Avatar id={student.id} name={student.name} size={52} />
 				<Column isFlexible>
-					<Text role="heading" variant="title">
+					<Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
 						{student.name}
 					</Text>
 					<Text variant="caption" color="secondaryText">

@@ -27,7 +27,12 @@ export function SegmentedControl<Value extends string>({
 						onPress={() => onChange(segment.value)}
 						style={[styles.segment, isSelected && styles.selected]}
 					>
-						<Text variant="label" color={isSelected ? "primary" : "text"} isCentered>
+						<Text
+							variant="label"
+							color={isSelected ? "primary" : "text"}
+							isCentered
+							maxFontSizeMultiplier={theme.maxFontScale.header}
+						>
 							{segment.label}
 						</Text>
 					</Touchable>

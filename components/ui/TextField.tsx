@@ -75,7 +75,8 @@ const styles = StyleSheet.create({
 		fontFamily: theme.fonts.regular,
 		fontSize: theme.typography.body.fontSize,
 		color: theme.colors.text,
-		outlineColor: theme.colors.primary,
+		// The primary color is too close to the color of an invalid field.
+		outlineColor: theme.colors.text,
 	},
 	multiline: { ...CONTENT_SIZING, minHeight: 140, textAlignVertical: "top" },
 	invalid: { borderColor: theme.colors.danger, outlineColor: theme.colors.danger },

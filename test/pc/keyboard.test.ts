@@ -18,25 +18,19 @@ afterAll(async () => {
 	server.close()
 })
 
-describe("Space", () => {
-	beforeAll(async () => {
-		await page.goto(`/classes/${classId}/points`)
-		await page.getByRole("checkbox").first().click()
-	})
+it.each([
+	["checkbox", { checked: true }],
+	["radio", { name: "Custom", checked: false }],
+	["switch", { name: "Share with parents", checked: false }],
+	["tab", { name: "This week", selected: false }],
+])("changes the state of a %s with Space", async (role, initialState) => {
+	await page.goto(`/classes/${classId}/points`)
+	await page.getByRole("checkbox").first().click()
+	const controlInInitialState = page.getByRole(role, initialState)
 
-	it.each([
-		["checkbox", "aria-checked"],
-		["radio", "aria-checked"],
-		["switch", "aria-checked"],
-		["tab", "aria-selected"],
-	])("changes the state of a %s", async (role, stateAttribute) => {
-		const control = page.getByRole(role).last()
-		const initialState = await control.getAttribute(stateAttribute)
+	await controlInInitialState.press("Space")
 
-		await control.press("Space")
-
-		expect(await control.getAttribute(stateAttribute)).not.toBe(initialState)
-	})
+	expect(await controlInInitialState.count()).toBe(0)
 })
 
 it("grows a multiline input to fit its text", async () => {
