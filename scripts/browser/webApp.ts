@@ -2,6 +2,7 @@ import { invariant } from "es-toolkit"
 import { execFileSync } from "node:child_process"
 import { once } from "node:events"
 import { createServer } from "node:http"
+import { availableParallelism } from "node:os"
 import sirv from "sirv"
 import { LOOPBACK_HOST } from "../../dev/emulators/environment"
 
@@ -14,7 +15,9 @@ interface WebAppServer {
 
 /** Builds the dev entry point for the PC. */
 export function exportWebApp(): void {
-	execFileSync("npx", ["expo", "export", "--platform", "web", "--no-minify"], {
+	// By default Metro leaves a core idle.
+	const workerArgs = ["--max-workers", String(availableParallelism())]
+	execFileSync("npx", ["expo", "export", "--platform", "web", "--no-minify", ...workerArgs], {
 		cwd: "dev",
 		stdio: "pipe",
 		env: { ...process.env, NODE_ENV: "production" },

@@ -1,22 +1,20 @@
 const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-native-env")
-const { Agent } = require("node:http")
-const NodeRequest = require("xhr2")
+const { URL } = require("node:url")
+const XMLHttpRequest = require("./streamingRequest")
 
-// A server can close an idle connection just as a request reuses it.
-NodeRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) })
-
-class XMLHttpRequest extends NodeRequest {
-	send(body) {
-		// xhr2 logs a warning for the empty body that the SDK passes with each GET.
-		super.send(body || null)
-	}
+/** After a failed channel the Firestore SDK probes www.google.com, which a test must not reach. */
+async function fetchFromLoopback(resource, options) {
+	const { hostname } = new URL(resource.url ?? resource)
+	if (!["127.0.0.1", "localhost"].includes(hostname))
+		throw new TypeError(`${hostname} is not a loopback host`)
+	return globalThis.fetch(resource, options)
 }
 
 /** React Native's test environment with real networking, so that the Firebase SDK reaches the emulators. */
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
 	async setup() {
 		await super.setup()
-		this.global.nodeNetworking = { fetch: globalThis.fetch, XMLHttpRequest }
+		this.global.nodeNetworking = { fetch: fetchFromLoopback, XMLHttpRequest }
 		Object.assign(this.global, this.global.nodeNetworking)
 	}
 }

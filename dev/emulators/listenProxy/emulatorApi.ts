@@ -31,10 +31,6 @@ export class EmulatorApi {
 		await this.sendRequest(getChannelPath(sessionId), serializeRequestBatch(batch))
 	}
 
-	async terminateChannel(sessionId: string): Promise<void> {
-		await this.sendRequest(`${getChannelPath(sessionId)}&TYPE=terminate`)
-	}
-
 	private async sendRequest(path: string, body?: string | URLSearchParams): Promise<string> {
 		const headers = { Authorization: "Bearer owner", Connection: "close" }
 		const response = await fetch(this.origin + path, { method: body ? "POST" : "GET", headers, body })

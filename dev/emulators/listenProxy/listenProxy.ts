@@ -1,4 +1,4 @@
-import { delay } from "es-toolkit"
+import { delay, noop } from "es-toolkit"
 import { once } from "node:events"
 import { createServer, request as createRequest, type IncomingMessage, type ServerResponse } from "node:http"
 import { text as readText } from "node:stream/consumers"
@@ -29,12 +29,14 @@ class ListenProxy {
 		const sessionId = searchParams.get("SID")
 		if (!sessionId) return this.openChannel(body, await forwardRequest(), response)
 		const channel = this.channelsBySessionId.get(sessionId)
-		if (!channel) return pipeline(await forwardRequest(), response)
+		// On this reply the SDK opens a new channel and adds its targets again.
+		if (!channel) return void response.writeHead(400).end("Error: Unknown SID")
 
 		if (searchParams.get("TYPE") === "terminate") await this.closeChannel(sessionId)
 		else if (request.method === "POST") channel.recordRequests(parseRequestBatch(body))
 		else {
-			this.closeChannelAfterAbort(sessionId, response).catch(console.error)
+			// This fails when the emulator stops with the client, and its targets are then gone too.
+			this.closeChannelAfterAbort(sessionId, response).catch(noop)
 			return streamResponses(channel, await forwardRequest(), response)
 		}
 		return pipeline(await forwardRequest(), response)
@@ -89,9 +91,7 @@ class ListenProxy {
 		await once(stream, "close")
 		if (stream.writableEnded) return
 		await delay(RECONNECT_TIMEOUT_MS)
-		if (this.latestStreamsBySessionId.get(sessionId) !== stream) return
-		await this.closeChannel(sessionId)
-		await this.emulator.terminateChannel(sessionId)
+		if (this.latestStreamsBySessionId.get(sessionId) === stream) await this.closeChannel(sessionId)
 	}
 }
 
@@ -113,5 +113,7 @@ export async function startListenProxy(host: string, ports: EmulatorPorts): Prom
 	const server = createServer((request, response) =>
 		proxy.handleRequest(request, response).catch(() => response.destroy()),
 	)
+	// Zero leaves idle connections open, so that none closes just as a client reuses it.
+	server.keepAliveTimeout = 0
 	await once(server.listen(ports.listenProxy, host), "listening")
 }
