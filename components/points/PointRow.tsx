@@ -28,7 +28,7 @@ export function PointRow({ details, subtitle, trailing, onEdit }: PointRowProps)
 			<Column isFlexible>
 				<Text variant="strong">{details.reason}</Text>
 				{subtitle ? (
-					<Text variant="detail" color="secondaryText">
+					<Text variant="detail" color="secondaryText" numberOfLines={3}>
 						{subtitle}
 					</Text>
 				) : null}

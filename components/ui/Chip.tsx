@@ -1,10 +1,15 @@
-import type { ReactNode } from "react"
-import { ScrollView, StyleSheet } from "react-native"
+import { createContext, use, type ReactNode } from "react"
+import { ScrollView, StyleSheet, useWindowDimensions, type DimensionValue } from "react-native"
 import type { IconName } from "../../helpers/iconName"
 import { theme } from "../../helpers/theme"
 import { Icon } from "./Icon"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
+
+/** Of the window width, so that the next chip in a `ChipScroller` stays partly visible. */
+const MAX_WIDTH_FRACTION = 0.7
+
+const ChipMaxWidthContext = createContext<DimensionValue>("100%")
 
 interface ChipProps {
 	label: string
@@ -17,13 +22,14 @@ interface ChipProps {
 
 export function Chip({ label, icon, role = "radio", isSelected = false, onPress }: ChipProps): ReactNode {
 	const color = isSelected ? "inverseText" : "text"
+	const maxWidth = use(ChipMaxWidthContext)
 	return (
 		<Touchable
 			role={role}
 			aria-label={label}
 			aria-checked={role === "button" ? undefined : isSelected}
 			onPress={() => onPress()}
-			style={[styles.chip, isSelected && styles.selected]}
+			style={[styles.chip, { maxWidth }, isSelected && styles.selected]}
 		>
 			{icon && <Icon name={icon} size={16} color={color} />}
 			<Text variant="label" color={color} numberOfLines={1}>
@@ -35,6 +41,7 @@ export function Chip({ label, icon, role = "radio", isSelected = false, onPress 
 
 /** One horizontally scrolling line of chips that extends under the page gutter. */
 export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
+	const { width } = useWindowDimensions()
 	return (
 		<ScrollView
 			horizontal
@@ -43,7 +50,7 @@ export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
 			style={styles.scroller}
 			contentContainerStyle={styles.scrollerContent}
 		>
-			{children}
+			<ChipMaxWidthContext value={width * MAX_WIDTH_FRACTION}>{children}</ChipMaxWidthContext>
 		</ScrollView>
 	)
 }
@@ -54,7 +61,6 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		justifyContent: "center",
 		gap: 6,
-		maxWidth: "100%",
 		minHeight: theme.touchTargetSize,
 		paddingHorizontal: 14,
 		borderRadius: theme.radius.pill,
