@@ -7,6 +7,7 @@ import { theme } from "../../helpers/theme"
 const STEP_SEC = 10
 const THUMB_SIZE = 14
 const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }]
+const KEY_STEPS_SEC: Record<string, number> = { ArrowLeft: -STEP_SEC, ArrowRight: STEP_SEC }
 
 interface SeekBarProps {
 	positionSec: number
@@ -36,6 +37,11 @@ export function SeekBar({ positionSec, durationSec, onSeek }: SeekBarProps): Rea
 			onAccessibilityAction={({ nativeEvent }) =>
 				setPosition(positionSec + (nativeEvent.actionName === "increment" ? STEP_SEC : -STEP_SEC))
 			}
+			tabIndex={onSeek ? 0 : -1}
+			onKeyDown={({ nativeEvent }) => {
+				const stepSec = KEY_STEPS_SEC[nativeEvent.key]
+				if (stepSec) setPosition(positionSec + stepSec)
+			}}
 			onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
 			onStartShouldSetResponder={() => onSeek !== null}
 			onResponderMove={handleTouch}

@@ -127,6 +127,16 @@ describe("playback", () => {
 		expect(screen.getByText("0:10")).toBeOnTheScreen()
 	})
 
+	it("seeks with the left and right arrow keys", async () => {
+		const playbacks = await playOlderRecording()
+		const seekBar = screen.getByRole("slider", { disabled: false })
+
+		for (const key of ["ArrowRight", "ArrowRight", "ArrowLeft", "Tab"])
+			fireEvent(seekBar, "keyDown", { nativeEvent: { key } })
+
+		expect(playbacks).toMatchObject([{ positionSec: 10 }])
+	})
+
 	it("plays one recording at a time", async () => {
 		const playbacks = await playOlderRecording()
 
