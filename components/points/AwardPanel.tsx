@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit"
 import { useState, type ReactNode } from "react"
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native"
 import { KeyboardStickyView } from "react-native-keyboard-controller"
@@ -11,6 +12,8 @@ import { Button, Chip, Column, layoutStyles, Row, SwitchRow, TextField } from ".
 import { AmountStepper } from "./AmountStepper"
 
 const MAX_HEIGHT_FRACTION = 0.6
+/** With large text, the reason field and its error would push the button out of `MAX_HEIGHT_FRACTION`. */
+const MAX_CUSTOM_HEIGHT_FRACTION = 0.85
 
 interface AwardPanelProps {
 	title: string
@@ -22,7 +25,7 @@ interface AwardPanelProps {
 export function AwardPanel({ title, presets, onConfirm }: AwardPanelProps): ReactNode {
 	const bottomInset = useBottomInset()
 	const keyboardOffset = useKeyboardOffset()
-	const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION
+	const { height, fontScale } = useWindowDimensions()
 	// Fixed at mount, so that a double tap confirms the same award.
 	const [awardId] = useState(createId)
 	// Null is the custom reason. Until the teacher chooses, the first preset applies.
@@ -36,6 +39,9 @@ export function AwardPanel({ title, presets, onConfirm }: AwardPanelProps): Reac
 	const amount = amountOverride ?? preset?.amount ?? 1
 	const shared = sharedOverride ?? preset?.shared ?? false
 	const details = pointDetailsSchema.safeParse({ amount, reason: preset?.reason ?? customReason, shared })
+	const heightFraction = preset
+		? MAX_HEIGHT_FRACTION
+		: clamp(MAX_HEIGHT_FRACTION * fontScale, MAX_HEIGHT_FRACTION, MAX_CUSTOM_HEIGHT_FRACTION)
 
 	function handlePresetChange(nextPreset: PointPreset | null): void {
 		setChosenPreset(nextPreset)
@@ -54,7 +60,7 @@ export function AwardPanel({ title, presets, onConfirm }: AwardPanelProps): Reac
 				style={[
 					layoutStyles.column,
 					styles.panel,
-					{ maxHeight, paddingBottom: bottomInset + theme.spacing.md },
+					{ maxHeight: height * heightFraction, paddingBottom: bottomInset + theme.spacing.md },
 				]}
 			>
 				<AmountStepper title={title} amount={amount} onChange={setAmountOverride} />
