@@ -46,6 +46,7 @@ export const theme = {
 	radius: { sm: 12, md: 18, lg: 24, pill: 999 },
 	// Line heights are explicit because Hangul falls back to a system font with other metrics.
 	typography: {
+		wordmark: { fontFamily: fonts.bold, fontSize: 40, lineHeight: 52 },
 		display: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 36 },
 		title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },
 		heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },

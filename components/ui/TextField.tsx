@@ -25,7 +25,7 @@ export function TextField({
 		<Field label={isLabelHidden ? undefined : label} isOptional={isOptional} hint={hint} error={error}>
 			<TextInput
 				aria-label={label}
-				maxFontSizeMultiplier={2}
+				maxFontSizeMultiplier={theme.maxFontScale.content}
 				placeholderTextColor={theme.colors.secondaryText}
 				cursorColor={theme.colors.primary}
 				style={[

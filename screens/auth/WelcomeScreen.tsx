@@ -19,11 +19,10 @@ export function WelcomeScreen(): ReactNode {
 					<Column>
 						<Text
 							role="heading"
-							variant="display"
+							variant="wordmark"
 							color="primary"
 							isCentered
-							maxFontSizeMultiplier={1.4}
-							style={styles.wordmark}
+							maxFontSizeMultiplier={theme.maxFontScale.header}
 						>
 							Bellpost
 						</Text>
@@ -56,6 +55,5 @@ export function WelcomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
 	content: { flexGrow: 1, width: "100%", maxWidth: 344, alignSelf: "center" },
-	wordmark: { fontSize: 40, lineHeight: 52 },
 	tagline: { fontSize: theme.typography.heading.fontSize },
 })
