@@ -30,6 +30,7 @@ export const rosterScenes: Scene[] = [
 	buildScene("add-menu", "roster", "Add students"),
 	buildScene("confirm-all", "roster", "Confirm all"),
 	buildScene("new-student", "roster/edit"),
+	buildScene("edit-student", "roster/edit/farah"),
 	buildScene("student", "roster/students/farah"),
 	buildScene("unlink", "roster/students/minjun", "Unlink Sora Kim"),
 	buildScene("delete", "roster/students/leo", "Delete student"),
