@@ -47,7 +47,7 @@ function SummaryBar({
 				</Row>
 			</Touchable>
 			{isExpanded && (
-				<Text variant="detail" style={styles.entries}>
+				<Text variant="detail" style={[styles.entries, styles.barEntries]}>
 					{entries.join(separator) || "No one"}
 				</Text>
 			)}
@@ -175,4 +175,5 @@ const styles = StyleSheet.create({
 		borderRadius: theme.radius.sm,
 		backgroundColor: theme.colors.inset,
 	},
+	barEntries: { marginTop: 0, marginBottom: theme.spacing.sm },
 })
