@@ -58,6 +58,8 @@ export const correspondenceSchema = correspondenceContentSchema.extend({
 })
 export type Correspondence = z.infer<typeof correspondenceSchema>
 
+type Schedule = Pick<Correspondence, "opensAt" | "dueAt">
+
 export const correspondenceScopeSchema = z.object({ classId: idSchema, correspondenceId: idSchema })
 export type CorrespondenceScope = z.infer<typeof correspondenceScopeSchema>
 
@@ -74,8 +76,12 @@ export function getPendingOpensAt(
 	return opensAt !== null && nowMs < opensAt ? opensAt : null
 }
 
+export function hasSameSchedule(first: Schedule, second: Schedule): boolean {
+	return first.opensAt === second.opensAt && first.dueAt === second.dueAt
+}
+
 /** A day before `dueAt`, but not before `opensAt`. Null when that time has passed. */
-export function getRemindAt(form: Pick<Correspondence, "opensAt" | "dueAt">, nowMs: number): number | null {
+export function getRemindAt(form: Schedule, nowMs: number): number | null {
 	const remindAt = Math.max(form.dueAt - DAY_MS, form.opensAt ?? 0)
 	return remindAt > nowMs ? remindAt : null
 }

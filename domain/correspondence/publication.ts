@@ -2,6 +2,7 @@ import { isEqual, sortBy } from "es-toolkit"
 import { AppError } from "../failures"
 import {
 	getRemindAt,
+	hasSameSchedule,
 	type Correspondence,
 	type CorrespondenceContent,
 	type Course,
@@ -93,7 +94,7 @@ export function applyAmendment(form: Correspondence, amendment: Amendment, nowMs
 		const change = amendment.capacities.find(({ courseId }) => courseId === course.id)
 		return { ...course, capacity: Math.max(course.capacity, change?.capacity ?? 0) }
 	})
-	const isRescheduled = schedule.dueAt !== form.dueAt || schedule.opensAt !== form.opensAt
+	const isRescheduled = !hasSameSchedule(schedule, form)
 	const remindAt = isRescheduled || form.status === "closed" ? getRemindAt(schedule, nowMs) : form.remindAt
 	return { ...form, ...schedule, slots, courses, remindAt, status: "open" }
 }

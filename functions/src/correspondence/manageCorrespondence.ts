@@ -3,6 +3,8 @@ import {
 	correspondenceSchema,
 	correspondenceScopeSchema,
 	getCorrespondenceMediaItem,
+	hasSameSchedule,
+	isFormClosed,
 	type Correspondence,
 } from "../../../domain/correspondence/correspondence"
 import {
@@ -33,11 +35,6 @@ function countBookableUnits({ slots, courses }: Correspondence): number {
 	return slots.length + sumBy(courses, (course) => course.capacity)
 }
 
-/** Differs between two states of a form when an amendment changed something that parents see. */
-function getAmendmentKey(form: Correspondence): string {
-	return [form.opensAt ?? 0, form.dueAt, countBookableUnits(form)].map(Math.floor).join("_")
-}
-
 /** Moves the dates, adds slots and raises capacities. With `isReopening`, it also opens a closed form. */
 export const amendCorrespondence = defineCallable(amendCorrespondenceSchema, async (input, user, origin) => {
 	await assertClassTeacher(user.id, input.classId)
@@ -59,11 +56,14 @@ export const amendCorrespondence = defineCallable(amendCorrespondenceSchema, asy
 		writeRequestTimes(batch, origin, requestTimes)
 		await batch.commit()
 
-		if (!input.isReopening && getAmendmentKey(form) === getAmendmentKey(previous)) return
+		const isReopened = isFormClosed(previous, nowMs)
+		const hasMoreUnits = countBookableUnits(form) > countBookableUnits(previous)
+		// A repeated request finds its changes in `previous`, so only the first one notifies.
+		if (!isReopened && !hasMoreUnits && hasSameSchedule(form, previous)) return
 		await notifyUnansweredParents(input.classId, form, {
-			id: `form-amended_${form.id}_${getAmendmentKey(form)}`,
-			heading: input.isReopening ? "Form reopened" : "Form updated",
-			includesDeclined: countBookableUnits(form) > countBookableUnits(previous),
+			id: `form-amended_${form.id}_${nowMs}`,
+			heading: isReopened ? "Form reopened" : "Form updated",
+			includesDeclined: hasMoreUnits,
 		})
 	})
 })

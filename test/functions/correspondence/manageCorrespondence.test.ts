@@ -168,6 +168,29 @@ describe("amendCorrespondence", () => {
 
 		expect((await fixture.readForm()).status).toBe("open")
 	})
+
+	it("notifies once when a reopening is sent twice", async () => {
+		const fixture = await createFormFixture({ status: "closed" })
+
+		await amendForm(fixture, {}, true)
+		await amendForm(fixture, {}, true)
+
+		expect(await readNotificationTitles(fixture.family.parent)).toEqual(["Form reopened · Class 3-2"])
+	})
+
+	it("notifies of a reopening that keeps an amended due date", async () => {
+		const fixture = await createFormFixture()
+		const changes = { dueAt: Date.UTC(2099, 0, 10) }
+		await amendForm(fixture, changes)
+		await getCorrespondenceRef(fixture.scope).update({ status: "closed" })
+
+		await amendForm(fixture, changes, true)
+
+		expect(await readNotificationTitles(fixture.family.parent)).toEqual([
+			"Form updated · Class 3-2",
+			"Form reopened · Class 3-2",
+		])
+	})
 })
 
 describe("duplicateCorrespondence", () => {
