@@ -77,9 +77,13 @@ function commitBlock(classId: string, parentId: string, origin: RequestOrigin): 
 
 export const blockParent = defineCallable(parentScopeSchema, async ({ classId, parentId }, user, origin) => {
 	await assertClassTeacher(user.id, classId)
-	const links = await getClassCollection(classId, "parentLinks").where("parentId", "==", parentId).get()
+	const [links, archivedLinks] = await Promise.all([
+		getClassCollection(classId, "parentLinks").where("parentId", "==", parentId).get(),
+		getClassCollection(classId, "archivedParentLinks").where("parentId", "==", parentId).get(),
+	])
 	for (const { ref } of links.docs) await checkRequestOrder(origin, ref)
 	await voidResponses(parseDocuments(parentLinkSchema, links), "blocked")
+	await voidResponses(parseDocuments(parentLinkSchema, archivedLinks), "blocked")
 	const removedLinks = await commitBlock(classId, parentId, origin)
 	await voidResponses(removedLinks, "blocked")
 })

@@ -1,3 +1,4 @@
+import { seedParentLink } from "../../../dev/seed/builders/classes"
 import { seedCorrespondence } from "../../../dev/seed/builders/correspondence"
 import { getParentLinkId } from "../../../domain/roster/parentLink"
 import { DAY_MS } from "../../../domain/time"
@@ -47,6 +48,18 @@ it.each([
 		expect(await readResponseField(responseScopes[1], "kind")).toBe(expectedKind)
 	},
 )
+
+it("voids a blocked parent's answer for an archived student", async () => {
+	const { classId, teacher, family, otherFamily, submit, readResponse } = await createFormFixture()
+	const secondPick = { parent: family.parent, studentId: otherFamily.studentId }
+	await seedParentLink(classId, secondPick.parent, secondPick.studentId, { status: "unconfirmed" })
+	await submit(secondPick, { values: ["Yes"] })
+	await invokeCallable(teacher, "archiveStudent", { classId, studentId: secondPick.studentId })
+
+	await invokeCallable(teacher, "blockParent", { classId, parentId: family.parent.id })
+
+	expect((await readResponse(secondPick)).kind).toBe("void")
+})
 
 it("does not notify a blocked parent whose answer to a reopened form is replaced", async () => {
 	const { classId, teacher, scope, family, submit, recordPaper } = await createFormFixture()
