@@ -86,7 +86,9 @@ export function releaseStudentBookings({ classId, studentId }: StudentScope): Pr
 		const hasFutureSlot = state.form.slots.some(
 			({ id, startAt }) => id === response.slotId && startAt > Date.now(),
 		)
-		if (hasFutureSlot || response.courseIds.length > 0) await commitVoid(state, response)
+		if (!hasFutureSlot && response.courseIds.length === 0) return
+		// An answer after the student's restoration must not be flagged as differing from the voided one.
+		await commitVoid(state, { ...response, parentChoices: [] })
 	})
 }
 

@@ -93,6 +93,17 @@ describe("releaseStudentBookings", () => {
 		expect(await readBookedSlotIds()).toEqual(["slot-2"])
 	})
 
+	it("leaves no choices for the other parent's later answer to differ from", async () => {
+		const { classId, family, addSecondParent, submit, readResponse } = await createFormFixture(CONSULTATION)
+		const father = await addSecondParent()
+		await submit(family, { slotId: "slot-1" })
+		await releaseStudentBookings({ classId, studentId: family.studentId })
+
+		await submit(father, { slotId: "slot-2" })
+
+		expect((await readResponse(family)).parentChoices).toMatchObject([{ parentId: father.parent.id }])
+	})
+
 	it("keeps an answer that holds no booking", async () => {
 		const { classId, family, submit, readResponse } = await createFormFixture()
 		await submit(family, { values: ["Yes"] })
