@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit"
+import { isEqual, sortBy } from "es-toolkit"
 import { z } from "zod"
 import {
 	buildRequiredTextSchema,
@@ -107,4 +107,11 @@ export function normalizeContent(content: CorrespondenceContent): Correspondence
 		courses: courses.map((course) => ({ ...course, taken: 0 })),
 		opensAt: content.type === "afterschool" ? content.opensAt : null,
 	}
+}
+
+/** Ignores bookings, unused fields and surrounding whitespace. Content past a limit equals no stored form. */
+export function hasSameContent(content: CorrespondenceContent, storedForm: CorrespondenceContent): boolean {
+	const parseContent = (form: CorrespondenceContent): CorrespondenceContent | undefined =>
+		draftContentSchema.safeParse(normalizeContent(form)).data
+	return isEqual(parseContent(content), parseContent(storedForm))
 }

@@ -24,6 +24,7 @@ import {
 	publicationValuesSchema,
 	type EditorValues,
 } from "./editorValues"
+import { useSavedFormGuard } from "./useSavedFormGuard"
 
 const MODES = [
 	{ value: "edit", label: "Edit" },
@@ -79,6 +80,7 @@ export function CorrespondenceEditor({
 			closeScreen(isPublishing ? "Form published" : "Saved in Drafts")
 		},
 	})
+	useSavedFormGuard(form, correspondenceId === null && draft.isRestored, discardChanges)
 
 	function saveForm(isPublishing: boolean): void {
 		isPublishingRef.current = isPublishing

@@ -1,4 +1,3 @@
-import { isEqual } from "es-toolkit"
 import {
 	correspondenceContentSchema,
 	correspondenceSchema,
@@ -9,6 +8,7 @@ import {
 } from "../../../domain/correspondence/correspondence"
 import {
 	duplicateCorrespondenceSchema,
+	hasSameContent,
 	normalizeContent,
 	saveCorrespondenceSchema,
 } from "../../../domain/correspondence/correspondenceInput"
@@ -43,10 +43,7 @@ export const saveCorrespondence = defineCallable(saveCorrespondenceSchema, async
 	const previousAttachments = await runOrderedTransaction(origin, [formRef], async (transaction) => {
 		const previous = parseOptionalDocument(correspondenceSchema, await transaction.get(formRef))
 		if (!previous || previous.status === "draft") transaction.set(formRef, toCorrespondenceDocument(form))
-		else if (
-			!isPublishing ||
-			!isEqual(normalizeContent(correspondenceContentSchema.parse(previous)), content)
-		)
+		else if (!isPublishing || !hasSameContent(content, previous))
 			throw new AppError(
 				"form-already-published",
 				`correspondence ${form.id} is published with other content`,

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native"
+import { cleanupAsync, screen, waitFor } from "@testing-library/react-native"
 import { buildTextQuestion } from "../../../domain/correspondence/templates"
 import { getClassCollection } from "../../../functions/src/admin"
 import { AFTERSCHOOL, CONSULTATION, createFormFixture } from "../../support/correspondenceFixtures"
@@ -10,6 +10,7 @@ import {
 	pressControl,
 	renderAppAs,
 	restartApp,
+	setIsOnline,
 } from "../../support/renderApp"
 import { waitUntil } from "../../support/waitUntil"
 
@@ -142,6 +143,46 @@ describe("editor", () => {
 		await pressButton("Duplicate")
 
 		expect(await screen.findByDisplayValue("May your child join the trip?")).toBeOnTheScreen()
+	})
+})
+
+describe("a new form that was committed after its request timed out", () => {
+	/** The device keeps the unsaved values of the published form, as it does without a reply. */
+	async function publishWithoutReply() {
+		const fixture = await openAsTeacher("/new/trip-consent")
+		const { storage } = fixture.device
+		await fillField("Title", "Zoo trip")
+		const draftKey = (await storage.getAllKeys()).find((key) => key.includes("drafts/correspondence"))
+		const draftJson = await storage.getItem(draftKey)
+		await publishForm()
+		await cleanupAsync()
+		await storage.setItem(draftKey, draftJson)
+		return fixture
+	}
+
+	it("is not offered as unsaved work", async () => {
+		const { device, path } = await publishWithoutReply()
+		await setIsOnline(device, false)
+		await restartApp(device, path)
+		await screen.findByDisplayValue("Zoo trip")
+
+		await setIsOnline(device, true)
+
+		expect(await screen.findByDisplayValue("Class trip consent")).toBeOnTheScreen()
+	})
+
+	it("does not block the next form from the same template", async () => {
+		const { device, path, readForms } = await publishWithoutReply()
+		await setIsOnline(device, false)
+		await restartApp(device, path)
+		await screen.findByDisplayValue("Zoo trip")
+		await fillField("Title", "Farm trip")
+		await setIsOnline(device, true)
+		await waitFor(() => expect(screen.queryAllByText("Picked up where you left off").length).toBe(0))
+
+		await publishForm()
+
+		expect((await readForms()).map((form) => form.title).sort()).toEqual(["Farm trip", "Zoo trip"])
 	})
 })
 
