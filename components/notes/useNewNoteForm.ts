@@ -12,6 +12,7 @@ import type { LabeledStudent } from "../../hooks/useStudents"
 import { releaseAttachment } from "../../services/media/attachments"
 import { enqueueNote } from "../../services/notes/outboxWrites"
 import { useCapture, type Capture } from "../observations/useCapture"
+import { useMentionCheck } from "../observations/useMentionCheck"
 import { useQueuedSubmit } from "../observations/useQueuedSubmit"
 import { useToday } from "../../hooks/useToday"
 
@@ -57,6 +58,7 @@ export function useNewNoteForm(students: LabeledStudent[], areas: string[], targ
 		() => draft.saveDraft(form.getValues()),
 	)
 	const { submitForm, failure } = useQueuedSubmit(form)
+	const checkMentions = useMentionCheck(students)
 
 	function resetForm(values: NewNoteValues): void {
 		const photo = form.getValues("photo")
@@ -79,17 +81,24 @@ export function useNewNoteForm(students: LabeledStudent[], areas: string[], targ
 		}
 	}
 
+	const saveNotes: NewNoteForm["saveNotes"] = (nextStudentIds, onSaved) => {
+		const submitNotes = (): void =>
+			submitForm(async (values) => {
+				await enqueueNotes(values)
+				resetForm({ ...values, ...EMPTY_CONTENT, studentIds: nextStudentIds })
+				onSaved(values)
+			})
+		const { shared, studentIds, text } = form.getValues()
+		if (!shared || studentIds.length < 2) return submitNotes()
+		checkMentions({ text, onConfirm: submitNotes, onEditText: () => form.setFocus("text") })
+	}
+
 	return {
 		form,
 		capture,
 		failure,
 		isDraftRestored: draft.isRestored,
 		discardDraft: () => resetForm(defaultValues),
-		saveNotes: (nextStudentIds, onSaved) =>
-			submitForm(async (values) => {
-				await enqueueNotes(values)
-				resetForm({ ...values, ...EMPTY_CONTENT, studentIds: nextStudentIds })
-				onSaved(values)
-			}),
+		saveNotes,
 	}
 }

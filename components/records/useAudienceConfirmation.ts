@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent, useState } from "react"
 import type { ClassRecord } from "../../domain/records/classRecord"
-import { findMentionedStudents } from "../../domain/records/mentionedStudents"
-import { formatList } from "../../helpers/formatText"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useSheets } from "../../hooks/useSheets"
 import { useStudents } from "../../hooks/useStudents"
 import { useSubscription } from "../../hooks/useSubscription"
 import { parentLinksSubscription } from "../../services/roster/rosterSubscriptions"
+import { useMentionCheck } from "../observations/useMentionCheck"
 import { describeRecordAudience } from "./describeRecordAudience"
 
 interface SharingRequest {
@@ -21,8 +20,9 @@ interface SharingRequest {
  */
 export function useAudienceConfirmation(): (request: SharingRequest) => void {
 	const { classId } = useCurrentClass()
-	const { showMenu, showConfirmation } = useSheets()
+	const { showConfirmation } = useSheets()
 	const students = useStudents().data
+	const checkMentions = useMentionCheck(students ?? [])
 	const [request, setRequest] = useState<SharingRequest | null>(null)
 	// Loaded on demand, so that the links add nothing to the reads that open a screen.
 	const links = useSubscription(parentLinksSubscription, request && { classId })
@@ -39,21 +39,7 @@ export function useAudienceConfirmation(): (request: SharingRequest) => void {
 				confirmLabel: "Share record",
 				onConfirm,
 			})
-		const mentionedNames = findMentionedStudents(record.text, students).map(({ label }) => label)
-		if (mentionedNames.length === 0) return confirmFamilies()
-		showMenu({
-			title: "Take the names out first",
-			message: `Your text names ${formatList(mentionedNames)}, and other children's families would read it.`,
-			actions: [
-				{ label: "Edit the text", icon: "pencil", onPress: onEditText },
-				{
-					label: "It doesn't name a student",
-					description: "The word means something else here.",
-					icon: "checkmark",
-					onPress: confirmFamilies,
-				},
-			],
-		})
+		checkMentions({ text: record.text, onConfirm: confirmFamilies, onEditText })
 	})
 
 	useEffect(() => {

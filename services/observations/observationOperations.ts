@@ -33,5 +33,9 @@ export function restoreObservation(
 	context: ServiceContext,
 	{ observation, ...key }: ObservationKey & { observation: Observation },
 ): Promise<void> {
-	return setDoc(getObservationRef(context, key), toObservationDocument(observation))
+	return setDoc(getObservationRef(context, key), {
+		...toObservationDocument(observation),
+		// The outbox's copy of a shared observation has no sharedAt, which the server sets.
+		...(observation.sharedAt === null && buildSharingFields(observation.shared)),
+	})
 }

@@ -1,5 +1,5 @@
 import { buildNewRecordSchema } from "../../domain/records/classRecord"
-import { findMentionedStudents } from "../../domain/records/mentionedStudents"
+import { findMentionedStudents } from "../../domain/observations/mentionedStudents"
 
 describe("buildNewRecordSchema", () => {
 	const schema = buildNewRecordSchema([{ id: "amara" }, { id: "ben" }])

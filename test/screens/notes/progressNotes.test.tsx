@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { range } from "es-toolkit"
-import { disableNetwork } from "firebase/firestore"
+import { disableNetwork, enableNetwork } from "firebase/firestore"
 import { seedStudent } from "../../../dev/seed/builders/classes"
 import { seedNote, seedNotes } from "../../../dev/seed/builders/notes"
 import { getClassCollection } from "../../../functions/src/admin"
@@ -91,6 +91,22 @@ it("queues one note for each student when Save is tapped twice", async () => {
 	).toEqual(["Ben", "Minjun"])
 })
 
+it("shares a note for several students only once it names none of them", async () => {
+	await openList()
+	await pressButton("Write a note")
+	await pressControl("checkbox", "Everyone")
+	await fillField("Note", "Ben and Minjun need support.")
+	await pressControl("switch", "Share with parents")
+
+	await pressButton("Save 2 notes")
+	await screen.findByText(/Your text names Minjun and Ben/)
+	await pressButton("Edit the text")
+	await fillField("Note", "Needs support.")
+	await pressButton("Save 2 notes")
+
+	await expectStoredNotes([{ text: "Needs support." }, { text: "Needs support." }])
+})
+
 it("restores a draft with its student after a restart", async () => {
 	const device = await openNewNote()
 	await fillField("Note", "Half-written")
@@ -138,6 +154,25 @@ it("restores a deleted note on Undo", async () => {
 	await pressButton("Undo")
 
 	await expectStoredNotes([{ id, text, shared: true }])
+})
+
+it("restores a shared note that was deleted before a listener delivered it", async () => {
+	const device = await openList()
+	await pressButton("New note")
+	await pressControl("checkbox", "Minjun")
+	await fillField("Note", "Counts to 100.")
+	await pressControl("switch", "Share with parents")
+	await disableNetwork(device.firestore)
+	await pressButton("Save note")
+	await screen.findByLabelText("Options for the note about Minjun")
+	await waitFor(() => expect(screen.queryAllByText("Sending").length).toBe(0))
+	await chooseNoteAction("Delete")
+	await enableNetwork(device.firestore)
+
+	await pressButton("Undo")
+
+	await screen.findByText("Note restored")
+	await expectStoredNotes([{ text: "Counts to 100.", shared: true }])
 })
 
 it("unshares a note that moves to another student", async () => {
