@@ -76,7 +76,7 @@ export function ExportSheet({ students, initialRange, onHidden }: ExportSheetPro
 		<BottomSheet
 			isVisible={isVisible}
 			title={
-				students.length === 1 ? `Export ${students[0]?.name}'s report` : `Export ${students.length} reports`
+				students.length === 1 ? `Export ${students[0]?.label}'s report` : `Export ${students.length} reports`
 			}
 			footer={isExporting ? <Button label="Cancel" variant="neutral" onPress={handleClose} /> : footer}
 			onClose={handleClose}

@@ -1,7 +1,7 @@
-import { getNextEditTime, type TermComment } from "../../domain/reports/termComment"
+import type { TermComment } from "../../domain/reports/termComment"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useOperation } from "../../hooks/useOperation"
-import { saveTermComments } from "../../services/reports/termComments"
+import { setCommentSharing } from "../../services/reports/termComments"
 
 interface CommentSharing {
 	isPending: boolean
@@ -11,17 +11,9 @@ interface CommentSharing {
 
 export function useCommentSharing(): CommentSharing {
 	const { classId } = useCurrentClass()
-	const { run, isPending } = useOperation(saveTermComments)
+	const { run, isPending } = useOperation(setCommentSharing)
 	return {
 		isPending,
-		setSharing: (comments, shared) =>
-			run(
-				comments.map((comment) => ({
-					...comment,
-					classId,
-					shared,
-					editedAt: getNextEditTime(comment, Date.now()),
-				})),
-			),
+		setSharing: (comments, shared) => run({ classId, comments, shared, requestedAt: Date.now() }),
 	}
 }

@@ -9,6 +9,7 @@ import { useTermComments } from "../../components/reports/useTermComments"
 import { Button, layoutStyles, ResultView, Screen } from "../../components/ui"
 import type { StudentScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { useInitialResult } from "../../hooks/useInitialResult"
 import { deriveResult } from "../../hooks/useSubscription"
 
 export function TermCommentScreen({ route }: StaticScreenProps<StudentScope>): ReactNode {
@@ -18,6 +19,7 @@ export function TermCommentScreen({ route }: StaticScreenProps<StudentScope>): R
 	const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
 	const { student, students } = useRosterStudent(studentId)
 	const comments = useTermComments()
+	const initialComments = useInitialResult(comments)
 	const progress = `${comments.listWrittenComments(students).length}/${students.length} written`
 
 	return (
@@ -29,7 +31,7 @@ export function TermCommentScreen({ route }: StaticScreenProps<StudentScope>): R
 				isKeyboardVisible && <Button label="Done" variant="text" isCompact onPress={Keyboard.dismiss} />
 			}
 		>
-			<ResultView result={deriveResult([student, comments], comments.data && student.data)}>
+			<ResultView result={deriveResult([student, initialComments], initialComments.data && student.data)}>
 				{(data) => (
 					<KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
 						<TermCommentEditor key={studentId} student={data} />

@@ -16,7 +16,8 @@ const CONCURRENT_STUDENT_COUNT = 10
 export interface ExportRequest extends ExportOptions {
 	format: "pdf" | "csv"
 	schoolClass: SchoolClass
-	students: Student[]
+	/** `label` tells students with the same name apart. */
+	students: (Student & { label: string })[]
 }
 
 export interface ReportFile extends Pick<ExportRequest, "format"> {
@@ -28,7 +29,7 @@ export interface ReportFile extends Pick<ExportRequest, "format"> {
 
 function getFileName({ schoolClass, students, audience }: ExportRequest): string {
 	const subject =
-		students.length === 1 ? `${students[0]?.name} report` : `${formatClassName(schoolClass.name)} reports`
+		students.length === 1 ? `${students[0]?.label} report` : `${formatClassName(schoolClass.name)} reports`
 	return audience === "teacher" ? `${subject} (private)` : subject
 }
 

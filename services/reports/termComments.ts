@@ -1,10 +1,13 @@
 import { query, where, type Query } from "firebase/firestore"
 import { doc } from "firebase/firestore/lite"
 import { parseDocument } from "../../domain/documents"
+import { AppError } from "../../domain/failures"
 import type { ReportScope } from "../../domain/reports/reportScope"
 import {
+	getNextEditTime,
 	termCommentInputSchema,
 	termCommentSchema,
+	type TermComment,
 	type TermCommentInput,
 } from "../../domain/reports/termComment"
 import type { ClassScope } from "../../domain/schemas"
@@ -42,21 +45,43 @@ export const studentTermCommentSubscription = defineListSubscription(
 	buildTermCommentQuery,
 )
 
-/** Does nothing unless `editedAt` is later than the stored one, so a replay cannot overwrite a later save. */
+/**
+ * Does nothing unless `editedAt` is later than the stored one, so a replay cannot overwrite a later save.
+ * Rejects if another text was stored after `textEditedAt`, the time of the version that `text` comes from.
+ */
 function saveTermComment(
 	context: ServiceContext,
 	{ classId, studentId, text, shared, editedAt }: TermCommentInput,
+	textEditedAt = editedAt,
 ): Promise<void> {
 	const reference = doc(context.restFirestore, "classes", classId, "termComments", studentId)
 	return runRestTransaction(context, async (transaction) => {
 		const snapshot = await transaction.get(reference)
-		if (snapshot.exists() && parseDocument(termCommentSchema, snapshot).editedAt >= editedAt) return
+		const stored = snapshot.exists() ? parseDocument(termCommentSchema, snapshot) : null
+		if (stored && stored.editedAt >= editedAt) return
+		if (stored && stored.editedAt > textEditedAt && stored.text !== text)
+			throw new AppError("request-superseded", `textEditedAt ${textEditedAt} precedes ${stored.editedAt}`)
 		transaction.set(reference, { studentId, text, shared, editedAt: new Date(editedAt) })
 	})
 }
 
-export async function saveTermComments(context: ServiceContext, comments: TermCommentInput[]): Promise<void> {
-	await Promise.all(comments.map((comment) => saveTermComment(context, comment)))
+interface CommentSharingInput extends ClassScope {
+	/** The versions that the teacher sees. */
+	comments: TermComment[]
+	shared: boolean
+	requestedAt: number
+}
+
+export async function setCommentSharing(
+	context: ServiceContext,
+	{ classId, comments, shared, requestedAt }: CommentSharingInput,
+): Promise<void> {
+	await Promise.all(
+		comments.map((comment) => {
+			const editedAt = getNextEditTime(comment, requestedAt)
+			return saveTermComment(context, { ...comment, classId, shared, editedAt }, comment.editedAt)
+		}),
+	)
 }
 
 export const termCommentWrite: OutboxWrite<TermCommentInput> = {

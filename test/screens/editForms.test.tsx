@@ -1,15 +1,17 @@
 import { act, cleanupAsync, renderHook, screen } from "@testing-library/react-native"
+import { disableNetwork } from "firebase/firestore"
 import { Provider } from "react-redux"
 import { seedNote } from "../../dev/seed/builders/notes"
 import { seedRecord } from "../../dev/seed/builders/records"
+import { seedTermComment } from "../../dev/seed/builders/reports"
 import { getClassCollection, getClassRef } from "../../functions/src/admin"
 import { getCorrespondenceRef } from "../../functions/src/correspondence/references"
 import { useInitialResult } from "../../hooks/useInitialResult"
 import { createAppStore } from "../../store/createAppStore"
 import { createFormFixture } from "../support/correspondenceFixtures"
-import { createDevice } from "../support/device/testDevice"
+import { createDevice, restartDevice } from "../support/device/testDevice"
 import { createTestClass } from "../support/fixtures"
-import { fillField, pressButton, renderAppAs, restartApp } from "../support/renderApp"
+import { fillField, pressButton, renderApp, renderAppAs, restartApp } from "../support/renderApp"
 
 async function createEditableNote({ classId, student }) {
 	const { id } = await seedNote(classId, { studentId: student.id, text: "Counts to 100." })
@@ -47,6 +49,22 @@ describe("after an edit on another device", () => {
 		await restartApp(device, path)
 
 		expect(await screen.findByLabelText(label)).toHaveDisplayValue("Newer")
+	})
+
+	it("offers no term comment for editing before the server has answered", async () => {
+		const { classId, teacher, student } = await createTestClass()
+		const path = `/classes/${classId}/reports/${student.id}/comment`
+		await seedTermComment(classId, { studentId: student.id })
+		const device = await renderAppAs(teacher, path)
+		await screen.findByLabelText("Comment for Minjun")
+		await cleanupAsync()
+		await restartDevice(device)
+		await disableNetwork(device.firestore)
+
+		await renderApp(device, path)
+
+		await screen.findByText("Class 3-2 · 1/1 written")
+		expect(screen.queryAllByLabelText("Comment for Minjun").length).toBe(0)
 	})
 
 	it("starts a form's amendment from the server's due date", async () => {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native"
+import { disableNetwork } from "firebase/firestore"
 import { seedStudent } from "../../../dev/seed/builders/classes"
 import { seedNotes } from "../../../dev/seed/builders/notes"
 import { seedPointAwards } from "../../../dev/seed/builders/points"
@@ -157,6 +158,19 @@ describe("term comment", () => {
 		await waitForComment({ text: "A good term. Mixes up thirds.", shared: false })
 	})
 
+	it("does not share an outdated text over another device's edit", async () => {
+		await seedTermComment(classId, { studentId: student.id, text: "First draft.", editedAt: 1000 })
+		const device = await renderAppAs(teacher, listPath)
+		await pressButton("Share all")
+		await disableNetwork(device.firestore)
+		await seedTermComment(classId, { studentId: student.id, text: "Final text.", editedAt: 2000 })
+
+		await pressButton("Share with parents")
+
+		await screen.findByText(/You have changed this since/)
+		await waitForComment({ text: "Final text.", shared: false })
+	})
+
 	it("sends text typed offline after a restart on another screen", async () => {
 		const device = await renderAppAs(teacher, `${reportPath}/comment`)
 		await screen.findByLabelText("Comment for Minjun")
@@ -200,6 +214,14 @@ describe("export", () => {
 		expect(html.match(/<section class="page">/g)).toHaveLength(2)
 		expect(html).toMatch(/Minjun.*Teamwork.*Reads aloud well.*이서연/s)
 		expect(html).not.toMatch(/Off task|Mixes up|Needs more sleep/)
+	})
+
+	it("adds the number to the file name of a student who has a namesake", async () => {
+		await seedStudent(classId, { name: "Minjun", number: 14 })
+		const device = await renderAppAs(teacher, reportPath)
+		await pressButton("Export PDF or CSV")
+
+		expect((await createPdf(device)).name).toBe("Minjun (No. 1) report")
 	})
 
 	it("labels a PDF that includes private items", async () => {
