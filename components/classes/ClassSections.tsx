@@ -7,6 +7,7 @@ import { ToDoList } from "../correspondence/ToDoList"
 import { OperatorEntry } from "../operator/OperatorEntry"
 import { EmptyState, GroupTitle, IconBadge, ListCard, ListRow, PageScroll, type ButtonProps } from "../ui"
 import { ClassCard } from "./ClassCard"
+import { NotificationPermissionBanner } from "./NotificationPermissionBanner"
 
 interface ClassSectionsProps {
 	memberships: Membership[]
@@ -40,6 +41,7 @@ export function ClassSections({ memberships, emptyMessage, addAction }: ClassSec
 				/>
 			)}
 			{activeMemberships.map(renderCard)}
+			{activeMemberships.length > 0 && <NotificationPermissionBanner />}
 			{role === "teacher" && (
 				<ListCard>
 					<ListRow

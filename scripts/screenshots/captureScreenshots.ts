@@ -82,7 +82,10 @@ runScript(async () => {
 	const viewport = { width: PHONE_VIEWPORT.width, height: options.height }
 	const failedNames: string[] = []
 	for (const scene of dataState.hasContent ? matchedScenes : selectRouteScenes(matchedScenes)) {
-		const page = await openAppPage(browser, server.url, scene.account, { viewport })
+		const page = await openAppPage(browser, server.url, scene.account, {
+			viewport,
+			permissions: ["notifications"],
+		})
 		logPageErrors(page, scene.name)
 		await dataState.captureScene(page, scene, options).catch(async (error: unknown) => {
 			console.error(`${scene.name}: ${String(error)}`)

@@ -57,6 +57,16 @@ it("asks for notifications only after the first class is joined", async () => {
 	})
 })
 
+it("offers notifications on a device that did not join the class", async () => {
+	const { parent } = await createTestClass()
+	const { permissions } = await renderAppAs(parent)
+
+	await pressButton("Turn on")
+
+	expect(permissions.requestedNames).toEqual(["notifications"])
+	expect(screen.queryAllByText("Turn on").length).toBe(0)
+})
+
 it("tells students with the same name apart by number", async () => {
 	const { classId } = await createTestClass()
 	const namesake = await seedStudent(classId, { name: "Minjun", number: 14 })
