@@ -1,4 +1,6 @@
-import { attempt, compact, uniq } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
+import { uniq } from "es-toolkit/array/uniq"
+import { attempt } from "es-toolkit/util/attempt"
 import type { z } from "zod"
 import type { KeyValueStorage } from "./keyValueStorage"
 import { AppError } from "../domain/failures"

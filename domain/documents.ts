@@ -1,4 +1,5 @@
-import { isPlainObject, mapValues } from "es-toolkit"
+import { mapValues } from "es-toolkit/object/mapValues"
+import { isPlainObject } from "es-toolkit/predicate/isPlainObject"
 import type { z } from "zod"
 
 interface TimestampLike {

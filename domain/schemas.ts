@@ -1,4 +1,4 @@
-import { uniqBy } from "es-toolkit"
+import { uniqBy } from "es-toolkit/array/uniqBy"
 import { z } from "zod"
 
 /** Limit for a notice body, text answer, note, record text or chat message. */

@@ -1,6 +1,6 @@
 import dayjs from "dayjs"
 import utc from "dayjs/plugin/utc"
-import { memoize } from "es-toolkit"
+import { memoize } from "es-toolkit/function/memoize"
 
 dayjs.extend(utc)
 

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
 import type { CallLog, EndReason } from "../domain/calls/callLog"
 
 /** The call screen's status after each kind of end. */

@@ -1,4 +1,4 @@
-import { escape } from "es-toolkit"
+import { escape } from "es-toolkit/string/escape"
 // This build omits the entity encoder that the package's root would add to the bundle.
 import MarkdownIt from "markdown-it/browser"
 import { TrustedHtml } from "./html"

@@ -1,4 +1,4 @@
-import { invariant } from "es-toolkit"
+import { invariant } from "es-toolkit/util/invariant"
 import { createContext, use } from "react"
 import type { Membership } from "../domain/classes/membership"
 import type { SchoolClass } from "../domain/classes/schoolClass"

@@ -1,4 +1,5 @@
-import { isEqual, without } from "es-toolkit"
+import { without } from "es-toolkit/array/without"
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import { useRef, useState } from "react"
 import { AppError, getFailureMessage, isTransientFailure, type Failure } from "../domain/failures"
 import { applyRequestTimeout } from "../helpers/timeout"

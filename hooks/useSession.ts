@@ -1,4 +1,4 @@
-import { invariant } from "es-toolkit"
+import { invariant } from "es-toolkit/util/invariant"
 import { createContext, use } from "react"
 import type { Session } from "../domain/auth/user"
 import type { ServiceContext } from "../services/context"

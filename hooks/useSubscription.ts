@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit"
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import { useEffect, useMemo, useState } from "react"
 import type { Failure } from "../domain/failures"
 import { restartFailedListeners, type Subscription } from "../services/subscriptions/subscription"

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
 import Constants from "expo-constants"
 import { manufacturer, modelName, osName, osVersion } from "expo-device"
 

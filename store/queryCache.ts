@@ -1,4 +1,5 @@
-import { sum, union } from "es-toolkit"
+import { union } from "es-toolkit/array/union"
+import { sum } from "es-toolkit/math/sum"
 import type { z } from "zod"
 import type { KeyValueStorage } from "../adapters/keyValueStorage"
 import { findStoredKeys, readStoredValue } from "../adapters/storedValues"

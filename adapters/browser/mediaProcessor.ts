@@ -1,4 +1,4 @@
-import { invariant } from "es-toolkit"
+import { invariant } from "es-toolkit/util/invariant"
 import { computeFittedSize, JPEG_QUALITY } from "../../domain/media/photoSize"
 import { theme } from "../../helpers/theme"
 import type { EncodedFile, MediaProcessor } from "../mediaProcessor"

@@ -1,4 +1,4 @@
-import { delay } from "es-toolkit"
+import { delay } from "es-toolkit/promise/delay"
 import type { SharedFile, Sharing } from "../sharing"
 
 // Chromium drops downloads beyond 10 a second.

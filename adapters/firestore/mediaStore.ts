@@ -1,5 +1,6 @@
 import { fromByteArray, toByteArray } from "base64-js"
-import { chunk, range } from "es-toolkit"
+import { chunk } from "es-toolkit/array/chunk"
+import { range } from "es-toolkit/math/range"
 import {
 	collection,
 	doc,

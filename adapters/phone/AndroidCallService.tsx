@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit"
+import { noop } from "es-toolkit/function/noop"
 import { useEffect } from "react"
 import BackgroundActions, { type BackgroundTaskOptions } from "react-native-background-actions"
 import { logError } from "../../helpers/logError"

@@ -1,4 +1,4 @@
-import { Mutex } from "es-toolkit"
+import { Mutex } from "es-toolkit/promise/mutex"
 import type { Locks } from "../locks"
 
 /** A phone runs one process of the app, so its locks are in memory. */

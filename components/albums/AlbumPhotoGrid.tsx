@@ -1,4 +1,5 @@
-import { compact, xor } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
+import { xor } from "es-toolkit/array/xor"
 import { useEffect, useState, type ReactNode } from "react"
 import type { Album } from "../../domain/albums/album"
 import { MAX_BATCH_PHOTO_COUNT } from "../../domain/albums/photo"

@@ -1,4 +1,5 @@
-import { chunk, range } from "es-toolkit"
+import { chunk } from "es-toolkit/array/chunk"
+import { range } from "es-toolkit/math/range"
 import { useMemo, type ReactNode } from "react"
 import { theme, type SpacingName } from "../../helpers/theme"
 import type { PagedResult } from "../../hooks/usePagedSubscription"

@@ -1,4 +1,4 @@
-import { orderBy } from "es-toolkit"
+import { orderBy } from "es-toolkit/array/orderBy"
 import { useMemo } from "react"
 import type { Photo, PhotoUpload } from "../../domain/albums/photo"
 import type { OutboxItem } from "../../domain/outbox/outboxItem"

@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit"
+import { sumBy } from "es-toolkit/math/sumBy"
 import { getUnreadCount } from "../../domain/chat/thread"
 import type { Membership } from "../../domain/classes/membership"
 import { useSubscription } from "../../hooks/useSubscription"

@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { capitalize, xorWith } from "es-toolkit"
+import { xorWith } from "es-toolkit/array/xorWith"
+import { capitalize } from "es-toolkit/string/capitalize"
 import type { ReactNode } from "react"
 import { useController, useForm } from "react-hook-form"
 import { StyleSheet, View } from "react-native"

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { range } from "es-toolkit"
+import { range } from "es-toolkit/math/range"
 import type { ReactNode } from "react"
 import { Controller, useForm } from "react-hook-form"
 import { StyleSheet, View } from "react-native"

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { capitalize } from "es-toolkit"
+import { capitalize } from "es-toolkit/string/capitalize"
 import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import type { ParentLink } from "../../domain/roster/parentLink"

@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
 import type { Membership } from "../../domain/classes/membership"
 import type { Correspondence } from "../../domain/correspondence/correspondence"
 import type { ResponseRevision } from "../../domain/correspondence/response"

@@ -1,4 +1,4 @@
-import { partition } from "es-toolkit"
+import { partition } from "es-toolkit/array/partition"
 import { useState, type ReactNode } from "react"
 import { ActivityIndicator, StyleSheet } from "react-native"
 import { getThumbnailId, type Attachment } from "../../domain/media/attachment"

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit"
+import { clamp } from "es-toolkit/math/clamp"
 import { useState, type ReactNode } from "react"
 import { StyleSheet, View, type GestureResponderEvent } from "react-native"
 import { formatDuration } from "../../helpers/formatDate"

@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { compact, union } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
+import { union } from "es-toolkit/array/union"
 import type { ReactNode } from "react"
 import { FormProvider, useForm, useWatch } from "react-hook-form"
 import { z } from "zod"

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { capitalize } from "es-toolkit"
+import { capitalize } from "es-toolkit/string/capitalize"
 import { useState, type ReactNode } from "react"
 import { useForm } from "react-hook-form"
 import { z } from "zod"

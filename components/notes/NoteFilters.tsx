@@ -1,4 +1,4 @@
-import { union } from "es-toolkit"
+import { union } from "es-toolkit/array/union"
 import type { ReactNode } from "react"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useStudents } from "../../hooks/useStudents"

@@ -1,4 +1,6 @@
-import { capitalize, compact, without } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
+import { without } from "es-toolkit/array/without"
+import { capitalize } from "es-toolkit/string/capitalize"
 import { useState, type ReactNode } from "react"
 import { NOTE_LISTS, type NoteListName } from "../../domain/notes/noteList"
 import { useCurrentClass } from "../../hooks/useCurrentClass"

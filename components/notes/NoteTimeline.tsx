@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { isEqual } from "es-toolkit"
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import { useState, type ReactElement, type ReactNode } from "react"
 import type { ProgressNote } from "../../domain/notes/progressNote"
 import { useCurrentClass } from "../../hooks/useCurrentClass"

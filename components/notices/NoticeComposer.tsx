@@ -1,4 +1,4 @@
-import { pick } from "es-toolkit"
+import { pick } from "es-toolkit/object/pick"
 import { useState, type ReactNode } from "react"
 import { useWatch } from "react-hook-form"
 import type { NoticeDraft } from "../../domain/notices/noticeDraft"

@@ -1,4 +1,4 @@
-import { orderBy } from "es-toolkit"
+import { orderBy } from "es-toolkit/array/orderBy"
 import { useEffect } from "react"
 import type { Observation } from "../../domain/observations/observation"
 import type { OutboxItem } from "../../domain/outbox/outboxItem"

@@ -1,4 +1,4 @@
-import { orderBy } from "es-toolkit"
+import { orderBy } from "es-toolkit/array/orderBy"
 import type { ReactNode } from "react"
 import { AD_REPORT_REASON_LABELS, adReportReasonSchema, type AdReport } from "../../domain/ads/adReport"
 import { formatDateTime, getDeviceTimeZone } from "../../helpers/formatDate"

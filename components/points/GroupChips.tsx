@@ -1,4 +1,6 @@
-import { difference, isSubset, union } from "es-toolkit"
+import { difference } from "es-toolkit/array/difference"
+import { isSubset } from "es-toolkit/array/isSubset"
+import { union } from "es-toolkit/array/union"
 import { useState, type ReactNode } from "react"
 import type { StudentGroup } from "../../domain/points/studentGroup"
 import { createId } from "../../lib/createId"

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { startCase } from "es-toolkit"
+import { startCase } from "es-toolkit/string/startCase"
 import { useState, type ReactNode } from "react"
 import { useForm } from "react-hook-form"
 import { StyleSheet } from "react-native"

@@ -1,4 +1,4 @@
-import { intersection } from "es-toolkit"
+import { intersection } from "es-toolkit/array/intersection"
 import { resolvePresets, type PointPreset } from "../../domain/points/pointPreset"
 import type { StudentGroup } from "../../domain/points/studentGroup"
 import { useCurrentClass } from "../../hooks/useCurrentClass"

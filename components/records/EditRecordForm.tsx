@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { difference } from "es-toolkit"
+import { difference } from "es-toolkit/array/difference"
 import type { ReactNode } from "react"
 import { FormProvider, useForm, useWatch } from "react-hook-form"
 import {

@@ -1,5 +1,6 @@
 import { CommonActions, StackActions, useNavigation } from "@react-navigation/native"
-import { sortBy, sumBy } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
+import { sumBy } from "es-toolkit/math/sumBy"
 import type { ReactNode } from "react"
 import { formatClassName } from "../../domain/classes/schoolClass"
 import type { Membership } from "../../domain/classes/membership"

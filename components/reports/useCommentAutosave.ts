@@ -1,4 +1,4 @@
-import { debounce } from "es-toolkit"
+import { debounce } from "es-toolkit/function/debounce"
 import { useEffect, useMemo, useRef } from "react"
 import type { OutboxItem } from "../../domain/outbox/outboxItem"
 import {

@@ -1,4 +1,5 @@
-import { differenceBy, unionBy } from "es-toolkit"
+import { differenceBy } from "es-toolkit/array/differenceBy"
+import { unionBy } from "es-toolkit/array/unionBy"
 import { REPORT_PAGE_SIZE, type StudentDateScope } from "../../domain/observations/observation"
 import { filterEntryDiff, type EntryDiff } from "../../domain/points/pointSummary"
 import { isDateInRange, toDateBounds } from "../../domain/reports/dateRange"

@@ -1,4 +1,4 @@
-import { attempt } from "es-toolkit"
+import { attempt } from "es-toolkit/util/attempt"
 import { useState, type ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { getFailureMessage, toFailure } from "../../domain/failures"

@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
 import { useMemo } from "react"
 import type { ParentLink } from "../../domain/roster/parentLink"
 import { useParentLinks, useStudents, type LabeledStudent } from "../../hooks/useStudents"

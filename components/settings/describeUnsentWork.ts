@@ -1,4 +1,4 @@
-import { countBy } from "es-toolkit"
+import { countBy } from "es-toolkit/array/countBy"
 import { formatCount, formatList } from "../../helpers/formatText"
 import { photoUploadWrite } from "../../services/albums/outboxWrites"
 import { readUnsentWork } from "../../services/auth/unsentWork"

@@ -1,4 +1,5 @@
-import { attempt, isPlainObject } from "es-toolkit"
+import { isPlainObject } from "es-toolkit/predicate/isPlainObject"
+import { attempt } from "es-toolkit/util/attempt"
 import { z } from "zod"
 import { displayNameSchema } from "../auth/user"
 import { joinNameParts } from "../personName"

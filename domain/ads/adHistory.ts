@@ -1,4 +1,4 @@
-import { union } from "es-toolkit"
+import { union } from "es-toolkit/array/union"
 import { z } from "zod"
 import { calendarDateSchema, idSchema } from "../schemas"
 

@@ -1,4 +1,4 @@
-import { range } from "es-toolkit"
+import { range } from "es-toolkit/math/range"
 import { addDays, countDaysBetween, toCalendarDate, type DateRange } from "../time"
 import type { AdCampaign, Booking } from "./campaign"
 import { getElapsedFraction } from "./selection"

@@ -1,4 +1,6 @@
-import { clamp, partition, sortBy } from "es-toolkit"
+import { partition } from "es-toolkit/array/partition"
+import { sortBy } from "es-toolkit/array/sortBy"
+import { clamp } from "es-toolkit/math/clamp"
 import type { z } from "zod"
 import { adCampaignSchema, type AdCampaign } from "./campaign"
 import { getCampaignStatus, listServableCreatives } from "./campaignStatus"

@@ -1,4 +1,4 @@
-import { union } from "es-toolkit"
+import { union } from "es-toolkit/array/union"
 import { isCallActive, isRecordingStarted, type CallLog, type CallScope, type EndReason } from "./callLog"
 import type { CallAction } from "./callRequests"
 

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit"
+import { clamp } from "es-toolkit/math/clamp"
 import { z } from "zod"
 import { attachmentSchema, type Attachment } from "../media/attachment"
 import { MAX_DURATION_SEC } from "../media/localFile"

@@ -1,4 +1,4 @@
-import { range } from "es-toolkit"
+import { range } from "es-toolkit/math/range"
 import { z } from "zod"
 import type { SchoolClass } from "../classes/schoolClass"
 import { clockTimeSchema } from "../schemas"

@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
 import type { CallLog } from "../calls/callLog"
 import type { OutboxItem } from "../outbox/outboxItem"
 import { toCalendarDate } from "../time"

@@ -1,4 +1,4 @@
-import { attempt } from "es-toolkit"
+import { attempt } from "es-toolkit/util/attempt"
 import { z } from "zod"
 import { buildRequiredTextSchema, classScopeSchema, MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from "../schemas"
 

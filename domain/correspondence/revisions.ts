@@ -1,4 +1,5 @@
-import { pick, uniqBy } from "es-toolkit"
+import { uniqBy } from "es-toolkit/array/uniqBy"
+import { pick } from "es-toolkit/object/pick"
 import { DAY_MS } from "../time"
 import type { Correspondence } from "./correspondence"
 import {

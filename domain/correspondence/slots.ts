@@ -1,4 +1,5 @@
-import { groupBy, sortBy } from "es-toolkit"
+import { groupBy } from "es-toolkit/array/groupBy"
+import { sortBy } from "es-toolkit/array/sortBy"
 import { z } from "zod"
 import { calendarDateSchema, clockTimeSchema } from "../schemas"
 import { MINUTE_MS, toCalendarDate, toInstant, toWallClock } from "../time"

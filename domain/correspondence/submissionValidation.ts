@@ -1,4 +1,5 @@
-import { isSubset, uniq } from "es-toolkit"
+import { isSubset } from "es-toolkit/array/isSubset"
+import { uniq } from "es-toolkit/array/uniq"
 import { AppError } from "../failures"
 import { buildTextSchema, MAX_TEXT_LENGTH } from "../schemas"
 import {

@@ -1,4 +1,4 @@
-import { range } from "es-toolkit"
+import { range } from "es-toolkit/math/range"
 import { addDays, DAYS_PER_WEEK, getWeekStart, toCalendarDate, toInstant } from "../time"
 import type { CorrespondenceContent, Course, Question } from "./correspondence"
 import { DEFAULT_SLOT_PLAN, generateSlots } from "./slots"

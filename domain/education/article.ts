@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
 import { z } from "zod"
 import { attachmentListSchema, getAttachmentFileIds } from "../media/attachment"
 import type { MediaItem } from "../media/mediaFile"

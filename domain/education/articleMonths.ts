@@ -1,4 +1,5 @@
-import { orderBy, uniq } from "es-toolkit"
+import { orderBy } from "es-toolkit/array/orderBy"
+import { uniq } from "es-toolkit/array/uniq"
 import { parseWallClock, toWallClock } from "../time"
 import type { ArticleCategory, ArticleSummary } from "./article"
 

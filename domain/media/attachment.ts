@@ -1,4 +1,4 @@
-import { unionBy } from "es-toolkit"
+import { unionBy } from "es-toolkit/array/unionBy"
 import { z } from "zod"
 import { idSchema } from "../schemas"
 

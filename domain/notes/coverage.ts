@@ -1,4 +1,5 @@
-import { sortBy, uniq } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
+import { uniq } from "es-toolkit/array/uniq"
 import type { ObservationSummary } from "../observations/observationSummary"
 import type { Student } from "../roster/student"
 import { countDaysBetween } from "../time"

@@ -1,4 +1,5 @@
-import { orderBy, unionBy } from "es-toolkit"
+import { orderBy } from "es-toolkit/array/orderBy"
+import { unionBy } from "es-toolkit/array/unionBy"
 import { z } from "zod"
 import { attachmentListSchema } from "../media/attachment"
 import type { MediaItem } from "../media/mediaFile"

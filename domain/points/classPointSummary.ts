@@ -1,4 +1,6 @@
-import { sumBy, unionBy, without } from "es-toolkit"
+import { unionBy } from "es-toolkit/array/unionBy"
+import { without } from "es-toolkit/array/without"
+import { sumBy } from "es-toolkit/math/sumBy"
 import { z } from "zod"
 import { idSchema } from "../schemas"
 import { buildAwardEntries, type AwardRequest, type PointAward } from "./pointAward"

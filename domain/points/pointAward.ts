@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit"
+import { uniq } from "es-toolkit/array/uniq"
 import { z } from "zod"
 import { MAX_STUDENTS_PER_CLASS } from "../roster/student"
 import { idSchema, instantSchema } from "../schemas"

@@ -1,4 +1,5 @@
-import { sortBy, unionBy } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
+import { unionBy } from "es-toolkit/array/unionBy"
 import { z } from "zod"
 import { idSchema } from "../schemas"
 import { pointDetailsSchema } from "./pointEntry"

@@ -1,4 +1,5 @@
-import { groupBy, orderBy } from "es-toolkit"
+import { groupBy } from "es-toolkit/array/groupBy"
+import { orderBy } from "es-toolkit/array/orderBy"
 import { getAttachmentFileIds } from "../media/attachment"
 import type { ProgressNote } from "../notes/progressNote"
 import type { PointEntry } from "../points/pointEntry"

@@ -1,4 +1,7 @@
-import { difference, groupBy, sortBy, union } from "es-toolkit"
+import { difference } from "es-toolkit/array/difference"
+import { groupBy } from "es-toolkit/array/groupBy"
+import { sortBy } from "es-toolkit/array/sortBy"
+import { union } from "es-toolkit/array/union"
 import { z } from "zod"
 import type { Membership } from "../classes/membership"
 import { classScopeSchema, idSchema, instantSchema } from "../schemas"

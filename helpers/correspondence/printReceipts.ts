@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
 import { hasAnswer, type ResponseRevision } from "../../domain/correspondence/response"
 import { listAnswerLines } from "../../domain/correspondence/results"
 import {

@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit"
+import { uniq } from "es-toolkit/array/uniq"
 import type { Correspondence } from "../../domain/correspondence/correspondence"
 import {
 	EMPTY_SUBMISSION,

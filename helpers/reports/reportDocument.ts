@@ -1,4 +1,5 @@
-import { capitalize, sortBy } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
+import { capitalize } from "es-toolkit/string/capitalize"
 import { formatClassName, type SchoolClass } from "../../domain/classes/schoolClass"
 import type { Attachment } from "../../domain/media/attachment"
 import type { Observation } from "../../domain/observations/observation"

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { sortBy } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
 import type { ReactNode } from "react"
 import { CampaignCard } from "../../components/operator/CampaignCard"
 import { Button, EmptyState, ResultList, Screen } from "../../components/ui"

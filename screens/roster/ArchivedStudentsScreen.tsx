@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from "@react-navigation/native"
-import { sortBy } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
 import type { ReactNode } from "react"
 import { ArchivedStudentRow } from "../../components/roster/ArchivedStudentRow"
 import { Banner, EmptyPage, ListCard, PageScroll, ResultView, Screen } from "../../components/ui"

@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit"
+import { noop } from "es-toolkit/function/noop"
 import { doc, updateDoc, type DocumentReference } from "firebase/firestore"
 import { getProfileMediaItem } from "../../domain/account/profile"
 import { userSchema, type User } from "../../domain/auth/user"

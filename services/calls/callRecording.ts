@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit"
+import { noop } from "es-toolkit/function/noop"
 import { isRecordingStarted, type CallScope, type RecordingRequest } from "../../domain/calls/callLog"
 import { toFailure, type Failure } from "../../domain/failures"
 import type { Attachment } from "../../domain/media/attachment"

@@ -1,6 +1,6 @@
 import { Nunito_400Regular } from "@expo-google-fonts/nunito/400Regular"
 import { Nunito_700Bold } from "@expo-google-fonts/nunito/700Bold"
-import { withTimeout } from "es-toolkit"
+import { withTimeout } from "es-toolkit/promise/withTimeout"
 import { Asset } from "expo-asset"
 import type { ArticleResources } from "../../helpers/articleDocument"
 import type { ServiceContext } from "../context"

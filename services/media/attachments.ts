@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit"
+import { noop } from "es-toolkit/function/noop"
 import type { ProgressHandler } from "../../adapters/mediaStore"
 import { AppError } from "../../domain/failures"
 import { getAttachmentFileIds, type Attachment } from "../../domain/media/attachment"

@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit"
+import { chunk } from "es-toolkit/array/chunk"
 import { getDocsFromServer, query, setDoc, where, writeBatch } from "firebase/firestore"
 import type { NoteListName } from "../../domain/notes/noteList"
 import type { ClassScope } from "../../domain/schemas"

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
 import { getAttachmentFileIds, type Attachment } from "../../domain/media/attachment"
 import { REPORT_PAGE_SIZE, type StudentDateScope } from "../../domain/observations/observation"
 import type { PageLimit } from "../subscriptions/firestoreSubscriptions"

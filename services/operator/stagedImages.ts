@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit"
+import { noop } from "es-toolkit/function/noop"
 import type { MediaItem } from "../../domain/media/mediaFile"
 import type { ServiceContext } from "../context"
 

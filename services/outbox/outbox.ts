@@ -1,4 +1,4 @@
-import { invariant } from "es-toolkit"
+import { invariant } from "es-toolkit/util/invariant"
 import { writeStoredValue } from "../../adapters/storedValues"
 import { AppError, isTransientFailure, toFailure, type Failure } from "../../domain/failures"
 import type { OutboxItem } from "../../domain/outbox/outboxItem"

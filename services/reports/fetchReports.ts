@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
 import { getDocFromServer, getDocsFromServer, limit, query, startAfter, type Query } from "firebase/firestore"
 import type { z } from "zod"
 import { parseDocument, parseDocuments } from "../../domain/documents"

@@ -1,5 +1,6 @@
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query"
-import { difference, noop } from "es-toolkit"
+import { difference } from "es-toolkit/array/difference"
+import { noop } from "es-toolkit/function/noop"
 import type { Failure } from "../../domain/failures"
 import { logError } from "../../helpers/logError"
 import { REQUEST_TIMEOUT_MS } from "../../helpers/timeout"

@@ -1,4 +1,4 @@
-import { invariant } from "es-toolkit"
+import { invariant } from "es-toolkit/util/invariant"
 import type { z } from "zod"
 import { api } from "../../store/api"
 import { StoreServices, type AppThunk, type RootState } from "../../store/createAppStore"

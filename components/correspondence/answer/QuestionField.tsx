@@ -1,4 +1,5 @@
-import { intersection, xor } from "es-toolkit"
+import { intersection } from "es-toolkit/array/intersection"
+import { xor } from "es-toolkit/array/xor"
 import type { ReactNode } from "react"
 import { useController, type Control } from "react-hook-form"
 import { StyleSheet } from "react-native"

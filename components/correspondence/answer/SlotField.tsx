@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit"
+import { uniq } from "es-toolkit/array/uniq"
 import type { ReactNode } from "react"
 import { useController, type Control } from "react-hook-form"
 import { StyleSheet, View } from "react-native"

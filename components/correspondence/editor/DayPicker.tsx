@@ -1,4 +1,5 @@
-import { range, xor } from "es-toolkit"
+import { xor } from "es-toolkit/array/xor"
+import { range } from "es-toolkit/math/range"
 import { useState, type ReactNode } from "react"
 import { addDays, DAYS_PER_WEEK, getWeekStart, parseWallClock } from "../../../domain/time"
 import { Chip, Column, IconButton, layoutStyles, Row, Text } from "../../ui"

@@ -1,4 +1,4 @@
-import { difference } from "es-toolkit"
+import { difference } from "es-toolkit/array/difference"
 import { useState, type ReactNode } from "react"
 import { useController } from "react-hook-form"
 import type { Slot } from "../../../domain/correspondence/correspondence"

@@ -1,4 +1,6 @@
-import { partition, sortBy, unionBy } from "es-toolkit"
+import { partition } from "es-toolkit/array/partition"
+import { sortBy } from "es-toolkit/array/sortBy"
+import { unionBy } from "es-toolkit/array/unionBy"
 import { isFormClosed, type Correspondence } from "../../../domain/correspondence/correspondence"
 import { useCurrentClass } from "../../../hooks/useCurrentClass"
 import { useNow } from "../../../hooks/useNow"

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
-import { compact, uniqBy } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
+import { uniqBy } from "es-toolkit/array/uniqBy"
 import { useState, type ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { isFormClosed } from "../../../domain/correspondence/correspondence"

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
 import { MAX_STUDENT_NUMBER, normalizeStudentName } from "../student"
 import type { RosterEntry } from "./parsedRoster"
 

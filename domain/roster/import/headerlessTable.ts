@@ -1,4 +1,6 @@
-import { compact, range, uniq } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
+import { uniq } from "es-toolkit/array/uniq"
+import { range } from "es-toolkit/math/range"
 import { AppError } from "../../failures"
 import { isMajority, isNameText, parseListItem, parseNumberSuffix, parseStudentNumber } from "./cells"
 import type { RosterEntry, SourceRow } from "./parsedRoster"

@@ -1,4 +1,4 @@
-import { omit } from "es-toolkit"
+import { omit } from "es-toolkit/object/omit"
 
 /** For each kind of column, the patterns of its normalized heading, most specific first. */
 const HEADING_PATTERNS = {
