@@ -198,6 +198,18 @@ describe("results", () => {
 		expect(screen.getByText("Minjun, Ben")).toBeOnTheScreen()
 	})
 
+	it("shows a student's answer with its signature", async () => {
+		const { teacher, path, family, submit } = await createFormFixture({ signatureRequired: true })
+		await submit(family, { values: ["No"], signature: { kind: "drawn", strokes: ["10,10 200,90"] } })
+		await renderAppAs(teacher, path)
+
+		await pressControl("tab", "By student")
+		await pressButton(/Minjun/)
+
+		expect(await screen.findByLabelText("Drawn signature")).toBeOnTheScreen()
+		expect(screen.getByText("No")).toBeOnTheScreen()
+	})
+
 	it("reminds those who have not submitted in two taps", async () => {
 		const { teacher, path, family, submit } = await createFormFixture()
 		await submit(family, { values: ["Yes"] })

@@ -1,6 +1,7 @@
 import { screen, waitFor, within } from "@testing-library/react-native"
 import { range } from "es-toolkit"
 import { Linking } from "react-native"
+import { seedStudent } from "../../../dev/seed/builders/classes"
 import { seedNotice, seedNoticeReads, seedNotices } from "../../../dev/seed/builders/notices"
 import { getParentLinkId } from "../../../domain/roster/parentLink"
 import { getClassCollection } from "../../../functions/src/admin"
@@ -56,6 +57,19 @@ it("keeps the line breaks of the body and opens its link", async () => {
 
 	expect(Linking.openURL).toHaveBeenCalledWith("https://example.org/map")
 	expect(screen.getByText(body, { normalizer: (text) => text })).toBeOnTheScreen()
+})
+
+it("lists who has and has not read a notice", async () => {
+	const { classId, teacher, parent } = await createTestClass()
+	await seedStudent(classId, { name: "Ben", number: 2 })
+	const noticeId = await seedNotice(classId)
+	await seedNoticeReads(classId, noticeId, [parent.id])
+	await renderAppAs(teacher, `/classes/${classId}/notices/${noticeId}`)
+	expect(await screen.findByText(/^(Ben|Minjun)$/)).toHaveTextContent("Ben")
+
+	await pressControl("tab", "Read 1")
+
+	expect(screen.getByText(/^(Ben|Minjun)$/)).toHaveTextContent("Minjun")
 })
 
 it("stops counting the read of an unlinked parent", async () => {

@@ -209,3 +209,12 @@ describe("group records", () => {
 		expect(screen.queryAllByText(/Solo work|Leo/).length).toBe(0)
 	})
 })
+
+it("lists only one student's records on that student's timeline", async () => {
+	await seedRecord(classId, { studentIds: [ben.id], text: "Solo work" })
+	await seedRecord(classId, { studentIds: [ben.id, minjun.id], text: "Pair work" })
+
+	await renderAppAs(teacher, `${listPath}?studentId=${minjun.id}`)
+
+	expect(await screen.findByText(/ work$/)).toHaveTextContent("Pair work")
+})

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { cleanupAsync, screen, waitFor } from "@testing-library/react-native"
 import { seedClass, seedParentLink, seedStudent } from "../../../dev/seed/builders/classes"
 import { seedAttachment } from "../../../dev/seed/builders/media"
 import { seedNote, seedNotes } from "../../../dev/seed/builders/notes"
@@ -7,9 +7,17 @@ import { seedRecord, seedRecords } from "../../../dev/seed/builders/records"
 import { seedTermComment } from "../../../dev/seed/builders/reports"
 import { REPORT_PAGE_SIZE } from "../../../domain/observations/observation"
 import { getClassCollection } from "../../../functions/src/admin"
+import { restartDevice } from "../../support/device/testDevice"
 import { createLinkedParent, createTeacher, createTestClass } from "../../support/fixtures"
 import { invokeCallable } from "../../support/invokeCallable"
-import { pressButton, pressControl, renderAppAs, restartApp, setIsOnline } from "../../support/renderApp"
+import {
+	pressButton,
+	pressControl,
+	renderApp,
+	renderAppAs,
+	restartApp,
+	setIsOnline,
+} from "../../support/renderApp"
 import { waitUntil } from "../../support/waitUntil"
 
 let classId, teacher, student, parent, pagePath
@@ -116,6 +124,49 @@ describe("an unshared item", () => {
 
 		await waitFor(async () => expect(await findDownloads()).toEqual([null, null]))
 	})
+})
+
+describe("a deleted student", () => {
+	let device
+
+	beforeEach(async () => {
+		await seedNote(classId, { studentId: student.id, text: "Cried at lunch.", shared: true })
+		device = await renderAppAs(parent, pagePath)
+		await waitFor(() => expect(readStorage(device)).toContain("Cried at lunch."))
+	})
+
+	it("leaves the screen and the saved cache of a parent who keeps a twin", async () => {
+		const twin = await seedStudent(classId, { name: "Yuna", number: 2 })
+		await seedParentLink(classId, parent, twin.id)
+
+		await invokeCallable(teacher, "archiveStudent", { classId, studentId: student.id })
+
+		await waitForRemoval(device, "Cried at lunch.")
+	})
+
+	it("leaves the saved cache while the page is closed", async () => {
+		await cleanupAsync()
+		await restartDevice(device)
+		await invokeCallable(teacher, "archiveStudent", { classId, studentId: student.id })
+
+		await renderApp(device)
+
+		await waitForRemoval(device, "Cried at lunch.")
+	})
+})
+
+it("exports the shared report as the parent", async () => {
+	await seedNotes(classId, [
+		{ studentId: student.id, text: "Reads aloud well.", shared: true },
+		{ studentId: student.id, text: "Mixes up thirds.", shared: false },
+	])
+	const { sharing } = await renderAppAs(parent, pagePath)
+
+	await pressButton("Export PDF or CSV")
+	await pressButton("Create PDF")
+
+	await waitFor(() => expect(sharing.sharePdf).toHaveBeenCalled())
+	expect(sharing.sharePdf.mock.calls[0][0].html.match(/Reads aloud|Mixes up/g)).toEqual(["Reads aloud"])
 })
 
 it("pages through more notes than the first page holds", async () => {

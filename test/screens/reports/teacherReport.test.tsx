@@ -69,6 +69,17 @@ describe("report", () => {
 		expect(screen.queryByText(/Homework|Mixes up/)).toBeNull()
 	})
 
+	it("charts the points by week", async () => {
+		await seedPointAwards(classId, [
+			{ studentIds: [student.id], amount: 5 },
+			{ studentIds: [student.id], amount: -2 },
+		])
+
+		await openReport()
+
+		expect(await screen.findByLabelText(/^Points by week.* 5 earned, 2 taken away/)).toBeOnTheScreen()
+	})
+
 	it("filters by type", async () => {
 		await seedRecord(classId, { studentIds: [student.id], text: "Built a bridge." })
 		await openReport()
