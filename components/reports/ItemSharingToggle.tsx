@@ -36,8 +36,8 @@ function RecordSharingToggle({ record }: { record: ClassRecord }): ReactNode {
 }
 
 export function ItemSharingToggle({ item }: { item: TimelineItem }): ReactNode {
+	if (item.isQueued) return <Tag label="Queued" icon="time-outline" />
 	if (item.type === "note") return <NoteSharingToggle note={item} />
 	if (item.type === "record") return <RecordSharingToggle record={item} />
-	if (item.isQueued) return <Tag label="Queued" icon="time-outline" />
 	return <PointSharingToggle group={{ ...item, studentIds: [item.studentId] }} />
 }

@@ -1,7 +1,7 @@
 import { differenceBy } from "es-toolkit/array/differenceBy"
 import { unionBy } from "es-toolkit/array/unionBy"
 import { REPORT_PAGE_SIZE, type StudentDateScope } from "../../domain/observations/observation"
-import { filterEntryDiff, type EntryDiff } from "../../domain/points/pointSummary"
+import type { EntryDiff } from "../../domain/points/pointSummary"
 import { isDateInRange, toDateBounds } from "../../domain/reports/dateRange"
 import type { ReportScope } from "../../domain/reports/reportScope"
 import {
@@ -26,6 +26,7 @@ import {
 } from "../../services/records/recordSubscriptions"
 import type { PageLimit } from "../../services/subscriptions/firestoreSubscriptions"
 import type { Subscription } from "../../services/subscriptions/subscription"
+import { useQueuedObservations } from "./useQueuedObservations"
 
 /** Subjects are filtered on the device, so a page must be long enough to hold some notes of each. */
 const SUBJECT_PAGE_SIZE = 500
@@ -46,10 +47,10 @@ function useTimelineSource<Parameters extends StudentDateScope, Item>(
 	// Stays subscribed under every filter, so that an unshared item also leaves the saved page.
 	useSubscription(subscription, { ...parameters, startDate: null, endDate: null, limitCount: savedPageSize })
 	const result = usePagedSubscription(subscription, isEnabled ? parameters : null, pageSize)
-	return isEnabled ? { ...result, items: result.data?.map((item) => toItem(item)) ?? [] } : null
+	return isEnabled ? { ...result, items: result.data?.map(toItem) ?? [] } : null
 }
 
-/** A student's notes, records and points as one paged list of days. `pendingDiff` is the outbox's part. */
+/** A student's notes, records and points as one paged list of days. `pendingDiff` is the queued points. */
 export function useReportTimeline(
 	{ classId, studentId, audience }: ReportScope,
 	{ type, area, range }: TimelineFilter,
@@ -88,15 +89,16 @@ export function useReportTimeline(
 
 	const sources = [notes, records, points].filter((source) => source !== null)
 	const { items, limitingSource } = mergeSources(sources)
-	const { addedEntries, removedEntries } = filterEntryDiff(
-		pendingDiff,
-		(entry) => points !== null && isDateInRange(entry.date, range),
-	)
-	const queuedItems = addedEntries.map((entry) => toPointsItem(entry, true))
+	const queuedObservations = useQueuedObservations({ classId, studentId, audience })
+	const queuedItems = [...queuedObservations, ...pendingDiff.addedEntries.map(toPointsItem)]
+		.filter((item) => (type === null || item.type === type) && isDateInRange(item.date, range))
+		.map((item): TimelineItem => ({ ...item, isQueued: true }))
 	const getId = ({ id }: { id: string }): string => id
-	const visibleItems = differenceBy(unionBy(items, queuedItems, getId), removedEntries, getId).filter(
-		(item) => area === null || (item.type === "note" && item.area === area),
-	)
+	const visibleItems = differenceBy(
+		unionBy(items, queuedItems, getId),
+		pendingDiff.removedEntries,
+		getId,
+	).filter((item) => area === null || (item.type === "note" && item.area === area))
 	const isLoaded = sources.every((source) => source.data !== undefined)
 
 	return {

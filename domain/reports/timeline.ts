@@ -6,10 +6,11 @@ import type { PointEntry } from "../points/pointEntry"
 import type { ClassRecord } from "../records/classRecord"
 import type { LabeledDateRange } from "./dateRange"
 
-export type TimelineItem =
+export type TimelineItem = { isQueued?: boolean } & (
 	| (ProgressNote & { type: "note" })
 	| (ClassRecord & { type: "record" })
-	| (PointEntry & { type: "points"; createdAt: number; isQueued: boolean })
+	| (PointEntry & { type: "points"; createdAt: number })
+)
 
 export interface TimelineFilter {
 	/** Null matches every type. */
@@ -33,8 +34,8 @@ export interface TimelineDay {
 	items: TimelineItem[]
 }
 
-export function toPointsItem(entry: PointEntry, isQueued = false): TimelineItem {
-	return { ...entry, type: "points", createdAt: entry.awardedAt, isQueued }
+export function toPointsItem(entry: PointEntry): TimelineItem {
+	return { ...entry, type: "points", createdAt: entry.awardedAt }
 }
 
 export function getItemFileIds(item: TimelineItem): string[] {

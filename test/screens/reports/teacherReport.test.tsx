@@ -130,6 +130,30 @@ describe("report", () => {
 	})
 })
 
+describe.each([
+	["note", "notes/new?", "Note", "Save note"],
+	["record", "records/new?kind=note&", "What happened?", "Save record"],
+])("a %s that is saved offline", (_noun, subpath, fieldLabel, buttonLabel) => {
+	it("shows as queued in the teacher's view only", async () => {
+		const device = await renderAppAs(teacher, reportPath)
+		await screen.findByText("Mixes up thirds.")
+		await pressButton("View as parent")
+		await screen.findByText("Reads aloud well.")
+		await setIsOnline(device, false)
+		await restartApp(device, `/classes/${classId}/${subpath}studentId=${student.id}`)
+		await fillField(fieldLabel, "Counts to 100.")
+		await pressButton(buttonLabel)
+
+		await restartApp(device, reportPath)
+
+		expect(await screen.findByText("Counts to 100.")).toBeOnTheScreen()
+		expect(screen.getByText("Queued")).toBeOnTheScreen()
+		await pressButton("View as parent")
+		await screen.findByText("Reads aloud well.")
+		expect(screen.queryAllByText("Counts to 100.").length).toBe(0)
+	})
+})
+
 describe("term comment", () => {
 	it("autosaves an inserted note as private and counts the comment as written", async () => {
 		await renderAppAs(teacher, `${reportPath}/comment`)
