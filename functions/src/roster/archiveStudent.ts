@@ -6,11 +6,9 @@ import { parentLinkSchema, type ParentLink } from "../../../domain/roster/parent
 import { assertClassSize, getNextStudentNumber } from "../../../domain/roster/student"
 import { studentScopeSchema } from "../../../domain/schemas"
 import { getClassCollection, getUserRef } from "../admin"
-import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
 import { releaseStudentBookings } from "../correspondence/lifecycle"
 import { parseOptionalDocument } from "../documents"
-import { runOrderedTransaction } from "../requestOrder/requestOrder"
 import {
 	applyLinkChanges,
 	getArchivedLinkRef,
@@ -18,15 +16,12 @@ import {
 	readLinks,
 	toLinkDocument,
 } from "./parentLinks"
-import { getStudentRef, readActiveStudents, readStudent } from "./students"
+import { readActiveStudents, runStudentUpdate } from "./students"
 
 export const archiveStudent = defineCallable(
 	studentScopeSchema,
-	async ({ classId, studentId }, user, origin) => {
-		await assertClassTeacher(user.id, classId)
-		const studentRef = getStudentRef(classId, studentId)
-		await runOrderedTransaction(origin, [studentRef], async (transaction) => {
-			const student = await readStudent(transaction, classId, studentId)
+	async ({ classId, studentId }, _user, origin) => {
+		await runStudentUpdate(origin, { classId, studentId }, async (transaction, student, studentRef) => {
 			if (student.archived) return
 			const removedLinks = await readLinks(transaction, classId, "studentId", studentId)
 			await applyLinkChanges(transaction, classId, { removedLinks })
@@ -46,11 +41,8 @@ async function refreshLink(transaction: Transaction, link: ParentLink): Promise<
 
 export const restoreStudent = defineCallable(
 	studentScopeSchema,
-	async ({ classId, studentId }, user, origin) => {
-		await assertClassTeacher(user.id, classId)
-		const studentRef = getStudentRef(classId, studentId)
-		await runOrderedTransaction(origin, [studentRef], async (transaction) => {
-			const student = await readStudent(transaction, classId, studentId)
+	async ({ classId, studentId }, _user, origin) => {
+		await runStudentUpdate(origin, { classId, studentId }, async (transaction, student, studentRef) => {
 			if (!student.archived) return
 			const usedNumbers = (await readActiveStudents(transaction, classId)).map(({ number }) => number)
 			assertClassSize(usedNumbers.length + 1)

@@ -1,20 +1,14 @@
 import { assertNumberUnused, updateStudentSchema } from "../../../domain/roster/student"
-import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
-import { runOrderedTransaction } from "../requestOrder/requestOrder"
-import { getStudentRef, readActiveStudents, readStudent } from "./students"
+import { readActiveStudents, runStudentUpdate } from "./students"
 
 /** Only a changed number is checked, so that stored students who share a number can still be renamed. */
 export const updateStudent = defineCallable(
 	updateStudentSchema,
-	async ({ classId, studentId, name, number }, user, origin) => {
-		await assertClassTeacher(user.id, classId)
-		const studentRef = getStudentRef(classId, studentId)
-		await runOrderedTransaction(origin, [studentRef], async (transaction) => {
-			const student = await readStudent(transaction, classId, studentId)
+	({ name, number, ...scope }, _user, origin) =>
+		runStudentUpdate(origin, scope, async (transaction, student, studentRef) => {
 			if (number !== student.number)
-				assertNumberUnused(number, await readActiveStudents(transaction, classId))
+				assertNumberUnused(number, await readActiveStudents(transaction, scope.classId))
 			transaction.update(studentRef, { name, number })
-		})
-	},
+		}),
 )
