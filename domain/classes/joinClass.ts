@@ -1,6 +1,6 @@
 import { z } from "zod"
 import { MAX_CHILDREN_PER_PARENT, relationSchema } from "../roster/parentLink"
-import { studentSchema } from "../roster/student"
+import { hasDuplicateName, studentSchema } from "../roster/student"
 import { classScopeSchema } from "../schemas"
 import { inviteCodeSchema } from "./inviteCode"
 import { schoolClassSchema } from "./schoolClass"
@@ -15,6 +15,17 @@ export type JoinTarget = z.infer<typeof joinTargetSchema>
  */
 const studentChoiceSchema = studentSchema.pick({ name: true, number: true })
 export type StudentChoice = z.infer<typeof studentChoiceSchema>
+
+/** No student has this number. It is not null, because installed apps parse `number` as an integer. */
+const HIDDEN_NUMBER = 0
+
+/** A pick needs the number only where a classmate has the same name. */
+export function toStudentChoice(student: StudentChoice, classmates: StudentChoice[]): StudentChoice {
+	return {
+		name: student.name,
+		number: hasDuplicateName(student, classmates) ? student.number : HIDDEN_NUMBER,
+	}
+}
 
 export function isSameStudentChoice(choice: StudentChoice, otherChoice: StudentChoice): boolean {
 	return choice.number === otherChoice.number && choice.name === otherChoice.name

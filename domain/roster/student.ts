@@ -1,4 +1,4 @@
-import { range } from "es-toolkit"
+import { range } from "es-toolkit/math/range"
 import { z } from "zod"
 import { AppError } from "../failures"
 import {
@@ -80,13 +80,13 @@ export function isSameStudentName(name: string, otherName: string): boolean {
 	return name.trim().toLowerCase() === otherName.trim().toLowerCase()
 }
 
-/** The student's name, followed by the number when a classmate has the same name. */
-export function getStudentLabel(
-	student: Pick<Student, "name" | "number">,
-	classmates: Pick<Student, "name" | "number">[],
-): string {
-	const hasDuplicateName = classmates.some(
+export function hasDuplicateName(student: StudentDetails, classmates: StudentDetails[]): boolean {
+	return classmates.some(
 		({ name, number }) => number !== student.number && isSameStudentName(name, student.name),
 	)
-	return hasDuplicateName ? `${student.name} (No. ${student.number})` : student.name
+}
+
+/** The student's name, followed by the number when a classmate has the same name. */
+export function getStudentLabel(student: StudentDetails, classmates: StudentDetails[]): string {
+	return hasDuplicateName(student, classmates) ? `${student.name} (No. ${student.number})` : student.name
 }

@@ -1,7 +1,12 @@
 import { uniq } from "es-toolkit"
 import type { Transaction } from "firebase-admin/firestore"
 import type { User } from "../../../domain/auth/user"
-import { isSameStudentChoice, joinClassSchema, type StudentChoice } from "../../../domain/classes/joinClass"
+import {
+	isSameStudentChoice,
+	joinClassSchema,
+	toStudentChoice,
+	type StudentChoice,
+} from "../../../domain/classes/joinClass"
 import { formatClassName } from "../../../domain/classes/schoolClass"
 import { AppError } from "../../../domain/failures"
 import {
@@ -20,9 +25,13 @@ import { applyOrderedUpdate, type RequestOrigin } from "../requestOrder/requestO
 import { applyLinkChanges, getLinkRef, getParentFields, readLinks } from "../roster/parentLinks"
 import { readJoinableClass, resolveClassId, type JoinableClass } from "./joinableClass"
 
-/** Both the name and the number must match, so that a renumbering since the preview links no other child. */
+/** The number must match or the name be unique, so that a roster change since the preview links no other child. */
 function requireStudent(students: Student[], choice: StudentChoice): Student {
-	const student = students.find((candidate) => isSameStudentChoice(candidate, choice))
+	const student = students.find(
+		(candidate) =>
+			isSameStudentChoice(candidate, choice) ||
+			isSameStudentChoice(toStudentChoice(candidate, students), choice),
+	)
 	if (!student)
 		throw new AppError("roster-changed", `no active student with number ${choice.number} has that name`)
 	return student

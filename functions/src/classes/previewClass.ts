@@ -1,4 +1,9 @@
-import { classPreviewSchema, joinTargetSchema, type ClassPreview } from "../../../domain/classes/joinClass"
+import {
+	classPreviewSchema,
+	joinTargetSchema,
+	toStudentChoice,
+	type ClassPreview,
+} from "../../../domain/classes/joinClass"
 import { firestore } from "../admin"
 import { defineCallable } from "../callable"
 import { readLinks } from "../roster/parentLinks"
@@ -14,10 +19,11 @@ export const previewClass = defineCallable(joinTargetSchema, async (target, user
 			]),
 		{ readOnly: true },
 	)
-	const students = schoolClass.students.map(({ id, name, number }) => ({
-		name,
-		number,
-		isLinked: ownLinks.some((link) => link.studentId === id),
+	const students = schoolClass.students.map((student) => ({
+		...toStudentChoice(student, schoolClass.students),
+		isLinked: ownLinks.some((link) => link.studentId === student.id),
 	}))
+	// The roster's order would reveal the hidden numbers.
+	students.sort((student, otherStudent) => student.name.localeCompare(otherStudent.name))
 	return classPreviewSchema.parse({ ...schoolClass, students })
 })

@@ -22,7 +22,7 @@ async function createJoinFixture(invite = {}) {
 	const joinClass = (account = newParent, overrides = {}) =>
 		invokeCallable(account, "joinClass", {
 			target: { code },
-			students: [{ name: "Minjun", number: 1 }],
+			students: [{ name: "Minjun", number: 0 }],
 			relation: "father",
 			...overrides,
 		})
@@ -44,7 +44,7 @@ it("previews the active students for a code in lower case with a dash and spaces
 		name: "3-2",
 		school: "Riverside Elementary",
 		teacherName: "Ms. Park",
-		students: [{ name: "Minjun", number: 1, isLinked: false }],
+		students: [{ name: "Minjun", number: 0, isLinked: false }],
 	})
 })
 
@@ -55,9 +55,43 @@ it("gives a member no student ID, and marks their own child", async () => {
 	const { students } = await invokeCallable(parent, "previewClass", { classId })
 
 	expect(students).toEqual([
-		{ name: "Minjun", number: 1, isLinked: true },
-		{ name: "Oscar", number: 2, isLinked: false },
+		{ name: "Minjun", number: 0, isLinked: true },
+		{ name: "Oscar", number: 0, isLinked: false },
 	])
+})
+
+it("previews students in name order, with numbers only for equal names", async () => {
+	const { classId, code, newParent } = await createJoinFixture()
+	await seedStudent(classId, { name: "Ada", number: 2 })
+	await seedStudent(classId, { name: "Minjun", number: 3 })
+
+	const { students } = await invokeCallable(newParent, "previewClass", { code })
+
+	expect(students).toMatchObject([
+		{ name: "Ada", number: 0 },
+		{ name: "Minjun", number: 1 },
+		{ name: "Minjun", number: 3 },
+	])
+})
+
+it("rejects a name without a number once a second student has that name", async () => {
+	const { classId, joinClass } = await createJoinFixture()
+	await seedStudent(classId, { name: "Minjun", number: 2 })
+
+	await expectFailure(joinClass(), "roster-changed")
+})
+
+it("previews nothing for an expired code", async () => {
+	const { code, newParent } = await createJoinFixture({ expiresAt: Date.now() - 1 })
+
+	await expectFailure(invokeCallable(newParent, "previewClass", { code }), "invite-code-expired")
+})
+
+it("previews nothing after 10 failures in an hour", async () => {
+	const { code, newParent } = await createJoinFixture()
+	await failCodeLookups(newParent, 10)
+
+	await expectFailure(invokeCallable(newParent, "previewClass", { code }), "invite-rate-limited")
 })
 
 it("tells students of the same name apart by number", async () => {
