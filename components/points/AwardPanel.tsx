@@ -1,12 +1,15 @@
-import { clamp } from "es-toolkit"
+import { clamp } from "es-toolkit/math/clamp"
 import { useState, type ReactNode } from "react"
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native"
 import { KeyboardStickyView } from "react-native-keyboard-controller"
+import { z } from "zod"
 import { pointDetailsSchema, type PointDetails } from "../../domain/points/pointEntry"
 import type { PointPreset } from "../../domain/points/pointPreset"
 import { formatAmount, formatAward } from "../../helpers/formatPoints"
 import { theme } from "../../helpers/theme"
 import { useBottomInset, useKeyboardOffset } from "../../hooks/useBottomInset"
+import { useCurrentClass } from "../../hooks/useCurrentClass"
+import { useStoredValue } from "../../hooks/useStoredValue"
 import { createId } from "../../lib/createId"
 import { Button, Chip, Column, layoutStyles, Row, SwitchRow, TextField } from "../ui"
 import { AmountStepper } from "./AmountStepper"
@@ -15,10 +18,13 @@ const MAX_HEIGHT_FRACTION = 0.6
 /** With large text, the reason field and its error would push the button out of `MAX_HEIGHT_FRACTION`. */
 const MAX_CUSTOM_HEIGHT_FRACTION = 0.85
 
+/** The amount is kept too, so that the reason for a deduction does not return with +1. */
+const draftSchema = z.object({ reason: z.string(), amount: z.int() }).nullable()
+
 interface AwardPanelProps {
 	title: string
 	presets: PointPreset[]
-	onConfirm: (awardId: string, details: PointDetails) => void
+	onConfirm: (awardId: string, details: PointDetails, onQueued: () => void) => void
 }
 
 /** The confirm sheet. It is not modal, so the selection can change while it is open. */
@@ -28,15 +34,18 @@ export function AwardPanel({ title, presets, onConfirm }: AwardPanelProps): Reac
 	const { height, fontScale } = useWindowDimensions()
 	// Fixed at mount, so that a double tap confirms the same award.
 	const [awardId] = useState(createId)
-	// Null is the custom reason. Until the teacher chooses, the first preset applies.
+	const { classId } = useCurrentClass()
+	const { value: draft, setValue: setDraft } = useStoredValue(`drafts/award/${classId}`, draftSchema)
+	const customReason = draft?.reason ?? ""
+	// Null is the custom reason. Until the teacher chooses, `defaultPreset` applies.
 	const [chosenPreset, setChosenPreset] = useState<PointPreset | null>()
-	const [customReason, setCustomReason] = useState("")
 	const [amountOverride, setAmountOverride] = useState<number>()
 	// Once the teacher has set the switch, choosing a preset no longer changes it.
 	const [sharedOverride, setSharedOverride] = useState<boolean>()
 	const [isSubmitted, setIsSubmitted] = useState(false)
-	const preset = chosenPreset === undefined ? presets[0] : chosenPreset
-	const amount = amountOverride ?? preset?.amount ?? 1
+	const defaultPreset = draft ? null : presets[0]
+	const preset = chosenPreset === undefined ? defaultPreset : chosenPreset
+	const amount = amountOverride ?? preset?.amount ?? draft?.amount ?? 1
 	const shared = sharedOverride ?? preset?.shared ?? false
 	const details = pointDetailsSchema.safeParse({ amount, reason: preset?.reason ?? customReason, shared })
 	const heightFraction = preset
@@ -48,9 +57,20 @@ export function AwardPanel({ title, presets, onConfirm }: AwardPanelProps): Reac
 		setAmountOverride(undefined)
 	}
 
+	function updateCustomAward(reason: string, nextAmount: number): void {
+		setChosenPreset(null)
+		setAmountOverride(nextAmount)
+		setDraft(reason.trim() === "" ? null : { reason, amount: nextAmount })
+	}
+
+	function handleAmountChange(nextAmount: number): void {
+		if (preset) setAmountOverride(nextAmount)
+		else updateCustomAward(customReason, nextAmount)
+	}
+
 	function handleConfirm(): void {
 		setIsSubmitted(true)
-		if (details.success) onConfirm(awardId, details.data)
+		if (details.success) onConfirm(awardId, details.data, () => draft && setDraft(null))
 	}
 
 	return (
@@ -63,7 +83,7 @@ export function AwardPanel({ title, presets, onConfirm }: AwardPanelProps): Reac
 					{ maxHeight: height * heightFraction, paddingBottom: bottomInset + theme.spacing.md },
 				]}
 			>
-				<AmountStepper title={title} amount={amount} onChange={setAmountOverride} />
+				<AmountStepper title={title} amount={amount} onChange={handleAmountChange} />
 				<ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.presets}>
 					<Row canWrap style={styles.chips}>
 						{presets.map((option) => (
@@ -88,10 +108,10 @@ export function AwardPanel({ title, presets, onConfirm }: AwardPanelProps): Reac
 						label="Reason"
 						isLabelHidden
 						placeholder="Reason"
-						autoFocus
+						autoFocus={!draft}
 						value={customReason}
 						error={isSubmitted ? details.error?.issues[0]?.message : undefined}
-						onChangeText={setCustomReason}
+						onChangeText={(reason) => updateCustomAward(reason, amount)}
 					/>
 				)}
 				<SwitchRow

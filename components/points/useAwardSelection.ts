@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native"
-import { xor } from "es-toolkit"
+import { xor } from "es-toolkit/array/xor"
 import { notificationAsync, selectionAsync } from "expo-haptics"
 import { useCallback, useState } from "react"
 import type { AwardRequest } from "../../domain/points/pointAward"
@@ -18,7 +18,7 @@ interface AwardSelection {
 	setSelectedIds: (studentIds: string[]) => void
 	/** Keeps its identity between renders. */
 	toggleStudent: (studentId: string) => void
-	confirmAward: (awardId: string, details: PointDetails) => void
+	confirmAward: (awardId: string, details: PointDetails, onQueued: () => void) => void
 	clearLastAward: () => void
 }
 
@@ -37,11 +37,12 @@ export function useAwardSelection(students: LabeledStudent[]): AwardSelection {
 		setSelectedIds((ids) => xor(ids, [studentId]))
 	}, [])
 
-	function confirmAward(awardId: string, details: PointDetails): void {
+	function confirmAward(awardId: string, details: PointDetails, onQueued: () => void): void {
 		const award = { ...details, classId, awardId, studentIds: selectedIds, awardedAt: Date.now() }
 		outbox.enqueueWrite(awardPointsWrite, awardId, award).then(() => {
 			setSelectedIds([])
 			setLastAward(award)
+			onQueued()
 			notificationAsync().catch(logError)
 		}, showFailureToast)
 	}

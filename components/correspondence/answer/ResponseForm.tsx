@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { isEqual } from "es-toolkit"
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics"
 import { useState, type ReactNode } from "react"
 import { useForm, useWatch } from "react-hook-form"
@@ -20,6 +20,7 @@ import { useCurrentClass } from "../../../hooks/useCurrentClass"
 import { useFormDraft } from "../../../hooks/useFormDraft"
 import { useNow } from "../../../hooks/useNow"
 import { useOperation } from "../../../hooks/useOperation"
+import { useSheets } from "../../../hooks/useSheets"
 import { createId } from "../../../lib/createId"
 import { submitResponse } from "../../../services/correspondence/correspondenceOperations"
 import { Banner, Button, FormBody, OnlineButton } from "../../ui"
@@ -72,6 +73,7 @@ export function ResponseForm({
 	trailing,
 }: ResponseFormProps): ReactNode {
 	const { classId, timeZone } = useCurrentClass()
+	const { showConfirmation } = useSheets()
 	const isPaper = signerName === null
 	const fields = useForm<Submission>({
 		resolver: zodResolver(
@@ -108,9 +110,21 @@ export function ResponseForm({
 		})
 	}
 
-	function handleCancel(): void {
+	function discardChanges(): void {
 		draft.clearDraft()
 		onCancel?.()
+	}
+
+	function handleCancel(): void {
+		if (isEqual(fields.getValues(), fields.formState.defaultValues)) return discardChanges()
+		showConfirmation({
+			title: "Discard your changes?",
+			message: "What you entered here hasn't been sent. Your current answer stays.",
+			confirmLabel: "Discard changes",
+			cancelLabel: "Keep editing",
+			isDestructive: true,
+			onConfirm: discardChanges,
+		})
 	}
 
 	const [slotId, courseIds] = useWatch({ control: fields.control, name: ["slotId", "courseIds"] })

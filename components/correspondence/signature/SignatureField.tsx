@@ -1,4 +1,4 @@
-import type { ReactNode } from "react"
+import { useState, type ReactNode } from "react"
 import { useController, type Control } from "react-hook-form"
 import { StyleSheet } from "react-native"
 import type { Submission } from "../../../domain/correspondence/response"
@@ -18,6 +18,15 @@ export function SignatureField({ control, signerName }: SignatureFieldProps): Re
 	const strokes = signature?.kind === "drawn" ? signature.strokes : []
 	const setStrokes = (nextStrokes: string[]): void => field.onChange({ kind: "drawn", strokes: nextStrokes })
 	const setName = (name: string): void => field.onChange({ kind: "typed", name })
+	const [otherSignature, setOtherSignature] = useState<Submission["signature"]>(null)
+
+	function toggleKind(): void {
+		setOtherSignature(signature)
+		if (otherSignature) field.onChange(otherSignature)
+		else if (isTyped) setStrokes([])
+		else setName("")
+	}
+
 	const strokeButtons = !isTyped && (
 		<Row>
 			<Button
@@ -69,7 +78,7 @@ export function SignatureField({ control, signerName }: SignatureFieldProps): Re
 				label={isTyped ? "Draw my signature instead" : "Type my name instead"}
 				variant="text"
 				isCompact
-				onPress={() => (isTyped ? setStrokes([]) : setName(""))}
+				onPress={toggleKind}
 			/>
 		</Card>
 	)

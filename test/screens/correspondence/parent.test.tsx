@@ -77,6 +77,18 @@ it("empties the pad on Clear", async () => {
 	expect(screen.getByLabelText("Signature pad, empty")).toBeOnTheScreen()
 })
 
+it("keeps a typed name while the pad is shown", async () => {
+	const { path, family } = await createFormFixture({ signatureRequired: true })
+	await renderAppAs(family.parent, path)
+	await pressButton("Type my name instead")
+	await fillField("Your full name", "Sora Kim")
+
+	await pressButton("Draw my signature instead")
+	await pressButton("Type my name instead")
+
+	expect(screen.getByLabelText("Your full name")).toHaveDisplayValue("Sora Kim")
+})
+
 it("puts a typed signature, the time zone and the hash in the PDF receipt", async () => {
 	const { path, family, readRevisions } = await createFormFixture({ questions: [], signatureRequired: true })
 	const { sharing } = await renderAppAs(family.parent, path)
@@ -130,6 +142,29 @@ it("keeps a receipt of the earlier answer after a change", async () => {
 
 	expect(await screen.findByText("This answer no longer counts")).toBeOnTheScreen()
 	expect(screen.getByText("Tue, Jan 20, 3:00 PM")).toBeOnTheScreen()
+})
+
+describe("Keep my current answer", () => {
+	beforeEach(async () => {
+		const { path, family, submit } = await createFormFixture()
+		await submit(family, { values: ["Yes"] })
+		await renderAppAs(family.parent, path)
+		await pressButton("Change answer")
+	})
+
+	it("asks before it discards a change", async () => {
+		await pressControl("radio", "No")
+
+		await pressButton("Keep my current answer")
+
+		expect(screen.getByText("Discard your changes?")).toBeOnTheScreen()
+	})
+
+	it("closes an unchanged form at once", async () => {
+		await pressButton("Keep my current answer")
+
+		expect(screen.getByText("Change answer")).toBeOnTheScreen()
+	})
 })
 
 it("offers the slot again after a withdrawal", async () => {

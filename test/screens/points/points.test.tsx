@@ -110,6 +110,33 @@ describe("grid", () => {
 		await waitForEntries([{ amount: -1, reason: "Running indoors", shared: false }])
 	})
 
+	async function typeCustomDeduction() {
+		const device = await openGrid()
+		await pressControl("checkbox", "Ben, 0 points")
+		await pressControl("radio", "Custom")
+		await fillField("Reason", "Running indoors")
+		await pressButton("Decrease points")
+		return device
+	}
+
+	it("keeps a custom reason and its amount when the screen closes", async () => {
+		await restartApp(await typeCustomDeduction(), gridPath)
+
+		await pressControl("checkbox", "Ben, 0 points")
+		await pressButton("Give −1")
+
+		await waitForEntries([{ amount: -1, reason: "Running indoors" }])
+	})
+
+	it("offers the first preset again after a custom award", async () => {
+		await typeCustomDeduction()
+		await pressButton("Give −1")
+
+		await pressControl("checkbox", /^Ben, /)
+
+		expect(screen.getByLabelText("Give +2 for Teamwork")).toBeOnTheScreen()
+	})
+
 	it("does not carry a shared preset's sharing over to a private preset", async () => {
 		await seedPointPreset(classId, { ...resolvePresets([])[0], shared: true })
 		await openGrid()
