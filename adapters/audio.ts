@@ -1,8 +1,8 @@
 import type { LocalFile } from "../domain/media/localFile"
 
 export interface AudioRecording {
-	/** Releases the microphone and resolves with a temporary file. */
-	stop: () => Promise<LocalFile>
+	/** Releases the microphone and writes the remaining audio. */
+	stop: () => Promise<unknown>
 }
 
 export interface AudioPlayback {
@@ -20,7 +20,9 @@ export interface PlaybackObserver {
 
 /** The microphone and speaker outside calls. Starting either during a call takes over the call's audio session. */
 export interface DeviceAudio {
-	/** Needs the microphone permission. */
-	startRecording: (onProgress: (durationSec: number) => void) => Promise<AudioRecording>
+	/** Writes the audio to the original `fileId` as it is captured. Needs the microphone permission. */
+	startRecording: (fileId: string, onProgress: (durationSec: number) => void) => Promise<AudioRecording>
+	/** A stopped or interrupted recording, in a format that every platform plays. Null if nothing was written. */
+	readRecording: (fileId: string) => Promise<LocalFile | null>
 	startPlayback: (uri: string, observer: PlaybackObserver) => Promise<AudioPlayback>
 }

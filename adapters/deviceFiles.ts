@@ -2,7 +2,7 @@ import type { FileDescription, LocalFile } from "../domain/media/localFile"
 
 /**
  * The system may clear "downloads" when space is low, and keeps the others. Only "uploads" is ever sent;
- * "originals" holds picked files, which can have GPS data, until they are compressed.
+ * "originals" holds recordings and picked files, which can have GPS data, until they are compressed.
  */
 export type StorageArea = "downloads" | "uploads" | "originals"
 
@@ -23,8 +23,8 @@ export interface DeviceFiles {
 	getSizeBytes: (uri: string) => Promise<number>
 	findFile: (key: FileKey) => Promise<LocalFile | null>
 	createWriter: (key: FileKey, description: FileDescription) => FileWriter
-	/** Commits what an interrupted writer had appended in "uploads". Resolves with the file, or null if it has none. */
-	recoverUpload: (id: string, description: FileDescription) => Promise<LocalFile | null>
+	/** Commits what an interrupted writer had appended, except in "downloads". Resolves with the file, or null. */
+	recoverFile: (key: FileKey, description: FileDescription) => Promise<LocalFile | null>
 	/** Takes over a temporary file; `source.uri` is invalid afterwards. */
 	moveFile: (key: FileKey, source: Omit<LocalFile, "sizeBytes">) => Promise<LocalFile>
 	deleteFile: (key: FileKey) => Promise<void>

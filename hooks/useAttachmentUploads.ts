@@ -11,7 +11,7 @@ import { useStableValue } from "./useSubscription"
 export type UploadState =
 	{ status: "uploading"; progress: number } | { status: "failed"; failure: Failure } | { status: "complete" }
 
-export interface AttachmentUploads extends DraftFiles {
+export interface AttachmentUploads extends Pick<DraftFiles, "isStaging" | "addFiles"> {
 	getUploadState: (attachment: Attachment) => UploadState
 	retryUpload: (attachment: Attachment) => void
 	/** Why the item cannot be saved yet, in the user's words; null when every upload is complete. */

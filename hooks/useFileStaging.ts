@@ -17,6 +17,8 @@ interface FileStagingOptions {
 	deliverAttachment: DeliverAttachment
 	/** Receives the files that were dropped. The default shows a toast. */
 	onFailures?: (failures: Failure[]) => void
+	/** Called after each run, when its files have been delivered or dropped. */
+	onSettled?: () => Promise<void>
 	/** False delays the files that were picked before the screen opened. */
 	canResume?: boolean
 }
@@ -24,14 +26,15 @@ interface FileStagingOptions {
 export interface FileStaging {
 	/** The file being compressed; null when none is. */
 	progress: StagingProgress | null
-	/** Accepts promises, so that `progress` also covers the encoding of a recording. */
-	addFiles: (files: (PickedFile | Promise<PickedFile>)[]) => void
+	addFiles: (files: PickedFile[]) => void
+	/** Takes the `completion` of `recordOriginal`, so that `progress` covers the wait for it. */
+	addRecording: (completion: Promise<void>) => void
 }
 
 /** Saves picked files, then compresses and delivers them. It resumes those that a restart interrupted. */
 export function useFileStaging(
 	target: OriginalTarget,
-	{ deliverAttachment, onFailures = showSkippedFilesToast, canResume = true }: FileStagingOptions,
+	{ deliverAttachment, onFailures = showSkippedFilesToast, onSettled, canResume = true }: FileStagingOptions,
 ): FileStaging {
 	const { context } = useSession()
 	const stableTarget = useStableValue(target)
@@ -44,6 +47,7 @@ export function useFileStaging(
 		} catch (error) {
 			onFailures([toFailure(error)])
 		}
+		await onSettled?.().catch(logError)
 		setProgress(null)
 	}
 
@@ -55,17 +59,16 @@ export function useFileStaging(
 		}, logError)
 	}, [context, stableTarget, canResume])
 
-	async function saveFiles(files: Promise<PickedFile[]>): Promise<Original[]> {
-		await saveOriginals(context, target, await files)
-		return readOriginals(context, target)
+	function stageAfterSave(pendingSave: Promise<void>, fileCount: number): void {
+		setProgress({ index: 0, fileCount })
+		void stageFiles(pendingSave.then(() => readOriginals(context, target)))
 	}
 
 	return {
 		progress,
 		addFiles(files) {
-			if (files.length === 0) return
-			setProgress({ index: 0, fileCount: files.length })
-			void stageFiles(saveFiles(Promise.all(files.map(async (file) => file))))
+			if (files.length > 0) stageAfterSave(saveOriginals(context, target, files), files.length)
 		},
+		addRecording: (completion) => stageAfterSave(completion, 1),
 	}
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react"
+import { useCallback, useEffect, useRef, useState } from "react"
 import type { FieldValues, UseFormReturn } from "react-hook-form"
 import type { z } from "zod"
 import { getUserKey, readStoredValue, writeStoredValue } from "../adapters/storedValues"
@@ -13,8 +13,12 @@ export interface FormDraft {
 	isLoaded: boolean
 	/** Whether the form was filled from a saved draft. */
 	isRestored: boolean
-	/** Saves `values` without changing the form, and then every change, whatever `hasContent` returns. */
+	/** Saves `values` without changing the form. */
 	saveDraft: (values: FieldValues) => void
+	/** Keeps the draft, whatever `hasContent` returns, for a file that is about to be added. */
+	retainDraft: () => void
+	/** Ends `retainDraft`, unless a file is still pending. It can be called after the form has closed. */
+	releaseDraft: () => Promise<void>
 	/** Deletes the draft. The form's current values become the baseline for later edits. */
 	clearDraft: () => void
 	/** Deletes the draft and returns the form to its default values. */
@@ -24,7 +28,7 @@ export interface FormDraft {
 /**
  * Saves a form's values on the device as they change and restores them when the form opens again.
  * `draftSchema` checks types only, because a draft may be incomplete or over a limit.
- * A draft for which `hasContent` is false is restored only while a file that was picked for it is pending.
+ * A draft for which `hasContent` is false is kept only while a file that was picked for it is pending.
  */
 export function useFormDraft<Values extends FieldValues, Output>(
 	form: UseFormReturn<Values, unknown, Output>,
@@ -36,9 +40,18 @@ export function useFormDraft<Values extends FieldValues, Output>(
 	const { storage } = context
 	const key = getUserKey(userId, `drafts/${name}`)
 	const baselineRef = useRef(JSON.stringify(form.getValues()))
-	const isAlwaysSavedRef = useRef(false)
+	const hasPendingFilesRef = useRef(false)
 	const [isLoaded, setIsLoaded] = useState(false)
 	const [isRestored, setIsRestored] = useState(false)
+
+	const releaseDraft = useCallback(async () => {
+		if (!hasContent) return
+		hasPendingFilesRef.current = (await readOriginals(context, { kind: "draft", name })).length > 0
+		const draft = await readStoredValue(storage, key, draftSchema)
+		if (!draft || hasPendingFilesRef.current) return
+		// The form can have changed during the read.
+		if (!hasContent(draft) && !hasContent(form.getValues())) await storage.removeItem(key)
+	}, [form, context, storage, name, key, draftSchema, hasContent])
 
 	useEffect(() => {
 		let canRestore = true
@@ -47,41 +60,42 @@ export function useFormDraft<Values extends FieldValues, Output>(
 			callback({ values }) {
 				const isChanged = JSON.stringify(values) !== baselineRef.current
 				if (isChanged) canRestore = false
-				if (isAlwaysSavedRef.current || (isChanged && (hasContent?.(values) ?? true))) {
+				if (hasPendingFilesRef.current || (isChanged && (hasContent?.(values) ?? true))) {
 					writeStoredValue(storage, key, values).catch(showFailureToast)
 				} else if (!canRestore) {
 					storage.removeItem(key).catch(logError)
 				}
 			},
 		})
-		async function readDraft(): Promise<Values | undefined> {
-			const draft = await readStoredValue(storage, key, draftSchema)
-			if (!draft || !hasContent) return draft
-			isAlwaysSavedRef.current = (await readOriginals(context, { kind: "draft", name })).length > 0
-			return isAlwaysSavedRef.current || hasContent(draft) ? draft : undefined
-		}
-		readDraft().then((draft) => {
-			if (draft && canRestore) {
-				form.reset(draft, { keepDefaultValues: true })
-				setIsRestored(true)
-			}
-			canRestore = false
-			setIsLoaded(true)
-		}, logError)
+		releaseDraft()
+			.then(() => readStoredValue(storage, key, draftSchema))
+			.then((draft) => {
+				if (draft && canRestore) {
+					form.reset(draft, { keepDefaultValues: true })
+					setIsRestored(true)
+				}
+				canRestore = false
+				setIsLoaded(true)
+			}, logError)
 		return () => {
 			canRestore = false
 			unsubscribe()
 		}
-	}, [form, context, storage, name, key, draftSchema, hasContent])
+	}, [form, storage, key, draftSchema, hasContent, releaseDraft])
 
 	function saveDraft(values: FieldValues): void {
-		isAlwaysSavedRef.current = true
 		writeStoredValue(storage, key, values).catch(logError)
+	}
+
+	function retainDraft(): void {
+		if (!hasContent) return
+		hasPendingFilesRef.current = true
+		saveDraft(form.getValues())
 	}
 
 	function clearDraft(): void {
 		baselineRef.current = JSON.stringify(form.getValues())
-		isAlwaysSavedRef.current = false
+		hasPendingFilesRef.current = false
 		setIsRestored(false)
 		storage.removeItem(key).catch(logError)
 		deleteOriginals(context, { kind: "draft", name }).catch(logError)
@@ -92,5 +106,5 @@ export function useFormDraft<Values extends FieldValues, Output>(
 		clearDraft()
 	}
 
-	return { name, isLoaded, isRestored, saveDraft, clearDraft, discardDraft }
+	return { name, isLoaded, isRestored, saveDraft, retainDraft, releaseDraft, clearDraft, discardDraft }
 }

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit"
+import { compact } from "es-toolkit/array/compact"
 import { del, delMany, get, getMany, keys, set } from "idb-keyval"
 import { toSafeFileName, type LocalFile } from "../../domain/media/localFile"
 import { logError } from "../../helpers/logError"
@@ -7,7 +7,7 @@ import type { DeviceFiles, FileKey, FileWriter } from "../deviceFiles"
 // A blob URL has the app's origin, so a type that a browser would run as a page is stored as plain bytes.
 const PASSIVE_MIME_PATTERN = /^(image\/(jpeg|png)|(audio|video)\/[\w.-]+)(;|$)/
 
-/** An upload's writer saves a segment at this size, which is one second of a call track. */
+/** A writer saves a segment at this size, which is one second of a call track. */
 const SEGMENT_SIZE_BYTES = 16_000
 
 const objectUrls = new Map<string, string>()
@@ -64,7 +64,7 @@ function createWriter(key: FileKey, description: Pick<LocalFile, "name" | "mime"
 		append(bytes) {
 			segment = new Blob([segment, new Uint8Array(bytes)])
 			if (segment.size < SEGMENT_SIZE_BYTES) return
-			if (key.area === "uploads") {
+			if (key.area !== "downloads") {
 				const segmentKey = toSegmentKey(key, segments.length)
 				segmentKeys.push(segmentKey)
 				set(segmentKey, segment).catch(logError)
@@ -94,8 +94,7 @@ export const browserDeviceFiles: DeviceFiles = {
 	getSizeBytes: async (uri) => (await fetchBlob(uri)).size,
 	findFile,
 	createWriter,
-	async recoverUpload(id, description) {
-		const key: FileKey = { area: "uploads", id }
+	async recoverFile(key, description) {
 		const segmentKeys = await findStorageKeys(`${toStorageKey(key)}/`)
 		if (segmentKeys.length > 0 && !(await findFile(key)))
 			await storeFile(key, compact(await getMany<Blob>(segmentKeys)), description)

@@ -1,40 +1,41 @@
-import { Directory, File, Paths } from "expo-file-system"
-import { createSound, type AudioSet } from "react-native-nitro-sound"
-import { createId } from "../../lib/createId"
+import { createSound, OutputFormatAndroidType, type AudioSet } from "react-native-nitro-sound"
 import type { DeviceAudio } from "../audio"
-import { RECORDING_DIRECTORY_NAME } from "./deviceFiles"
+import { phoneDeviceFiles, prepareDestination } from "./deviceFiles"
 
 const PROGRESS_INTERVAL_SEC = 0.25
 
-/** AAC in an MPEG-4 container on both platforms; 60 minutes take 29 MB. */
+/** iOS chooses the container by the extension. */
+const RECORDING_NAME = "Recording.aac"
+
+/** AAC in ADTS frames, which unlike MPEG-4 need no index at the end. 60 minutes take 30 MB. */
 const RECORDING_FORMAT: AudioSet = {
+	OutputFormatAndroid: OutputFormatAndroidType.AAC_ADTS,
 	AudioChannels: 1,
 	AudioSamplingRate: 44_100,
 	AudioEncodingBitRate: 64_000,
 }
 
-/** In the library's default directory, a recording that a crash interrupts would outlast signing out. */
-function createRecordingPath(): string {
-	const directory = new Directory(Paths.cache, RECORDING_DIRECTORY_NAME)
-	directory.create({ idempotent: true })
-	return decodeURIComponent(new URL(new File(directory, `${createId()}.m4a`).uri).pathname)
+function createRecordingPath(fileId: string): string {
+	const { uri } = prepareDestination({ area: "originals", id: fileId }, RECORDING_NAME)
+	return decodeURIComponent(new URL(uri).pathname)
 }
 
 // A Sound holds one listener of each kind, so each recording and playback gets its own.
 export const phoneAudio: DeviceAudio = {
-	async startRecording(onProgress) {
+	async startRecording(fileId, onProgress) {
 		const sound = createSound()
 		sound.setSubscriptionDuration(PROGRESS_INTERVAL_SEC)
 		sound.addRecordBackListener(({ currentPosition }) => onProgress(currentPosition / 1000))
-		await sound.startRecorder(createRecordingPath(), RECORDING_FORMAT)
+		await sound.startRecorder(createRecordingPath(fileId), RECORDING_FORMAT)
 		return {
-			async stop() {
+			stop() {
 				sound.removeRecordBackListener()
-				const uri = await sound.stopRecorder()
-				return { uri, name: "Recording.m4a", mime: "audio/mp4", sizeBytes: new File(uri).size }
+				return sound.stopRecorder()
 			},
 		}
 	},
+
+	readRecording: (fileId) => phoneDeviceFiles.findFile({ area: "originals", id: fileId }),
 
 	async startPlayback(uri, { onProgress, onEnd }) {
 		const sound = createSound()

@@ -2,9 +2,8 @@ import { Directory, File, FileMode, Paths, type FileHandle } from "expo-file-sys
 import { toSafeFileName, type LocalFile } from "../../domain/media/localFile"
 import type { DeviceFiles, FileKey, StorageArea } from "../deviceFiles"
 
-export const RECORDING_DIRECTORY_NAME = "Recordings"
-/** The cache directories where the pickers and the recorder leave the originals that uploads are made from. */
-const SOURCE_DIRECTORY_NAMES = ["ImagePicker", "DocumentPicker", RECORDING_DIRECTORY_NAME]
+/** The cache directories where the pickers leave the originals that uploads are made from. */
+const SOURCE_DIRECTORY_NAMES = ["ImagePicker", "DocumentPicker"]
 const PARTIAL_EXTENSION = ".partial"
 
 function getAreaDirectory(area: StorageArea): Directory {
@@ -28,11 +27,16 @@ function toLocalFile(file: File): LocalFile {
 	return { uri: file.uri, name: file.name, mime: file.type, sizeBytes: file.size }
 }
 
-async function moveIntoDirectory(source: File, key: FileKey, name: string): Promise<LocalFile> {
+/** Empties the directory of `key`. Once the returned file is written, `findFile` finds it. */
+export function prepareDestination(key: FileKey, name: string): File {
 	const directory = getFileDirectory(key)
 	deleteDirectory(directory)
 	directory.create({ intermediates: true })
-	const destination = new File(directory, toSafeFileName(name))
+	return new File(directory, toSafeFileName(name))
+}
+
+async function moveIntoDirectory(source: File, key: FileKey, name: string): Promise<LocalFile> {
+	const destination = prepareDestination(key, name)
 	await source.move(destination)
 	return toLocalFile(destination)
 }
@@ -73,8 +77,7 @@ export const phoneDeviceFiles: DeviceFiles = {
 			commit: () => moveIntoDirectory(partialFile, key, name),
 		}
 	},
-	recoverUpload(id, { name }) {
-		const key: FileKey = { area: "uploads", id }
+	recoverFile(key, { name }) {
 		const partialFile = getPartialFile(key)
 		return partialFile.exists ? moveIntoDirectory(partialFile, key, name) : phoneDeviceFiles.findFile(key)
 	},

@@ -52,11 +52,7 @@ export function useNewNoteForm(students: LabeledStudent[], areas: string[], targ
 		defaultValues,
 	})
 	const draft = useFormDraft(form, `note/${classId}/new`, draftSchema, hasContent)
-	const capture = useCapture(
-		draft,
-		(photo) => form.setValue("photo", photo),
-		() => draft.saveDraft(form.getValues()),
-	)
+	const capture = useCapture(draft, (photo) => form.setValue("photo", photo))
 	const { submitForm, failure } = useQueuedSubmit(form)
 	const checkMentions = useMentionCheck(students)
 

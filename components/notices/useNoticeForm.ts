@@ -3,6 +3,7 @@ import { useForm, useWatch, type UseFormReturn } from "react-hook-form"
 import { z } from "zod"
 import { appendAttachment } from "../../domain/media/attachment"
 import { getNoticeMediaItem, noticeContentSchema, type NoticeContent } from "../../domain/notices/notice"
+import { hasPostContent } from "../../helpers/hasPostContent"
 import { logError } from "../../helpers/logError"
 import { useAttachmentUploads, type AttachmentUploads } from "../../hooks/useAttachmentUploads"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
@@ -52,7 +53,12 @@ export function useNoticeForm(saved: Partial<NoticeFormValues> | null): NoticeFo
 			...saved,
 		},
 	})
-	const draft = useFormDraft(form, `notice/${classId}/${saved?.noticeId ?? "new"}`, storedValuesSchema)
+	const draft = useFormDraft(
+		form,
+		`notice/${classId}/${saved?.noticeId ?? "new"}`,
+		storedValuesSchema,
+		saved ? undefined : hasPostContent,
+	)
 	const [noticeId, attachments] = useWatch({ control: form.control, name: ["noticeId", "attachments"] })
 	const files = useDraftFiles(draft, (attachment) =>
 		form.setValue("attachments", appendAttachment(form.getValues("attachments"), attachment)),

@@ -1,4 +1,4 @@
-import { capitalize } from "es-toolkit"
+import { capitalize } from "es-toolkit/string/capitalize"
 import { useState } from "react"
 import { failureMessages } from "../../domain/failureMessages"
 import type { Attachment } from "../../domain/media/attachment"
@@ -26,12 +26,8 @@ function removeFileName(attachment: Attachment): Attachment {
 	return { ...attachment, name: `${capitalize(attachment.kind)}${extension}` }
 }
 
-/** The one file of a note or record form. `onPick` is called before the file is compressed. */
-export function useCapture(
-	draft: FormDraft,
-	onStaged: (attachment: Attachment) => void,
-	onPick?: () => void,
-): Capture {
+/** The one file of a note or record form. */
+export function useCapture(draft: FormDraft, onStaged: (attachment: Attachment) => void): Capture {
 	const pickFiles = useFilePicker()
 	const [errorMessage, setErrorMessage] = useState<string>()
 	const clearError = (): void => setErrorMessage(undefined)
@@ -44,7 +40,6 @@ export function useCapture(
 	const addFiles: DraftFiles["addFiles"] = (files) => {
 		if (files.length === 0) return
 		clearError()
-		onPick?.()
 		draftFiles.addFiles(files)
 	}
 
@@ -58,6 +53,10 @@ export function useCapture(
 			{ label: "Gallery", icon: "images", onPress: () => void pickFile(`${kind}Gallery`) },
 		],
 		addFiles,
+		addRecording(completion) {
+			clearError()
+			draftFiles.addRecording(completion)
+		},
 		isStaging: draftFiles.isStaging,
 		errorMessage,
 		clearError,

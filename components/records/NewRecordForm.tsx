@@ -51,12 +51,8 @@ export function NewRecordForm({ students, initialValues }: NewRecordFormProps): 
 	const form = useForm<NewRecord>({ resolver: zodResolver(buildNewRecordSchema(students)), defaultValues })
 	const draft = useFormDraft(form, `record/${classId}/new`, newRecordSchema, hasContent)
 	const { submitForm, failure } = useQueuedSubmit(form)
-	const capture = useCapture(
-		draft,
-		(staged) => form.setValue("attachment", staged, { shouldValidate: true }),
-		() => draft.saveDraft(form.getValues()),
-	)
-	const recorder = useAudioRecorder((file) => capture.addFiles([file]))
+	const capture = useCapture(draft, (staged) => form.setValue("attachment", staged, { shouldValidate: true }))
+	const recorder = useAudioRecorder(draft, capture.addRecording)
 	const [kind, attachment] = useWatch({ control: form.control, name: ["kind", "attachment"] })
 	const isCapturing = capture.isStaging || recorder.durationSec !== null
 	useLeaveConfirmation(recorder.durationSec !== null)

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react"
 import { AppState } from "react-native"
-import type { AudioRecording } from "../../adapters/audio"
-import { AppError } from "../../domain/failures"
-import { MAX_DURATION_SEC, type PickedFile } from "../../domain/media/localFile"
-import { useDependencies } from "../../hooks/useDependencies"
+import { MAX_DURATION_SEC } from "../../domain/media/localFile"
+import type { FormDraft } from "../../hooks/useFormDraft"
 import { usePermissionRequest } from "../../hooks/usePermissionRequest"
+import { useSession } from "../../hooks/useSession"
 import { useAppStore } from "../../hooks/useStore"
 import { showErrorToast } from "../../lib/toast"
+import { recordOriginal, type OriginalRecording } from "../../services/media/recordOriginal"
 import { selectIsInCall } from "../../store/callSlice"
 import { deactivateAllPlayers } from "../media/usePlayerActivation"
 
@@ -17,25 +17,15 @@ export interface AudioRecorder {
 	stopRecording: () => void
 }
 
-interface ActiveRecording {
-	pendingStart: Promise<AudioRecording>
-	durationSec: number
-}
-
-async function finishRecording({ pendingStart, durationSec }: ActiveRecording): Promise<PickedFile> {
-	try {
-		return { ...(await (await pendingStart).stop()), kind: "audio", durationSec }
-	} catch (error) {
-		throw new AppError("recording-failed", `audio recording failed: ${String(error)}`)
-	}
-}
-
 /** A recording also stops, and is kept, at the duration limit, when a call starts and when the app leaves the screen. */
-export function useAudioRecorder(onStopped: (file: Promise<PickedFile>) => void): AudioRecorder {
-	const { audio } = useDependencies()
+export function useAudioRecorder(
+	draft: FormDraft,
+	onStopped: (completion: Promise<void>) => void,
+): AudioRecorder {
+	const { context } = useSession()
 	const store = useAppStore()
 	const requestPermission = usePermissionRequest()
-	const recordingRef = useRef<ActiveRecording | null>(null)
+	const recordingRef = useRef<OriginalRecording | null>(null)
 	const [durationSec, setDurationSec] = useState<number | null>(null)
 	const isRecording = durationSec !== null
 
@@ -44,25 +34,26 @@ export function useAudioRecorder(onStopped: (file: Promise<PickedFile>) => void)
 		if (!recording) return
 		recordingRef.current = null
 		setDurationSec(null)
-		onStopped(finishRecording(recording))
+		recording.stop()
+		onStopped(recording.completion)
 	}
 
 	function handleProgress(elapsedSec: number): void {
 		if (!recordingRef.current) return
-		recordingRef.current.durationSec = Math.min(elapsedSec, MAX_DURATION_SEC.audio)
 		if (elapsedSec >= MAX_DURATION_SEC.audio) stopRecording()
-		else setDurationSec(Math.floor(elapsedSec))
+		else setDurationSec(elapsedSec)
 	}
 
 	async function startRecording(): Promise<void> {
 		deactivateAllPlayers()
 		if (!(await requestPermission("microphone")) || recordingRef.current) return
 		if (selectIsInCall(store.getState())) return showErrorToast("You can record after the call.")
-		const pendingStart = audio.startRecording(handleProgress)
-		recordingRef.current = { pendingStart, durationSec: 0 }
+		draft.retainDraft()
+		const recording = recordOriginal(context, { kind: "draft", name: draft.name }, handleProgress)
+		recordingRef.current = recording
 		setDurationSec(0)
 		// stopRecording passes a failed start on to onStopped.
-		await pendingStart.catch(stopRecording)
+		await recording.completion.catch(stopRecording)
 	}
 
 	const handleInterruption = useEffectEvent(stopRecording)

@@ -10,7 +10,7 @@ const originalTargetSchema = z.discriminatedUnion("kind", [
 ])
 export type OriginalTarget = z.infer<typeof originalTargetSchema>
 
-/** A picked file that has not reached its outbox item or draft yet. */
+/** A picked file or a recording that has not reached its outbox item or draft yet. */
 export const originalSchema = z.object({
 	/** Also the ID of the staged file and of the outbox item, so that a repeated attempt doubles nothing. */
 	fileId: idSchema,
@@ -20,6 +20,7 @@ export const originalSchema = z.object({
 	batchId: idSchema,
 	pickedAt: instantSchema,
 	index: z.int(),
+	/** Of a recording, only `kind` and `durationSec` are known before it is read. */
 	file: z.object({
 		/** The picker's temporary file. It is read only if the move to the originals area did not happen. */
 		uri: z.string(),

@@ -32,7 +32,7 @@ async function recoverTrack(context: ServiceContext, outbox: Outbox, key: string
 	const upload = await readStoredValue(context.storage, key, trackUploadSchema)
 	if (!upload) return
 	const { fileId } = upload.track
-	const file = await context.deviceFiles.recoverUpload(fileId, upload.track)
+	const file = await context.deviceFiles.recoverFile({ area: "uploads", id: fileId }, upload.track)
 	const track = buildTrackAttachment(fileId, file?.sizeBytes ?? 0)
 	if (track.sizeBytes > 0) await outbox.enqueueWrite(uploadTrackWrite, fileId, { ...upload, track })
 	else await releaseAttachment(context, track)

@@ -1,4 +1,5 @@
-import { isEqual, sortBy } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import { getUserKey, readStoredValues, writeStoredValue } from "../../adapters/storedValues"
 import type { PickedFile } from "../../domain/media/localFile"
 import { originalSchema, type Original, type OriginalTarget } from "../../domain/media/original"
@@ -20,6 +21,11 @@ export async function readOriginals(context: ServiceContext, target?: OriginalTa
 	)
 }
 
+/** A sign-out or a discarded draft deletes an original without waiting for its lock. */
+export async function isOriginalDeleted(context: ServiceContext, { fileId }: Original): Promise<boolean> {
+	return (await context.storage.getItem(getOriginalKey(context, fileId))) === null
+}
+
 export async function deleteOriginal(
 	context: ServiceContext,
 	{ fileId, thumbnailFileId }: Original,
@@ -36,6 +42,20 @@ export async function deleteOriginal(
 export async function deleteOriginals(context: ServiceContext, target: OriginalTarget): Promise<void> {
 	const originals = await readOriginals(context, target)
 	await Promise.all(originals.map((original) => deleteOriginal(context, original)))
+}
+
+export function buildOriginal(target: OriginalTarget, file: PickedFile): Original {
+	return {
+		fileId: createId(),
+		thumbnailFileId: createId(),
+		target,
+		batchId: createId(),
+		pickedAt: Date.now(),
+		index: 0,
+		file,
+		attemptCount: 0,
+		attachment: null,
+	}
 }
 
 function saveOriginal(context: ServiceContext, original: Original): Promise<void> {
@@ -56,14 +76,8 @@ export async function saveOriginals(
 	target: OriginalTarget,
 	files: PickedFile[],
 ): Promise<void> {
-	const batch = { target, batchId: createId(), pickedAt: Date.now(), attemptCount: 0, attachment: null }
-	const originals = files.map((file, index) => ({
-		...batch,
-		fileId: createId(),
-		thumbnailFileId: createId(),
-		index,
-		file,
-	}))
+	const batch = { batchId: createId(), pickedAt: Date.now() }
+	const originals = files.map((file, index) => ({ ...buildOriginal(target, file), ...batch, index }))
 	const results = await Promise.allSettled(originals.map((original) => saveOriginal(context, original)))
 	const rejection = results.find((result) => result.status === "rejected")
 	if (!rejection) return

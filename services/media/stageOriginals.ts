@@ -1,10 +1,11 @@
 import { readStoredValue, writeStoredValue } from "../../adapters/storedValues"
 import { AppError, toFailure, type Failure } from "../../domain/failures"
 import type { Attachment } from "../../domain/media/attachment"
+import type { PickedFile } from "../../domain/media/localFile"
 import { originalSchema, type Original } from "../../domain/media/original"
 import type { ServiceContext } from "../context"
 import { stageAttachment } from "./attachments"
-import { deleteOriginal, getOriginalKey } from "./originals"
+import { deleteOriginal, getOriginalKey, isOriginalDeleted } from "./originals"
 
 /** Bounds the restarts that a file can cause if its compression crashes the app. */
 const MAX_ATTEMPT_COUNT = 3
@@ -17,22 +18,30 @@ export interface StagingProgress {
 	fileCount: number
 }
 
-/** A sign-out or a discarded draft deletes an original without waiting for its lock. */
-async function isDeleted(context: ServiceContext, { fileId }: Original): Promise<boolean> {
-	return (await context.storage.getItem(getOriginalKey(context, fileId))) === null
+async function readSourceFile(
+	{ audio, deviceFiles }: ServiceContext,
+	{ fileId, file }: Original,
+): Promise<PickedFile> {
+	if (file.kind === "audio") {
+		const recording = await audio.readRecording(fileId)
+		if (!recording) throw new AppError("recording-failed", `recording ${fileId} has no data`)
+		return { ...file, ...recording }
+	}
+	const { uri } = (await deviceFiles.findFile({ area: "originals", id: fileId })) ?? file
+	return { ...file, uri }
 }
 
 async function compressOriginal(context: ServiceContext, original: Original): Promise<Attachment> {
 	const { storage, deviceFiles } = context
-	const { fileId, file, attemptCount } = original
+	const { fileId, attemptCount } = original
 	const key = getOriginalKey(context, fileId)
 	if (attemptCount >= MAX_ATTEMPT_COUNT)
 		throw new AppError("file-interrupted", `compression of file ${fileId} started ${attemptCount} times`)
 	await writeStoredValue(storage, key, { ...original, attemptCount: attemptCount + 1 })
 
-	const { uri } = (await deviceFiles.findFile({ area: "originals", id: fileId })) ?? file
-	const attachment = await stageAttachment(context, { ...file, uri }, original)
-	if (await isDeleted(context, original)) throw new AppError("file-missing", `original ${fileId} was deleted`)
+	const attachment = await stageAttachment(context, await readSourceFile(context, original), original)
+	if (await isOriginalDeleted(context, original))
+		throw new AppError("file-missing", `original ${fileId} was deleted`)
 	await writeStoredValue(storage, key, { ...original, attachment })
 	await deviceFiles.deleteFile({ area: "originals", id: fileId })
 	return attachment
@@ -50,7 +59,7 @@ async function stageOriginal(
 		const attachment = original.attachment ?? (await compressOriginal(context, original))
 		if (!(await deliverAttachment(attachment, original))) return null
 	} catch (error) {
-		const wasDeleted = await isDeleted(context, original)
+		const wasDeleted = await isOriginalDeleted(context, original)
 		await deleteOriginal(context, original)
 		return wasDeleted ? null : { ...toFailure(error), subject: original.file.name }
 	}

@@ -107,7 +107,7 @@ describe.each([
 		const track = await transport.setRecording(true)
 		receiveSamples(Int16Array.of(2, 3))
 
-		const file = await deviceFiles.recoverUpload(track.fileId, track)
+		const file = await deviceFiles.recoverFile({ area: "uploads", id: track.fileId }, track)
 		expect([...deviceFiles.getContent(file.uri)]).toEqual([2, 0, 3, 0])
 	})
 

@@ -11,7 +11,7 @@ function startUpload(id) {
 it("recovers the bytes of a writer that never committed", async () => {
 	startUpload("open").append(Uint8Array.of(3))
 
-	const { uri } = await phoneDeviceFiles.recoverUpload("open", DESCRIPTION)
+	const { uri } = await phoneDeviceFiles.recoverFile({ area: "uploads", id: "open" }, DESCRIPTION)
 
 	expect([...(await phoneDeviceFiles.readBytes(uri, 0, 3))]).toEqual([1, 2, 3])
 })
@@ -23,6 +23,8 @@ it("clears an area except for the kept IDs, committed or not", async () => {
 
 	await phoneDeviceFiles.clearArea("uploads", (id) => id === "kept-committed" || id === "kept-open")
 
-	const files = await Promise.all(ids.map((id) => phoneDeviceFiles.recoverUpload(id, DESCRIPTION)))
+	const files = await Promise.all(
+		ids.map((id) => phoneDeviceFiles.recoverFile({ area: "uploads", id }, DESCRIPTION)),
+	)
 	expect(files).toMatchObject([{ sizeBytes: 2 }, null, { sizeBytes: 2 }, null])
 })

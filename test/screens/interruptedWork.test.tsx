@@ -1,8 +1,9 @@
-import { screen } from "@testing-library/react-native"
+import { act, screen } from "@testing-library/react-native"
 import { signOut } from "firebase/auth"
 import { seedStudent } from "../../dev/seed/builders/classes"
 import { getClassCollection } from "../../functions/src/admin"
 import { getThreadRef } from "../../functions/src/chat/threads"
+import { readUnsentWork } from "../../services/auth/unsentWork"
 import { seedTestAlbum } from "../support/albumFixtures"
 import { readAll } from "../support/fixtures"
 import { fillField, pressButton, pressControl, renderAppAs, restartApp } from "../support/renderApp"
@@ -108,6 +109,65 @@ it("keeps a recording that leaving its form stopped", async () => {
 	await pressButton("New photo record")
 
 	expect(await screen.findByText("Remove recording")).toBeOnTheScreen()
+})
+
+it("restores a recording that was running when the app was killed", async () => {
+	const path = `${classPath}/records/new`
+	const device = await renderAppAs(fixture.teacher, `${path}?kind=audio&studentId=${fixture.student.id}`)
+	const { startRecording, recordings } = device.audio
+	// Unmounting stops the recording, which a killed process cannot do.
+	device.audio.startRecording = (...args) =>
+		startRecording(...args).then(() => ({ stop: () => new Promise(() => {}) }))
+	await pressButton("Start recording")
+	await act(async () => recordings[0].onProgress(65.4))
+
+	await restartApp(device, `${path}?kind=note`)
+	await screen.findByText("Remove recording")
+	await pressButton("Save record")
+
+	await expectDocuments(getClassCollection(fixture.classId, "classRecords"), [
+		{ kind: "audio", studentIds: [fixture.student.id], attachment: { durationSec: 65 } },
+	])
+})
+
+describe("no draft remains", () => {
+	function expectNoUnsentWork({ storage, userId }) {
+		return waitUntil(async () => expect(await readUnsentWork(storage, userId)).toEqual([]))
+	}
+
+	it.each(["notes/new", "records/new?kind=photo"])("in %s after its only photo is removed", async (path) => {
+		const device = await renderAppAs(fixture.teacher, `${classPath}/${path}`)
+		device.mediaPicker.selectFile()
+		await pressButton("Camera")
+
+		await pressButton("Remove photo")
+		await pressButton("Remove photo")
+
+		await expectNoUnsentWork(device)
+	})
+
+	it("after a form's only photo is rejected", async () => {
+		const device = await renderAppAs(fixture.teacher, `${classPath}/notes/new`)
+		jest.spyOn(device.mediaProcessor, "resizePhoto").mockRejectedValue(new Error("invalid JPEG"))
+		device.mediaPicker.selectFile()
+
+		await pressButton("Camera")
+
+		await screen.findByText(/This photo can't be opened/)
+		await expectNoUnsentWork(device)
+	})
+
+	it("in a restored notice after its text is erased", async () => {
+		const path = `${classPath}/notices/new`
+		const device = await renderAppAs(fixture.teacher, path)
+		await fillField("Title", "Museum trip")
+		await restartApp(device, path)
+		await screen.findByDisplayValue("Museum trip")
+
+		await fillField("Title", "")
+
+		await expectNoUnsentWork(device)
+	})
 })
 
 it("gives no student a second note when a restart interrupts a save for several", async () => {

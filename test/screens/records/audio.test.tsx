@@ -47,7 +47,7 @@ describe("recording", () => {
 
 		await waitUntil(async () =>
 			expect(await readAll(getClassCollection(classId, "classRecords"))).toMatchObject([
-				{ kind: "audio", attachment: { name: "Audio.m4a", durationSec: 3600 } },
+				{ kind: "audio", attachment: { name: "Audio.aac", durationSec: 3600 } },
 			]),
 		)
 	})

@@ -8,16 +8,17 @@ export function createFakeAudio(deviceFiles) {
 	return {
 		recordings,
 		playbacks,
-		async startRecording(onProgress) {
+		async startRecording(fileId, onProgress) {
 			const recording = { status: "recording", onProgress }
 			recordings.push(recording)
-			return {
-				async stop() {
-					recording.status = "stopped"
-					return deviceFiles.addTemporaryFile({ name: "Recording.m4a", mime: "audio/mp4" }, "recorded audio")
-				},
-			}
+			deviceFiles.storeFile(
+				{ area: "originals", id: fileId },
+				{ name: "Recording.aac", mime: "audio/aac" },
+				Buffer.from("recorded audio"),
+			)
+			return { stop: async () => Object.assign(recording, { status: "stopped" }) }
 		},
+		readRecording: (fileId) => deviceFiles.findFile({ area: "originals", id: fileId }),
 		async startPlayback(uri, observer) {
 			const playback = {
 				status: "playing",

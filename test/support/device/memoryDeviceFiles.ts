@@ -56,8 +56,7 @@ export class MemoryDeviceFiles {
 		return this.storeFile(key, description, Buffer.concat(parts))
 	}
 
-	async recoverUpload(id, description) {
-		const key = { area: "uploads", id }
+	async recoverFile(key, description) {
 		const parts = this.partialFiles.get(toUri(key))
 		return parts ? this.commitParts(key, description, parts) : this.findFile(key)
 	}
