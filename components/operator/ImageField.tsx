@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from "react"
-import { logError } from "../../helpers/logError"
 import { useFilePicker } from "../../hooks/useFilePicker"
+import { useIsMountedRef } from "../../hooks/useIsMountedRef"
 import { useSession } from "../../hooks/useSession"
 import { showFailureToast } from "../../lib/toast"
 import { stageResizedPhoto } from "../../services/media/attachments"
@@ -20,7 +20,7 @@ interface ImageFieldProps {
 	children?: ReactNode
 }
 
-/** Stages one image on the device. `saveWithStagedImages` uploads it when the form is saved. */
+/** Stages one image, which `saveWithStagedImages` uploads or `useStagedImageCleanup` deletes. */
 export function ImageField({
 	fileId,
 	maxDimensionPx,
@@ -30,6 +30,7 @@ export function ImageField({
 }: ImageFieldProps): ReactNode {
 	const { context } = useSession()
 	const pickFiles = useFilePicker()
+	const isMountedRef = useIsMountedRef()
 	const [isStaging, setIsStaging] = useState(false)
 
 	async function handlePress(): Promise<void> {
@@ -37,8 +38,9 @@ export function ImageField({
 		if (!photo) return
 		setIsStaging(true)
 		try {
-			onChange((await stageResizedPhoto(context, photo, maxDimensionPx)).fileId)
-			if (fileId) releaseStagedImage(context, fileId).catch(logError)
+			const image = await stageResizedPhoto(context, photo, maxDimensionPx)
+			if (isMountedRef.current) onChange(image.fileId)
+			else await releaseStagedImage(context, image.fileId)
 		} catch (error) {
 			showFailureToast(error)
 		}

@@ -1,6 +1,7 @@
 import { deleteDoc, serverTimestamp, setDoc, updateDoc, writeBatch } from "firebase/firestore"
 import type { AlbumDetails, AlbumScope } from "../../domain/albums/album"
 import type { ServiceContext } from "../context"
+import { addDraftDeletion } from "../itemDrafts"
 import { getClassDocument } from "../references"
 
 interface AlbumInput extends AlbumScope {
@@ -24,9 +25,11 @@ export function updateAlbum(
 	return updateDoc(getClassDocument(context, classId, "albums", albumId), details)
 }
 
-export function deleteAlbum(context: ServiceContext, { classId, albumId }: AlbumScope): Promise<void> {
-	return deleteDoc(getClassDocument(context, classId, "albums", albumId))
-}
+export const deleteAlbum = addDraftDeletion(
+	(context, { classId, albumId }: AlbumScope) =>
+		deleteDoc(getClassDocument(context, classId, "albums", albumId)),
+	({ albumId }) => albumId,
+)
 
 export function removePhotos(
 	context: ServiceContext,

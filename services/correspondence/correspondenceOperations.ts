@@ -19,13 +19,17 @@ import {
 import { parseDocuments } from "../../domain/documents"
 import { defineCommand, defineOrderedCommand, defineRequest } from "../callables"
 import type { ServiceContext } from "../context"
+import { addDraftDeletion } from "../itemDrafts"
 import { getClassCollection } from "../references"
 
 export const saveCorrespondence = defineOrderedCommand("saveCorrespondence", saveCorrespondenceSchema)
 export const duplicateCorrespondence = defineCommand("duplicateCorrespondence", duplicateCorrespondenceSchema)
 export const amendCorrespondence = defineOrderedCommand("amendCorrespondence", amendCorrespondenceSchema)
 export const closeCorrespondence = defineOrderedCommand("closeCorrespondence", correspondenceScopeSchema)
-export const deleteCorrespondence = defineOrderedCommand("deleteCorrespondence", correspondenceScopeSchema)
+export const deleteCorrespondence = addDraftDeletion(
+	defineOrderedCommand("deleteCorrespondence", correspondenceScopeSchema),
+	({ correspondenceId }) => correspondenceId,
+)
 export const submitResponse = defineOrderedCommand("submitResponse", submitResponseSchema)
 export const withdrawResponse = defineOrderedCommand("withdrawResponse", revisionRequestSchema)
 export const remindUnansweredParents = defineRequest(

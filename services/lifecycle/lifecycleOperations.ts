@@ -6,8 +6,12 @@ import {
 } from "../../domain/lifecycle/classTransfer"
 import { classScopeSchema, studentScopeSchema } from "../../domain/schemas"
 import { defineCommand, defineOrderedCommand, defineRequest } from "../callables"
+import { addDraftDeletion } from "../itemDrafts"
 
-export const purgeStudent = defineCommand("purgeStudent", studentScopeSchema)
+export const purgeStudent = addDraftDeletion(
+	defineCommand("purgeStudent", studentScopeSchema),
+	({ studentId }) => studentId,
+)
 export const archiveClass = defineOrderedCommand("archiveClass", classScopeSchema)
 export const restoreClass = defineOrderedCommand("restoreClass", classScopeSchema)
 export const createTransferCode = defineCommand("createTransferCode", classScopeSchema)

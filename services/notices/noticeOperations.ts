@@ -13,6 +13,7 @@ import {
 } from "../../domain/notices/noticeRead"
 import { defineOrderedCommand, defineRequest } from "../callables"
 import type { ServiceContext } from "../context"
+import { addDraftDeletion } from "../itemDrafts"
 import { getClassDocument } from "../references"
 
 interface NoticeInput extends NoticeScope {
@@ -81,15 +82,20 @@ export function updateNotice(
 
 export const setNoticePinned = defineOrderedCommand("setNoticePinned", setNoticePinnedSchema)
 
-export function deleteNotice(context: ServiceContext, { classId, noticeId }: NoticeScope): Promise<void> {
-	return deleteDoc(getClassDocument(context, classId, "notices", noticeId))
-}
+export const deleteNotice = addDraftDeletion(
+	(context, { classId, noticeId }: NoticeScope) =>
+		deleteDoc(getClassDocument(context, classId, "notices", noticeId)),
+	({ noticeId }) => noticeId,
+)
 
 /** Rejects when the scheduled time came first, so that the teacher does not believe the notice was stopped. */
-export async function deleteNoticeDraft(context: ServiceContext, scope: NoticeScope): Promise<void> {
-	await deleteDoc(getClassDocument(context, scope.classId, "noticeDrafts", scope.noticeId))
-	await assertUnpublished(context, scope)
-}
+export const deleteNoticeDraft = addDraftDeletion(
+	async (context, scope: NoticeScope) => {
+		await deleteDoc(getClassDocument(context, scope.classId, "noticeDrafts", scope.noticeId))
+		await assertUnpublished(context, scope)
+	},
+	({ noticeId }) => noticeId,
+)
 
 export function markNoticeRead(
 	context: ServiceContext,

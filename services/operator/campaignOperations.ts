@@ -14,6 +14,7 @@ import { parseDocuments } from "../../domain/documents"
 import { buildCampaignCsv } from "../../helpers/campaignCsv"
 import { defineCommand, defineOrderedCommand } from "../callables"
 import type { ServiceContext } from "../context"
+import { addDraftDeletion } from "../itemDrafts"
 import { shareTextFile } from "../media/mediaFiles"
 import { addRequestTime } from "../requestOrder"
 import { saveWithStagedImages } from "./stagedImages"
@@ -21,7 +22,10 @@ import { saveWithStagedImages } from "./stagedImages"
 const sendCampaign = defineCommand("saveCampaign", saveCampaignSchema)
 
 export const setCampaignState = defineOrderedCommand("setCampaignState", setCampaignStateSchema)
-export const deleteCampaign = defineOrderedCommand("deleteCampaign", campaignScopeSchema)
+export const deleteCampaign = addDraftDeletion(
+	defineOrderedCommand("deleteCampaign", campaignScopeSchema),
+	({ campaignId }) => campaignId,
+)
 export const resolveAdReport = defineCommand("resolveAdReport", resolveAdReportSchema)
 
 // The request time precedes the uploads, so that a slow upload does not make this save the latest.

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
+import { compact } from "es-toolkit/array/compact"
 import { useState, type ReactNode } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { StyleSheet, View } from "react-native"
@@ -13,6 +14,7 @@ import {
 import { toMonth } from "../../../domain/education/articleMonths"
 import { appendAttachment } from "../../../domain/media/attachment"
 import { getDeviceTimeZone } from "../../../helpers/formatDate"
+import { hasPostContent } from "../../../helpers/hasPostContent"
 import { theme } from "../../../helpers/theme"
 import { useAttachmentUploads } from "../../../hooks/useAttachmentUploads"
 import { useCloseScreen } from "../../../hooks/useCloseScreen"
@@ -25,6 +27,7 @@ import { ArticleView } from "../../education/ArticleView"
 import { RestoredDraftBanner } from "../../RestoredDraftBanner"
 import { SubmitButtons } from "../../SubmitButtons"
 import { Footer, FormBody, layoutStyles, SegmentedControl, type ButtonProps } from "../../ui"
+import { useStagedImageCleanup } from "../useStagedImageCleanup"
 import { ArticleFields } from "./ArticleFields"
 
 const MODES = [
@@ -37,6 +40,14 @@ const draftSchema = articleContentSchema.extend({
 	title: z.string(),
 	body: z.string(),
 })
+
+function hasContent(values: SaveArticleInput): boolean {
+	return hasPostContent(values) || values.coverFileId !== null
+}
+
+function getImageFileIds({ coverFileId }: SaveArticleInput): string[] {
+	return compact([coverFileId])
+}
 
 function buildFormValues(article: Article | null): SaveArticleInput {
 	if (article) return draftSchema.parse({ ...article, articleId: article.id })
@@ -60,7 +71,13 @@ export function ArticleForm({ article }: { article: Article | null }): ReactNode
 	const [defaultValues] = useState(() => buildFormValues(article))
 	const isPublished = defaultValues.status === "published"
 	const form = useForm<SaveArticleInput>({ resolver: zodResolver(saveArticleSchema), defaultValues })
-	const draft = useFormDraft(form, `article/${article?.id ?? "new"}`, draftSchema)
+	const draft = useFormDraft(
+		form,
+		`article/${article?.id ?? "new"}`,
+		draftSchema,
+		article ? undefined : hasContent,
+	)
+	useStagedImageCleanup(form, getImageFileIds)
 	const [articleId, attachments] = useWatch({ control: form.control, name: ["articleId", "attachments"] })
 	const files = useDraftFiles(draft, (attachment) =>
 		form.setValue("attachments", appendAttachment(form.getValues("attachments"), attachment)),

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
+import { compact } from "es-toolkit/array/compact"
 import { useState, type ReactNode } from "react"
 import { useFieldArray, useForm } from "react-hook-form"
 import type { AdCampaign, SaveCampaignInput } from "../../../domain/ads/campaign"
@@ -12,6 +13,7 @@ import { SubmitButtons } from "../../SubmitButtons"
 import { Button, Card, FormBody, FormTextField, type ButtonProps } from "../../ui"
 import { CATEGORY_OPTIONS } from "../categoryOptions"
 import { ChipField } from "../ChipField"
+import { useStagedImageCleanup } from "../useStagedImageCleanup"
 import { BookingFields } from "./BookingFields"
 import {
 	buildCampaignFormValues,
@@ -21,6 +23,10 @@ import {
 	type CampaignFormValues,
 } from "./campaignFormSchema"
 import { CreativeFields } from "./CreativeFields"
+
+function getImageFileIds({ creatives }: CampaignFormValues): string[] {
+	return compact(creatives.map((creative) => creative.imageFileId))
+}
 
 /** `campaign` is null for a new one. */
 export function CampaignForm({ campaign }: { campaign: AdCampaign | null }): ReactNode {
@@ -33,6 +39,7 @@ export function CampaignForm({ campaign }: { campaign: AdCampaign | null }): Rea
 	const { control } = form
 	const creatives = useFieldArray({ control, name: "creatives" })
 	const draft = useFormDraft(form, `campaign/${campaign?.id ?? "new"}`, campaignDraftSchema)
+	useStagedImageCleanup(form, getImageFileIds)
 	const save = useOperation(saveCampaign, {
 		isFailureInline: true,
 		onSuccess(_output, { isLaunching }) {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
 import { randomUUID } from "node:crypto"
 import { seedAdReport, seedCampaign } from "../../../dev/seed/builders/ads"
 import { buildCreative } from "../../../dev/seed/builders/campaignFields"
@@ -7,6 +7,7 @@ import { firestore } from "../../../functions/src/admin"
 import { getCampaignRef } from "../../../functions/src/ads/references"
 import { getArticleSummaryRef } from "../../../functions/src/education/articles"
 import { mediaFiles } from "../../../functions/src/media/mediaFiles"
+import { readUnsentWork } from "../../../services/auth/unsentWork"
 import { createOperator, createTeacher, readAll } from "../../support/fixtures"
 import { fillField, pressButton, pressControl, renderAppAs, restartApp } from "../../support/renderApp"
 import { waitUntil } from "../../support/waitUntil"
@@ -116,6 +117,83 @@ describe("campaign editor", () => {
 
 		await screen.findByText("Campaign saved")
 		expect((await getCampaignRef(campaign.id).get()).get("creatives")).toEqual([remaining])
+	})
+})
+
+describe("a staged image", () => {
+	const CAMPAIGN_PATH = "/operator/campaigns/new"
+	const ARTICLE_PATH = "/operator/articles/new"
+
+	async function chooseImage(device, noun) {
+		device.mediaPicker.selectFile()
+		await pressButton(`Choose ${noun}`)
+		await screen.findByText(`Replace ${noun}`)
+	}
+
+	it.each([
+		[CAMPAIGN_PATH, "image"],
+		[ARTICLE_PATH, "cover"],
+	])("of %s lasts until its draft is discarded", async (path, noun) => {
+		const device = await renderOperatorApp(path)
+		await chooseImage(device, noun)
+		await restartApp(device, path)
+		await pressButton("Discard")
+		expect(device.deviceFiles.listUris("uploads")).toHaveLength(1)
+
+		await pressButton("Discard unsaved work")
+
+		expect(device.deviceFiles.listUris("uploads")).toEqual([])
+	})
+
+	it("is deleted when the cover is removed", async () => {
+		const device = await renderOperatorApp(ARTICLE_PATH)
+		await chooseImage(device, "cover")
+
+		await pressButton("Remove cover")
+
+		expect(device.deviceFiles.listUris("uploads")).toEqual([])
+	})
+
+	it("is deleted with the draft of a deleted article", async () => {
+		const device = await renderOperatorApp(`/operator/articles/${(await seedArticle()).id}`)
+		await chooseImage(device, "cover")
+
+		await pressButton("Delete")
+		await pressButton("Delete article")
+
+		await screen.findByText("Article deleted")
+		expect(device.deviceFiles.listUris("uploads")).toEqual([])
+		expect(await readUnsentWork(device.storage, device.userId)).toEqual([])
+	})
+
+	it("is deleted with its own creative only", async () => {
+		const device = await renderOperatorApp(CAMPAIGN_PATH)
+		await chooseImage(device, "image")
+		await pressButton("Add a creative")
+		device.mediaPicker.selectFile()
+		await pressButton("Choose image")
+		await waitFor(() => expect(screen.getAllByText("Replace image")).toHaveLength(2))
+		const [, secondUri] = device.deviceFiles.listUris("uploads")
+
+		await pressButton("Remove creative 1")
+		await pressButton("Remove creative")
+
+		expect(device.deviceFiles.listUris("uploads")).toEqual([secondUri])
+	})
+
+	it("is deleted when its field closed during the compression", async () => {
+		const { mediaPicker, mediaProcessor, deviceFiles } = await renderOperatorApp(ARTICLE_PATH)
+		let finishResize
+		jest
+			.spyOn(mediaProcessor, "resizePhoto")
+			.mockImplementation((photo) => new Promise((resolve) => (finishResize = () => resolve(photo))))
+		mediaPicker.selectFile()
+		await pressButton("Choose cover")
+		await pressButton("Back")
+
+		await act(async () => finishResize())
+
+		expect(deviceFiles.listUris("uploads")).toEqual([])
 	})
 })
 
