@@ -31,6 +31,8 @@ export interface CallTransport {
 	end: () => void
 	/** Null where the device has no earpiece, as on a PC. */
 	setSpeaker: ((isOn: boolean) => Promise<void>) | null
+	/** Turns the screen off whenever the phone is at the ear. Returns the release function. Null on a PC. */
+	acquireProximityLock: (() => () => void) | null
 	/** Keeps the call running in the background while it is mounted. Null where nothing is needed. */
 	BackgroundService: ComponentType | null
 }

@@ -44,6 +44,7 @@ export function createBrowserCallTransport({ firestore }: Backend): CallTranspor
 	return new WebRtcCallTransport(firestore, browserDeviceFiles, {
 		openMediaSession,
 		setSpeaker: null,
+		acquireProximityLock: null,
 		BackgroundService: null,
 	})
 }

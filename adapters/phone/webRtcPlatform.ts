@@ -5,12 +5,13 @@ import {
 	startAudioExtraction,
 	type AudioExtractionOptions,
 } from "@fishjam-cloud/react-native-webrtc"
-import { invariant } from "es-toolkit"
+import { invariant } from "es-toolkit/util/invariant"
 import { Platform } from "react-native"
 import type { IceServer } from "../../domain/calls/callRequests"
 import { TRACK_SAMPLE_RATE_HZ } from "../../domain/calls/recordingTrack"
 import type { MediaSession, WebRtcPlatform } from "../webrtc/webRtcPlatform"
 import { AndroidCallService } from "./AndroidCallService"
+import { acquireProximityLock } from "./proximityLock"
 
 const EXTRACTION_OPTIONS: AudioExtractionOptions = {
 	sampleRate: TRACK_SAMPLE_RATE_HZ,
@@ -62,5 +63,6 @@ async function setSpeaker(isOn: boolean): Promise<void> {
 export const phoneWebRtcPlatform: WebRtcPlatform = {
 	openMediaSession,
 	setSpeaker,
+	acquireProximityLock,
 	BackgroundService: Platform.OS === "android" ? AndroidCallService : null,
 }

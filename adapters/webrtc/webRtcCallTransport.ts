@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit"
+import { noop } from "es-toolkit/function/noop"
 import type { Firestore } from "firebase/firestore"
 import { AppError } from "../../domain/failures"
 import type { Attachment } from "../../domain/media/attachment"
@@ -17,6 +17,7 @@ const REPORTED_STATES: Partial<Record<RTCPeerConnectionState, ConnectionState>> 
 /** Peer-to-peer audio, signaled through Firestore. */
 export class WebRtcCallTransport implements CallTransport {
 	readonly setSpeaker: CallTransport["setSpeaker"]
+	readonly acquireProximityLock: CallTransport["acquireProximityLock"]
 	readonly BackgroundService: CallTransport["BackgroundService"]
 	private readonly recorder: TrackRecorder
 	private connection: CallConnection | null = null
@@ -30,6 +31,7 @@ export class WebRtcCallTransport implements CallTransport {
 		private readonly platform: WebRtcPlatform,
 	) {
 		this.setSpeaker = platform.setSpeaker
+		this.acquireProximityLock = platform.acquireProximityLock
 		this.BackgroundService = platform.BackgroundService
 		this.recorder = new TrackRecorder(deviceFiles)
 	}

@@ -22,6 +22,9 @@ export interface MediaSession {
 	close: () => void
 }
 
-export interface WebRtcPlatform extends Pick<CallTransport, "setSpeaker" | "BackgroundService"> {
+export interface WebRtcPlatform extends Pick<
+	CallTransport,
+	"setSpeaker" | "acquireProximityLock" | "BackgroundService"
+> {
 	openMediaSession: (iceServers: IceServer[]) => Promise<MediaSession>
 }

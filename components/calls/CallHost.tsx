@@ -21,7 +21,12 @@ export function CallHost({ call }: { call: CurrentCall }): ReactNode {
 	const [minimizedStateKey, setMinimizedStateKey] = useState<string | null>(null)
 	const isJoined = phase !== "ended" && !(phase === "ringing" && call.isIncoming)
 	const canAutoClose = call.endReason === "hungUp" && !call.failure
-	const { BackgroundService } = context.callTransport
+	const canBeAtEar = isJoined && !call.isSpeakerOn
+	const { acquireProximityLock, BackgroundService } = context.callTransport
+
+	useEffect(() => {
+		if (canBeAtEar) return acquireProximityLock?.()
+	}, [acquireProximityLock, canBeAtEar])
 
 	useEffect(() => {
 		Keyboard.dismiss()

@@ -13,7 +13,7 @@ interface RecordingIndicatorProps {
 	recording: CallRecording
 }
 
-/** The recording starts only after this component has been on a visible screen on both sides. */
+/** The recording starts only after this component has been shown in the foreground on both sides. */
 export function RecordingIndicator({
 	call: { peer, phase },
 	request,

@@ -10,6 +10,7 @@ export class FakeCallTransport implements CallTransport {
 	connection: CallConnection | null = null
 	isMuted = false
 	isSpeakerOn = false
+	hasProximityLock = false
 	private readonly recorder: TrackRecorder
 	private handleSamples: ((samples: Int16Array) => void) | null = null
 
@@ -39,6 +40,13 @@ export class FakeCallTransport implements CallTransport {
 
 	setSpeaker = async (isOn: boolean): Promise<void> => {
 		this.isSpeakerOn = isOn
+	}
+
+	acquireProximityLock = (): (() => void) => {
+		this.hasProximityLock = true
+		return () => {
+			this.hasProximityLock = false
+		}
 	}
 
 	async setRecording(isRecording: boolean): Promise<Attachment | null> {

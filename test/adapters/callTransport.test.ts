@@ -1,3 +1,5 @@
+import { DeviceEventEmitter } from "react-native"
+import InCallManager from "react-native-incall-manager"
 import { phoneWebRtcPlatform } from "../../adapters/phone/webRtcPlatform"
 import { WebRtcCallTransport } from "../../adapters/webrtc/webRtcCallTransport"
 import { FakeCallTransport } from "../../dev/fakes/fakeCallTransport"
@@ -9,6 +11,12 @@ import { createConnectedCall, createTestThread } from "../support/threadFixtures
 import { waitUntil } from "../support/waitUntil"
 
 jest.mock("@fishjam-cloud/react-native-webrtc", () => require("../support/device/fakeWebRtcLibrary"))
+jest.mock("react-native-incall-manager", () => ({
+	startProximitySensor: jest.fn(),
+	stopProximitySensor: jest.fn(),
+	turnScreenOff: jest.fn(),
+	turnScreenOn: jest.fn(),
+}))
 
 const openTransports = []
 
@@ -182,4 +190,27 @@ it.each([
 	await phoneWebRtcPlatform.setSpeaker(isOn)
 
 	expect(AudioOutputManager.android.selectAudioOutput).toHaveBeenLastCalledWith(expectedId)
+})
+
+describe("the proximity lock", () => {
+	beforeEach(() => jest.clearAllMocks())
+
+	it("turns the screen off at the ear and on when it is released there", () => {
+		const releaseLock = phoneWebRtcPlatform.acquireProximityLock()
+		DeviceEventEmitter.emit("Proximity", { isNear: true })
+		expect(InCallManager.turnScreenOff).toHaveBeenCalledTimes(1)
+
+		releaseLock()
+
+		expect(InCallManager.turnScreenOn).toHaveBeenCalledTimes(1)
+	})
+
+	it("stops the sensor and leaves a screen alone that it never turned off", () => {
+		const releaseLock = phoneWebRtcPlatform.acquireProximityLock()
+
+		releaseLock()
+
+		expect(InCallManager.stopProximitySensor).toHaveBeenCalledTimes(1)
+		expect(InCallManager.turnScreenOn).not.toHaveBeenCalled()
+	})
 })

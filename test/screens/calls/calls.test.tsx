@@ -139,6 +139,18 @@ describe("a connected call", () => {
 		expect(device.callTransport).toMatchObject({ isMuted: true, isSpeakerOn: true })
 	})
 
+	it.each([
+		["switch", "Speaker"],
+		["button", "End call"],
+	])("holds the proximity lock until the %s %s is pressed", async (role, name) => {
+		const { device } = await acceptCallAsParent()
+		expect(device.callTransport.hasProximityLock).toBe(true)
+
+		await pressControl(role, name)
+
+		expect(device.callTransport.hasProximityLock).toBe(false)
+	})
+
 	it("replies to a heartbeat request while minimized", async () => {
 		const { call } = await acceptCallAsParent()
 		await pressButton("Minimize call")
