@@ -11,11 +11,13 @@ import { mapFrame, parseRequestBatch, splitFrames } from "./webChannel"
 
 /** A closed page sends no terminate request; it aborts its response stream and opens no other. */
 const RECONNECT_TIMEOUT_MS = 1000
+/** A client can also leave between two responses. This is longer, because a busy client is late too. */
+const NEXT_STREAM_TIMEOUT_MS = 15_000
 
 /** Forwards the realtime client's requests to the Firestore emulator, through a `ListenChannel` each. */
 class ListenProxy {
 	private readonly channelsBySessionId = new Map<string, ListenChannel>()
-	private readonly latestStreamsBySessionId = new Map<string, ServerResponse>()
+	private readonly latestResponsesBySessionId = new Map<string, ServerResponse>()
 
 	constructor(private readonly emulator: EmulatorApi) {}
 
@@ -35,8 +37,7 @@ class ListenProxy {
 		if (searchParams.get("TYPE") === "terminate") await this.closeChannel(sessionId)
 		else if (request.method === "POST") channel.recordRequests(parseRequestBatch(body))
 		else {
-			// This fails when the emulator stops with the client, and its targets are then gone too.
-			this.closeChannelAfterAbort(sessionId, response).catch(noop)
+			void this.closeChannelIfAbandoned(sessionId, response)
 			return streamResponses(channel, await forwardRequest(), response)
 		}
 		return pipeline(await forwardRequest(), response)
@@ -56,7 +57,8 @@ class ListenProxy {
 				headers,
 				agent: false,
 			})
-			response.once("close", () => emulatorRequest.destroy())
+			// A POST is delivered even if its client has left: after a gap, the emulator handles no later request.
+			if (method === "GET") response.once("close", () => emulatorRequest.destroy())
 			emulatorRequest.on("error", reject).end(body)
 			emulatorRequest.once("response", (emulatorResponse) => {
 				response.writeHead(Number(emulatorResponse.statusCode), emulatorResponse.headers)
@@ -75,23 +77,28 @@ class ListenProxy {
 		const sessionId = /"c","([^"]+)"/.exec(handshake)?.[1]
 		const channel = new ListenChannel(this.emulator)
 		channel.recordRequests(parseRequestBatch(body))
-		if (sessionId) this.channelsBySessionId.set(sessionId, channel)
+		if (sessionId) {
+			this.channelsBySessionId.set(sessionId, channel)
+			void this.closeChannelIfAbandoned(sessionId, response)
+		}
 		response.end(handshake)
 	}
 
 	private async closeChannel(sessionId: string): Promise<void> {
 		const channel = this.channelsBySessionId.get(sessionId)
 		this.channelsBySessionId.delete(sessionId)
-		this.latestStreamsBySessionId.delete(sessionId)
+		this.latestResponsesBySessionId.delete(sessionId)
 		await channel?.removeTargets(sessionId)
 	}
 
-	private async closeChannelAfterAbort(sessionId: string, stream: ServerResponse): Promise<void> {
-		this.latestStreamsBySessionId.set(sessionId, stream)
-		await once(stream, "close")
-		if (stream.writableEnded) return
-		await delay(RECONNECT_TIMEOUT_MS)
-		if (this.latestStreamsBySessionId.get(sessionId) === stream) await this.closeChannel(sessionId)
+	/** Closes the channel unless its client opens another response stream after `response`. */
+	private async closeChannelIfAbandoned(sessionId: string, response: ServerResponse): Promise<void> {
+		this.latestResponsesBySessionId.set(sessionId, response)
+		if (!response.closed) await once(response, "close")
+		await delay(response.writableEnded ? NEXT_STREAM_TIMEOUT_MS : RECONNECT_TIMEOUT_MS)
+		if (this.latestResponsesBySessionId.get(sessionId) !== response) return
+		// This fails when the emulator stops with the client, and its targets are then gone too.
+		await this.closeChannel(sessionId).catch(noop)
 	}
 }
 
