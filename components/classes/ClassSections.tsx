@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
-import { partition, sortBy } from "es-toolkit"
+import { partition } from "es-toolkit/array/partition"
+import { sortBy } from "es-toolkit/array/sortBy"
 import type { ReactNode } from "react"
 import type { Membership } from "../../domain/classes/membership"
 import { useSession } from "../../hooks/useSession"

@@ -1,4 +1,5 @@
-import { isEqual, sortBy } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import { AppError } from "../failures"
 import {
 	getRemindAt,

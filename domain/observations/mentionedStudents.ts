@@ -1,4 +1,6 @@
-import { capitalize, escapeRegExp, upperFirst } from "es-toolkit"
+import { capitalize } from "es-toolkit/string/capitalize"
+import { escapeRegExp } from "es-toolkit/string/escapeRegExp"
+import { upperFirst } from "es-toolkit/string/upperFirst"
 import type { Student } from "../roster/student"
 
 // Only letters that have case delimit a name: Korean and Chinese text attaches other words to it directly.

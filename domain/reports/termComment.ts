@@ -1,4 +1,5 @@
-import { orderBy, uniqBy } from "es-toolkit"
+import { orderBy } from "es-toolkit/array/orderBy"
+import { uniqBy } from "es-toolkit/array/uniqBy"
 import { z } from "zod"
 import { idSchema, instantSchema, MAX_TEXT_LENGTH } from "../schemas"
 

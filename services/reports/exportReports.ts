@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit"
+import { chunk } from "es-toolkit/array/chunk"
 import type { ProgressHandler } from "../../adapters/mediaStore"
 import { formatClassName, type SchoolClass } from "../../domain/classes/schoolClass"
 import type { ExportOptions } from "../../domain/reports/reportContent"
