@@ -1,4 +1,5 @@
 import { compact } from "es-toolkit/array/compact"
+import { uniq } from "es-toolkit/array/uniq"
 import { MAX_STUDENT_NUMBER, normalizeStudentName } from "../student"
 import type { RosterEntry } from "./parsedRoster"
 
@@ -48,6 +49,11 @@ export function isSummaryText(text: string): boolean {
 export function isMajority(cells: string[], predicate: (cell: string) => boolean): boolean {
 	const filledCells = compact(cells)
 	return filledCells.filter(predicate).length > filledCells.length / 2
+}
+
+/** A column of one repeated value, such as the grade or the teacher, identifies no student. */
+export function isVaryingColumn(cells: string[]): boolean {
+	return cells.length === 1 || uniq(compact(cells)).length > 1
 }
 
 type NameAndNumber = Pick<RosterEntry, "name" | "number">

@@ -1,8 +1,11 @@
+import { compact } from "es-toolkit/array/compact"
 import { AppError } from "../../failures"
 import { joinNameParts } from "../../personName"
-import { isMajority, isNameText, parseListItem, parseStudentNumber } from "./cells"
+import { isMajority, isNameText, isVaryingColumn, parseListItem, parseStudentNumber } from "./cells"
 import { findHeadedColumns, type ColumnKind } from "./headings"
 import type { RosterEntry, SourceRow } from "./parsedRoster"
+
+const KOREAN_SEX_PATTERN = /^[남여][자성]?$/
 
 /** The column indexes of one list. A sheet may hold several lists side by side. */
 interface ListColumns {
@@ -15,15 +18,19 @@ function getCell(row: SourceRow, index: number | undefined): string {
 	return index === undefined ? "" : (row.cells[index] ?? "")
 }
 
+/** The values must fit the heading: "Student" may head IDs, "Class No" the class's number, and "성" the sex. */
+function isColumnOfKind(filledCells: string[], kind: ColumnKind): boolean {
+	if (kind === "number")
+		return (
+			isVaryingColumn(filledCells) && isMajority(filledCells, (cell) => parseStudentNumber(cell) !== null)
+		)
+	return isMajority(filledCells, isNameText) && !filledCells.every((cell) => KOREAN_SEX_PATTERN.test(cell))
+}
+
 function findListColumns(header: SourceRow, rows: SourceRow[]): ListColumns[] {
-	// The values must fit the heading: "Student" may head IDs, and "Number" may head school IDs.
 	function findColumns(kind: ColumnKind): number[] {
-		const isValid = kind === "number" ? (cell: string) => parseStudentNumber(cell) !== null : isNameText
 		const hasValidCells = (index: number): boolean =>
-			isMajority(
-				rows.map((row) => getCell(row, index)),
-				isValid,
-			)
+			isColumnOfKind(compact(rows.map((row) => getCell(row, index))), kind)
 		const groups = findHeadedColumns(header.cells, kind).map((indexes) => indexes.filter(hasValidCells))
 		return groups.find((indexes) => indexes.length > 0) ?? []
 	}

@@ -2,7 +2,14 @@ import { compact } from "es-toolkit/array/compact"
 import { uniq } from "es-toolkit/array/uniq"
 import { range } from "es-toolkit/math/range"
 import { AppError } from "../../failures"
-import { isMajority, isNameText, parseListItem, parseNumberSuffix, parseStudentNumber } from "./cells"
+import {
+	isMajority,
+	isNameText,
+	isVaryingColumn,
+	parseListItem,
+	parseNumberSuffix,
+	parseStudentNumber,
+} from "./cells"
 import type { RosterEntry, SourceRow } from "./parsedRoster"
 
 const ATTRIBUTE_PATTERN = /^(.|male|female|boy|girl|yes|no|true|false|[남여][자성])$|\d/i
@@ -10,11 +17,6 @@ const ATTRIBUTE_PATTERN = /^(.|male|female|boy|girl|yes|no|true|false|[남여][�
 function isNameCell(cell: string): boolean {
 	const { name } = parseListItem(cell)
 	return isNameText(name) && !ATTRIBUTE_PATTERN.test(name)
-}
-
-/** A column of one repeated value, such as the grade or the teacher, identifies no student. */
-function isVaryingColumn(cells: string[]): boolean {
-	return cells.length === 1 || uniq(compact(cells)).length > 1
 }
 
 /** The row's first item, with a number that stands in a cell of its own. */

@@ -12,7 +12,9 @@ const HEADING_PATTERNS = {
 	familyName: [/^(students?|legal)?(last(name)?|familyname|surname|nachname|nom|apellidos?|성)$/],
 	number: [
 		/^((class|roll|seat|attendance|register)(number|no|#)|출석번호)$/,
-		/^(number|num|no|nr|nº?|#|번호|번|番号)$/,
+		// Beside one of these, "No" counts the rows.
+		/^(번호|번|番号)$/,
+		/^(number|num|no|nr|nº?|#)$/,
 		/^((student|pupil)(number|no|#|id)|id|학생번호|학번|순번|연번)$/,
 	],
 }
@@ -22,8 +24,12 @@ export type ColumnKind = keyof typeof HEADING_PATTERNS
 const NAME_PATTERNS = Object.values(omit(HEADING_PATTERNS, ["number"])).flat()
 const ALL_PATTERNS = Object.values(HEADING_PATTERNS).flat()
 
-/** "Student's Name (English)" becomes "studentsname". */
+const ADULT_QUALIFIER_PATTERN =
+	/\( ?(parent|guardian|mother|father|teacher|emergency|보호자|학부모|담임|[부모]+\))/i
+
+/** "Student's Name (English)" becomes "studentsname". "Name (parent)" becomes "", which matches no pattern. */
 function normalizeHeading(cell: string): string {
+	if (ADULT_QUALIFIER_PATTERN.test(cell)) return ""
 	return cell.toLowerCase().replace(/\([^()]*\)|[^\p{L}\p{N}#]/gu, "")
 }
 

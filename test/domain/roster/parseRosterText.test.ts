@@ -49,6 +49,11 @@ it.each([
 		"parents' columns",
 		"Parent name,Phone number,Child's name\nAda Roy,12,Inès Roy\nSam Bell,13,Tariq Bell\nPat O'Hara,14,Luz O'Hara",
 	],
+	[
+		"a parent named in a heading's parentheses",
+		"Student,Full name (Parent 1)\nInès Roy,Ada Roy\nTariq Bell,Sam Bell\nLuz O'Hara,Pat O'Hara",
+	],
+	["the class's own number", "Class No,No,Name\n4,1,Inès Roy\n4,2,Tariq Bell\n4,3,Luz O'Hara"],
 	["two lists side by side", "No,Name,,No,Name\n1,Inès Roy,,3,Luz O'Hara\n2,Tariq Bell,,,"],
 	["a Markdown table", "| No | Name |\n|---|---|\n| 1 | Inès Roy |\n| 2 | Tariq Bell |\n| 3 | Luz O'Hara |"],
 ])("reads a list with %s", (_kind, text) => {
@@ -58,6 +63,9 @@ it.each([
 it.each([
 	["headings", "순번,학년,반,번호,성 명,보호자 성명\n1,4,1,2,남궁민,남궁철\n2,4,1,5,배수빈,배영호"],
 	["split names", "번호,성,이름\n2,남궁,민\n5,배,수빈"],
+	["a guardian in parentheses", "번호,이름,성명(보호자)\n2,남궁민,남궁철\n5,배수빈,배영호"],
+	["the sex under the family name's heading", "번호,이름,성\n2,남궁민,남\n5,배수빈,여"],
+	["row numbers", "No,번호,성명\n1,2,남궁민\n2,5,배수빈"],
 	["list markers", "4학년 1반\n2번 남궁민\n5번 배수빈"],
 	["no space after the number", "2남궁민\n5배수빈"],
 ])("keeps gaps in the numbers of a Korean list with %s", (_kind, text) => {
