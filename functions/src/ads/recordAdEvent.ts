@@ -1,5 +1,5 @@
 import { FieldValue } from "firebase-admin/firestore"
-import { adEventSchema, type AdEvent } from "../../../domain/ads/serving"
+import { adEventSchema, TOKEN_LIFETIME_MS, type AdEvent } from "../../../domain/ads/serving"
 import type { User } from "../../../domain/auth/user"
 import { toCalendarDate } from "../../../domain/time"
 import { firestore } from "../admin"
@@ -33,7 +33,9 @@ export function countAdEvent(
 		if (counterNames.length === 0 || !(await consumeAdQuota(user.id, counterNames, nowMs))) return false
 
 		const { campaignId, creative } = token.ad
-		const date = toCalendarDate(nowMs, token.timeZone)
+		// An event can follow the campaign's last day, where the report has no date for it.
+		const servedAt = token.expiresAt - TOKEN_LIFETIME_MS
+		const date = toCalendarDate(servedAt, token.timeZone)
 		const counts = {
 			impressionCount: FieldValue.increment(counterNames.includes("impressionCount") ? 1 : 0),
 			clickCount: FieldValue.increment(counterNames.includes("clickCount") ? 1 : 0),

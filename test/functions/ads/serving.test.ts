@@ -161,6 +161,19 @@ describe("events", () => {
 		])
 	})
 
+	it("count for the last day when the ad was served before its end", async () => {
+		const { campaign, user } = await createServingFixture()
+		const { token } = await requestIsolatedAd(campaign.id, (request) =>
+			handleAdRequest(request, user, Date.parse("2100-03-10T23:59+09:00")),
+		)
+
+		await countAdEvent({ token, kind: "click" }, user, Date.parse("2100-03-11T00:01+09:00"))
+
+		expect(await readAll(getCampaignRef(campaign.id).collection("adStatistics"))).toMatchObject([
+			{ date: "2100-03-10", impressionCount: 1, clickCount: 1 },
+		])
+	})
+
 	it.each([
 		["a forged token", ({ user }) => countAdEvent({ token: randomUUID(), kind: "click" }, user, NOW_MS)],
 		["an expired token", ({ sendEvent }) => sendEvent("click", NOW_MS + HOUR_MS)],
