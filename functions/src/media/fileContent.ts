@@ -12,7 +12,7 @@ import {
 	type MediaFile,
 	type MediaItem,
 } from "../../../domain/media/mediaFile"
-import { readDocument } from "../documents"
+import { createIfAbsent, readDocument } from "../documents"
 import { mediaFiles } from "./mediaFiles"
 
 type FileDescription = Pick<MediaFile, "id" | "ownerId" | "name" | "mime"> & { item: MediaItem }
@@ -28,12 +28,13 @@ export async function readFileContent(file: MediaFile): Promise<Buffer> {
 	)
 }
 
+/** Repeats an interrupted write. A complete file is kept, since an item may already refer to it. */
 export async function writeMediaFile(
 	{ id, item, ownerId, name, mime }: FileDescription,
 	content: Buffer,
 ): Promise<void> {
 	const fileRef = mediaFiles.doc(id)
-	await fileRef.set({
+	const isCreated = await createIfAbsent(fileRef, {
 		...item,
 		ownerId,
 		name,
@@ -42,11 +43,12 @@ export async function writeMediaFile(
 		isComplete: false,
 		createdAt: FieldValue.serverTimestamp(),
 	})
+	if (!isCreated && (await fileRef.get()).get("isComplete")) return
 	for (const index of range(countChunks(content.length))) {
 		const data = content.subarray(index * CHUNK_SIZE_BYTES, (index + 1) * CHUNK_SIZE_BYTES).toString("base64")
 		await fileRef.collection("chunks").doc(String(index)).set({ data })
 	}
-	await fileRef.update({ isComplete: true })
+	await fileRef.update({ sizeBytes: content.length, isComplete: true })
 }
 
 async function copyMediaFile(fileId: string, source: MediaItem, destination: MediaItem): Promise<string> {
@@ -54,7 +56,7 @@ async function copyMediaFile(fileId: string, source: MediaItem, destination: Med
 	if (getItemPath(file) !== getItemPath(source)) {
 		throw new AppError("permission-denied", `file ${fileId} does not belong to ${getItemPath(source)}`)
 	}
-	// The derived ID makes a repeated copy overwrite the first.
+	// The derived ID makes the copy idempotent.
 	const id = hash("sha256", `${fileId}/${getItemPath(destination)}`)
 	await writeMediaFile({ ...file, id, item: destination }, await readFileContent(file))
 	return id

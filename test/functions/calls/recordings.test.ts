@@ -63,6 +63,22 @@ it("replaces the tracks and the first mix with a mix of both, also when the trig
 	])
 })
 
+it("keeps the mix when a concurrent trigger finds the tracks already deleted", async () => {
+	const { teacher, parent, call } = await createRecordedCall()
+	const unmixedCall = await readCall(call)
+	await uploadTrack(call, teacher, [1, -2, 3])
+	await waitForMixSamples(call, 1)
+	await uploadTrack(call, parent, [10, 20])
+	await waitForMixSamples(call, 2)
+	await mixRecording(getCallScope(call), "r1")
+	// The slower trigger read the call before the mix was attached.
+	await modifyCall(getCallScope(call), () => unmixedCall)
+
+	await mixRecording(getCallScope(call), "r1")
+
+	expect(await waitForMixSamples(call, 2)).toEqual([11, 18, 3])
+})
+
 it("drops audio from after the recording was stopped", async () => {
 	const { teacher, call } = await createRecordedCall()
 
