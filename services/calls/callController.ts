@@ -67,7 +67,7 @@ export class CallController {
 	/** Places or follows the call. Returns the function that releases it. */
 	start(): () => void {
 		if (this.identity.isIncoming) this.followLog()
-		else this.placeCall().catch(this.handleError)
+		else applyRequestTimeout(this.placeCall()).catch(this.handleError)
 		return () => this.releaseResources()
 	}
 
@@ -90,10 +90,10 @@ export class CallController {
 	}
 
 	private async placeCall(): Promise<void> {
-		const { call, iceServers } = await applyRequestTimeout(startCall(this.context, this.scope))
+		const { call, iceServers } = await startCall(this.context, this.scope)
 		if (call) this.scope = getCallScope(call)
 		this.iceServers = iceServers
-		// A hang-up that was sent during the request may have reached the server before the call did.
+		// The end that a hang-up or the timeout sent may have reached the server before the call did.
 		if (this.isFinished) this.enqueueEnd("hangUp")
 		else this.followLog()
 	}

@@ -13,8 +13,9 @@ import { logError } from "../../helpers/logError"
 import type { CallIdentity } from "../../store/callSlice"
 import { defineRequest } from "../callables"
 import type { ServiceContext } from "../context"
+import { addRequestTime } from "../requestOrder"
 
-export const startCall = defineRequest("startCall", callScopeSchema, callReplySchema)
+export const startCall = addRequestTime(defineRequest("startCall", callScopeSchema, callReplySchema))
 export const updateCall = defineRequest("updateCall", callUpdateSchema, callReplySchema)
 
 // These two listeners bypass the query cache, because a call restored from disk must not ring.

@@ -20,12 +20,13 @@ import { getPeerId } from "../../../domain/chat/thread"
 import { schoolClassSchema } from "../../../domain/classes/schoolClass"
 import { AppError } from "../../../domain/failures"
 import { studentSchema } from "../../../domain/roster/student"
-import { firestore, getClassRef } from "../admin"
+import { getClassRef } from "../admin"
 import { defineCallable } from "../callable"
 import { assertThreadParticipant } from "../chat/threads"
 import { readDocument } from "../documents"
+import { runOrderedTransaction } from "../requestOrder/requestOrder"
 import { getStudentRef } from "../roster/students"
-import { findCall, findUserCall, insertCall, saveCall } from "./callStore"
+import { activeCalls, findCall, findUserCall, insertCall, saveCall } from "./callStore"
 import { readIceServers } from "./iceServers"
 
 /** What placing `newCall` does to the call that its caller already has. */
@@ -65,7 +66,12 @@ async function commitCall(transaction: Transaction, newCall: CallLog, caller: Pe
 }
 
 /** Resolves with the new call, or with the callee's call to the caller if that was already ringing. */
-export async function placeCall(scope: CallScope, callerId: string, nowMs: number): Promise<CallLog> {
+export async function placeCall(
+	scope: CallScope,
+	callerId: string,
+	nowMs: number,
+	requestedAt: number | null = null,
+): Promise<CallLog> {
 	const thread = await assertThreadParticipant(callerId, scope)
 	const [schoolClass, student] = await Promise.all([
 		readDocument(schoolClassSchema, getClassRef(scope.classId)),
@@ -76,10 +82,14 @@ export async function placeCall(scope: CallScope, callerId: string, nowMs: numbe
 	const canRing = callerId === thread.teacherId || isWithinOfficeHours(schoolClass, nowMs)
 	const call = canRing ? ringingCall : finishCall(ringingCall, "outsideOfficeHours", nowMs)
 	const caller = describePeer(thread, calleeId, schoolClass, student.name)
-	return firestore.runTransaction((transaction) => commitCall(transaction, call, caller))
+	return runOrderedTransaction(
+		{ userId: callerId, requestedAt },
+		[activeCalls.doc(callerId)],
+		(transaction) => commitCall(transaction, call, caller),
+	)
 }
 
-export const startCall = defineCallable(callScopeSchema, async (scope, user): Promise<CallReply> => ({
+export const startCall = defineCallable(callScopeSchema, async (scope, user, origin): Promise<CallReply> => ({
 	iceServers: readIceServers(),
-	call: await placeCall(scope, user.id, Date.now()),
+	call: await placeCall(scope, user.id, Date.now(), origin.requestedAt),
 }))

@@ -4,7 +4,12 @@ import { recordingTrackSchema } from "../../../domain/calls/recordingTrack"
 import { parseDocument } from "../../../domain/documents"
 import { notifyPeer } from "../chat/notifyPeer"
 import { refreshThreadSummary } from "../chat/threadSummary"
+import { getNotificationRef } from "../notifications/sendNotifications"
 import { mixRecording } from "./mixRecording"
+
+function getNotificationId(callId: string, status: "ringing" | "missed"): string {
+	return `call_${callId}_${status}`
+}
 
 export const handleCallLogWritten = onDocumentWritten(
 	{ document: "classes/{classId}/threads/{threadId}/callLogs/{callId}", retry: true },
@@ -14,7 +19,7 @@ export const handleCallLogWritten = onDocumentWritten(
 		if (call.status === data.before.get("status")) return
 		if (call.status === "ringing" || call.status === "missed") {
 			await notifyPeer(params, {
-				id: `call_${call.id}_${call.status}`,
+				id: getNotificationId(call.id, call.status),
 				senderId: call.callerId,
 				channel: "calls",
 				body: call.status === "ringing" ? "Incoming call" : "Missed call",
@@ -23,6 +28,9 @@ export const handleCallLogWritten = onDocumentWritten(
 				isSilent: call.status === "missed",
 			})
 		}
+		// A closed app would ring when it next checks. The status is reread because events arrive in any order.
+		if ((await data.after.ref.get()).get("status") !== "ringing")
+			await getNotificationRef(call.calleeId, getNotificationId(call.id, "ringing")).delete()
 		if (!isCallActive(call)) await refreshThreadSummary(params)
 	},
 )

@@ -5,8 +5,9 @@ import { activeCalls } from "../../../functions/src/calls/callStore"
 import { expireCalls } from "../../../functions/src/calls/expireCalls"
 import { readIceServers } from "../../../functions/src/calls/iceServers"
 import { placeCall } from "../../../functions/src/calls/startCall"
+import { handleCallLogWritten } from "../../../functions/src/calls/triggers"
 import { markClassArchived, readNotifications } from "../../support/fixtures"
-import { expectFailure } from "../../support/invokeCallable"
+import { expectFailure, invokeCallable } from "../../support/invokeCallable"
 import {
 	answerCallAs,
 	backdateCallExpiry,
@@ -116,6 +117,18 @@ describe("startCall", () => {
 		expect(await readActiveCall(fixture.parent)).toMatchObject({ callId: call.id })
 	})
 
+	it("keeps a call when the caller's earlier request arrives after it", async () => {
+		const { teacher, scope } = await createTestThread()
+		await invokeCallable(teacher, "startCall", { ...scope, callId: "call-2", requestedAt: 2000 })
+
+		await expectFailure(
+			invokeCallable(teacher, "startCall", { ...scope, callId: "call-1", requestedAt: 1000 }),
+			"request-superseded",
+		)
+
+		expect(await readCalls(scope)).toMatchObject([{ id: "call-2", status: "ringing" }])
+	})
+
 	it("rings a callee whose earlier call has expired", async () => {
 		const fixture = await createTestThread()
 		const { father, fatherScope } = await createFatherThread(fixture)
@@ -166,6 +179,40 @@ describe("updateCall", () => {
 			activeCalls.doc(parent.id),
 		)
 		expect(snapshots.map((snapshot) => snapshot.exists)).toEqual([false, false, false])
+	})
+})
+
+describe("the notification of a ringing call", () => {
+	async function readNotificationBodies(account) {
+		return (await readNotifications(account)).map(({ body }) => body)
+	}
+
+	it.each([
+		["teacher", "hangUp", ["Missed call"]],
+		["parent", "answer", []],
+	])("is deleted after the %s's %s", async (role, kind, expectedBodies) => {
+		const fixture = await createTestThread()
+		const call = await startCallAs(fixture.teacher, fixture.scope)
+		await expectCallNotification(fixture.parent, { body: "Incoming call" })
+
+		await updateCallAs(fixture[role], call, { kind, answerId: "a1" })
+
+		await waitUntil(async () => expect(await readNotificationBodies(fixture.parent)).toEqual(expectedBodies))
+	})
+
+	it("is not restored by an event that arrives after the call has ended", async () => {
+		const { teacher, parent, scope } = await createTestThread()
+		const params = { ...scope, callId: "call-1" }
+		const callRef = firestore.doc(getCallPath(params))
+		const before = await callRef.get()
+		const call = await startCallAs(teacher, scope, params.callId)
+		const after = await callRef.get()
+		await expectCallNotification(parent, { body: "Incoming call" })
+		await updateCallAs(parent, call, { kind: "decline" })
+
+		await handleCallLogWritten.run({ data: { before, after }, params })
+
+		expect(await readNotificationBodies(parent)).toEqual([])
 	})
 })
 
