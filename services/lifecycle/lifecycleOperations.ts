@@ -14,8 +14,8 @@ export const purgeStudent = addDraftDeletion(
 )
 export const archiveClass = defineOrderedCommand("archiveClass", classScopeSchema)
 export const restoreClass = defineOrderedCommand("restoreClass", classScopeSchema)
-export const createTransferCode = defineCommand("createTransferCode", classScopeSchema)
-export const cancelTransferCode = defineCommand("cancelTransferCode", classScopeSchema)
+export const createTransferCode = defineOrderedCommand("createTransferCode", classScopeSchema)
+export const cancelTransferCode = defineOrderedCommand("cancelTransferCode", classScopeSchema)
 export const previewTransfer = defineRequest(
 	"previewTransfer",
 	transferCodeInputSchema,

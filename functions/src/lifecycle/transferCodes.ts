@@ -12,6 +12,7 @@ import { firestore, getClassCollection } from "../admin"
 import { defineCallable } from "../callable"
 import { generateCode } from "../classes/inviteCodes"
 import { parseOptionalDocument } from "../documents"
+import { runOrderedTransaction } from "../requestOrder/requestOrder"
 import { readTeacherMembership } from "./classTransactions"
 
 export function getTransferCodeRef(code: string): DocumentReference {
@@ -38,8 +39,8 @@ export function deleteTransfer(transaction: Transaction, classId: string, { code
 }
 
 /** Keeps an unexpired code, so that a retry does not invalidate the one that the teacher has shared. */
-export const createTransferCode = defineCallable(classScopeSchema, ({ classId }, user) =>
-	firestore.runTransaction(async (transaction) => {
+export const createTransferCode = defineCallable(classScopeSchema, ({ classId }, user, origin) =>
+	runOrderedTransaction(origin, [getClassTransferRef(classId)], async (transaction) => {
 		const { isClassArchived } = await readTeacherMembership(transaction, classId, user.id)
 		if (isClassArchived) throw new AppError("class-archived", `class ${classId} is archived`)
 		const nowMs = Date.now()
@@ -54,8 +55,8 @@ export const createTransferCode = defineCallable(classScopeSchema, ({ classId },
 	}),
 )
 
-export const cancelTransferCode = defineCallable(classScopeSchema, ({ classId }, user) =>
-	firestore.runTransaction(async (transaction) => {
+export const cancelTransferCode = defineCallable(classScopeSchema, ({ classId }, user, origin) =>
+	runOrderedTransaction(origin, [getClassTransferRef(classId)], async (transaction) => {
 		await readTeacherMembership(transaction, classId, user.id)
 		const transfer = await readTransfer(transaction, classId)
 		if (transfer) deleteTransfer(transaction, classId, transfer)

@@ -143,6 +143,8 @@ it.each([
 	["unlinkParent", "joinClass", "link"],
 	["createClass", "createClass", "class"],
 	["archiveClass", "restoreClass", "class"],
+	["createTransferCode", "cancelTransferCode", "class"],
+	["cancelTransferCode", "createTransferCode", "class"],
 	["setNoticePinned", "setNoticePinned", "notice"],
 	["updatePointEntries", "updatePointEntries", "award"],
 	["deletePointEntries", "updatePointEntries", "award"],
