@@ -5,7 +5,9 @@ import { useState, type ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { isFormClosed } from "../../../domain/correspondence/correspondence"
 import { findUnansweredLinks } from "../../../domain/correspondence/submissionStatus"
+import type { ParentLink } from "../../../domain/roster/parentLink"
 import { formatDayAndTime } from "../../../helpers/correspondence/formatCorrespondence"
+import type { StudentResult } from "../../../helpers/correspondence/studentResults"
 import { formatParentNames } from "../../../helpers/formatParentNames"
 import { formatCount } from "../../../helpers/formatText"
 import { theme } from "../../../helpers/theme"
@@ -21,6 +23,15 @@ import { submissionSummarySubscription } from "../../../services/correspondence/
 import { Avatar, Button, Card, ListRow, Text, TrailingRow } from "../../ui"
 import type { ResultsProps } from "./resultsProps"
 
+function listUnansweredLinks({ links, response }: StudentResult): ParentLink[] {
+	return findUnansweredLinks(links, compact([response]))
+}
+
+function formatSubtitle(result: StudentResult): string {
+	const status = result.response ? "Only an unconfirmed parent answered" : result.removalLabel
+	return compact([status, formatParentNames(listUnansweredLinks(result))]).join(" · ")
+}
+
 function RemindButton({ form, results }: ResultsProps): ReactNode {
 	const { classId } = useCurrentClass()
 	const { showConfirmation } = useSheets()
@@ -32,11 +43,7 @@ function RemindButton({ form, results }: ResultsProps): ReactNode {
 			showToast(`Reminded ${formatCount(parentCount, "parent")}`)
 		},
 	})
-	const links = findUnansweredLinks(
-		results.flatMap((result) => result.links),
-		compact(results.map((result) => result.response)),
-	)
-	const parentCount = uniqBy(links, (link) => link.parentId).length
+	const parentCount = uniqBy(results.flatMap(listUnansweredLinks), (link) => link.parentId).length
 	if (parentCount === 0) return null
 
 	function handlePress(): void {
@@ -65,7 +72,9 @@ export function NotSubmittedCard({ form, results }: ResultsProps): ReactNode {
 	const nowMs = useNow()
 	const scope = { classId, correspondenceId: form.id }
 	const remindedAt = useSubscription(submissionSummarySubscription, scope).data?.remindedAt
-	const missingResults = results.filter(({ response }) => !response)
+	const missingResults = results.filter(
+		(result) => !result.response || listUnansweredLinks(result).length > 0,
+	)
 	if (missingResults.length === 0) return null
 
 	return (
@@ -82,13 +91,13 @@ export function NotSubmittedCard({ form, results }: ResultsProps): ReactNode {
 					</Text>
 				) : null}
 			</TrailingRow>
-			{missingResults.map(({ student, links, removalLabel }) => (
+			{missingResults.map((result) => (
 				<ListRow
-					key={student.id}
-					leading={<Avatar id={student.id} name={student.name} />}
-					title={student.label}
-					subtitle={[removalLabel, formatParentNames(links)].filter(Boolean).join(" · ")}
-					onPress={() => navigation.navigate("StudentResponse", { ...scope, studentId: student.id })}
+					key={result.student.id}
+					leading={<Avatar id={result.student.id} name={result.student.name} />}
+					title={result.student.label}
+					subtitle={formatSubtitle(result)}
+					onPress={() => navigation.navigate("StudentResponse", { ...scope, studentId: result.student.id })}
 				/>
 			))}
 		</Card>

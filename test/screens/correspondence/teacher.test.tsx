@@ -221,6 +221,19 @@ describe("results", () => {
 		expect(await screen.findByText("Reminded 1 parent")).toBeOnTheScreen()
 	})
 
+	it("reminds the other parent of a student whose only answer is an unconfirmed parent's", async () => {
+		const { teacher, path, otherFamily, addSecondParent, submit } = await createFormFixture()
+		await submit(otherFamily, { values: ["Yes"] })
+		await submit(await addSecondParent("unconfirmed"), { values: ["Yes"] })
+		await renderAppAs(teacher, path)
+
+		await pressButton("Remind")
+		await pressButton("Send reminder")
+
+		expect(await screen.findByText("Reminded 1 parent")).toBeOnTheScreen()
+		expect(screen.getByText(/^Only an unconfirmed parent answered · Sora Kim/)).toBeOnTheScreen()
+	})
+
 	it("flags parents who answered differently and prints both revisions", async () => {
 		const { teacher, path, family, addSecondParent, submit } = await createFormFixture()
 		await submit(family, { values: ["Yes"] })
