@@ -11,7 +11,7 @@ import { Timeline } from "../observations/Timeline"
 import { TimelineCard } from "../observations/TimelineCard"
 import { useObservationMenu } from "../observations/useObservationMenu"
 import { applyFallback, MIN_ROW_COUNT, useTimeline, type TimelineEntry } from "../observations/useTimeline"
-import { formatStudentNames } from "../students/formatStudentNames"
+import { formatRecipients } from "../points/formatRecipients"
 import { IconBadge } from "../ui"
 import { RECORD_KINDS } from "./recordKinds"
 import { useRecordSharing } from "./useRecordSharing"
@@ -26,7 +26,7 @@ interface RecordTimelineProps {
 export function RecordTimeline({ studentId, header, empty }: RecordTimelineProps): ReactNode {
 	const navigation = useNavigation()
 	const { classId } = useCurrentClass()
-	const rosterCount = useStudents().data?.length
+	const students = useStudents().data ?? []
 	const openMenu = useObservationMenu("classRecords")
 	const setSharing = useRecordSharing()
 	const pageSize = studentId === null ? DEFAULT_PAGE_SIZE : MIN_ROW_COUNT
@@ -47,15 +47,14 @@ export function RecordTimeline({ studentId, header, empty }: RecordTimelineProps
 	}
 
 	function renderCard(entry: TimelineEntry<ClassRecord>): ReactElement {
-		const { observation: record, students } = entry
+		const record = entry.observation
 		const { icon, tone } = RECORD_KINDS[record.kind]
-		const isWholeClass = students.length > 1 && students.length === rosterCount
 		return (
 			<TimelineCard
 				entry={entry}
 				noun="record"
 				leading={<IconBadge icon={icon} tone={tone} size={ROW_BADGE_SIZE} />}
-				title={isWholeClass ? "Whole class" : formatStudentNames(students)}
+				title={formatRecipients(record.studentIds, students)}
 				attachment={record.attachment}
 				onOpenMenu={() => handleOpenMenu(entry)}
 			/>

@@ -148,7 +148,23 @@ it("queues one record when Save is tapped twice", async () => {
 	expect(await screen.findAllByText("Queued")).toHaveLength(1)
 })
 
+it("checks one student's record for a classmate's name before sharing it", async () => {
+	await seedRecord(classId, { studentIds: [minjun.id], text: "Minjun argued with Ben." })
+
+	await chooseRecordAction("Share with parents")
+
+	expect(await screen.findByText(/Your text names Ben,/)).toBeOnTheScreen()
+})
+
 describe("group records", () => {
+	it("names the students of a class of two, as an award does", async () => {
+		await seedRecord(classId, { studentIds: [minjun.id, ben.id] })
+
+		await renderAppAs(teacher, listPath)
+
+		expect(await screen.findByText(/^(Minjun and Ben|Whole class)$/)).toHaveTextContent("Minjun and Ben")
+	})
+
 	it("names every family before sharing", async () => {
 		await createLinkedParent(classId, ben.id, { name: "Tom Hale", status: "unconfirmed" })
 		await seedRecord(classId, { studentIds: [minjun.id, ben.id] })
