@@ -4,14 +4,11 @@ import { useOperation } from "../../hooks/useOperation"
 import { useSession } from "../../hooks/useSession"
 import { useSheets, type SheetAction } from "../../hooks/useSheets"
 import { showFailureToast, showToast } from "../../lib/toast"
-import { addDraftDeletion } from "../../services/itemDrafts"
 import { deleteObservation, restoreObservation } from "../../services/observations/observationOperations"
 import { deleteQueuedObservation } from "../../services/observations/observationWrites"
 import type { TimelineEntry } from "./useTimeline"
 
 const LABELS = { progressNotes: "Note", classRecords: "Record" }
-
-const deleteObservationAndDraft = addDraftDeletion(deleteObservation, ({ itemId }) => itemId)
 
 interface MenuHandlers {
 	onSharingChange: (shared: boolean) => void
@@ -31,17 +28,14 @@ export function useObservationMenu(
 		isConcurrent: true,
 		onSuccess: () => showToast(`${label} restored`),
 	})
-	const deletion = useOperation<ObservationKey & { observation: Observation }, void>(
-		deleteObservationAndDraft,
-		{
-			isConcurrent: true,
-			onSuccess(_output, input) {
-				// The outbox shows a newly sent item until a listener delivers it, which now cannot happen.
-				outbox.discardItem(input.itemId).catch(showFailureToast)
-				showToast(`${label} deleted`, { label: "Undo", onPress: () => restoration.run(input) })
-			},
+	const deletion = useOperation<ObservationKey & { observation: Observation }, void>(deleteObservation, {
+		isConcurrent: true,
+		onSuccess(_output, input) {
+			// The outbox shows a newly sent item until a listener delivers it, which now cannot happen.
+			outbox.discardItem(input.itemId).catch(showFailureToast)
+			showToast(`${label} deleted`, { label: "Undo", onPress: () => restoration.run(input) })
 		},
-	)
+	})
 
 	function handleDelete({ observation, pendingWrite }: TimelineEntry<Observation>): void {
 		const key = { classId, itemCollection, itemId: observation.id }

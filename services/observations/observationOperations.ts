@@ -2,6 +2,7 @@ import { serverTimestamp, setDoc, type DocumentData, type DocumentReference } fr
 import { toNullableDate } from "../../domain/documents"
 import type { Observation, ObservationKey } from "../../domain/observations/observation"
 import type { ServiceContext } from "../context"
+import { addDraftDeletion } from "../itemDrafts"
 import { getClassDocument } from "../references"
 
 export function getObservationRef(
@@ -24,9 +25,10 @@ export function toObservationDocument({ id, createdAt, sharedAt, ...fields }: Ob
 }
 
 /** Leaves a tombstone, so that a replay from an outbox cannot create the observation again. */
-export function deleteObservation(context: ServiceContext, key: ObservationKey): Promise<void> {
-	return setDoc(getObservationRef(context, key), { deletedAt: serverTimestamp() })
-}
+export const deleteObservation = addDraftDeletion(
+	(context, key: ObservationKey) => setDoc(getObservationRef(context, key), { deletedAt: serverTimestamp() }),
+	({ itemId }) => itemId,
+)
 
 /** Undoes a deletion by writing back the copy that the screen still holds. */
 export function restoreObservation(
