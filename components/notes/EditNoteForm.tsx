@@ -19,6 +19,7 @@ import { useFormDraft } from "../../hooks/useFormDraft"
 import { useOperation } from "../../hooks/useOperation"
 import { updateNote } from "../../services/notes/noteOperations"
 import { useCapture } from "../observations/useCapture"
+import { useMentionCheck } from "../observations/useMentionCheck"
 import { RestoredDraftBanner } from "../RestoredDraftBanner"
 import { SharingTag } from "../students/SharingTag"
 import { Avatar, Banner, Card, FormBody, ListCard, ListRow, OnlineButton, ProgressBar } from "../ui"
@@ -45,6 +46,7 @@ function PhotoUploadStatus({ photo, uploads }: { photo: Attachment; uploads: Att
 export function EditNoteForm({ note, studentName }: { note: ProgressNote; studentName: string }): ReactNode {
 	const closeScreen = useCloseScreen()
 	const { classId } = useCurrentClass()
+	const checkMentions = useMentionCheck()
 	const scope = { classId, noteId: note.id }
 	const areas = union(useNoteList("areas").data ?? [], [note.area])
 	const form = useForm<NoteContent>({
@@ -64,6 +66,17 @@ export function EditNoteForm({ note, studentName }: { note: ProgressNote; studen
 		},
 	})
 
+	function handleSubmit(content: NoteContent): void {
+		const saveEdit = (): void => update.run({ ...scope, content })
+		if (!note.shared || content.text === note.text) return saveEdit()
+		checkMentions({
+			text: content.text,
+			studentIds: [note.studentId],
+			onConfirm: saveEdit,
+			onEditText: () => form.setFocus("text"),
+		})
+	}
+
 	function handleDiscard(): void {
 		uploads.releaseFiles()
 		draft.discardDraft()
@@ -77,7 +90,7 @@ export function EditNoteForm({ note, studentName }: { note: ProgressNote; studen
 				offlineAction="save changes"
 				isDisabled={uploads.blockingMessage !== null}
 				isLoading={update.isPending}
-				onPress={form.handleSubmit((content) => update.run({ ...scope, content }))}
+				onPress={form.handleSubmit(handleSubmit)}
 			/>
 		</>
 	)

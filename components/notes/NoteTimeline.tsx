@@ -3,8 +3,6 @@ import { isEqual } from "es-toolkit/predicate/isEqual"
 import { useState, type ReactElement, type ReactNode } from "react"
 import type { ProgressNote } from "../../domain/notes/progressNote"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { useOperation } from "../../hooks/useOperation"
-import { setNoteSharing } from "../../services/notes/noteOperations"
 import { ROW_BADGE_SIZE } from "../observations/ObservationRow"
 import { Timeline } from "../observations/Timeline"
 import { TimelineCard } from "../observations/TimelineCard"
@@ -14,6 +12,7 @@ import { formatStudentNames } from "../students/formatStudentNames"
 import { Avatar, EmptyState } from "../ui"
 import { MoveNoteSheet } from "./MoveNoteSheet"
 import { NoteFilters } from "./NoteFilters"
+import { useNoteSharing } from "./useNoteSharing"
 import { EMPTY_NOTE_FILTER, useNoteTimeline, type NoteFilter } from "./useNoteTimeline"
 
 interface NoteTimelineProps {
@@ -28,14 +27,13 @@ export function NoteTimeline({ header, filter, onFilterChange, onCompose }: Note
 	const { classId, canEdit } = useCurrentClass()
 	const timeline = useNoteTimeline(filter)
 	const openMenu = useObservationMenu("progressNotes")
-	const sharing = useOperation(setNoteSharing, { isConcurrent: true })
+	const { setSharing } = useNoteSharing()
 	const [movedNote, setMovedNote] = useState<ProgressNote | null>(null)
 
 	function handleOpenMenu(entry: TimelineEntry<ProgressNote>): void {
-		const scope = { classId, noteId: entry.id }
 		openMenu(entry, {
-			onSharingChange: (shared) => sharing.run({ ...scope, shared }),
-			onEdit: () => navigation.navigate("NoteEdit", scope),
+			onSharingChange: (shared) => setSharing(entry.observation, shared),
+			onEdit: () => navigation.navigate("NoteEdit", { classId, noteId: entry.id }),
 			extraActions: [
 				{
 					label: "Move to another student",

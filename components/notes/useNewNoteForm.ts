@@ -54,7 +54,7 @@ export function useNewNoteForm(students: LabeledStudent[], areas: string[], targ
 	const draft = useFormDraft(form, `note/${classId}/new`, draftSchema, hasContent)
 	const capture = useCapture(draft, (photo) => form.setValue("photo", photo))
 	const { submitForm, failure } = useQueuedSubmit(form)
-	const checkMentions = useMentionCheck(students)
+	const checkMentions = useMentionCheck()
 
 	function resetForm(values: NewNoteValues): void {
 		const photo = form.getValues("photo")
@@ -85,8 +85,8 @@ export function useNewNoteForm(students: LabeledStudent[], areas: string[], targ
 				onSaved(values)
 			})
 		const { shared, studentIds, text } = form.getValues()
-		if (!shared || studentIds.length < 2) return submitNotes()
-		checkMentions({ text, onConfirm: submitNotes, onEditText: () => form.setFocus("text") })
+		if (!shared) return submitNotes()
+		checkMentions({ text, studentIds, onConfirm: submitNotes, onEditText: () => form.setFocus("text") })
 	}
 
 	return {

@@ -14,15 +14,12 @@ interface SharingRequest {
 	onEditText: () => void
 }
 
-/**
- * Returns a function that calls `onConfirm` at once for a record of one student. For a group record it
- * first stops a text that names a student, and then names every family.
- */
+/** Returns a function that checks the text for names, and then names every family of a group record. */
 export function useAudienceConfirmation(): (request: SharingRequest) => void {
 	const { classId } = useCurrentClass()
 	const { showConfirmation } = useSheets()
 	const students = useStudents().data
-	const checkMentions = useMentionCheck(students ?? [])
+	const checkMentions = useMentionCheck()
 	const [request, setRequest] = useState<SharingRequest | null>(null)
 	// Loaded on demand, so that the links add nothing to the reads that open a screen.
 	const links = useSubscription(parentLinksSubscription, request && { classId })
@@ -31,21 +28,21 @@ export function useAudienceConfirmation(): (request: SharingRequest) => void {
 	const showRequest = useEffectEvent(() => {
 		if (!request || !students) return
 		setRequest(null)
-		const { record, onConfirm, onEditText } = request
-		const confirmFamilies = (): void =>
-			showConfirmation({
-				title: "Share with these families?",
-				message: describeRecordAudience(record.studentIds, students, links.data),
-				confirmLabel: "Share record",
-				onConfirm,
-			})
-		checkMentions({ text: record.text, onConfirm: confirmFamilies, onEditText })
+		showConfirmation({
+			title: "Share with these families?",
+			message: describeRecordAudience(request.record.studentIds, students, links.data),
+			confirmLabel: "Share record",
+			onConfirm: request.onConfirm,
+		})
 	})
 
 	useEffect(() => {
 		if (isReady) showRequest()
 	}, [isReady])
 
-	return (nextRequest) =>
-		nextRequest.record.studentIds.length > 1 ? setRequest(nextRequest) : nextRequest.onConfirm()
+	return (nextRequest) => {
+		const { record, onConfirm, onEditText } = nextRequest
+		const isGroup = record.studentIds.length > 1
+		checkMentions({ ...record, onConfirm: isGroup ? () => setRequest(nextRequest) : onConfirm, onEditText })
+	}
 }

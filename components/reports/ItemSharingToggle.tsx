@@ -2,23 +2,20 @@ import type { ReactNode } from "react"
 import type { ProgressNote } from "../../domain/notes/progressNote"
 import type { ClassRecord } from "../../domain/records/classRecord"
 import type { TimelineItem } from "../../domain/reports/timeline"
-import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { useOperation } from "../../hooks/useOperation"
-import { setNoteSharing } from "../../services/notes/noteOperations"
+import { useNoteSharing } from "../notes/useNoteSharing"
 import { PointSharingToggle } from "../points/PointSharingToggle"
 import { useRecordSharing } from "../records/useRecordSharing"
 import { SharingToggle } from "../students/SharingToggle"
 import { Tag } from "../ui"
 
 function NoteSharingToggle({ note }: { note: ProgressNote }): ReactNode {
-	const { classId } = useCurrentClass()
-	const { run, isPending } = useOperation(setNoteSharing)
+	const { isPending, setSharing } = useNoteSharing()
 	return (
 		<SharingToggle
 			name={`${note.area} note`}
 			shared={note.shared}
 			isPending={isPending}
-			onChange={(shared) => run({ classId, noteId: note.id, shared })}
+			onChange={(shared) => setSharing(note, shared)}
 		/>
 	)
 }

@@ -1,7 +1,10 @@
+import { useNavigation } from "@react-navigation/native"
 import type { TermComment } from "../../domain/reports/termComment"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useOperation } from "../../hooks/useOperation"
+import { useStudents } from "../../hooks/useStudents"
 import { setCommentSharing } from "../../services/reports/termComments"
+import { useMentionCheck } from "../observations/useMentionCheck"
 
 interface CommentSharing {
 	isPending: boolean
@@ -10,10 +13,31 @@ interface CommentSharing {
 }
 
 export function useCommentSharing(): CommentSharing {
+	const navigation = useNavigation()
 	const { classId } = useCurrentClass()
+	const students = useStudents().data
+	const checkMentions = useMentionCheck()
 	const { run, isPending } = useOperation(setCommentSharing)
-	return {
-		isPending,
-		setSharing: (comments, shared) => run({ classId, comments, shared, requestedAt: Date.now() }),
+
+	/** Calls `onConfirm` once each of the comments has passed the check for classmates' names. */
+	function checkComments([comment, ...otherComments]: TermComment[], onConfirm: () => void): void {
+		if (!comment) return onConfirm()
+		const { studentId, text } = comment
+		const student = students?.find(({ id }) => id === studentId)
+		checkMentions({
+			text,
+			studentIds: [studentId],
+			textLabel: student && `The comment for ${student.label}`,
+			onConfirm: () => checkComments(otherComments, onConfirm),
+			onEditText: () => navigation.navigate("TermComment", { classId, studentId }),
+		})
 	}
+
+	function setSharing(comments: TermComment[], shared: boolean): void {
+		const saveSharing = (): void => run({ classId, comments, shared, requestedAt: Date.now() })
+		if (shared) checkComments(comments, saveSharing)
+		else saveSharing()
+	}
+
+	return { isPending, setSharing }
 }

@@ -1,3 +1,5 @@
+import { difference } from "es-toolkit/array/difference"
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import { capitalize } from "es-toolkit/string/capitalize"
 import { escapeRegExp } from "es-toolkit/string/escapeRegExp"
 import { upperFirst } from "es-toolkit/string/upperFirst"
@@ -23,8 +25,19 @@ function hasWord(text: string, word: string): boolean {
 	return new RegExp(`(^|[^${CASED_LETTER}])${escapeRegExp(word)}($|[^${CASED_LETTER}])`, "u").test(text)
 }
 
-/** The students of whose name at least one word appears in `text`. */
-export function findMentionedStudents<Item extends Student>(text: string, students: Item[]): Item[] {
+/**
+ * The students of whose name at least one word appears in `text`, which the families of `studentIds` will read.
+ * A text for one family may hold every word of their child's name, also one that a classmate shares.
+ */
+export function findMentionedStudents<Item extends Student>(
+	text: string,
+	students: Item[],
+	studentIds: string[],
+): Item[] {
 	const normalizedText = text.normalize()
-	return students.filter(({ name }) => listNameForms(name).some((word) => hasWord(normalizedText, word)))
+	const onlyStudent = students.find(({ id }) => isEqual(studentIds, [id]))
+	const allowedWords = onlyStudent ? listNameForms(onlyStudent.name) : []
+	return students.filter(({ name }) =>
+		difference(listNameForms(name), allowedWords).some((word) => hasWord(normalizedText, word)),
+	)
 }

@@ -40,6 +40,8 @@ describe("buildNewRecordSchema", () => {
 })
 
 describe("findMentionedStudents", () => {
+	const GROUP_IDS = ["ben", "mia"]
+
 	it.each([
 		["Ben", "Ben's bridge held."],
 		["Ben Hale", "Built with Ben."],
@@ -50,7 +52,7 @@ describe("findMentionedStudents", () => {
 		["김민준", "민준이가 다리를 만들었어요."],
 		["Иван", "Иван построил мост."],
 	])("finds %s in %j", (name, text) => {
-		expect(findMentionedStudents(text, [{ name }, { name: "Amara" }])).toEqual([{ name }])
+		expect(findMentionedStudents(text, [{ name }, { name: "Amara" }], GROUP_IDS)).toEqual([{ name }])
 	})
 
 	it.each([
@@ -59,6 +61,19 @@ describe("findMentionedStudents", () => {
 		["Ben A.", "A strong bridge."],
 		["Leo (", "A strong bridge."],
 	])("does not find %s in %j", (name, text) => {
-		expect(findMentionedStudents(text, [{ name }])).toEqual([])
+		expect(findMentionedStudents(text, [{ name }], GROUP_IDS)).toEqual([])
+	})
+
+	it.each([
+		["Ben Hale read aloud.", ["ben"], []],
+		["Ben read with Mia.", ["ben"], ["mia"]],
+		["Ben read aloud.", GROUP_IDS, ["ben"]],
+	])("in %j for the families of %j finds %j", (text, studentIds, expectedIds) => {
+		const students = [
+			{ id: "ben", name: "Ben Hale" },
+			{ id: "mia", name: "Mia Hale" },
+		]
+
+		expect(findMentionedStudents(text, students, studentIds).map(({ id }) => id)).toEqual(expectedIds)
 	})
 })

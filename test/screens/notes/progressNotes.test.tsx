@@ -59,7 +59,7 @@ it("keeps the subject and resets sharing for the next student", async () => {
 	await openNewNote()
 	await pressControl("radio", "Math")
 	await pressControl("switch", "Share with parents")
-	await fillField("Note", "Counts to 100.")
+	await fillField("Note", "Minjun counts to 100.")
 
 	await pressButton("Save and next")
 	await screen.findByText("Ben")
@@ -67,7 +67,7 @@ it("keeps the subject and resets sharing for the next student", async () => {
 	await pressButton("Save note")
 
 	await expectStoredNotes([
-		{ studentId: minjun.id, area: "Math", text: "Counts to 100.", shared: true },
+		{ studentId: minjun.id, area: "Math", text: "Minjun counts to 100.", shared: true },
 		{ studentId: ben.id, area: "Math", text: "Needed some support.", shared: false },
 	])
 })
@@ -105,6 +105,39 @@ it("shares a note for several students only once it names none of them", async (
 	await pressButton("Save 2 notes")
 
 	await expectStoredNotes([{ text: "Needs support." }, { text: "Needs support." }])
+})
+
+describe("a classmate's name in one student's note", () => {
+	it("stops a new shared note", async () => {
+		await openNewNote()
+		await fillField("Note", "Minjun argued with Ben.")
+		await pressControl("switch", "Share with parents")
+
+		await pressButton("Save note")
+
+		expect(await screen.findByText(/Your text names Ben,/)).toBeOnTheScreen()
+	})
+
+	it("stops the edit of a shared note", async () => {
+		await seedNote(classId, { studentId: minjun.id, shared: true })
+		await openList()
+		await chooseNoteAction("Edit")
+		await fillField("Note", "Argued with Ben.")
+
+		await pressButton("Save changes")
+
+		expect(await screen.findByText(/Your text names Ben,/)).toBeOnTheScreen()
+	})
+
+	it("is shared once the teacher states that it is not a name", async () => {
+		await seedNote(classId, { studentId: minjun.id, text: "Drew Big Ben." })
+		await openList()
+		await chooseNoteAction("Share with parents")
+
+		await pressButton(/It doesn't name a student/)
+
+		await expectStoredNotes([{ shared: true }])
+	})
 })
 
 it("restores a draft with its student after a restart", async () => {

@@ -121,6 +121,15 @@ describe("report", () => {
 		},
 	)
 
+	it("checks a note for a classmate's name before sharing it", async () => {
+		await seedNotes(classId, [{ studentId: student.id, area: "Social", text: "서연이와 다퉜어요." }])
+		await openReport()
+
+		await pressControl("switch", "Share Social note")
+
+		expect(await screen.findByText(/Your text names 이서연/)).toBeOnTheScreen()
+	})
+
 	it("goes to the next student", async () => {
 		await openReport()
 
