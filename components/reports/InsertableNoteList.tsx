@@ -6,6 +6,8 @@ import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { usePagedSubscription } from "../../hooks/usePagedSubscription"
 import type { LabeledStudent } from "../../hooks/useStudents"
 import { studentNotesSubscription } from "../../services/notes/noteSubscriptions"
+import { noteWrite } from "../../services/notes/outboxWrites"
+import { isRejected, useTimeline } from "../observations/useTimeline"
 import { Button, Card, Column, EmptyState, ResultList, Row, Text } from "../ui"
 
 const NOTE_PAGE_SIZE = 12
@@ -19,11 +21,17 @@ interface InsertableNoteListProps {
 export function InsertableNoteList({ student, commentText, onInsert }: InsertableNoteListProps): ReactNode {
 	const { classId, canEdit } = useCurrentClass()
 	const parameters = { classId, studentId: student.id, startDate: null, endDate: null }
-	const notes = usePagedSubscription(studentNotesSubscription, parameters, NOTE_PAGE_SIZE)
+	const timeline = useTimeline({
+		write: noteWrite,
+		stored: usePagedSubscription(studentNotesSubscription, parameters, NOTE_PAGE_SIZE),
+		isAboutStudent: (note, studentId) => note.studentId === studentId,
+		isMatch: ({ observation }) => observation.studentId === student.id,
+	})
 	return (
 		<ResultList
-			result={notes}
-			renderItem={({ area, date, text, shared }) => {
+			// A timeline holds the rejected notes of every student.
+			result={{ ...timeline, data: timeline.data?.filter((entry) => !isRejected(entry)) }}
+			renderItem={({ observation: { area, date, text, shared } }) => {
 				const isInserted = commentText.includes(text)
 				return (
 					<Card style={styles.card}>

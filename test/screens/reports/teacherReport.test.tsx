@@ -174,6 +174,34 @@ describe("term comment", () => {
 		expect(await screen.findByText("Class 3-2 · 1/2 written")).toBeOnTheScreen()
 	})
 
+	it("inserts a note that is still queued", async () => {
+		const device = await renderAppAs(teacher, `${reportPath}/comment`)
+		await screen.findByText("Mixes up thirds.")
+		await restartApp(device, `/classes/${classId}/notes/new?studentId=${student.id}`)
+		await pressControl("radio", "Science")
+		await fillField("Note", "Sorted the magnets.")
+		await setIsOnline(device, false)
+		await pressButton("Save note")
+		await restartApp(device, `${reportPath}/comment`)
+
+		await pressButton(/Insert the Science note/)
+
+		expect(screen.getByLabelText("Comment for Minjun")).toHaveDisplayValue("Sorted the magnets.")
+	})
+
+	it("opens the editor in place of sharing a comment with a classmate's name", async () => {
+		await seedTermComment(classId, { studentId: student.id, text: "서연이와 다퉜어요." })
+		await renderAppAs(teacher, listPath)
+		await pressButton("Share all")
+		await pressButton("Share with parents")
+
+		await screen.findByText(/The comment for Minjun names 이서연/)
+		await pressButton("Edit the text")
+
+		expect(await screen.findByLabelText("Comment for Minjun")).toBeOnTheScreen()
+		await waitForComment({ shared: false })
+	})
+
 	it("saves under the right student when the teacher moves on at once", async () => {
 		await renderAppAs(teacher, `${reportPath}/comment`)
 		await fillField("Comment for Minjun", "A good term.")
