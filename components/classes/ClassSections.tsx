@@ -6,6 +6,7 @@ import type { Membership } from "../../domain/classes/membership"
 import { useSession } from "../../hooks/useSession"
 import { ToDoList } from "../correspondence/ToDoList"
 import { OperatorEntry } from "../operator/OperatorEntry"
+import { RejectedItemsBanner } from "../outbox/RejectedItemsBanner"
 import { EmptyState, GroupTitle, IconBadge, ListCard, ListRow, PageScroll, type ButtonProps } from "../ui"
 import { ClassCard } from "./ClassCard"
 import { NotificationPermissionBanner } from "./NotificationPermissionBanner"
@@ -29,6 +30,7 @@ export function ClassSections({ memberships, emptyMessage, addAction }: ClassSec
 
 	return (
 		<PageScroll>
+			<RejectedItemsBanner />
 			<OperatorEntry />
 			{role === "parent" && <ToDoList memberships={activeMemberships} />}
 			{activeMemberships.length > 0 ? (

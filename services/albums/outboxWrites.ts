@@ -7,9 +7,11 @@ import type { OutboxWrite } from "../outbox/outboxWrite"
 
 export const photoUploadWrite: OutboxWrite<PhotoUpload> = {
 	kind: "albumPhoto",
+	noun: "photo",
 	partition: "albumPhotos",
 	concurrency: 3,
 	schema: photoUploadSchema,
+	getContent: ({ attachment }) => ({ attachment }),
 	upload: (context, { classId, id, attachment }, onProgress) =>
 		uploadAttachment(context, attachment, getPhotoMediaItem(classId, id), onProgress),
 	send: (context, { classId, id, ...photo }) =>

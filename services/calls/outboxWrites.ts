@@ -13,6 +13,7 @@ import { updateCall } from "./callOperations"
 /** The end of a call is queued, so that the server learns of it also when the connection is what was lost. */
 export const endCallWrite: OutboxWrite<CallUpdate> = {
 	kind: "endCall",
+	noun: null,
 	partition: "calls",
 	schema: callUpdateSchema,
 	send: updateCall,
@@ -24,6 +25,7 @@ function getTrackPath({ userId }: ServiceContext, upload: TrackUpload): string {
 
 export const uploadTrackWrite: OutboxWrite<TrackUpload> = {
 	kind: "uploadRecordingTrack",
+	noun: "call recording",
 	partition: "callRecordings",
 	schema: trackUploadSchema,
 	async upload(context, upload, onProgress) {

@@ -26,8 +26,10 @@ async function sendMessage(
 
 export const sendMessageWrite: OutboxWrite<OutgoingMessage> = {
 	kind: "sendMessage",
+	noun: "message",
 	partition: "chat",
 	schema: outgoingMessageSchema,
+	getContent: ({ text, photo }) => ({ text, attachment: photo }),
 	async upload(context, message, onProgress) {
 		if (message.photo) await uploadAttachment(context, message.photo, getThreadMediaItem(message), onProgress)
 	},

@@ -32,8 +32,10 @@ export function defineObservationWrite<Item extends Observation>(
 
 	return {
 		kind: `${itemCollection}/create`,
+		noun: itemCollection === "progressNotes" ? "note" : "record",
 		partition: itemCollection,
 		schema: z.object({ classId: idSchema, observation: itemSchema }),
+		getContent: ({ observation }) => ({ text: observation.text, attachment: getAttachment(observation) }),
 		async upload(context, payload, onProgress) {
 			const attachment = getAttachment(payload.observation)
 			if (!attachment) return
@@ -57,6 +59,7 @@ export function defineObservationWrite<Item extends Observation>(
 
 export const tombstoneWrite: OutboxWrite<ObservationKey> = {
 	kind: "observations/tombstone",
+	noun: "deletion",
 	partition: "observationTombstones",
 	schema: observationKeySchema,
 	// The REST client fails without a connection and has no offline queue of its own.

@@ -1,4 +1,3 @@
-import { invariant } from "es-toolkit/util/invariant"
 import { writeStoredValue } from "../../adapters/storedValues"
 import { AppError, isTransientFailure, toFailure, type Failure } from "../../domain/failures"
 import type { OutboxItem } from "../../domain/outbox/outboxItem"
@@ -15,7 +14,7 @@ import {
 } from "../../store/outboxSlice"
 import { selectSession } from "../../store/sessionSlice"
 import type { ServiceContext } from "../context"
-import type { OutboxWrite } from "./outboxWrite"
+import { getItemWrite, type OutboxWrite } from "./outboxWrite"
 import { getItemKey, readStoredItems } from "./storedItems"
 
 const RETRY_INTERVAL_MS = 5000
@@ -78,7 +77,7 @@ export class Outbox {
 	async retryItem(id: string): Promise<void> {
 		const item = this.findItem(id)
 		if (item?.status === "failed") await this.saveItem({ ...item, status: "queued", failure: null })
-		if (item) this.setPartitionFailure(this.getWrite(item).partition, null)
+		if (item) this.setPartitionFailure(getItemWrite(this.writes, item).partition, null)
 		this.flushPartitions()
 	}
 
@@ -89,12 +88,6 @@ export class Outbox {
 		await this.context.storage.removeItem(getItemKey(this.context, id))
 		this.store.dispatch(removeOutboxItems([id]))
 		await this.releaseItem(item)
-	}
-
-	private getWrite(item: OutboxItem): OutboxWrite {
-		const write = this.writes.find(({ kind }) => kind === item.kind)
-		invariant(write, `outbox item ${item.id} has the unregistered kind ${item.kind}`)
-		return write
 	}
 
 	/** Empty after sign-out, so that a late callback neither sends nor saves anything. */
@@ -137,7 +130,7 @@ export class Outbox {
 	}
 
 	private async releaseItem(item: OutboxItem): Promise<void> {
-		const write = this.getWrite(item)
+		const write = getItemWrite(this.writes, item)
 		await write.release?.(this.context, write.schema.parse(item.payload))
 	}
 
@@ -145,7 +138,7 @@ export class Outbox {
 	private flushPartitions(partition?: string): void {
 		if (!this.isRunning || !selectIsOnline(this.store.getState())) return
 		for (const item of this.getItems()) {
-			const write = this.getWrite(item)
+			const write = getItemWrite(this.writes, item)
 			if (item.status !== "queued" || this.partitionsByActiveId.has(item.id)) continue
 			if (partition !== undefined && partition !== write.partition) continue
 			if (this.countActiveItems(write.partition) < (write.concurrency ?? 1))
@@ -160,7 +153,7 @@ export class Outbox {
 	/** The items behind a deferred one can be on other screens, so each of them shows the failure. */
 	private setPartitionFailure(partition: string, failure: Failure | null): void {
 		for (const item of this.getItems()) {
-			const isWaiting = item.status === "queued" && this.getWrite(item).partition === partition
+			const isWaiting = item.status === "queued" && getItemWrite(this.writes, item).partition === partition
 			if (isWaiting && item.failure?.reason !== failure?.reason) this.updateItem(item.id, { failure })
 		}
 	}
@@ -180,7 +173,7 @@ export class Outbox {
 	/** Resolves with the failure if the item stays queued. */
 	private async sendItem(item: OutboxItem): Promise<Failure | null> {
 		const { id } = item
-		const write = this.getWrite(item)
+		const write = getItemWrite(this.writes, item)
 		try {
 			const payload = write.schema.parse(item.payload)
 			await write.upload?.(this.context, payload, (progress) =>

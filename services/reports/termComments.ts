@@ -86,7 +86,9 @@ export async function setCommentSharing(
 
 export const termCommentWrite: OutboxWrite<TermCommentInput> = {
 	kind: "saveTermComment",
+	noun: "term comment",
 	partition: "termComments",
 	schema: termCommentInputSchema,
+	getContent: ({ text }) => ({ text }),
 	send: saveTermComment,
 }

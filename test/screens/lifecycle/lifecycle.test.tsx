@@ -1,14 +1,27 @@
 import { screen, waitFor } from "@testing-library/react-native"
-import { seedStudent } from "../../../dev/seed/builders/classes"
+import { seedClass, seedStudent } from "../../../dev/seed/builders/classes"
 import { seedNotice } from "../../../dev/seed/builders/notices"
 import { seedTransferCode } from "../../../dev/seed/builders/transfers"
 import { createDevice } from "../../support/device/testDevice"
 import { createParent, createTeacher, createTestClass } from "../../support/fixtures"
 import { invokeCallable } from "../../support/invokeCallable"
-import { fillField, pressButton, renderApp, renderAppAs, setIsOnline } from "../../support/renderApp"
+import {
+	fillField,
+	pressButton,
+	renderApp,
+	renderAppAs,
+	restartApp,
+	setIsOnline,
+} from "../../support/renderApp"
 import { readStudents } from "../../support/rosterFixtures"
 
 const TRANSFER_CODE_PATTERN = /^[A-Z0-9]{8}$/
+
+async function saveNoteOffline(device) {
+	await fillField("Note", "Counts to 100.")
+	await setIsOnline(device, false)
+	await pressButton("Save note")
+}
 
 it("purges an archived student after a confirmation", async () => {
 	const { classId, teacher } = await createTestClass()
@@ -91,6 +104,51 @@ describe("class transfer", () => {
 		await invokeCallable(await createTeacher("Mr. Osei"), "acceptTransfer", { classId, code })
 
 		expect(await screen.findByText("You don't teach this class")).toBeOnTheScreen()
+	})
+})
+
+it("warns of unsent items only in the settings of their own class", async () => {
+	const { classId, teacher, student } = await createTestClass()
+	const otherSettingsPath = `/classes/${await seedClass(teacher, { name: "1-4" })}/settings`
+	const device = await renderAppAs(teacher, otherSettingsPath)
+	await screen.findByText("Transfer class")
+	await restartApp(device, `/classes/${classId}/notes/new?studentId=${student.id}`)
+	await saveNoteOffline(device)
+
+	await restartApp(device, `/classes/${classId}/settings`)
+	await screen.findByText("1 item hasn't been sent")
+	await restartApp(device, otherSettingsPath)
+
+	await screen.findByText("Transfer class")
+	expect(screen.queryAllByText("1 item hasn't been sent").length).toBe(0)
+})
+
+describe("a note that is queued when its class is transferred", () => {
+	let device
+
+	beforeEach(async () => {
+		const { classId, teacher, student } = await createTestClass()
+		device = await renderAppAs(teacher, `/classes/${classId}/notes/new?studentId=${student.id}`)
+		await saveNoteOffline(device)
+		const code = await seedTransferCode(classId)
+		await invokeCallable(await createTeacher("Mr. Osei"), "acceptTransfer", { classId, code })
+		await restartApp(device)
+		await setIsOnline(device, true)
+		await screen.findByText("1 item couldn't be sent")
+		await pressButton("View")
+	})
+
+	it("stays readable, with Retry and Discard", async () => {
+		expect(await screen.findByText("Counts to 100.")).toBeOnTheScreen()
+		expect(screen.getAllByRole("button", { name: /^(Retry|Discard)$/ })).toHaveLength(2)
+	})
+
+	it("leaves the device on Discard all", async () => {
+		await pressButton("Discard all")
+		await pressButton("Discard 1 item")
+
+		await screen.findByText("Nothing left here")
+		expect([...device.storage.entries.values()].join()).not.toContain("Counts to 100.")
 	})
 })
 
