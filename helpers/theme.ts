@@ -59,8 +59,16 @@ export const theme = {
 	},
 	shadows: { card: "0 2px 10px rgba(30, 38, 56, 0.06)", overlay: "0 4px 24px rgba(30, 38, 56, 0.18)" },
 	opacity: { pressed: 0.65, disabled: 0.45 },
-	// A header does not scroll, so its text grows less.
-	maxFontScale: { content: 2, header: 1.4 },
+	maxFontScale: {
+		content: 2,
+		/** Text that does not scroll. */
+		header: 1.4,
+		/** Text in a narrow column or tile. */
+		compact: 1.4,
+		/** Text in a shape of a fixed size. */
+		badge: 1.2,
+		tabBar: 1.1,
+	},
 	touchTargetSize: 44,
 	maxColumnWidth: 680,
 } as const

@@ -47,7 +47,7 @@ export function ClassTabBar({ state, descriptors, navigation }: BottomTabBarProp
 								variant={isActive ? "tag" : "caption"}
 								color={isActive ? "primary" : "secondaryText"}
 								numberOfLines={1}
-								maxFontSizeMultiplier={1.1}
+								maxFontSizeMultiplier={theme.maxFontScale.tabBar}
 							>
 								{name}
 							</Text>

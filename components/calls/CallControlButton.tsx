@@ -50,7 +50,7 @@ export function CallControlButton({
 					/>
 				</View>
 			</View>
-			<Text variant="label" isCentered maxFontSizeMultiplier={1.4}>
+			<Text variant="label" isCentered maxFontSizeMultiplier={theme.maxFontScale.header}>
 				{label}
 			</Text>
 		</Touchable>

@@ -45,7 +45,7 @@ export function CallView({ call, controller, canMinimize, onLeave }: CallViewPro
 			<Column isFlexible style={styles.column}>
 				<Row gap="xs" justify="center" style={styles.header}>
 					<Icon name="lock-closed" size={14} color="secondaryText" />
-					<Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
+					<Text variant="caption" color="secondaryText" maxFontSizeMultiplier={theme.maxFontScale.header}>
 						Phone numbers stay private
 					</Text>
 					{canMinimize && (

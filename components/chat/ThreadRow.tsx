@@ -57,7 +57,7 @@ export function ThreadRow({ thread, today, isSelected, onPress }: ThreadRowProps
 						<Text
 							variant={isUnread ? "tag" : "caption"}
 							color={isUnread ? "primary" : "secondaryText"}
-							maxFontSizeMultiplier={1.4}
+							maxFontSizeMultiplier={theme.maxFontScale.compact}
 						>
 							{time}
 						</Text>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
+import { theme } from "../../helpers/theme"
 import { Text } from "../ui"
 
 /** Screen readers spell the code out. */
@@ -9,7 +10,7 @@ export function InviteCodeText({ code }: { code: string }): ReactNode {
 			variant="display"
 			selectable
 			aria-label={[...code].join(" ")}
-			maxFontSizeMultiplier={1.4}
+			maxFontSizeMultiplier={theme.maxFontScale.compact}
 			style={styles.code}
 		>
 			{code}

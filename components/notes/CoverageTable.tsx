@@ -23,7 +23,9 @@ export function CoverageTable({ students, areas, ...handlers }: CoverageTablePro
 	const { width, fontScale } = useWindowDimensions()
 	const [requestedPageIndex, setPageIndex] = useState(0)
 	const cellsWidth =
-		Math.min(width, theme.maxColumnWidth) - 2 * theme.spacing.lg - MIN_NAME_WIDTH * Math.min(fontScale, 1.5)
+		Math.min(width, theme.maxColumnWidth) -
+		2 * theme.spacing.lg -
+		MIN_NAME_WIDTH * Math.min(fontScale, theme.maxFontScale.compact)
 	const maxColumnCount = Math.max(1, Math.floor(cellsWidth / (MIN_CELL_WIDTH * fontScale)))
 	const columnCount = Math.ceil(areas.length / Math.ceil(areas.length / maxColumnCount))
 	const cellWidth = Math.min(Math.floor(cellsWidth / columnCount), MAX_CELL_WIDTH * fontScale)

@@ -21,7 +21,7 @@ export function PointRow({ details, subtitle, trailing, onEdit }: PointRowProps)
 	const content = (
 		<Row gap="md" style={styles.content}>
 			<View style={[styles.amount, { backgroundColor: getTintColor(tone) }]}>
-				<Text variant="strong" color={tone} maxFontSizeMultiplier={1.3}>
+				<Text variant="strong" color={tone} maxFontSizeMultiplier={theme.maxFontScale.badge}>
 					{formatAmount(details.amount)}
 				</Text>
 			</View>

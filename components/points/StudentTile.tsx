@@ -48,7 +48,7 @@ export const StudentTile = memo(function StudentTile({
 			)}
 			{pointTotal !== undefined && (
 				<View style={styles.total}>
-					<Text variant="tag" color="warning" maxFontSizeMultiplier={1.5}>
+					<Text variant="tag" color="warning" maxFontSizeMultiplier={theme.maxFontScale.compact}>
 						{formatTotal(pointTotal)}
 					</Text>
 				</View>

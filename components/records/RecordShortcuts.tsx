@@ -19,7 +19,11 @@ export function RecordShortcuts({ onCompose }: { onCompose: (kind: RecordKind) =
 						style={styles.tile}
 					>
 						<IconBadge icon={icon} tone={tone} />
-						<Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>{`+ ${label}`}</Text>
+						<Text
+							variant="label"
+							numberOfLines={1}
+							maxFontSizeMultiplier={theme.maxFontScale.badge}
+						>{`+ ${label}`}</Text>
 					</Card>
 				)
 			})}

@@ -17,7 +17,7 @@ function Shortcut({ label, icon, tone, onPress }: ShortcutProps): ReactNode {
 	return (
 		<Touchable aria-label={label} onPress={onPress} style={styles.shortcut}>
 			<Icon name={icon} color={tone} />
-			<Text variant="tag" isCentered maxFontSizeMultiplier={1.4}>
+			<Text variant="tag" isCentered maxFontSizeMultiplier={theme.maxFontScale.compact}>
 				{label}
 			</Text>
 		</Touchable>

@@ -4,6 +4,7 @@ import { getFailureMessage } from "../../domain/failures"
 import type { ObservationSummary } from "../../domain/observations/observationSummary"
 import { formatTotal } from "../../helpers/formatPoints"
 import { formatCount } from "../../helpers/formatText"
+import { theme } from "../../helpers/theme"
 import type { LabeledStudent } from "../../hooks/useStudents"
 import { ReasonChart } from "../points/ReasonChart"
 import { WeeklyPointsChart } from "../points/WeeklyPointsChart"
@@ -41,7 +42,12 @@ export function ReportSummaryCard({
 			<Row gap="md">
 				<Avatar id={student.id} name={student.name} size={52} />
 				<Column isFlexible>
-					<Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+					<Text
+						role="heading"
+						variant="title"
+						numberOfLines={2}
+						maxFontSizeMultiplier={theme.maxFontScale.compact}
+					>
 						{student.name}
 					</Text>
 					<Text variant="caption" color="secondaryText">
@@ -52,10 +58,10 @@ export function ReportSummaryCard({
 				</Column>
 				{total !== undefined && (
 					<Column accessible aria-label={`${totalLabel}: ${formatTotal(total)}`} align="flex-end">
-						<Text variant="display" color="primary" maxFontSizeMultiplier={1.4}>
+						<Text variant="display" color="primary" maxFontSizeMultiplier={theme.maxFontScale.compact}>
 							{formatTotal(total)}
 						</Text>
-						<Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
+						<Text variant="caption" color="secondaryText" maxFontSizeMultiplier={theme.maxFontScale.compact}>
 							{totalLabel}
 						</Text>
 					</Column>

@@ -22,7 +22,7 @@ export function RosterRow({ student: { id, name, number, links }, onPress }: Ros
 			subtitle={parentLines.join("\n") || "No parent linked"}
 			leading={
 				<View style={[styles.number, { backgroundColor: getTintColor(tone) }]}>
-					<Text variant="strong" color={tone} maxFontSizeMultiplier={1.2}>
+					<Text variant="strong" color={tone} maxFontSizeMultiplier={theme.maxFontScale.badge}>
 						{number}
 					</Text>
 				</View>

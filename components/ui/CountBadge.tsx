@@ -10,7 +10,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
 	if (count === 0) return null
 	return (
 		<View style={styles.badge}>
-			<Text variant="tag" color="inverseText" maxFontSizeMultiplier={1.2}>
+			<Text variant="tag" color="inverseText" maxFontSizeMultiplier={theme.maxFontScale.badge}>
 				{count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
 			</Text>
 		</View>

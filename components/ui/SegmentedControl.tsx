@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string>({
 							variant="label"
 							color={isSelected ? "primary" : "text"}
 							isCentered
-							maxFontSizeMultiplier={theme.maxFontScale.header}
+							maxFontSizeMultiplier={theme.maxFontScale.compact}
 						>
 							{segment.label}
 						</Text>

@@ -74,7 +74,7 @@ export function SignaturePad({ strokes, signerName, isInvalid, onStrokeEnd }: Si
 						variant="caption"
 						color="secondaryText"
 						numberOfLines={1}
-						maxFontSizeMultiplier={theme.maxFontScale.header}
+						maxFontSizeMultiplier={theme.maxFontScale.compact}
 					>
 						{signerName}
 					</Text>
