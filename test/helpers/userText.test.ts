@@ -1,6 +1,6 @@
 import Papa from "papaparse"
 import { buildCsv } from "../../helpers/csv"
-import { isSearchMatch } from "../../helpers/formatText"
+import { formatNames, isSearchMatch } from "../../helpers/formatText"
 import { html } from "../../helpers/html"
 
 describe("buildCsv", () => {
@@ -35,4 +35,20 @@ it.each([
 	["Ben", ".*", false],
 ])("searching %j for %j gives %s", (text, searchText, expected) => {
 	expect(isSearchMatch(text, searchText)).toBe(expected)
+})
+
+describe("formatNames", () => {
+	it("lists four short names", () => {
+		expect(formatNames(["Ben", "Leo", "Uma", "Zoe"])).toBe("Ben, Leo, Uma and Zoe")
+	})
+
+	it("counts the names after the third of five", () => {
+		expect(formatNames(["Ben", "Leo", "Uma", "Zoe", "Hana"])).toBe("Ben, Leo, Uma and 2 more")
+	})
+
+	it("counts the names that exceed the total length", () => {
+		const names = ["Alexandria Montgomery-Featherstonehaugh", "Maximilian Oppenheimer-Castellanos", "Ben"]
+
+		expect(formatNames(names)).toBe("Alexandria Montgomery-Featherstonehaugh and 2 more")
+	})
 })

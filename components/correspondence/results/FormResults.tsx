@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react"
 import { listClassWarnings } from "../../../helpers/correspondence/studentResults"
+import { formatNames } from "../../../helpers/formatText"
 import { useCurrentClass } from "../../../hooks/useCurrentClass"
 import { Banner, PageScroll, PendingState, ResultView, Row, Screen, SegmentedControl } from "../../ui"
 import { useCorrespondence, useStudentResults } from "../useCorrespondence"
@@ -38,7 +39,7 @@ function ResultViews({ form, results }: ResultsProps): ReactNode {
 						<Banner
 							key={warning}
 							title={warning}
-							message={studentLabels.join(", ")}
+							message={formatNames(studentLabels)}
 							action={{ label: "View", onPress: () => setView("students") }}
 						/>
 					))}
