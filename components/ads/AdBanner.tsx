@@ -52,7 +52,7 @@ export function AdBanner({
 		<View style={styles.banner}>
 			<Row gap="sm" style={styles.header}>
 				<Tag label="Ad" />
-				<Text variant="caption" color="secondaryText" style={layoutStyles.fill}>
+				<Text variant="caption" color="secondaryText" numberOfLines={2} style={layoutStyles.fill}>
 					{advertiserName}
 				</Text>
 				{onMenuPress && <IconButton icon="ellipsis-horizontal" label="Ad options" onPress={onMenuPress} />}

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from "react"
 import { useController } from "react-hook-form"
-import { StyleSheet } from "react-native"
+import { StyleSheet, View } from "react-native"
 import type { LabeledStudent } from "../../hooks/useStudents"
 import { formatStudentNames } from "../students/formatStudentNames"
 import { StudentPicker } from "../students/StudentPicker"
-import { Avatar, Button, Column, Field, Row, Text } from "../ui"
+import { Avatar, Button, Column, Field, layoutStyles, Row, Text } from "../ui"
 
 interface StudentsFieldProps {
 	students: LabeledStudent[]
@@ -48,13 +48,15 @@ export function StudentsField({ students, groupHint, onFirstSelection }: Student
 						{isGroup ? groupHint : `No. ${firstStudent.number}`}
 					</Text>
 				</Column>
-				<Button
-					label="Change"
-					accessibilityLabel="Change or add students"
-					variant="text"
-					isCompact
-					onPress={() => setIsExpanded(true)}
-				/>
+				<View style={layoutStyles.flushTextButton}>
+					<Button
+						label="Change"
+						accessibilityLabel="Change or add students"
+						variant="text"
+						isCompact
+						onPress={() => setIsExpanded(true)}
+					/>
+				</View>
 			</Row>
 		</Row>
 	)

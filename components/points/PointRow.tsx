@@ -28,7 +28,7 @@ export function PointRow({ details, subtitle, trailing, onEdit }: PointRowProps)
 			<Column isFlexible>
 				<Text variant="strong">{details.reason}</Text>
 				{subtitle ? (
-					<Text variant="detail" color="secondaryText" numberOfLines={3}>
+					<Text variant="detail" color="secondaryText">
 						{subtitle}
 					</Text>
 				) : null}
@@ -36,7 +36,7 @@ export function PointRow({ details, subtitle, trailing, onEdit }: PointRowProps)
 		</Row>
 	)
 	return (
-		<TrailingRow trailing={trailing} minTextWidth={MIN_CONTENT_WIDTH}>
+		<TrailingRow trailing={trailing} minTextWidth={MIN_CONTENT_WIDTH} textLength={subtitle?.length}>
 			{onEdit ? (
 				<Touchable accessibilityHint="Opens it for editing" onPress={() => onEdit()}>
 					{content}

@@ -8,7 +8,7 @@ import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useMemberStudents } from "../../hooks/useStudents"
 import { useSubscription } from "../../hooks/useSubscription"
 import { classSubscription, membershipsSubscription } from "../../services/classes/classSubscriptions"
-import { Chip, ChipScroller } from "../ui"
+import { Chip, Row } from "../ui"
 
 function ClassChildChips({
 	membership,
@@ -50,10 +50,10 @@ export function ChildSwitcher({ selectedId }: { selectedId: string }): ReactNode
 	)
 	if (sumBy(memberships, (membership) => membership.studentIds.length) < 2) return null
 	return (
-		<ChipScroller>
+		<Row gap="sm" canWrap>
 			{sortBy(memberships, ["joinedAt"]).map((membership) => (
 				<ClassChildChips key={membership.classId} membership={membership} selectedId={selectedId} />
 			))}
-		</ChipScroller>
+		</Row>
 	)
 }

@@ -14,7 +14,7 @@ export function SharedCommentCard({ text, isNew }: { text: string; isNew: boolea
 					<Text role="heading" variant="strong">
 						Term comment
 					</Text>
-					<Text variant="detail" color="secondaryText">
+					<Text variant="detail" color="secondaryText" numberOfLines={2}>
 						{teacherName}
 					</Text>
 				</Column>

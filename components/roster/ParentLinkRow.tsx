@@ -1,5 +1,5 @@
 import type { ReactNode } from "react"
-import { StyleSheet } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { isLinkUnconfirmed } from "../../domain/roster/linkChanges"
 import { formatRelationToStudent, type ParentLink } from "../../domain/roster/parentLink"
 import { theme } from "../../helpers/theme"
@@ -8,7 +8,7 @@ import { useOperation } from "../../hooks/useOperation"
 import { useSheets } from "../../hooks/useSheets"
 import { showToast } from "../../lib/toast"
 import { blockParent, confirmParentLinks, unlinkParent } from "../../services/roster/rosterOperations"
-import { Avatar, Button, Column, ListRow, Row } from "../ui"
+import { Avatar, Button, Column, layoutStyles, ListRow, Row } from "../ui"
 
 interface ParentLinkRowProps {
 	link: ParentLink
@@ -67,7 +67,9 @@ export function ParentLinkRow({ link, studentLabel }: ParentLinkRowProps): React
 				title={parentName}
 				subtitle={`${isUnconfirmed ? "Joined as " : ""}${formatRelationToStudent(link.relation, studentLabel)}`}
 				leading={<Avatar id={parentId} name={parentName} photoFileId={link.parentPhotoFileId} />}
-				trailing={canEdit && !isUnconfirmed && unlinkButton}
+				trailing={
+					canEdit && !isUnconfirmed && <View style={layoutStyles.flushTextButton}>{unlinkButton}</View>
+				}
 			/>
 			{canEdit && isUnconfirmed && (
 				<Row gap="sm" style={styles.actions}>

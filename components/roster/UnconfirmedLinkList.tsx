@@ -1,5 +1,5 @@
 import type { ReactNode } from "react"
-import { StyleSheet } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { findUnconfirmedFirstLinks, isLinkUnconfirmed } from "../../domain/roster/linkChanges"
 import { formatRelationToStudent } from "../../domain/roster/parentLink"
 import { formatCount } from "../../helpers/formatText"
@@ -48,7 +48,9 @@ export function UnconfirmedLinkList({ roster }: { roster: RosterStudent[] }): Re
 	return (
 		<>
 			<Row justify="space-between" canWrap style={styles.titleRow}>
-				<GroupTitle title={`${formatCount(entries.length, "parent")} to confirm`} />
+				<View style={styles.title}>
+					<GroupTitle title={`${formatCount(entries.length, "parent")} to confirm`} />
+				</View>
 				{firstLinkIds.length > 1 && (
 					<Button
 						label={
@@ -72,5 +74,13 @@ export function UnconfirmedLinkList({ roster }: { roster: RosterStudent[] }): Re
 	)
 }
 
-// The button's touch target extends into the gaps between the cards.
-const styles = StyleSheet.create({ titleRow: { minHeight: theme.touchTargetSize, marginVertical: -10 } })
+const styles = StyleSheet.create({
+	// The button's touch target extends into the gaps between the cards.
+	titleRow: {
+		minHeight: theme.touchTargetSize,
+		marginTop: -theme.spacing.sm,
+		marginBottom: -theme.spacing.md,
+	},
+	// Equals the top padding of GroupTitle, so that its text is centered like the button's.
+	title: { flexShrink: 1, paddingBottom: theme.spacing.xs },
+})

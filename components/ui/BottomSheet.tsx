@@ -92,8 +92,13 @@ export function BottomSheet({
 							{ marginTop: top + theme.spacing.xl, paddingBottom: bottom + theme.spacing.lg },
 						]}
 					>
-						<Row justify="space-between" style={styles.header}>
-							<Text role="heading" variant="heading" maxFontSizeMultiplier={theme.maxFontScale.header}>
+						<Row align="flex-start" justify="space-between" style={styles.header}>
+							<Text
+								role="heading"
+								variant="heading"
+								maxFontSizeMultiplier={theme.maxFontScale.header}
+								style={styles.title}
+							>
 								{title}
 							</Text>
 							<IconButton icon="close" label="Close" color="secondaryText" onPress={onClose} />
@@ -130,6 +135,8 @@ const styles = StyleSheet.create({
 	},
 	dialog: { maxWidth: 520, marginBottom: theme.spacing.xl, borderRadius: theme.radius.lg },
 	header: { paddingTop: theme.spacing.md, paddingLeft: theme.spacing.lg, paddingRight: theme.spacing.sm },
+	// Centers the first line on the close button.
+	title: { paddingVertical: (theme.touchTargetSize - theme.typography.heading.lineHeight) / 2 },
 	content: { gap: theme.spacing.md, paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.xs },
 	footer: { paddingHorizontal: theme.spacing.lg, paddingTop: theme.spacing.lg },
 })

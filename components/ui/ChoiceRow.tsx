@@ -42,7 +42,7 @@ export function ChoiceRow({
 			style={[layoutStyles.input, styles.row, isDisabled && styles.disabled, isSelected && styles.selected]}
 		>
 			<Icon name={ICONS[role][isSelected ? "selected" : "unselected"]} size={22} color={color} />
-			<TrailingRow trailing={trailing} minTextWidth={100} style={layoutStyles.fill}>
+			<TrailingRow trailing={trailing} minTextWidth={100} textLength={label.length} style={layoutStyles.fill}>
 				<Text variant={isSelected ? "strong" : "body"} color={color}>
 					{label}
 				</Text>

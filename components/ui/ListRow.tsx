@@ -30,7 +30,7 @@ export function ListRow({
 	const content = (
 		<>
 			{leading}
-			<TrailingRow trailing={trailing} style={layoutStyles.fill}>
+			<TrailingRow trailing={trailing} textLength={title.length} style={layoutStyles.fill}>
 				<Text variant="strong" color={titleColor}>
 					{title}
 				</Text>

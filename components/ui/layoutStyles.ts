@@ -16,4 +16,6 @@ export const layoutStyles = StyleSheet.create({
 		borderColor: theme.colors.inputBorder,
 		backgroundColor: theme.colors.surface,
 	},
+	/** Cancels a text Button's padding, so that its label aligns with the text above it. */
+	flushTextButton: { marginHorizontal: -theme.spacing.sm },
 })
