@@ -11,6 +11,7 @@ import { CallStatus } from "./CallStatus"
 import { IncomingCallControls } from "./IncomingCallControls"
 import { RecordingIndicator } from "./RecordingIndicator"
 
+/** In points at the default text size. */
 const MIN_TALL_WINDOW_HEIGHT = 780
 
 interface CallViewProps {
@@ -24,7 +25,8 @@ interface CallViewProps {
 export function CallView({ call, controller, canMinimize, onLeave }: CallViewProps): ReactNode {
 	const { top, bottom } = useSafeAreaInsets()
 	const { peer, phase, endReason, failure, recordingRequest } = call
-	const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT
+	const { height, fontScale } = useWindowDimensions()
+	const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT
 	const hasAvatar = isTallWindow || !recordingRequest
 	const explanation = endReason && !failure && formatEndExplanation(endReason, peer.name)
 
@@ -71,10 +73,21 @@ export function CallView({ call, controller, canMinimize, onLeave }: CallViewPro
 						</View>
 					)}
 					<Column>
-						<Text role="heading" variant="display" isCentered>
+						<Text
+							role="heading"
+							variant={isTallWindow ? "display" : "title"}
+							isCentered
+							numberOfLines={3}
+							maxFontSizeMultiplier={theme.maxFontScale.header}
+						>
 							{peer.name}
 						</Text>
-						<Text color="secondaryText" isCentered>
+						<Text
+							color="secondaryText"
+							isCentered
+							numberOfLines={2}
+							maxFontSizeMultiplier={theme.maxFontScale.header}
+						>
 							{peer.description}
 						</Text>
 					</Column>
