@@ -5,7 +5,7 @@ import { useMemberStudents } from "../../hooks/useStudents"
 import { useUnreadMessageCount } from "../chat/useUnreadMessageCount"
 import { useUnreadNoticeCount } from "../notices/useUnreadNoticeCount"
 import { UnconfirmedCountTag } from "../roster/UnconfirmedCountTag"
-import { Row, Tag } from "../ui"
+import { Tag } from "../ui"
 import { useClassInvite } from "./useClassInvite"
 
 interface ClassTagsProps {
@@ -20,12 +20,12 @@ export function TeacherClassTags({ membership }: ClassTagsProps): ReactNode {
 	const { data: invite, isExpired } = useClassInvite(membership.classId)
 	const messageCount = useUnreadMessageCount(membership)
 	return (
-		<Row gap="sm" canWrap>
+		<>
 			{invite && !isExpired && <Tag label={`Code ${invite.code}`} icon="key" tone="blue" />}
 			{isExpired && <Tag label="Code expired" icon="key" />}
 			<UnconfirmedCountTag classId={membership.classId} />
 			<MessageCountTag count={messageCount} />
-		</Row>
+		</>
 	)
 }
 
@@ -34,13 +34,13 @@ export function ParentClassTags({ membership }: ClassTagsProps): ReactNode {
 	const noticeCount = useUnreadNoticeCount(membership)
 	const messageCount = useUnreadMessageCount(membership)
 	return (
-		<Row gap="sm" canWrap>
+		<>
 			{students?.map(({ id, label }) => (
 				<Tag key={id} label={label} icon="person" tone="blue" />
 			))}
 			{noticeCount ? <Tag label={formatCount(noticeCount, "new notice")} tone="primary" /> : null}
 			<MessageCountTag count={messageCount} />
 			{noticeCount === 0 && messageCount === 0 && <Tag label="All read" icon="checkmark" />}
-		</Row>
+		</>
 	)
 }

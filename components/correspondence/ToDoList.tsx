@@ -1,20 +1,27 @@
 import { useNavigation } from "@react-navigation/native"
-import { sortBy } from "es-toolkit"
+import { sortBy } from "es-toolkit/array/sortBy"
 import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import type { Membership } from "../../domain/classes/membership"
 import type { Correspondence } from "../../domain/correspondence/correspondence"
 import type { UnansweredForm } from "../../domain/correspondence/toDo"
 import { getDueStatus } from "../../helpers/correspondence/formatCorrespondence"
-import { getFailureMessage } from "../../domain/failures"
 import { theme } from "../../helpers/theme"
 import { useNow } from "../../hooks/useNow"
 import { useMemberStudents } from "../../hooks/useStudents"
-import { useAppDispatch } from "../../hooks/useStore"
 import { useSubscription, type QueryResult } from "../../hooks/useSubscription"
-import { restartFailedListeners } from "../../services/subscriptions/subscription"
 import { classSubscription } from "../../services/classes/classSubscriptions"
-import { Banner, GroupTitle, layoutStyles, ListCard, Row, Tag, Text, Touchable, TrailingRow } from "../ui"
+import {
+	GroupTitle,
+	layoutStyles,
+	ListCard,
+	MissingDataBanner,
+	Row,
+	Tag,
+	Text,
+	Touchable,
+	TrailingRow,
+} from "../ui"
 import { TypeBadge } from "./TypeBadge"
 import { useUnansweredForms } from "./useCorrespondence"
 
@@ -44,6 +51,7 @@ function ToDoRow({ classId, form, studentId, membership }: ToDoItem): ReactNode 
 				<TrailingRow
 					trailing={timeZone ? <Tag {...getDueStatus(form, timeZone, nowMs)} /> : null}
 					minTextWidth={146}
+					textLength={form.title.length}
 					style={layoutStyles.fill}
 				>
 					<Text variant="strong">{form.title}</Text>
@@ -57,24 +65,12 @@ function ToDoRow({ classId, form, studentId, membership }: ToDoItem): ReactNode 
 }
 
 function ToDoSection({ results }: { results: QueryResult<ToDoItem[]>[] }): ReactNode {
-	const dispatch = useAppDispatch()
 	const items = results.flatMap(({ data = [] }) => data)
-	const failure = results.find((result) => result.failure)?.failure
-	const retryAction = { label: "Try again", onPress: () => dispatch(restartFailedListeners()) }
+	const failure = results.find((result) => result.failure)?.failure ?? null
 	return (
 		<>
 			{(failure || items.length > 0) && <GroupTitle title="To do" />}
-			{failure && (
-				<Banner
-					title="Some forms may be missing from To do"
-					message={
-						failure.reason === "offline"
-							? "They will load when you're back online."
-							: getFailureMessage(failure)
-					}
-					action={failure.reason === "offline" ? undefined : retryAction}
-				/>
-			)}
+			<MissingDataBanner title="Some forms may be missing from To do" failure={failure} />
 			{items.length > 0 && (
 				<ListCard>
 					{sortBy(items, [({ form }) => form.dueAt]).map((item) => (

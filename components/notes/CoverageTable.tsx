@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list"
-import { chunk } from "es-toolkit"
+import { chunk } from "es-toolkit/array/chunk"
 import { useState, type ReactNode } from "react"
 import { StyleSheet, useWindowDimensions } from "react-native"
 import { theme } from "../../helpers/theme"

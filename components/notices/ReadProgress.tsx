@@ -4,7 +4,13 @@ import { Column, ProgressBar, Row, Text } from "../ui"
 import { useNoticeReaders } from "./useNoticeReaders"
 
 export function ReadProgress({ notice }: { notice: Notice }): ReactNode {
-	const readers = useNoticeReaders(notice).data
+	const { data: readers, failure } = useNoticeReaders(notice)
+	if (failure)
+		return (
+			<Text variant="detail" color="secondaryText">
+				Read count hasn't loaded
+			</Text>
+		)
 	const readCount = readers?.readStudents.length ?? 0
 	const studentCount = readCount + (readers?.unreadStudents.length ?? 0)
 	return (

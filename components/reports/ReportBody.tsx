@@ -16,7 +16,7 @@ import {
 	sharedObservationSummarySubscription,
 } from "../../services/observations/summarySubscriptions"
 import { studentTermCommentSubscription } from "../../services/reports/termComments"
-import { Banner, EmptyState, ResultList } from "../ui"
+import { Banner, EmptyState, MissingDataBanner, ResultList } from "../ui"
 import { ItemSharingToggle } from "./ItemSharingToggle"
 import { NewTag } from "./NewTag"
 import { RangeTotalCard } from "./RangeTotalCard"
@@ -30,6 +30,7 @@ import { useNewItemCheck } from "./useNewItemCheck"
 import { useOlderDownloadEviction } from "./useOlderDownloadEviction"
 import { useReportTimeline } from "./useReportTimeline"
 import { useStudentPoints } from "./useStudentPoints"
+import { useTermComments } from "./useTermComments"
 
 const EMPTY_TEXT = {
 	teacher: {
@@ -70,8 +71,12 @@ export function ReportBody({
 	const observations = useSubscription(
 		isParentView ? sharedObservationSummarySubscription : observationSummarySubscription,
 		{ classId, studentId: student.id },
-	).data
-	const sharedComment = useSubscription(studentTermCommentSubscription, isParentView ? scope : null).data?.[0]
+	)
+	const sharedComments = useSubscription(studentTermCommentSubscription, isParentView ? scope : null)
+	const sharedComment = sharedComments.data?.[0]
+	const classComments = useTermComments()
+	const commentFailure = isParentView ? sharedComments.failure : classComments.failure
+	const partialFailure = points.summary.failure ?? observations.failure ?? commentFailure
 	const items = timeline.data?.flatMap((day) => day.items) ?? []
 	const sharingTimes = [sharedComment?.editedAt ?? 0, ...items.map((item) => item.sharedAt ?? 0)]
 	const isNew = useNewItemCheck(scope, Math.max(...sharingTimes))
@@ -88,6 +93,9 @@ export function ReportBody({
 			header={
 				<>
 					{header}
+					{timeline.data && (
+						<MissingDataBanner title="Part of this report hasn't loaded" failure={partialFailure} />
+					)}
 					{newCount > 0 && (
 						<Banner tone="primary" icon="sparkles" title={`${formatCount(newCount, "new update")} below`} />
 					)}
@@ -95,14 +103,14 @@ export function ReportBody({
 						student={student}
 						points={points}
 						totalLabel={totalLabel}
-						observations={observations}
+						observations={observations.data}
 					/>
 					{!isParentView && <TermCommentCard studentId={student.id} />}
 					{sharedComment && (
 						<SharedCommentCard text={sharedComment.text} isNew={isNew(sharedComment.editedAt)} />
 					)}
 					<SubjectCard
-						areas={observations?.areas ?? []}
+						areas={observations.data?.areas ?? []}
 						selectedArea={filter.area}
 						onChange={(area) => onFilterChange({ ...filter, area, type: area === null ? null : "note" })}
 					/>

@@ -1,15 +1,19 @@
-import { sumBy } from "es-toolkit"
+import { sumBy } from "es-toolkit/math/sumBy"
 import { useState, type ReactNode } from "react"
-import { getFailureMessage } from "../../domain/failures"
+import { StyleSheet } from "react-native"
 import type { ObservationSummary } from "../../domain/observations/observationSummary"
 import { formatTotal } from "../../helpers/formatPoints"
 import { formatCount } from "../../helpers/formatText"
 import { theme } from "../../helpers/theme"
+import { useScaledWidth } from "../../hooks/useScaledWidth"
 import type { LabeledStudent } from "../../hooks/useStudents"
 import { ReasonChart } from "../points/ReasonChart"
 import { WeeklyPointsChart } from "../points/WeeklyPointsChart"
 import { Avatar, Card, Column, Row, SegmentedControl, Text } from "../ui"
 import type { StudentPoints } from "./useStudentPoints"
+
+/** In points at the default text size. Below it, a one-line `totalLabel` would truncate the name. */
+const ONE_LINE_LABEL_MIN_WIDTH = 360
 
 const CHART_SEGMENTS = [
 	{ value: "weeks", label: "By week" },
@@ -36,6 +40,7 @@ export function ReportSummaryCard({
 	observations,
 }: ReportSummaryCardProps): ReactNode {
 	const [chartName, setChartName] = useState<"weeks" | "reasons">("weeks")
+	const isNarrow = useScaledWidth() < ONE_LINE_LABEL_MIN_WIDTH
 	const Chart = chartName === "weeks" ? WeeklyPointsChart : ReasonChart
 	return (
 		<Card>
@@ -61,18 +66,17 @@ export function ReportSummaryCard({
 						<Text variant="display" color="primary" maxFontSizeMultiplier={theme.maxFontScale.compact}>
 							{formatTotal(total)}
 						</Text>
-						<Text variant="caption" color="secondaryText" maxFontSizeMultiplier={theme.maxFontScale.compact}>
-							{totalLabel}
+						<Text
+							variant="caption"
+							color="secondaryText"
+							maxFontSizeMultiplier={theme.maxFontScale.compact}
+							style={styles.totalLabel}
+						>
+							{isNarrow ? totalLabel.replace(" ", "\n") : totalLabel}
 						</Text>
 					</Column>
 				)}
 			</Row>
-			{summary.failure && (
-				<Text
-					variant="detail"
-					color="secondaryText"
-				>{`The charts didn't load. ${getFailureMessage(summary.failure)}`}</Text>
-			)}
 			{summary.data && summary.data.weeks.length > 0 && (
 				<>
 					<SegmentedControl segments={CHART_SEGMENTS} value={chartName} onChange={setChartName} />
@@ -82,3 +86,5 @@ export function ReportSummaryCard({
 		</Card>
 	)
 }
+
+const styles = StyleSheet.create({ totalLabel: { textAlign: "right" } })

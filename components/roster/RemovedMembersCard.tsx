@@ -6,15 +6,22 @@ import {
 	archivedStudentsSubscription,
 	blockedAccountsSubscription,
 } from "../../services/roster/rosterSubscriptions"
-import { Icon, ListCard, ListRow, Tag } from "../ui"
+import { Icon, ListCard, ListRow, MissingDataBanner, Tag } from "../ui"
 
 /** Links to the archived students and blocked accounts, where there are any. */
 export function RemovedMembersCard(): ReactNode {
 	const navigation = useNavigation()
 	const { classId } = useCurrentClass()
-	const archivedCount = useSubscription(archivedStudentsSubscription, { classId }).data?.length ?? 0
-	const blockedCount = useSubscription(blockedAccountsSubscription, { classId }).data?.length ?? 0
+	const archived = useSubscription(archivedStudentsSubscription, { classId })
+	const blocked = useSubscription(blockedAccountsSubscription, { classId })
+	const archivedCount = archived.data?.length ?? 0
+	const blockedCount = blocked.data?.length ?? 0
+	const failure = archived.failure ?? blocked.failure
 
+	if (failure)
+		return (
+			<MissingDataBanner title="Archived students and blocked accounts haven't loaded" failure={failure} />
+		)
 	if (archivedCount + blockedCount === 0) return null
 	return (
 		<ListCard>

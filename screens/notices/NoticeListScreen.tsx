@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native"
-import { differenceBy } from "es-toolkit"
+import { differenceBy } from "es-toolkit/array/differenceBy"
 import { useMemo, type ReactNode } from "react"
 import { NoticeCard } from "../../components/notices/NoticeCard"
 import { NoticeDraftsLink } from "../../components/notices/NoticeDraftsLink"
-import { Button, EmptyState, ResultList, Screen } from "../../components/ui"
+import { Button, EmptyState, MissingDataBanner, ResultList, Screen } from "../../components/ui"
 import { mergePinnedNotices } from "../../domain/notices/notice"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { usePagedSubscription } from "../../hooks/usePagedSubscription"
@@ -18,14 +18,24 @@ export function NoticeListScreen(): ReactNode {
 	const navigation = useNavigation()
 	const { classId, className, isTeacher, canEdit } = useCurrentClass()
 	const page = usePagedSubscription(noticesSubscription, { classId })
-	const pinnedNotices = useSubscription(pinnedNoticesSubscription, { classId }).data
+	const pinned = useSubscription(pinnedNoticesSubscription, { classId })
 	const notices = useMemo(
-		() => page.data && mergePinnedNotices(page.data, pinnedNotices ?? []),
-		[page.data, pinnedNotices],
+		() => page.data && mergePinnedNotices(page.data, pinned.data ?? []),
+		[page.data, pinned.data],
 	)
 	const draftPage = usePagedSubscription(noticeDraftsSubscription, isTeacher ? { classId } : null)
 	// A published draft exists until the notice's trigger deletes it.
 	const drafts = differenceBy(draftPage.data ?? [], notices ?? [], (item) => item.id)
+	const partialFailure = notices ? (pinned.failure ?? draftPage.failure) : null
+	const header = (partialFailure || drafts.length > 0) && (
+		<>
+			<MissingDataBanner
+				title={pinned.failure ? "Pinned notices may be missing" : "Drafts haven't loaded"}
+				failure={partialFailure}
+			/>
+			{drafts.length > 0 && <NoticeDraftsLink drafts={drafts} hasMore={draftPage.hasMore} />}
+		</>
+	)
 	const handleCompose = (): void => navigation.navigate("NoticeCompose", { classId })
 
 	return (
@@ -40,7 +50,7 @@ export function NoticeListScreen(): ReactNode {
 		>
 			<ResultList
 				result={{ ...page, data: notices }}
-				header={drafts.length > 0 && <NoticeDraftsLink drafts={drafts} hasMore={draftPage.hasMore} />}
+				header={header}
 				renderItem={(notice) => (
 					<NoticeCard
 						notice={notice}

@@ -29,16 +29,18 @@ function AddRow({ title, onPress }: { title: string; onPress: () => void }): Rea
 
 export function PointSettingsScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 	const { className } = useCurrentClass()
-	const students = useStudents().data ?? []
+	const students = useStudents()
 	const presets = usePointPresets()
 	const groups = useStudentGroups()
 	const [presetEditor, setPresetEditor] = useState<{ preset: PointPreset; isNew: boolean } | null>(null)
 	const [groupEditor, setGroupEditor] = useState<{ group: StudentGroup; isNew: boolean } | null>(null)
-	const settings = presets.data && groups.data && { presets: presets.data, groups: groups.data }
+	const settings = presets.data &&
+		groups.data &&
+		students.data && { presets: presets.data, groups: groups.data, students: students.data }
 
 	return (
 		<Screen title="Presets and groups" subtitle={className}>
-			<ResultView result={deriveResult([presets, groups], settings)}>
+			<ResultView result={deriveResult([presets, groups, students], settings)}>
 				{(data) => (
 					<PageScroll>
 						<GroupTitle title="Presets" />
@@ -69,7 +71,7 @@ export function PointSettingsScreen(_props: StaticScreenProps<ClassScope>): Reac
 								<ListRow
 									key={group.id}
 									title={group.name}
-									subtitle={formatRecipients(group.studentIds, students)}
+									subtitle={formatRecipients(group.studentIds, data.students)}
 									leading={<IconBadge icon="people" tone="blue" size={40} />}
 									onPress={() => setGroupEditor({ group, isNew: false })}
 								/>

@@ -11,7 +11,15 @@ import { useClassPoints } from "../../components/points/useClassPoints"
 import { PERIOD_LABELS, useGridOptions } from "../../components/points/useGridOptions"
 import { usePointPresets } from "../../components/points/usePointSettings"
 import { EmptyRoster } from "../../components/students/EmptyRoster"
-import { Banner, Button, IconButton, PageScroll, PendingState, Screen } from "../../components/ui"
+import {
+	Banner,
+	Button,
+	IconButton,
+	MissingDataBanner,
+	PageScroll,
+	PendingState,
+	Screen,
+} from "../../components/ui"
 import { resolvePresets } from "../../domain/points/pointPreset"
 import type { ClassScope } from "../../domain/schemas"
 import { formatCount } from "../../helpers/formatText"
@@ -81,9 +89,7 @@ export function PointsScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 						action={{ label: "Review", onPress: () => navigation.navigate("PointHistory", { classId }) }}
 					/>
 				)}
-				{summary.failure && (
-					<Banner title="Totals haven't loaded" message="They will appear when Bellpost can be reached." />
-				)}
+				<MissingDataBanner title="Totals haven't loaded" failure={summary.failure} />
 				<GridToolbar options={options} onChange={setOptions} />
 				{canEdit && <GroupChips selectedIds={selectedIds} onChange={setSelectedIds} />}
 				<StudentGrid

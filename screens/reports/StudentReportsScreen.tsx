@@ -4,7 +4,16 @@ import { CommentProgressCard } from "../../components/reports/CommentProgressCar
 import { ExportButton } from "../../components/reports/ExportButton"
 import { useTermComments } from "../../components/reports/useTermComments"
 import { EmptyRoster } from "../../components/students/EmptyRoster"
-import { Avatar, Icon, ListCard, ListRow, PageScroll, ResultView, Screen } from "../../components/ui"
+import {
+	Avatar,
+	Icon,
+	ListCard,
+	ListRow,
+	MissingDataBanner,
+	PageScroll,
+	ResultView,
+	Screen,
+} from "../../components/ui"
 import type { TermComment } from "../../domain/reports/termComment"
 import type { ClassScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
@@ -55,6 +64,7 @@ export function StudentReportsScreen(_props: StaticScreenProps<ClassScope>): Rea
 						<EmptyRoster message="Each student on the roster gets a report." />
 					) : (
 						<PageScroll>
+							<MissingDataBanner title="Term comments haven't loaded" failure={comments.failure} />
 							{comments.data && (
 								<CommentProgressCard
 									students={students}

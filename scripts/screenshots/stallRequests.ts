@@ -6,17 +6,22 @@ import { EMULATOR_PROJECT_ID } from "../../dev/emulators/ports"
 export const GUARD_TARGETS =
 	/"memberships","allDescendants"|"documents":\["[^"]*\/documents\/(classes|users)\/[^/"]+"/
 
-/** Leaves every listener, REST read and callable unanswered, except listeners that match `allowedTargets`. */
-export async function stallRequests(page: Page, allowedTargets?: RegExp): Promise<void> {
-	await page.route(new RegExp(`:\\d+/(v1/projects/)?${EMULATOR_PROJECT_ID}/`), noop)
+/** Leaves each listener unanswered for whose listen request `isStalled` returns true. */
+export async function stallListeners(page: Page, isStalled: (target: string) => boolean): Promise<void> {
 	await page.route(/Firestore\/Listen\/channel/, (route) => {
 		const postData = route.request().postData()
 		if (!postData) return route.continue()
 		// All listeners share one channel. The SDK ignores results for a target ID that it did not assign.
 		const messages = [...new URLSearchParams(postData)].map(([name, message]) => [
 			name,
-			allowedTargets?.test(message) ? message : message.replace('"targetId":', '"targetId":1000'),
+			isStalled(message) ? message.replace('"targetId":', '"targetId":1000') : message,
 		])
 		return route.continue({ postData: new URLSearchParams(messages).toString() })
 	})
+}
+
+/** Leaves every listener, REST read and callable unanswered, except listeners that match `allowedTargets`. */
+export async function stallRequests(page: Page, allowedTargets?: RegExp): Promise<void> {
+	await page.route(new RegExp(`:\\d+/(v1/projects/)?${EMULATOR_PROJECT_ID}/`), noop)
+	await stallListeners(page, (target) => !allowedTargets?.test(target))
 }

@@ -26,10 +26,24 @@ function StatusRow({ form, children }: FormProps & { children: ReactNode }): Rea
 	)
 }
 
+function MissingProgress({ form }: FormProps): ReactNode {
+	return (
+		<StatusRow form={form}>
+			<Text variant="detail" color="secondaryText">
+				Answers haven't loaded
+			</Text>
+		</StatusRow>
+	)
+}
+
 function ClassProgress({ form }: FormProps): ReactNode {
 	const { classId } = useCurrentClass()
-	const students = useStudents().data
-	const summary = useSubscription(submissionSummarySubscription, { classId, correspondenceId: form.id }).data
+	const { data: students, failure: rosterFailure } = useStudents()
+	const { data: summary, failure } = useSubscription(submissionSummarySubscription, {
+		classId,
+		correspondenceId: form.id,
+	})
+	if (failure ?? rosterFailure) return <MissingProgress form={form} />
 	const submittedCount = students?.filter(({ id }) => summary?.studentIds.includes(id)).length ?? 0
 	return (
 		<>
@@ -45,9 +59,10 @@ function ClassProgress({ form }: FormProps): ReactNode {
 
 function FamilyProgress({ form }: FormProps): ReactNode {
 	const { membership } = useCurrentClass()
-	const students = useStudents().data
-	const submissions = useStudentSubmissions(membership).data
+	const { data: students, failure: rosterFailure } = useStudents()
+	const { data: submissions, failure } = useStudentSubmissions(membership)
 	const unansweredColor = isFormClosed(form, useNow()) ? "secondaryText" : "primary"
+	if (failure ?? rosterFailure) return <MissingProgress form={form} />
 	return (
 		<StatusRow form={form}>
 			<Column gap="xs" style={styles.studentStatuses}>

@@ -11,6 +11,7 @@ import { lifecycleScenes } from "./lifecycle"
 import { noteScenes } from "./notes"
 import { noticeScenes } from "./notices"
 import { operatorScenes } from "./operator"
+import { partialFailureScenes } from "./partialFailures"
 import { pointScenes } from "./points"
 import { recordScenes } from "./records"
 import { reportScenes } from "./reports"
@@ -35,4 +36,5 @@ export const scenes: Scene[] = [
 	...settingsScenes,
 	...lifecycleScenes,
 	...guardScenes,
+	...partialFailureScenes,
 ]

@@ -155,3 +155,22 @@ it("shows the saved notices under the Offline bar after an offline restart", asy
 	expect(await screen.findByText("Sports day")).toBeOnTheScreen()
 	expect(screen.getByText("Offline")).toBeOnTheScreen()
 })
+
+it.each([
+	["pinnedNotices", "Pinned notices may be missing"],
+	["noticeReadSummary", "Read count hasn't loaded"],
+])("reports that %s is not saved on an offline device", async (subscriptionName, expectedText) => {
+	const { classId, teacher } = await createTestClass()
+	await seedNotice(classId, { title: "Sports day" })
+	const device = await renderAppAs(teacher, `/classes/${classId}/notices`)
+	await screen.findByText("Read 0/1")
+	await setIsOnline(device, false)
+	await device.storage.multiRemove(
+		(await device.storage.getAllKeys()).filter((key) => key.includes(`/${subscriptionName}/`)),
+	)
+
+	await restartApp(device, `/classes/${classId}/notices`)
+
+	expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+	expect(screen.getByText("Sports day")).toBeOnTheScreen()
+})
