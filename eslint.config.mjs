@@ -13,6 +13,10 @@ const PLATFORM_IMPORT = {
 	regex: "/adapters/(phone|browser)/",
 	message: "Only entry points import platform adapters.",
 }
+const TOOLKIT_BARREL_IMPORT = {
+	regex: "^es-toolkit(/[^/]+)?$",
+	message: "Metro bundles every function of a barrel module. Import one by subpath: es-toolkit/array/sortBy.",
+}
 
 /** Forbids imports from the top-level `directories`, from dev/ and test/, and those matching `patterns`. */
 function restrictImports(layer, directories, patterns = []) {
@@ -70,6 +74,11 @@ export default defineConfig(
 		files: ["**/*.{ts,tsx}"],
 		ignores: ["bench/**", "functions/**", "scripts/**", "test/**"],
 		rules: { "no-restricted-properties": ["error", ...HERMES_MISSING_PROPERTIES] },
+	},
+	{
+		files: ["**/*.{ts,tsx}"],
+		ignores: ["bench/**", "dev/**", "functions/**", "scripts/**", "test/**"],
+		rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns: [TOOLKIT_BARREL_IMPORT] }] },
 	},
 	restrictImports("navigation", ["functions"], [FIREBASE_IMPORT, PLATFORM_IMPORT]),
 	restrictImports("screens", ["navigation", "functions"], [FIREBASE_IMPORT, PLATFORM_IMPORT]),
