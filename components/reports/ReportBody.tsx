@@ -6,18 +6,14 @@ import {
 	type TimelineFilter,
 	type TimelineItem,
 } from "../../domain/reports/timeline"
-import { formatCount } from "../../helpers/formatText"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useToday } from "../../hooks/useToday"
 import type { LabeledStudent } from "../../hooks/useStudents"
 import { useSubscription } from "../../hooks/useSubscription"
-import {
-	observationSummarySubscription,
-	sharedObservationSummarySubscription,
-} from "../../services/observations/summarySubscriptions"
 import { studentTermCommentSubscription } from "../../services/reports/termComments"
-import { Banner, EmptyState, MissingDataBanner, ResultList } from "../ui"
+import { EmptyState, MissingDataBanner, ResultList } from "../ui"
 import { ItemSharingToggle } from "./ItemSharingToggle"
+import { NewItemsBanner } from "./NewItemsBanner"
 import { NewTag } from "./NewTag"
 import { RangeTotalCard } from "./RangeTotalCard"
 import { ReportSummaryCard } from "./ReportSummaryCard"
@@ -26,7 +22,8 @@ import { SubjectCard } from "./SubjectCard"
 import { TermCommentCard } from "./TermCommentCard"
 import { TimelineDayCard } from "./TimelineDayCard"
 import { TimelineFilterBar } from "./TimelineFilterBar"
-import { useNewItemCheck } from "./useNewItemCheck"
+import { useNewItems } from "./useNewItems"
+import { useObservationSummary } from "./useObservationSummary"
 import { useOlderDownloadEviction } from "./useOlderDownloadEviction"
 import { useReportTimeline } from "./useReportTimeline"
 import { useStudentPoints } from "./useStudentPoints"
@@ -68,19 +65,14 @@ export function ReportBody({
 
 	const points = useStudentPoints(scope)
 	const timeline = useReportTimeline(scope, filter, points.pendingDiff)
-	const observations = useSubscription(
-		isParentView ? sharedObservationSummarySubscription : observationSummarySubscription,
-		{ classId, studentId: student.id },
-	)
+	const observations = useObservationSummary(scope)
 	const sharedComments = useSubscription(studentTermCommentSubscription, isParentView ? scope : null)
 	const sharedComment = sharedComments.data?.[0]
 	const classComments = useTermComments()
 	const commentFailure = isParentView ? sharedComments.failure : classComments.failure
 	const partialFailure = points.summary.failure ?? observations.failure ?? commentFailure
 	const items = timeline.data?.flatMap((day) => day.items) ?? []
-	const sharingTimes = [sharedComment?.editedAt ?? 0, ...items.map((item) => item.sharedAt ?? 0)]
-	const isNew = useNewItemCheck(scope, Math.max(...sharingTimes))
-	const newCount = sharingTimes.filter(isNew).length
+	const { isNew, ...newItems } = useNewItems(scope, items, sharedComment)
 	useOlderDownloadEviction(student.id, timeline.isLive ? items.flatMap(getItemFileIds) : null)
 
 	function renderTrailing(item: TimelineItem): ReactNode {
@@ -96,9 +88,7 @@ export function ReportBody({
 					{timeline.data && (
 						<MissingDataBanner title="Part of this report hasn't loaded" failure={partialFailure} />
 					)}
-					{newCount > 0 && (
-						<Banner tone="primary" icon="sparkles" title={`${formatCount(newCount, "new update")} below`} />
-					)}
+					<NewItemsBanner {...newItems} />
 					<ReportSummaryCard
 						student={student}
 						points={points}

@@ -14,10 +14,18 @@ export const observationSummarySchema = z.object({
 })
 export type ObservationSummary = z.infer<typeof observationSummarySchema>
 
-export function summarizeAreas(notes: { area: string; date: string }[]): AreaSummary[] {
+/** Counts `notes` by subject, in addition to those that `countedAreas` holds. */
+export function summarizeAreas(
+	notes: { area: string; date: string }[],
+	countedAreas: AreaSummary[] = [],
+): AreaSummary[] {
+	const parts = [
+		...countedAreas,
+		...notes.map(({ area, date }) => ({ area, noteCount: 1, latestDate: date })),
+	]
 	const summaries = new Map<string, AreaSummary>()
-	for (const { area, date } of sortBy(notes, ["date"])) {
-		summaries.set(area, { area, noteCount: (summaries.get(area)?.noteCount ?? 0) + 1, latestDate: date })
+	for (const { area, noteCount, latestDate } of sortBy(parts, ["latestDate"])) {
+		summaries.set(area, { area, noteCount: (summaries.get(area)?.noteCount ?? 0) + noteCount, latestDate })
 	}
 	return sortBy([...summaries.values()], [(summary) => -summary.noteCount, "area"])
 }

@@ -30,6 +30,14 @@ describe("summarizeAreas", () => {
 		])
 	})
 
+	it("adds notes to the counts of a stored summary", () => {
+		const countedAreas = [{ area: "Math", noteCount: 2, latestDate: "2027-01-20" }]
+
+		expect(summarizeAreas([{ area: "Math", date: "2027-01-05" }], countedAreas)).toEqual([
+			{ area: "Math", noteCount: 3, latestDate: "2027-01-20" },
+		])
+	})
+
 	it.each(["__proto__", "constructor", "P.E."])("treats the subject %s as text", (area) => {
 		expect(summarizeAreas([{ area, date: TODAY }])).toEqual([{ area, noteCount: 1, latestDate: TODAY }])
 	})

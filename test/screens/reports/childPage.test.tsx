@@ -1,4 +1,5 @@
 import { cleanupAsync, screen, waitFor } from "@testing-library/react-native"
+import { range } from "es-toolkit"
 import { seedClass, seedParentLink, seedStudent } from "../../../dev/seed/builders/classes"
 import { seedAttachment } from "../../../dev/seed/builders/media"
 import { seedNote, seedNotes } from "../../../dev/seed/builders/notes"
@@ -196,6 +197,23 @@ it("marks only what was shared since the previous visit", async () => {
 
 	await screen.findByText("Second note.")
 	expect(screen.getAllByText("New")).toHaveLength(1)
+})
+
+it("counts newly shared items that the timeline has not loaded", async () => {
+	const studentIds = [student.id]
+	const oldFields = { shared: true, date: "2024-03-04" }
+	await seedNote(classId, { studentId: student.id, ...oldFields })
+	await seedRecord(classId, { studentIds, ...oldFields })
+	await seedPointAwards(classId, [{ studentIds, amount: 1, shared: true }])
+	await seedNotes(
+		classId,
+		range(40).map((day) => ({ studentId: student.id, shared: true, createdAt: Date.UTC(2024, 5, day) })),
+	)
+
+	await renderAppAs(parent, pagePath)
+
+	expect(await screen.findByText("3 new updates below")).toBeOnTheScreen()
+	expect(screen.getByText("Look back as far as Mar 4, 2024.")).toBeOnTheScreen()
 })
 
 it("shows the saved page after an offline restart", async () => {

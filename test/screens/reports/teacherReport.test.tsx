@@ -140,12 +140,13 @@ describe("report", () => {
 })
 
 describe.each([
-	["note", "notes/new?", "Note", "Save note"],
-	["record", "records/new?kind=note&", "What happened?", "Save record"],
-])("a %s that is saved offline", (_noun, subpath, fieldLabel, buttonLabel) => {
-	it("shows as queued in the teacher's view only", async () => {
+	["note", "notes/new?", "Note", "Save note", "3 notes · 0 records"],
+	["record", "records/new?kind=note&", "What happened?", "Save record", "2 notes · 1 record"],
+])("a %s that is saved offline", (_noun, subpath, fieldLabel, buttonLabel, expectedCounts) => {
+	it("is listed and counted in the teacher's view only", async () => {
 		const device = await renderAppAs(teacher, reportPath)
 		await screen.findByText("Mixes up thirds.")
+		await screen.findByText("Math · 1")
 		await pressButton("View as parent")
 		await screen.findByText("Reads aloud well.")
 		await setIsOnline(device, false)
@@ -157,6 +158,7 @@ describe.each([
 
 		expect(await screen.findByText("Counts to 100.")).toBeOnTheScreen()
 		expect(screen.getByText("Queued")).toBeOnTheScreen()
+		expect(screen.getByText(`No. 1 · ${expectedCounts}`)).toBeOnTheScreen()
 		await pressButton("View as parent")
 		await screen.findByText("Reads aloud well.")
 		expect(screen.queryAllByText("Counts to 100.").length).toBe(0)
