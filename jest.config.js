@@ -21,6 +21,8 @@ const COMMON_SETUP = [
 	"<rootDir>/test/support/selectWorkerEmulators.ts",
 	"<rootDir>/test/support/limitStackTraces.ts",
 ]
+// Reading a global is slow in the sandbox, so modules get these as arguments.
+const INJECTED_GLOBALS = ["Array", "JSON", "Math", "Number", "Object", "Reflect", "String"]
 const TRANSFORMER = "<rootDir>/test/support/transformer.js"
 const SOURCE_PATTERN = "\\.[jt]sx?$"
 
@@ -34,6 +36,7 @@ function definePhoneProject(platform, directories) {
 		displayName: platform,
 		testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts?(x)`),
 		testEnvironment: "<rootDir>/test/support/phoneEnvironment.js",
+		sandboxInjectedGlobals: INJECTED_GLOBALS,
 		transform: { ...preset.transform, [SOURCE_PATTERN]: transformer, "\\.mjs$": transformer },
 		transformIgnorePatterns: [
 			`/node_modules/(?!${ESM_PACKAGES.join("|")})`,
@@ -54,6 +57,7 @@ function defineNodeProject(displayName, directories) {
 		displayName,
 		testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts`),
 		testEnvironment: "node",
+		sandboxInjectedGlobals: INJECTED_GLOBALS,
 		setupFiles: COMMON_SETUP,
 		transform: { [SOURCE_PATTERN]: TRANSFORMER },
 		// These packages are published only as ES modules.
