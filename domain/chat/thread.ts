@@ -35,11 +35,6 @@ export const threadSchema = z.object({
 })
 export type Thread = z.infer<typeof threadSchema>
 
-/** The ID includes the teacher's, so that a class's next teacher starts with empty threads. */
-export function getThreadId(teacherId: string, parentLinkId: string): string {
-	return `${teacherId}_${parentLinkId}`
-}
-
 export function getThreadPath({ classId, threadId }: ThreadScope): string {
 	return `/classes/${classId}/threads/${threadId}`
 }

@@ -1,13 +1,13 @@
 import { union } from "es-toolkit"
 import type { DocumentData } from "firebase-admin/firestore"
-import { getThreadId, threadSchema } from "../../../domain/chat/thread"
+import { threadSchema } from "../../../domain/chat/thread"
 import { schoolClassSchema } from "../../../domain/classes/schoolClass"
 import { parseDocument, parseDocuments } from "../../../domain/documents"
 import { getParentLinkId, parentLinkSchema, type ParentLink } from "../../../domain/roster/parentLink"
 import { firestore, getClassCollection, getClassRef } from "../admin"
 import { findDocument } from "../documents"
 import { getLinkRef } from "../roster/parentLinks"
-import { getThreadRef } from "./threads"
+import { getThreadId, getThreadRef } from "./threads"
 
 const EMPTY_SUMMARY = { lastMessage: null, teacherUnreadCount: 0, parentUnreadCount: 0 }
 
@@ -29,15 +29,17 @@ export function syncThread(classId: string, linkId: string): Promise<void> {
 		)
 		if (!classSnapshot?.exists) return
 		const { teacherId } = parseDocument(schoolClassSchema, classSnapshot)
-		const threadRef = getThreadRef({ classId, threadId: getThreadId(teacherId, linkId) })
-		const hasThread = (await transaction.get(threadRef)).exists
+		const newThreadRef = getThreadRef({ classId, threadId: getThreadId(teacherId, linkId) })
+		// Threads stored before version 1.2.0 keep their IDs, which files and notifications refer to.
+		const unhashedThreadRef = getThreadRef({ classId, threadId: `${teacherId}_${linkId}` })
+		const thread = (await transaction.getAll(unhashedThreadRef, newThreadRef)).find(({ exists }) => exists)
 		if (!linkSnapshot?.exists) {
-			if (hasThread) transaction.update(threadRef, { isActive: false })
+			if (thread) transaction.update(thread.ref, { isActive: false })
 			return
 		}
 		const link = parseDocument(parentLinkSchema, linkSnapshot)
-		if (hasThread) transaction.update(threadRef, getLinkFields(link))
-		else transaction.set(threadRef, buildNewThread(teacherId, link))
+		if (thread) transaction.update(thread.ref, getLinkFields(link))
+		else transaction.set(newThreadRef, buildNewThread(teacherId, link))
 	})
 }
 

@@ -4,8 +4,14 @@ import { FieldValue } from "firebase-admin/firestore"
 import { getClassCollection, getClassRef, getMembershipRef } from "../../../functions/src/admin"
 import { notifyPeer } from "../../../functions/src/chat/notifyPeer"
 import { syncClassThreads, syncThread } from "../../../functions/src/chat/syncThreads"
-import { getThreadRef } from "../../../functions/src/chat/threads"
-import { createTeacher, createTestClass, readAll, readNotifications } from "../../support/fixtures"
+import { getThreadId, getThreadRef } from "../../../functions/src/chat/threads"
+import {
+	createParent,
+	createTeacher,
+	createTestClass,
+	readAll,
+	readNotifications,
+} from "../../support/fixtures"
 import { buildClosedOfficeHours, createTestThread, readThread } from "../../support/threadFixtures"
 import { waitUntil } from "../../support/waitUntil"
 
@@ -22,7 +28,7 @@ describe("a parent link", () => {
 		const { classId, teacher, parent, student } = await createTestClass()
 
 		await expectThread(
-			{ classId, threadId: `${teacher.id}_${parent.id}_${student.id}` },
+			{ classId, threadId: getThreadId(teacher.id, `${parent.id}_${student.id}`) },
 			{
 				teacherId: teacher.id,
 				parentId: parent.id,
@@ -51,6 +57,21 @@ describe("a parent link", () => {
 		await seedParentLink(classId, parent, student.id)
 
 		await expectThread(scope, { isActive: true, lastMessage: { preview: "Hello" } })
+	})
+
+	it("keeps a thread that version 1.1.0 stored under an unhashed ID", async () => {
+		const { classId, teacher, student } = await createTestClass()
+		const father = await createParent("Daeho Kim")
+		const threadId = `${teacher.id}_${father.id}_${student.id}`
+		await getThreadRef({ classId, threadId }).set({ parentId: father.id, isActive: false })
+
+		await seedParentLink(classId, father, student.id)
+
+		await waitUntil(async () =>
+			expect(
+				await readAll(getClassCollection(classId, "threads").where("parentId", "==", father.id)),
+			).toMatchObject([{ id: threadId, isActive: true }]),
+		)
 	})
 
 	it("does not recreate a purged thread when its trigger runs late", async () => {

@@ -24,7 +24,12 @@ import {
 	listSourceCollections,
 	readDatabase,
 } from "../../support/lifecycle/databaseScan"
-import { fillDatabase, listFileIds, selectFixtureDocuments } from "../../support/lifecycle/filledDatabase"
+import {
+	fillDatabase,
+	listChatIds,
+	listFileIds,
+	selectFixtureDocuments,
+} from "../../support/lifecycle/filledDatabase"
 import { waitUntil } from "../../support/waitUntil"
 
 // This process has no provider settings. appleRevocation.test.ts covers the request.
@@ -63,7 +68,7 @@ describe("a database with every collection filled", () => {
 		beforeAll(async () => {
 			const { parent } = fixture
 			await deleteAndPurgeTwice(parent)
-			terms = [parent.id, parent.name, ...listFileIds(before, ({ itemId }) => itemId.includes(parent.id))]
+			terms = [parent.id, parent.name, ...listChatIds(before, parent.id)]
 		})
 
 		it("had a fixture document in every collection of the source", () => {
@@ -113,9 +118,14 @@ describe("a database with every collection filled", () => {
 			)
 			await invokeCallable(teacher, "archiveClass", { classId: secondClass.classId })
 			await deleteAndPurgeTwice(teacher)
-			const isDeletedFile = ({ classId, itemId }) =>
-				classId === secondClass.classId || itemId.includes(teacher.id)
-			terms = [teacher.id, teacher.name, secondClass.classId, ...listFileIds(before, isDeletedFile)]
+			const classFileIds = listFileIds(before, ({ classId }) => classId === secondClass.classId)
+			terms = [
+				teacher.id,
+				teacher.name,
+				secondClass.classId,
+				...classFileIds,
+				...listChatIds(before, teacher.id),
+			]
 		})
 
 		it("has no trace of the teacher's ID, name, files or archived class", () => {

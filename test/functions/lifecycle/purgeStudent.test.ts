@@ -22,6 +22,7 @@ import {
 import { createFilledClass } from "../../support/lifecycle/filledClass"
 import {
 	createFilledAccounts,
+	listChatIds,
 	listFileIds,
 	selectFixtureDocuments,
 } from "../../support/lifecycle/filledDatabase"
@@ -58,8 +59,8 @@ describe("a class after a student's purge", () => {
 		)
 
 		after = await readDatabase()
-		const fileIds = listFileIds(before, ({ itemId }) => itemId === "own" || itemId.includes(student.id))
-		terms = [student.id, student.name, ...fileIds]
+		const fileIds = listFileIds(before, ({ itemId }) => itemId === "own")
+		terms = [student.id, student.name, ...fileIds, ...listChatIds(before, student.id)]
 	})
 
 	it("has no trace of the student's ID, name or files", () => {

@@ -5,7 +5,6 @@ import { seedParentLink, seedStudent, seedUser } from "../../../dev/seed/builder
 import { seedArticle } from "../../../dev/seed/builders/education"
 import { seedTransferCode } from "../../../dev/seed/builders/transfers"
 import { toAdContent } from "../../../domain/ads/serving"
-import { getThreadId } from "../../../domain/chat/thread"
 import { getParentLinkId } from "../../../domain/roster/parentLink"
 import { DAY_MS } from "../../../domain/time"
 import { adminApp, firestore } from "../../../functions/src/admin"
@@ -13,6 +12,7 @@ import { consumeAdQuota } from "../../../functions/src/ads/adRateLimits"
 import { createImpressionToken } from "../../../functions/src/ads/impressionTokens"
 import { assignAppleToken, storeAppleToken } from "../../../functions/src/auth/appleTokens"
 import { placeCall } from "../../../functions/src/calls/startCall"
+import { getThreadId } from "../../../functions/src/chat/threads"
 import { findClassCode } from "../../../functions/src/classes/findClassCode"
 import { getInviteCodeRef } from "../../../functions/src/classes/inviteCodes"
 import { buildAccount } from "../fixtures"
@@ -86,6 +86,14 @@ export function listFileIds(documents, isMatch = () => true) {
 	return documents
 		.filter(({ collectionName, data }) => collectionName === "mediaFiles" && isMatch(data))
 		.map(({ path }) => path.split("/")[1])
+}
+
+/** The IDs of the threads of a teacher, parent or student, and of their files. */
+export function listChatIds(documents, personId) {
+	const threadIds = filterDocuments(documents, [personId])
+		.filter(({ collectionName }) => collectionName === "threads")
+		.map(({ path }) => path.split("/").at(-1))
+	return [...threadIds, ...listFileIds(documents, ({ itemId }) => threadIds.includes(itemId))]
 }
 
 /** The documents that name one of a fixture's `ids`, and the chunks of their files. */
