@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { seedClass, seedParentLink, seedStudent, seedUser } from "../../dev/seed/builders/classes"
 import { getClassCollection, getClassRef, getUserRef } from "../../functions/src/admin"
+import "./retryAbortedReads"
 
 /** An account that has never signed in. */
 export function buildAccount(role, name) {
