@@ -1,3 +1,5 @@
+import { Nunito_400Regular } from "@expo-google-fonts/nunito/400Regular"
+import { Nunito_700Bold } from "@expo-google-fonts/nunito/700Bold"
 import { useFonts } from "expo-font"
 import { preventAutoHideAsync } from "expo-splash-screen"
 import { StatusBar } from "expo-status-bar"
@@ -7,8 +9,6 @@ import { KeyboardProvider } from "react-native-keyboard-controller"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
 import { Provider as StoreProvider } from "react-redux"
 import type { AppDependencies } from "./adapters/dependencies"
-import boldFontAssetId from "./assets/nunito/bold.ttf"
-import regularFontAssetId from "./assets/nunito/regular.ttf"
 import { ErrorBoundary } from "./components/ErrorBoundary"
 import { SessionProvider } from "./components/SessionProvider"
 import { SheetProvider } from "./components/ui/SheetProvider"
@@ -19,7 +19,8 @@ import { RootNavigator } from "./navigation/RootNavigator"
 import { subscribeToConnectivity } from "./services/connectivity"
 import { createAppStore } from "./store/createAppStore"
 
-const FONTS = { Nunito_400Regular: regularFontAssetId, Nunito_700Bold: boldFontAssetId, ...Ionicons.font }
+// Nunito is imported by subpath: the package's root adds every weight to the bundle.
+const FONTS = { Nunito_400Regular, Nunito_700Bold, ...Ionicons.font }
 
 // RootNavigator hides the splash screen once the first screen is drawn.
 void preventAutoHideAsync()

@@ -1,7 +1,7 @@
+import { Nunito_400Regular } from "@expo-google-fonts/nunito/400Regular"
+import { Nunito_700Bold } from "@expo-google-fonts/nunito/700Bold"
 import { withTimeout } from "es-toolkit/promise/withTimeout"
 import { Asset } from "expo-asset"
-import boldFontAssetId from "../../assets/nunito/bold.ttf"
-import regularFontAssetId from "../../assets/nunito/regular.ttf"
 import type { ArticleResources } from "../../helpers/articleDocument"
 import type { ServiceContext } from "../context"
 import { getMediaUri, readDataUri } from "../media/mediaFiles"
@@ -10,8 +10,8 @@ import { getMediaUri, readDataUri } from "../media/mediaFiles"
 const RESOURCE_TIMEOUT_MS = 1500
 
 const FONT_MODULES = [
-	{ weight: 400, fontModule: regularFontAssetId },
-	{ weight: 700, fontModule: boldFontAssetId },
+	{ weight: 400, fontModule: Nunito_400Regular },
+	{ weight: 700, fontModule: Nunito_700Bold },
 ]
 
 let cachedFontFaces: ArticleResources["fontFaces"] | undefined
