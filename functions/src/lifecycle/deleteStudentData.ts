@@ -1,5 +1,10 @@
 import { without } from "es-toolkit"
-import { FieldValue, type DocumentReference, type DocumentSnapshot } from "firebase-admin/firestore"
+import {
+	FieldValue,
+	type DocumentReference,
+	type DocumentSnapshot,
+	type Query,
+} from "firebase-admin/firestore"
 import { z } from "zod"
 import { correspondenceResponseSchema, EMPTY_SUBMISSION } from "../../../domain/correspondence/response"
 import { moveBookings } from "../../../domain/correspondence/revisions"
@@ -107,14 +112,17 @@ async function deleteResponses({ classId, studentId }: StudentScope): Promise<vo
 }
 
 /** Every notification that names a student opens a screen of that student. */
-async function deleteNotifications({ classId, studentId }: StudentScope): Promise<void> {
+async function deleteNotifications({ classId, studentId }: StudentScope, threads: Query): Promise<void> {
+	const threadIds = (await threads.select().get()).docs.map(({ id }) => id)
 	const { docs } = await firestore
 		.collectionGroup("notificationRequests")
 		.where("classId", "==", classId)
 		.get()
 	await Promise.all(
 		docs
-			.filter((snapshot) => isStudentPath(parseDocument(notificationRequestSchema, snapshot).path, studentId))
+			.filter((snapshot) =>
+				isStudentPath(parseDocument(notificationRequestSchema, snapshot).path, studentId, threadIds),
+			)
 			.map(({ ref }) => ref.delete()),
 	)
 }
@@ -128,6 +136,8 @@ export async function deleteStudentData(scope: StudentScope): Promise<void> {
 	await deleteResponses(scope)
 	await deletePoints(scope)
 	await deleteObservations(scope)
-	await deleteMatchingThreads(getClassCollection(classId, "threads").where("studentId", "==", studentId))
-	await deleteNotifications(scope)
+	// The threads go last, because a resumed purge needs their IDs to find their notifications.
+	const threads = getClassCollection(classId, "threads").where("studentId", "==", studentId)
+	await deleteNotifications(scope, threads)
+	await deleteMatchingThreads(threads)
 }
