@@ -26,7 +26,7 @@ import {
 } from "../../support/lifecycle/databaseScan"
 import {
 	fillDatabase,
-	listChatIds,
+	listPersonalIds,
 	listFileIds,
 	selectFixtureDocuments,
 } from "../../support/lifecycle/filledDatabase"
@@ -68,7 +68,7 @@ describe("a database with every collection filled", () => {
 		beforeAll(async () => {
 			const { parent } = fixture
 			await deleteAndPurgeTwice(parent)
-			terms = [parent.id, parent.name, ...listChatIds(before, parent.id)]
+			terms = [parent.id, parent.name, ...listPersonalIds(before, parent.id)]
 		})
 
 		it("had a fixture document in every collection of the source", () => {
@@ -124,7 +124,7 @@ describe("a database with every collection filled", () => {
 				teacher.name,
 				secondClass.classId,
 				...classFileIds,
-				...listChatIds(before, teacher.id),
+				...listPersonalIds(before, teacher.id),
 			]
 		})
 

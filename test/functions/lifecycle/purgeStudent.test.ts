@@ -22,7 +22,7 @@ import {
 import { createFilledClass } from "../../support/lifecycle/filledClass"
 import {
 	createFilledAccounts,
-	listChatIds,
+	listPersonalIds,
 	listFileIds,
 	selectFixtureDocuments,
 } from "../../support/lifecycle/filledDatabase"
@@ -60,7 +60,7 @@ describe("a class after a student's purge", () => {
 
 		after = await readDatabase()
 		const fileIds = listFileIds(before, ({ itemId }) => itemId === "own")
-		terms = [student.id, student.name, ...fileIds, ...listChatIds(before, student.id)]
+		terms = [student.id, student.name, ...fileIds, ...listPersonalIds(before, student.id)]
 	})
 
 	it("has no trace of the student's ID, name or files", () => {

@@ -88,12 +88,12 @@ export function listFileIds(documents, isMatch = () => true) {
 		.map(({ path }) => path.split("/")[1])
 }
 
-/** The IDs of the threads of a teacher, parent or student, and of their files. */
-export function listChatIds(documents, personId) {
+/** The IDs of a teacher's, parent's or student's threads, of those threads' files and of the profile photo. */
+export function listPersonalIds(documents, personId) {
 	const threadIds = filterDocuments(documents, [personId])
 		.filter(({ collectionName }) => collectionName === "threads")
 		.map(({ path }) => path.split("/").at(-1))
-	return [...threadIds, ...listFileIds(documents, ({ itemId }) => threadIds.includes(itemId))]
+	return [...threadIds, ...listFileIds(documents, ({ itemId }) => [personId, ...threadIds].includes(itemId))]
 }
 
 /** The documents that name one of a fixture's `ids`, and the chunks of their files. */
