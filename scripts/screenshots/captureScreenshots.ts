@@ -84,7 +84,8 @@ runScript(async () => {
 	for (const scene of dataState.hasContent ? matchedScenes : selectRouteScenes(matchedScenes)) {
 		const page = await openAppPage(browser, server.url, scene.account, {
 			viewport,
-			permissions: ["notifications"],
+			// Chromium denies every permission that is not listed.
+			permissions: ["notifications", "microphone"],
 		})
 		logPageErrors(page, scene.name)
 		await dataState.captureScene(page, scene, options).catch(async (error: unknown) => {
