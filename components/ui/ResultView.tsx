@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native"
 import { range } from "es-toolkit/math/range"
 import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
@@ -68,6 +69,19 @@ export function PendingPage(props: PendingStateProps): ReactNode {
 	)
 }
 
+function DeletedPage(): ReactNode {
+	const navigation = useNavigation()
+	return (
+		<EmptyPage
+			icon="trash"
+			tone="blue"
+			title="No longer available"
+			message="It may have been deleted."
+			action={{ label: "Go back", onPress: navigation.goBack }}
+		/>
+	)
+}
+
 interface ResultViewProps<Data> {
 	result: Pick<QueryResult<Data | null>, "data" | "failure">
 	children: (data: Data) => ReactNode
@@ -76,10 +90,7 @@ interface ResultViewProps<Data> {
 /** A screen's body: `children` once the data is there, otherwise its loading, failed or deleted state. */
 export function ResultView<Data>({ result: { data, failure }, children }: ResultViewProps<Data>): ReactNode {
 	if (data === undefined) return <PendingPage failure={failure} />
-	if (data === null)
-		return (
-			<EmptyPage icon="trash" tone="blue" title="No longer available" message="It may have been deleted." />
-		)
+	if (data === null) return <DeletedPage />
 	return children(data)
 }
 

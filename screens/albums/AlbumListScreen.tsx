@@ -4,6 +4,7 @@ import { AlbumCard } from "../../components/albums/AlbumCard"
 import { ResultGrid } from "../../components/albums/ResultGrid"
 import { UploadBanners } from "../../components/albums/UploadBanners"
 import { useUnsentPhotos } from "../../components/albums/useAlbumPhotos"
+import { ArchivedEmptyState } from "../../components/ArchivedEmptyState"
 import { Button, EmptyState, Screen } from "../../components/ui"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { usePagedSubscription } from "../../hooks/usePagedSubscription"
@@ -11,7 +12,7 @@ import { albumsSubscription } from "../../services/albums/albumSubscriptions"
 
 export function AlbumListScreen(): ReactNode {
 	const navigation = useNavigation()
-	const { classId, className, canEdit } = useCurrentClass()
+	const { classId, className, canEdit, membership } = useCurrentClass()
 	const albums = usePagedSubscription(albumsSubscription, { classId })
 	const uploads = useUnsentPhotos()
 	const handleCreate = (): void => navigation.navigate("AlbumCreate", { classId })
@@ -38,16 +39,20 @@ export function AlbumListScreen(): ReactNode {
 					/>
 				)}
 				empty={
-					<EmptyState
-						icon="images"
-						title="No albums yet"
-						message={
-							canEdit
-								? "Share the day's photos with this class's families, and no one else."
-								: "Photos from the class will appear here."
-						}
-						action={canEdit ? { label: "Create an album", onPress: handleCreate } : undefined}
-					/>
+					membership.isClassArchived ? (
+						<ArchivedEmptyState title="No albums" />
+					) : (
+						<EmptyState
+							icon="images"
+							title="No albums yet"
+							message={
+								canEdit
+									? "Share the day's photos with this class's families, and no one else."
+									: "Photos from the class will appear here."
+							}
+							action={canEdit ? { label: "Create an album", onPress: handleCreate } : undefined}
+						/>
+					)
 				}
 			/>
 		</Screen>

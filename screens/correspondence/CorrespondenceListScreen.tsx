@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import { useState, type ReactNode } from "react"
+import { ArchivedEmptyState } from "../../components/ArchivedEmptyState"
 import { CorrespondenceCard } from "../../components/correspondence/list/CorrespondenceCard"
 import { useFormLists } from "../../components/correspondence/list/useFormLists"
 import { Button, EmptyState, ResultList, Screen, SegmentedControl } from "../../components/ui"
@@ -32,7 +33,7 @@ const SEGMENT_TEXT = {
 
 export function CorrespondenceListScreen(): ReactNode {
 	const navigation = useNavigation()
-	const { classId, className, canEdit } = useCurrentClass()
+	const { classId, className, canEdit, membership } = useCurrentClass()
 	const isNarrow = useScaledWidth() < MIN_WIDTH_WITH_ICON
 	const [chosenStatus, setChosenStatus] = useState<Status>("open")
 	const statuses: Status[] = canEdit ? ["open", "draft", "closed"] : ["open", "closed"]
@@ -80,16 +81,20 @@ export function CorrespondenceListScreen(): ReactNode {
 				}
 				renderItem={(form) => <CorrespondenceCard form={form} onPress={() => openForm(form)} />}
 				empty={
-					<EmptyState
-						icon="document-text"
-						title={SEGMENT_TEXT[status].emptyTitle}
-						message={
-							isCreationOffered
-								? "Collect signed consents, book consultations or fill after-school classes."
-								: SEGMENT_TEXT[status].emptyMessage
-						}
-						action={isCreationOffered ? { label: "Create a form", onPress: handleCreate } : undefined}
-					/>
+					membership.isClassArchived ? (
+						<ArchivedEmptyState title={SEGMENT_TEXT[status].emptyTitle} />
+					) : (
+						<EmptyState
+							icon="document-text"
+							title={SEGMENT_TEXT[status].emptyTitle}
+							message={
+								isCreationOffered
+									? "Collect signed consents, book consultations or fill after-school classes."
+									: SEGMENT_TEXT[status].emptyMessage
+							}
+							action={isCreationOffered ? { label: "Create a form", onPress: handleCreate } : undefined}
+						/>
+					)
 				}
 			/>
 		</Screen>

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { NoticeComposer } from "../../components/notices/NoticeComposer"
 import { EmptyState, PageScroll, PendingState, Screen } from "../../components/ui"
@@ -9,6 +9,7 @@ import { useSubscription } from "../../hooks/useSubscription"
 import { noticeDraftSubscription } from "../../services/notices/noticeSubscriptions"
 
 export function NoticeDraftScreen({ route }: StaticScreenProps<NoticeScope>): ReactNode {
+	const navigation = useNavigation()
 	const { classId, noticeId } = route.params
 	const { className } = useCurrentClass()
 	const draft = useInitialResult(useSubscription(noticeDraftSubscription, { classId, noticeId }))
@@ -22,6 +23,7 @@ export function NoticeDraftScreen({ route }: StaticScreenProps<NoticeScope>): Re
 						tone="blue"
 						title="No longer a draft"
 						message="It has been published or deleted."
+						action={{ label: "Go back", onPress: navigation.goBack }}
 					/>
 				) : (
 					<PendingState failure={draft.failure} />

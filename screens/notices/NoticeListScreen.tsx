@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import { differenceBy } from "es-toolkit/array/differenceBy"
 import { useMemo, type ReactNode } from "react"
+import { ArchivedEmptyState } from "../../components/ArchivedEmptyState"
 import { NoticeCard } from "../../components/notices/NoticeCard"
 import { NoticeDraftsLink } from "../../components/notices/NoticeDraftsLink"
 import { Button, EmptyState, MissingDataBanner, ResultList, Screen } from "../../components/ui"
@@ -16,7 +17,7 @@ import {
 
 export function NoticeListScreen(): ReactNode {
 	const navigation = useNavigation()
-	const { classId, className, isTeacher, canEdit } = useCurrentClass()
+	const { classId, className, isTeacher, canEdit, membership } = useCurrentClass()
 	const page = usePagedSubscription(noticesSubscription, { classId })
 	const pinned = useSubscription(pinnedNoticesSubscription, { classId })
 	const notices = useMemo(
@@ -58,16 +59,20 @@ export function NoticeListScreen(): ReactNode {
 					/>
 				)}
 				empty={
-					<EmptyState
-						icon="megaphone"
-						title="No notices yet"
-						message={
-							canEdit
-								? "Send news to every family at once, and see who has read it."
-								: "News from the teacher will appear here."
-						}
-						action={canEdit ? { label: "Write a notice", onPress: handleCompose } : undefined}
-					/>
+					membership.isClassArchived ? (
+						<ArchivedEmptyState title="No notices" />
+					) : (
+						<EmptyState
+							icon="megaphone"
+							title="No notices yet"
+							message={
+								canEdit
+									? "Send news to every family at once, and see who has read it."
+									: "News from the teacher will appear here."
+							}
+							action={canEdit ? { label: "Write a notice", onPress: handleCompose } : undefined}
+						/>
+					)
 				}
 			/>
 		</Screen>

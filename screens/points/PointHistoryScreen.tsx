@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { useState, type ReactNode } from "react"
 import { FilterChip } from "../../components/FilterChip"
 import { AwardCard } from "../../components/points/AwardCard"
@@ -15,6 +15,7 @@ import { useStudents } from "../../hooks/useStudents"
 import { pointAwardsSubscription } from "../../services/points/pointSubscriptions"
 
 export function PointHistoryScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
+	const navigation = useNavigation()
 	const { classId, className, canEdit } = useCurrentClass()
 	const roster = useStudents()
 	const students = roster.data ?? []
@@ -61,6 +62,14 @@ export function PointHistoryScreen(_props: StaticScreenProps<ClassScope>): React
 						tone="warning"
 						title="No points yet"
 						message="Points that you give appear here once they are sent."
+						action={
+							canEdit
+								? {
+										label: "Give points",
+										onPress: () => navigation.navigate("Points", { classId }, { pop: true }),
+									}
+								: undefined
+						}
 					/>
 				}
 			/>

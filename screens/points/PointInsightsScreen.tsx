@@ -1,10 +1,10 @@
-import type { StaticScreenProps } from "@react-navigation/native"
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { ReasonChart } from "../../components/points/ReasonChart"
 import { RecognitionCard } from "../../components/points/RecognitionCard"
 import { useClassPoints } from "../../components/points/useClassPoints"
 import { WeeklyPointsChart } from "../../components/points/WeeklyPointsChart"
-import { Card, EmptyState, PageScroll, ResultView, Screen, Text } from "../../components/ui"
+import { Card, EmptyPage, PageScroll, ResultView, Screen, Text } from "../../components/ui"
 import { buildEmptyStudentSummary, mergeSummaries } from "../../domain/points/pointSummary"
 import type { ClassScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
@@ -13,7 +13,8 @@ import { deriveResult, useSubscription } from "../../hooks/useSubscription"
 import { pointSummariesSubscription } from "../../services/points/pointSubscriptions"
 
 export function PointInsightsScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
-	const { classId, className } = useCurrentClass()
+	const navigation = useNavigation()
+	const { classId, className, canEdit } = useCurrentClass()
 	const roster = useStudents()
 	const students = roster.data ?? []
 	const points = useClassPoints()
@@ -30,11 +31,19 @@ export function PointInsightsScreen(_props: StaticScreenProps<ClassScope>): Reac
 			<ResultView result={deriveResult(sources, isLoaded ? classSummary : undefined)}>
 				{(summary) =>
 					summary.weeks.length === 0 ? (
-						<EmptyState
+						<EmptyPage
 							icon="bar-chart"
 							tone="success"
 							title="No points yet"
 							message="Give some points to see the class's weeks and reasons."
+							action={
+								canEdit
+									? {
+											label: "Give points",
+											onPress: () => navigation.navigate("Points", { classId }, { pop: true }),
+										}
+									: undefined
+							}
 						/>
 					) : (
 						<PageScroll>

@@ -174,3 +174,12 @@ it.each([
 	expect(await screen.findByText(expectedText)).toBeOnTheScreen()
 	expect(screen.getByText("Sports day")).toBeOnTheScreen()
 })
+
+it("leads from a deleted notice back to the class list", async () => {
+	const { classId, parent } = await createTestClass()
+	await renderAppAs(parent, `/classes/${classId}/notices/deleted-notice`)
+
+	await pressButton("Go back")
+
+	expect(await screen.findByRole("heading", { name: "My classes" })).toBeOnTheScreen()
+})
