@@ -24,13 +24,15 @@ interface ReportSummaryCardProps {
 	student: LabeledStudent
 	points: StudentPoints
 	totalLabel: string
-	/** Null when the student has no notes or records; undefined while loading. */
-	observations: ObservationSummary | null | undefined
+	/** Undefined while loading. */
+	observations: ObservationSummary | undefined
 }
 
-function formatItemCounts(observations: ObservationSummary | null): string {
-	const noteCount = sumBy(observations?.areas ?? [], (area) => area.noteCount)
-	return `${formatCount(noteCount, "note")} · ${formatCount(observations?.recordCount ?? 0, "record")}`
+function formatItemCounts({ areas, recordCount }: ObservationSummary): string {
+	const noteCount = sumBy(areas, (area) => area.noteCount)
+	const counts = [formatCount(noteCount, "note"), formatCount(recordCount, "record")]
+	// A no-break space keeps each number on the line of its noun.
+	return counts.map((count) => count.replace(" ", "\u00A0")).join(" · ")
 }
 
 export function ReportSummaryCard({
