@@ -17,7 +17,7 @@ import {
 	IconButton,
 	MissingDataBanner,
 	PageScroll,
-	PendingState,
+	PendingPage,
 	Screen,
 } from "../../components/ui"
 import { resolvePresets } from "../../domain/points/pointPreset"
@@ -43,13 +43,11 @@ export function PointsScreen(_props: StaticScreenProps<ClassScope>): ReactNode {
 	if (students.length === 0) {
 		return (
 			<Screen title="Points" subtitle={className}>
-				<PageScroll>
-					{roster.data ? (
-						<EmptyRoster message="Add your students to start giving points." />
-					) : (
-						<PendingState failure={roster.failure} />
-					)}
-				</PageScroll>
+				{roster.data ? (
+					<EmptyRoster message="Add your students to start giving points." />
+				) : (
+					<PendingPage failure={roster.failure} />
+				)}
 			</Screen>
 		)
 	}
