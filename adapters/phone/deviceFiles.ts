@@ -2,8 +2,8 @@ import { Directory, File, FileMode, Paths, type FileHandle } from "expo-file-sys
 import { toSafeFileName, type LocalFile } from "../../domain/media/localFile"
 import type { DeviceFiles, FileKey, StorageArea } from "../deviceFiles"
 
-/** The cache directories where the pickers leave the originals that uploads are made from. */
-const SOURCE_DIRECTORY_NAMES = ["ImagePicker", "DocumentPicker"]
+/** The cache directories where the pickers, and the recorder of 1.1.0, leave the originals of uploads. */
+const SOURCE_DIRECTORY_NAMES = ["ImagePicker", "DocumentPicker", "Recordings"]
 const PARTIAL_EXTENSION = ".partial"
 
 function getAreaDirectory(area: StorageArea): Directory {
