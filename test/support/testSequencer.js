@@ -1,9 +1,15 @@
 const DefaultSequencer = require("@jest/test-sequencer").default
-const { partition } = require("es-toolkit")
+const { sortBy } = require("es-toolkit")
 
-/** Starts the release export first. Without timings Jest starts a short file last, and this one takes minutes. */
-module.exports = class ReleaseFirstSequencer extends DefaultSequencer {
+/** The emulator scans its whole database for each query, so the suites with the most queries run early. */
+const PROJECT_ORDER = ["ios", "android", "pc", "node"]
+
+module.exports = class TestSequencer extends DefaultSequencer {
 	sort(tests) {
-		return partition(super.sort(tests), ({ path }) => path.endsWith("bundles.test.ts")).flat()
+		return sortBy(super.sort(tests), [
+			// The release export takes minutes, and without timings Jest would start its short file last.
+			({ path }) => (path.endsWith("bundles.test.ts") ? 0 : 1),
+			({ context }) => PROJECT_ORDER.indexOf(context.config.displayName.name),
+		])
 	}
 }
