@@ -7,5 +7,7 @@ export interface Notifier {
 	playSound: (channel: NotificationChannel) => Promise<void>
 	/** Reports the path of each tapped notification, also of one that launched the app. Returns the unsubscribe function. */
 	onOpen: (handler: (path: string) => void) => () => void
+	/** Does nothing if no notification with that ID is shown. */
+	dismissNotification: (id: string) => Promise<void>
 	dismissAll: () => Promise<void>
 }

@@ -14,15 +14,15 @@ async function playSound(channel: NotificationChannel): Promise<void> {
 
 export function createBrowserNotifier(): Notifier {
 	const openHandlers = new Set<(path: string) => void>()
-	const shownNotifications = new Set<Notification>()
+	const notificationsById = new Map<string, Notification>()
 
 	return {
 		async showNotification({ id, channel, title, body, path, isSilent }) {
 			if (!("Notification" in window) || Notification.permission !== "granted") return
 			// The Notification API has no custom sounds, so the page plays the channel's.
 			const notification = new Notification(title, { body, tag: id, silent: true })
-			shownNotifications.add(notification)
-			notification.addEventListener("close", () => shownNotifications.delete(notification))
+			notificationsById.set(id, notification)
+			notification.addEventListener("close", () => notificationsById.delete(id))
 			notification.addEventListener("click", () => {
 				window.focus()
 				notification.close()
@@ -35,8 +35,11 @@ export function createBrowserNotifier(): Notifier {
 			openHandlers.add(handler)
 			return () => openHandlers.delete(handler)
 		},
+		async dismissNotification(id) {
+			notificationsById.get(id)?.close()
+		},
 		async dismissAll() {
-			for (const notification of shownNotifications) notification.close()
+			for (const notification of notificationsById.values()) notification.close()
 		},
 	}
 }

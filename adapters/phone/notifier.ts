@@ -86,6 +86,7 @@ export function createPhoneNotifier(): Notifier {
 			const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse)
 			return () => subscription.remove()
 		},
+		dismissNotification: Notifications.dismissNotificationAsync,
 		dismissAll: Notifications.dismissAllNotificationsAsync,
 	}
 }

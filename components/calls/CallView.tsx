@@ -32,7 +32,8 @@ export function CallView({ call, controller, canMinimize, onLeave }: CallViewPro
 
 	function renderControls(): ReactNode {
 		if (phase === "ended") return <Button label="Close" onPress={onLeave} />
-		if (phase === "ringing" && call.isIncoming) return <IncomingCallControls controller={controller} />
+		if (phase === "ringing" && call.isIncoming)
+			return <IncomingCallControls callId={call.callId} controller={controller} />
 		return <CallControls call={call} controller={controller} />
 	}
 

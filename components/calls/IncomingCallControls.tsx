@@ -5,9 +5,14 @@ import { Row } from "../ui"
 import { CallControlButton } from "./CallControlButton"
 import { useRingtone } from "./useRingtone"
 
-export function IncomingCallControls({ controller }: { controller: CallController }): ReactNode {
+interface IncomingCallControlsProps {
+	callId: string
+	controller: CallController
+}
+
+export function IncomingCallControls({ callId, controller }: IncomingCallControlsProps): ReactNode {
 	const requestPermission = usePermissionRequest()
-	useRingtone()
+	useRingtone(callId)
 
 	async function handleAccept(): Promise<void> {
 		if (await requestPermission("microphone")) controller.answerCall()

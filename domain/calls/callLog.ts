@@ -63,6 +63,10 @@ export function getCallPath({ classId, threadId, callId }: CallScope): string {
 	return `classes/${classId}/threads/${threadId}/callLogs/${callId}`
 }
 
+export function getCallNotificationId(callId: string, status: "ringing" | "missed"): string {
+	return `call_${callId}_${status}`
+}
+
 export function isCallActive({ status }: CallLog): boolean {
 	return status === "ringing" || status === "connected"
 }

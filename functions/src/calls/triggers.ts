@@ -1,15 +1,11 @@
 import { onDocumentCreated, onDocumentWritten } from "firebase-functions/firestore"
-import { callLogSchema, isCallActive } from "../../../domain/calls/callLog"
+import { callLogSchema, getCallNotificationId, isCallActive } from "../../../domain/calls/callLog"
 import { recordingTrackSchema } from "../../../domain/calls/recordingTrack"
 import { parseDocument } from "../../../domain/documents"
 import { notifyPeer } from "../chat/notifyPeer"
 import { refreshThreadSummary } from "../chat/threadSummary"
 import { getNotificationRef } from "../notifications/sendNotifications"
 import { mixRecording } from "./mixRecording"
-
-function getNotificationId(callId: string, status: "ringing" | "missed"): string {
-	return `call_${callId}_${status}`
-}
 
 export const handleCallLogWritten = onDocumentWritten(
 	{ document: "classes/{classId}/threads/{threadId}/callLogs/{callId}", retry: true },
@@ -19,7 +15,7 @@ export const handleCallLogWritten = onDocumentWritten(
 		if (call.status === data.before.get("status")) return
 		if (call.status === "ringing" || call.status === "missed") {
 			await notifyPeer(params, {
-				id: getNotificationId(call.id, call.status),
+				id: getCallNotificationId(call.id, call.status),
 				senderId: call.callerId,
 				channel: "calls",
 				body: call.status === "ringing" ? "Incoming call" : "Missed call",
@@ -30,7 +26,7 @@ export const handleCallLogWritten = onDocumentWritten(
 		}
 		// A closed app would ring when it next checks. The status is reread because events arrive in any order.
 		if ((await data.after.ref.get()).get("status") !== "ringing")
-			await getNotificationRef(call.calleeId, getNotificationId(call.id, "ringing")).delete()
+			await getNotificationRef(call.calleeId, getCallNotificationId(call.id, "ringing")).delete()
 		if (!isCallActive(call)) await refreshThreadSummary(params)
 	},
 )

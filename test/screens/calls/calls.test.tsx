@@ -47,6 +47,15 @@ describe("an incoming call", () => {
 		expect(screen.queryByText("Incoming call")).toBeNull()
 	})
 
+	it("dismisses its notification when the ringing stops", async () => {
+		const { notifier } = (await ringParent(await createTestThread(), "/")).device
+		await waitUntil(() => expect(notifier.shownNotifications).toMatchObject([{ body: "Incoming call" }]))
+
+		await pressButton("Decline")
+
+		await waitUntil(() => expect(notifier.shownNotifications).toEqual([]))
+	})
+
 	it("makes no sound when sounds are off", async () => {
 		const fixture = await createTestThread()
 		await getUserRef(fixture.parent.id).update({ isSoundEnabled: false })

@@ -1,3 +1,5 @@
+import { remove } from "es-toolkit"
+
 /** Records notifications in `shownNotifications`. `tapNotification` also works before the app is rendered. */
 export function createFakeNotifier() {
 	const shownNotifications = []
@@ -7,6 +9,7 @@ export function createFakeNotifier() {
 		shownNotifications,
 		showNotification: async (notification) => void shownNotifications.push(notification),
 		playSound: jest.fn(async () => {}),
+		dismissNotification: async (id) => void remove(shownNotifications, (shown) => shown.id === id),
 		dismissAll: async () => void shownNotifications.splice(0),
 		onOpen(handler) {
 			openHandler = handler
