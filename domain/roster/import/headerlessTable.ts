@@ -13,10 +13,12 @@ import {
 import type { RosterEntry, SourceRow } from "./parsedRoster"
 
 const ATTRIBUTE_PATTERN = /^(.|male|female|boy|girl|yes|no|true|false|[남여][자성])$|\d/i
+/** The most common Korean family names, which have one character, as many attributes do. */
+const FAMILY_NAME_PATTERN = /^[김이박최정강조윤장임한오서신권황안송]$/
 
 function isNameCell(cell: string): boolean {
 	const { name } = parseListItem(cell)
-	return isNameText(name) && !ATTRIBUTE_PATTERN.test(name)
+	return FAMILY_NAME_PATTERN.test(name) || (isNameText(name) && !ATTRIBUTE_PATTERN.test(name))
 }
 
 /** The row's first item, with a number that stands in a cell of its own. */

@@ -52,5 +52,7 @@ export function countKnownHeadings(cells: string[]): number {
 
 /** A row that starts with a number is a student, even one whose name matches a heading. */
 export function isHeaderRow(cells: string[]): boolean {
-	return !/^\d+$/.test(cells[0] ?? "") && countMatches(cells, NAME_PATTERNS) > 0
+	// "성" is a common family name as well as the heading of family names.
+	const otherCells = cells.filter((cell) => cell !== "성")
+	return !/^\d+$/.test(cells[0] ?? "") && countMatches(otherCells, NAME_PATTERNS) > 0
 }

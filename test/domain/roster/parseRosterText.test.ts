@@ -105,6 +105,8 @@ it("reports skipped rows without their other columns", () => {
 
 it.each([
 	["roster-name-column-ambiguous", "Inès\tRoy\nTariq\tBell"],
+	["roster-name-column-ambiguous", "김\t민준\n박\t서연\n이\t지우"],
+	["roster-name-column-ambiguous", "김\t민준\n성\t서연\n이\t지우"],
 	["roster-name-column-ambiguous", "No,Name,Name\n1,Inès Roy,Ada Roy"],
 	["roster-number-column-ambiguous", "1,9,Inès Roy\n2,8,Tariq Bell"],
 	["roster-empty", "No,Name\n"],
