@@ -11,8 +11,17 @@ import { formatClickThroughRate } from "./formatCampaign"
 
 type CsvRow = (string | number)[]
 
-function buildCountRow(date: string, headline: string, counts: EventCounts): CsvRow {
-	return [date, headline, counts.impressionCount, counts.clickCount, formatClickThroughRate(counts)]
+/** The headline, with the creative's number when another has the same one, as in a test of two images. */
+function formatCreativeLabel(campaign: AdCampaign, creativeId: string, headline: string): string {
+	const creatives = listCreativeTotals(campaign)
+	const isDuplicate = creatives.some((other) => other.id !== creativeId && other.headline === headline)
+	return isDuplicate
+		? `${headline} (creative ${creatives.findIndex(({ id }) => id === creativeId) + 1})`
+		: headline
+}
+
+function buildCountRow(date: string, label: string, counts: EventCounts): CsvRow {
+	return [date, label, counts.impressionCount, counts.clickCount, formatClickThroughRate(counts)]
 }
 
 function buildBillingRows({ booking, impressionCount }: AdCampaign): CsvRow[] {
@@ -38,9 +47,13 @@ export function buildCampaignCsv(campaign: AdCampaign, statistics: DailyStatisti
 		[],
 		["Date", "Creative", "Impressions", "Clicks", "Click-through rate"],
 		...statistics.flatMap(({ date, creativeCounts }) =>
-			Object.values(creativeCounts).map((counts) => buildCountRow(date, counts.headline, counts)),
+			Object.entries(creativeCounts).map(([id, counts]) =>
+				buildCountRow(date, formatCreativeLabel(campaign, id, counts.headline), counts),
+			),
 		),
-		...listCreativeTotals(campaign).map((total) => buildCountRow("Total", total.headline, total)),
+		...listCreativeTotals(campaign).map((total) =>
+			buildCountRow("Total", formatCreativeLabel(campaign, total.id, total.headline), total),
+		),
 		buildCountRow("Total", "All creatives", campaign),
 	])
 }

@@ -44,6 +44,21 @@ it("lists the booking, each day and the totals, and bills no more than the goal"
 	])
 })
 
+it("numbers creatives that have the same headline", () => {
+	const statistics = [buildStatistic("2030-03-01", { impressionCount: 400, clickCount: 4 })]
+	const [creative] = buildCampaign().creatives
+	const campaign = buildCampaign({
+		...sumDeliveries(statistics),
+		creatives: [{ ...creative, id: "creative-0" }, creative],
+	})
+
+	expect(buildCampaignCsv(campaign, statistics).split("\r\n").slice(-4, -1)).toEqual([
+		"2030-03-01,Winter reading boxes (creative 2),400,4,1.00%",
+		"Total,Winter reading boxes (creative 1),0,0,0.00%",
+		"Total,Winter reading boxes (creative 2),400,4,1.00%",
+	])
+})
+
 it.each([
 	[125_005, "USD", "$1,250.05"],
 	[125_005, "KRW", "₩125,005"],
