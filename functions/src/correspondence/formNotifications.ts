@@ -12,15 +12,24 @@ import { getLinkRef } from "../roster/parentLinks"
 
 type FormNotificationContent = Pick<NotificationContent, "id" | "title" | "body">
 
-/** Sends a notification that opens the form, for one child when `scope` has a `studentId`. */
-export function sendFormNotification(
-	recipientIds: string[],
-	{ classId, correspondenceId, studentId }: CorrespondenceScope & { studentId?: string },
+/** The notification opens the form, for one child when there is a `studentId`. */
+type FormNotificationScope = CorrespondenceScope & { studentId?: string }
+
+function buildFormNotification(
+	{ classId, correspondenceId, studentId }: FormNotificationScope,
 	content: FormNotificationContent,
-): Promise<void> {
+): NotificationContent {
 	const formPath = `/classes/${classId}/correspondence/${correspondenceId}`
 	const path = studentId ? `${formPath}?studentId=${studentId}` : formPath
-	return sendNotifications(recipientIds, { ...content, classId, senderId: null, channel: "notices", path })
+	return { ...content, classId, senderId: null, channel: "notices", path }
+}
+
+export function sendFormNotification(
+	recipientIds: string[],
+	scope: FormNotificationScope,
+	content: FormNotificationContent,
+): Promise<void> {
+	return sendNotifications(recipientIds, buildFormNotification(scope, content))
 }
 
 /** Notifies a response's signer only while linked: a blocked parent's answer to a closed form is retained. */
@@ -40,12 +49,12 @@ interface ParentNotification {
 	includesDeclined?: boolean
 }
 
-/** Notifies each parent who has yet to answer for an active student. Resolves with their count. */
-export async function notifyUnansweredParents(
+/** Addresses a notification to each parent who has yet to answer for an active student. */
+export async function prepareParentNotification(
 	classId: string,
 	form: Correspondence,
 	{ id, heading, includesDeclined = false }: ParentNotification,
-): Promise<number> {
+): Promise<{ parentIds: string[]; content: NotificationContent }> {
 	const [schoolClass, students, links, responses] = await Promise.all([
 		readDocument(schoolClassSchema, getClassRef(classId)),
 		getClassCollection(classId, "students").where("archived", "==", false).select().get(),
@@ -63,10 +72,17 @@ export async function notifyUnansweredParents(
 	)
 	const parentIds = uniq(unansweredLinks.map((link) => link.parentId))
 	const title = `${heading} · ${formatClassName(schoolClass.name)}`
-	await sendFormNotification(
-		parentIds,
-		{ classId, correspondenceId: form.id },
-		{ id, title, body: form.title },
-	)
+	const scope = { classId, correspondenceId: form.id }
+	return { parentIds, content: buildFormNotification(scope, { id, title, body: form.title }) }
+}
+
+/** Resolves with the number of recipients. */
+export async function notifyUnansweredParents(
+	classId: string,
+	form: Correspondence,
+	notification: ParentNotification,
+): Promise<number> {
+	const { parentIds, content } = await prepareParentNotification(classId, form, notification)
+	await sendNotifications(parentIds, content)
 	return parentIds.length
 }

@@ -19,13 +19,14 @@ import { assertClassTeacher } from "../authorization"
 import { defineCallable } from "../callable"
 import { parseOptionalDocument, parseRequiredDocument, readDocument } from "../documents"
 import { deleteItemFiles } from "../media/mediaFiles"
+import { addNotifications } from "../notifications/sendNotifications"
 import {
 	assertLatestRequest,
 	getRequestTimeRefs,
 	runOrderedTransaction,
 	writeRequestTimes,
 } from "../requestOrder/requestOrder"
-import { notifyUnansweredParents } from "./formNotifications"
+import { notifyUnansweredParents, prepareParentNotification } from "./formNotifications"
 import { runFormUpdate } from "./formUpdates"
 import { CLOSED_FORM_FIELDS } from "./lifecycle"
 import { getCorrespondenceRef, getSubmissionSummaryRef } from "./references"
@@ -54,17 +55,19 @@ export const amendCorrespondence = defineCallable(amendCorrespondenceSchema, asy
 		const batch = firestore.batch()
 		batch.update(formRef, toCorrespondenceDocument(form), { lastUpdateTime: snapshot.updateTime })
 		writeRequestTimes(batch, origin, requestTimes)
-		await batch.commit()
 
 		const isReopened = isFormClosed(previous, nowMs)
 		const hasMoreUnits = countBookableUnits(form) > countBookableUnits(previous)
 		// A repeated request finds its changes in `previous`, so only the first one notifies.
-		if (!isReopened && !hasMoreUnits && hasSameSchedule(form, previous)) return
-		await notifyUnansweredParents(input.classId, form, {
-			id: `form-amended_${form.id}_${nowMs}`,
-			heading: isReopened ? "Form reopened" : "Form updated",
-			includesDeclined: hasMoreUnits,
-		})
+		if (isReopened || hasMoreUnits || !hasSameSchedule(form, previous)) {
+			const { parentIds, content } = await prepareParentNotification(input.classId, form, {
+				id: `form-amended_${form.id}_${nowMs}`,
+				heading: isReopened ? "Form reopened" : "Form updated",
+				includesDeclined: hasMoreUnits,
+			})
+			addNotifications(batch, parentIds, content)
+		}
+		await batch.commit()
 	})
 })
 

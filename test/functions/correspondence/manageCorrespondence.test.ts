@@ -3,6 +3,7 @@ import { seedAttachment } from "../../../dev/seed/builders/media"
 import { getCorrespondenceMediaItem } from "../../../domain/correspondence/correspondence"
 import { buildTextQuestion } from "../../../domain/correspondence/templates"
 import { DAY_MS } from "../../../domain/time"
+import { getUserRef } from "../../../functions/src/admin"
 import { getCorrespondenceRef } from "../../../functions/src/correspondence/references"
 import { mediaFiles } from "../../../functions/src/media/mediaFiles"
 import { AFTERSCHOOL, CONSULTATION, createFormFixture, SLOTS } from "../../support/correspondenceFixtures"
@@ -176,6 +177,16 @@ describe("amendCorrespondence", () => {
 		await amendForm(fixture, {}, true)
 
 		expect(await readNotificationTitles(fixture.family.parent)).toEqual(["Form reopened · Class 3-2"])
+	})
+
+	it("writes a reopening and its notification in one commit", async () => {
+		const fixture = await createFormFixture({ status: "closed" })
+
+		await amendForm(fixture, {}, true)
+
+		const form = await getCorrespondenceRef(fixture.scope).get()
+		const requests = await getUserRef(fixture.family.parent.id).collection("notificationRequests").get()
+		expect(requests.docs.map((request) => request.createTime)).toEqual([form.updateTime])
 	})
 
 	it("notifies of a reopening that keeps an amended due date", async () => {
