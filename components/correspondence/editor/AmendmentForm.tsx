@@ -12,9 +12,11 @@ import { getDefaultDueAt } from "../../../domain/correspondence/templates"
 import { addValidation } from "../../../domain/correspondence/validationError"
 import { useCloseScreen } from "../../../hooks/useCloseScreen"
 import { useCurrentClass } from "../../../hooks/useCurrentClass"
+import { useFormDraft } from "../../../hooks/useFormDraft"
 import { useNow } from "../../../hooks/useNow"
 import { useOperation } from "../../../hooks/useOperation"
 import { amendCorrespondence } from "../../../services/correspondence/correspondenceOperations"
+import { RestoredDraftBanner } from "../../RestoredDraftBanner"
 import { Card, FormBody, GroupTitle, ListCard, ListRow, OnlineButton, Stepper, Text } from "../../ui"
 import { ScheduleFields } from "./ScheduleFields"
 import { SlotListEditor } from "./SlotListEditor"
@@ -57,9 +59,13 @@ export function AmendmentForm({ form }: { form: Correspondence }): ReactNode {
 			capacities: form.courses.map(({ id, capacity }) => ({ courseId: id, capacity })),
 		},
 	})
+	const draft = useFormDraft(fields, `amendment/${classId}/${form.id}`, amendmentSchema)
 	const save = useOperation(amendCorrespondence, {
 		isFailureInline: true,
-		onSuccess: () => closeScreen(isReopening ? "Form reopened" : "Form updated"),
+		onSuccess() {
+			draft.clearDraft()
+			closeScreen(isReopening ? "Form reopened" : "Form updated")
+		},
 	})
 
 	return (
@@ -76,6 +82,7 @@ export function AmendmentForm({ form }: { form: Correspondence }): ReactNode {
 				/>
 			}
 		>
+			{draft.isRestored && <RestoredDraftBanner onDiscard={draft.discardDraft} />}
 			<FormProvider {...fields}>
 				<Card>
 					<ScheduleFields type={form.type} />

@@ -135,6 +135,19 @@ describe("editor", () => {
 		expect([status, dueAt.toMillis(), courses[0].capacity]).toEqual(["open", Date.UTC(2099, 0, 10, 9), 2])
 	})
 
+	it("keeps an unsaved extra seat across a restart", async () => {
+		const { teacher, path, readForm } = await createFormFixture(AFTERSCHOOL)
+		const device = await renderAppAs(teacher, `${path}/amend`)
+		await pressButton("Increase seats in Robotics")
+
+		await restartApp(device, `${path}/amend`)
+		await screen.findByText("Picked up where you left off")
+		await pressButton("Save changes")
+
+		await screen.findByText("Form updated")
+		expect((await readForm()).courses[0].capacity).toBe(2)
+	})
+
 	it("opens a duplicate in the editor", async () => {
 		const { teacher, path } = await createFormFixture()
 		await renderAppAs(teacher, path)
