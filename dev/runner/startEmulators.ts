@@ -46,7 +46,7 @@ function waitUntilReady(emulators: ChildProcess, logPath: string): Promise<void>
 /** Checks the prerequisites and builds the rules and functions that `startEmulators` serves. */
 export async function prepareBackend(): Promise<void> {
 	assertProgramInstalled("java", "Java 17 or later")
-	assertProgramInstalled("firebase", "the Firebase CLI: npm install --global firebase-tools")
+	assertProgramInstalled("firebase", "the Firebase CLI 14: npm install --global firebase-tools@14")
 	await waitForExit(startProcess("npm", ["run", "build:backend", "--silent"]))
 }
 
