@@ -216,6 +216,17 @@ it("counts newly shared items that the timeline has not loaded", async () => {
 	expect(screen.getByText("Look back as far as Mar 4, 2024.")).toBeOnTheScreen()
 })
 
+it("caps the count of new items at 20", async () => {
+	await seedNotes(
+		classId,
+		range(21).map(() => ({ studentId: student.id, shared: true })),
+	)
+
+	await renderAppAs(parent, pagePath)
+
+	expect(await screen.findByText("20+ new updates below")).toBeOnTheScreen()
+})
+
 it("shows the saved page after an offline restart", async () => {
 	await seedPointAwards(classId, [{ studentIds: [student.id], amount: 3, shared: true }])
 	const device = await renderAppAs(parent, pagePath)
