@@ -2,7 +2,7 @@ import { sortBy } from "es-toolkit/array/sortBy"
 import { useMemo } from "react"
 import type { Membership } from "../domain/classes/membership"
 import type { ParentLink } from "../domain/roster/parentLink"
-import { getStudentLabel, type Student } from "../domain/roster/student"
+import { getStudentLabel, type LabeledStudent } from "../domain/roster/student"
 import {
 	activeStudentsSubscription,
 	linkedStudentsSubscription,
@@ -11,11 +11,6 @@ import {
 } from "../services/roster/rosterSubscriptions"
 import { useCurrentClass } from "./useCurrentClass"
 import { useSubscription, type QueryResult } from "./useSubscription"
-
-export interface LabeledStudent extends Student {
-	/** The name, with the number when a classmate has the same name. */
-	label: string
-}
 
 /** The students that a membership may read, by number: all active ones, or a parent's children. */
 export function useMemberStudents({ classId, role, studentIds }: Membership): QueryResult<LabeledStudent[]> {

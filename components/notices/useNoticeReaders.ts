@@ -1,8 +1,9 @@
 import type { Notice } from "../../domain/notices/notice"
 import { findReminderRecipientIds, getReaderIds, splitStudentsByRead } from "../../domain/notices/noticeRead"
 import type { ParentLink } from "../../domain/roster/parentLink"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { useParentLinks, useStudents, type LabeledStudent } from "../../hooks/useStudents"
+import { useParentLinks, useStudents } from "../../hooks/useStudents"
 import { deriveResult, useSubscription, type QueryResult } from "../../hooks/useSubscription"
 import { noticeReadSummarySubscription } from "../../services/notices/noticeSubscriptions"
 

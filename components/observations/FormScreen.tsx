@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { useStudents, type LabeledStudent } from "../../hooks/useStudents"
+import { useStudents } from "../../hooks/useStudents"
 import { EmptyRoster } from "../students/EmptyRoster"
 import { ResultView, Screen } from "../ui"
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import { useController, useWatch } from "react-hook-form"
-import type { LabeledStudent } from "../../hooks/useStudents"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { SwitchRow } from "../ui"
 
 function describeReaders([firstStudent, ...otherStudents]: LabeledStudent[]): string {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react"
 import { useController } from "react-hook-form"
 import { StyleSheet, View } from "react-native"
-import type { LabeledStudent } from "../../hooks/useStudents"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { formatStudentNames } from "../students/formatStudentNames"
 import { StudentPicker } from "../students/StudentPicker"
 import { Avatar, Button, Column, Field, layoutStyles, Row, Text } from "../ui"

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import type { AwardRequest } from "../../domain/points/pointAward"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { formatAward } from "../../helpers/formatPoints"
-import type { LabeledStudent } from "../../hooks/useStudents"
 import { Column, Footer, IconBadge, Row, Text } from "../ui"
 import { formatRecipients } from "./formatRecipients"
 import { UndoAwardButton } from "./UndoAwardButton"

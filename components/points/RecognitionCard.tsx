@@ -1,5 +1,5 @@
 import type { ReactNode } from "react"
-import type { LabeledStudent } from "../../hooks/useStudents"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { Card, Column, IconBadge, Row, Tag, Text } from "../ui"
 
 interface RecognitionCardProps {

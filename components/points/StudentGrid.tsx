@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { theme } from "../../helpers/theme"
-import type { LabeledStudent } from "../../hooks/useStudents"
 import { StudentTile } from "./StudentTile"
 
 const MIN_CELL_WIDTH = 84

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { formatPoints, formatTotal } from "../../helpers/formatPoints"
 import { theme } from "../../helpers/theme"
-import type { LabeledStudent } from "../../hooks/useStudents"
 import { Avatar, Icon, Text, Touchable } from "../ui"
 
 const AVATAR_SIZE = 44

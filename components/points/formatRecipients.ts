@@ -1,4 +1,4 @@
-import type { LabeledStudent } from "../../hooks/useStudents"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { formatStudentNames } from "../students/formatStudentNames"
 
 const MIN_WHOLE_CLASS_SIZE = 5

@@ -8,11 +8,11 @@ import {
 	type ClassRecord,
 	type RecordEdit,
 } from "../../domain/records/classRecord"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { useCloseScreen } from "../../hooks/useCloseScreen"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useFormDraft } from "../../hooks/useFormDraft"
 import { useOperation } from "../../hooks/useOperation"
-import type { LabeledStudent } from "../../hooks/useStudents"
 import { updateRecord } from "../../services/records/recordOperations"
 import { ObservationMedia } from "../observations/ObservationMedia"
 import { StudentsField } from "../observations/StudentsField"

@@ -8,12 +8,12 @@ import {
 	type NewRecord,
 	type RecordKind,
 } from "../../domain/records/classRecord"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { logError } from "../../helpers/logError"
 import { useCloseScreen } from "../../hooks/useCloseScreen"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useFormDraft } from "../../hooks/useFormDraft"
 import { useSession } from "../../hooks/useSession"
-import type { LabeledStudent } from "../../hooks/useStudents"
 import { releaseAttachment } from "../../services/media/attachments"
 import { enqueueRecord } from "../../services/records/outboxWrites"
 import { SharingField } from "../observations/SharingField"

@@ -1,6 +1,6 @@
 import type { ParentLink } from "../../domain/roster/parentLink"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { formatCount, formatList } from "../../helpers/formatText"
-import type { LabeledStudent } from "../../hooks/useStudents"
 
 function describeFamily({ id, label }: LabeledStudent, links: ParentLink[] | undefined): string {
 	if (!links) return `${label}'s family`

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react"
 import { DEFAULT_TIMELINE_FILTER } from "../../domain/reports/timeline"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import type { LabeledStudent } from "../../hooks/useStudents"
 import { EmptyState, PageScroll, Screen } from "../ui"
 import { ChildSwitcher } from "./ChildSwitcher"
 import { ExportButton } from "./ExportButton"

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import type { TermComment } from "../../domain/reports/termComment"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { formatCount, formatList } from "../../helpers/formatText"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useSheets } from "../../hooks/useSheets"
-import type { LabeledStudent } from "../../hooks/useStudents"
 import { Button, Card, LabeledBar, Row } from "../ui"
 import { useCommentSharing } from "./useCommentSharing"
 

@@ -6,9 +6,9 @@ import {
 	type TimelineFilter,
 	type TimelineItem,
 } from "../../domain/reports/timeline"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useToday } from "../../hooks/useToday"
-import type { LabeledStudent } from "../../hooks/useStudents"
 import { useSubscription } from "../../hooks/useSubscription"
 import { studentTermCommentSubscription } from "../../services/reports/termComments"
 import { EmptyState, MissingDataBanner, ResultList } from "../ui"

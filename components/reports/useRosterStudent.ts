@@ -1,4 +1,5 @@
-import { useStudents, type LabeledStudent } from "../../hooks/useStudents"
+import type { LabeledStudent } from "../../domain/roster/student"
+import { useStudents } from "../../hooks/useStudents"
 import { deriveResult, type QueryResult } from "../../hooks/useSubscription"
 
 /** `student.data` is null when `studentId` is not on the roster. */

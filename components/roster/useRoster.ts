@@ -1,7 +1,8 @@
 import { sortBy } from "es-toolkit/array/sortBy"
 import { useMemo } from "react"
 import type { ParentLink } from "../../domain/roster/parentLink"
-import { useParentLinks, useStudents, type LabeledStudent } from "../../hooks/useStudents"
+import type { LabeledStudent } from "../../domain/roster/student"
+import { useParentLinks, useStudents } from "../../hooks/useStudents"
 import { deriveResult, type QueryResult } from "../../hooks/useSubscription"
 
 export interface RosterStudent extends LabeledStudent {

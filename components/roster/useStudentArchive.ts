@@ -1,9 +1,9 @@
+import type { LabeledStudent } from "../../domain/roster/student"
 import type { StudentScope } from "../../domain/schemas"
 import { useCloseScreen } from "../../hooks/useCloseScreen"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useOperation, type OperationState } from "../../hooks/useOperation"
 import { useSheets } from "../../hooks/useSheets"
-import type { LabeledStudent } from "../../hooks/useStudents"
 import { showToast } from "../../lib/toast"
 import { archiveStudent, restoreStudent } from "../../services/roster/rosterOperations"
 

@@ -1,6 +1,6 @@
 import { xor } from "es-toolkit/array/xor"
 import type { ReactNode } from "react"
-import type { LabeledStudent } from "../../hooks/useStudents"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { Chip, Row } from "../ui"
 
 interface StudentPickerProps {

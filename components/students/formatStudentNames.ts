@@ -1,5 +1,5 @@
+import type { LabeledStudent } from "../../domain/roster/student"
 import { formatNames } from "../../helpers/formatText"
-import type { LabeledStudent } from "../../hooks/useStudents"
 
 export function formatStudentNames(students: LabeledStudent[]): string {
 	return formatNames(students.map((student) => student.label)) || "Deleted student"

@@ -21,6 +21,11 @@ export const studentSchema = z.object({
 })
 export type Student = z.infer<typeof studentSchema>
 
+export interface LabeledStudent extends Student {
+	/** The result of `getStudentLabel`. */
+	label: string
+}
+
 /** Composes accents and Hangul, drops invisible characters and collapses whitespace. */
 export function normalizeStudentName(name: string): string {
 	return name

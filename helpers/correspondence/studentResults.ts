@@ -8,7 +8,7 @@ import {
 import { listAnswerLines } from "../../domain/correspondence/results"
 import { hasConflictingAnswers } from "../../domain/correspondence/revisions"
 import type { ParentLink } from "../../domain/roster/parentLink"
-import type { Student } from "../../domain/roster/student"
+import type { LabeledStudent } from "../../domain/roster/student"
 import { toWallClock } from "../../domain/time"
 import { formatParentName } from "../formatParentNames"
 
@@ -18,7 +18,7 @@ const REMOVAL_LABELS: Partial<Record<CorrespondenceResponse["kind"], string>> = 
 }
 
 export interface StudentResult {
-	student: Student & { label: string }
+	student: LabeledStudent
 	links: ParentLink[]
 	/** The current answer; null when there is none, or it was withdrawn or voided. */
 	response: CorrespondenceResponse | null

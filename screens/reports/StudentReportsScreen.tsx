@@ -15,9 +15,10 @@ import {
 	Screen,
 } from "../../components/ui"
 import type { TermComment } from "../../domain/reports/termComment"
+import type { LabeledStudent } from "../../domain/roster/student"
 import type { ClassScope } from "../../domain/schemas"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
-import { useStudents, type LabeledStudent } from "../../hooks/useStudents"
+import { useStudents } from "../../hooks/useStudents"
 
 function formatCommentStatus(comment: TermComment | undefined): string {
 	if (!comment?.text) return "No comment yet"

@@ -2,7 +2,7 @@ import { chunk } from "es-toolkit/array/chunk"
 import type { ProgressHandler } from "../../adapters/mediaStore"
 import { formatClassName, type SchoolClass } from "../../domain/classes/schoolClass"
 import type { ExportOptions } from "../../domain/reports/reportContent"
-import type { Student } from "../../domain/roster/student"
+import type { LabeledStudent, Student } from "../../domain/roster/student"
 import { toCalendarDate } from "../../domain/time"
 import { buildReportCsv } from "../../helpers/reports/reportCsv"
 import { buildReportDocument } from "../../helpers/reports/reportDocument"
@@ -16,8 +16,7 @@ const CONCURRENT_STUDENT_COUNT = 10
 export interface ExportRequest extends ExportOptions {
 	format: "pdf" | "csv"
 	schoolClass: SchoolClass
-	/** `label` tells students with the same name apart. */
-	students: (Student & { label: string })[]
+	students: LabeledStudent[]
 }
 
 export interface ReportFile extends Pick<ExportRequest, "format"> {

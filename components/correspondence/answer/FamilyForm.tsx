@@ -5,9 +5,10 @@ import {
 	isAnsweredFor,
 	type StudentSubmissions,
 } from "../../../domain/correspondence/submissionStatus"
+import type { LabeledStudent } from "../../../domain/roster/student"
 import { useCurrentClass } from "../../../hooks/useCurrentClass"
 import { useNow } from "../../../hooks/useNow"
-import { useStudents, type LabeledStudent } from "../../../hooks/useStudents"
+import { useStudents } from "../../../hooks/useStudents"
 import { deriveResult } from "../../../hooks/useSubscription"
 import { showToast } from "../../../lib/toast"
 import { Chip, ResultView, Row, Screen } from "../../ui"
