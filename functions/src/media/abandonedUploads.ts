@@ -1,6 +1,7 @@
-import { parseDocuments } from "../../../domain/documents"
+import { parseDocument } from "../../../domain/documents"
 import { mediaFileSchema } from "../../../domain/media/mediaFile"
 import { DAY_MS } from "../../../domain/time"
+import { processJobItems } from "../scheduledJob"
 import { isFileInUse } from "./fileUsage"
 import { deleteMediaFile, mediaFiles } from "./mediaFiles"
 
@@ -14,7 +15,7 @@ export async function deleteAbandonedUploads(nowMs: number): Promise<void> {
 		.where("createdAt", "<=", new Date(nowMs - MIN_AGE_MS))
 		.where("createdAt", ">", new Date(nowMs - MAX_AGE_MS))
 		.get()
-	for (const file of parseDocuments(mediaFileSchema, snapshot)) {
-		if (!(await isFileInUse(file))) await deleteMediaFile(mediaFiles.doc(file.id))
-	}
+	await processJobItems("files", snapshot.docs, async (file) => {
+		if (!(await isFileInUse(parseDocument(mediaFileSchema, file)))) await deleteMediaFile(file.ref)
+	})
 }

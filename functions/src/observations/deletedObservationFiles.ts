@@ -2,6 +2,7 @@ import { observationKeySchema } from "../../../domain/observations/observation"
 import { DAY_MS, HOUR_MS } from "../../../domain/time"
 import { firestore, getOwningClassId } from "../admin"
 import { deleteItemFiles } from "../media/mediaFiles"
+import { processJobItems } from "../scheduledJob"
 
 /** Files outlast the deletion of their observation by at least this long, so that Undo can restore it. */
 const MIN_AGE_MS = HOUR_MS
@@ -24,8 +25,9 @@ export async function purgeDeletedObservationFiles(nowMs: number): Promise<void>
 			.where("deletedAt", "<=", latest)
 			.get(),
 	])
-	for (const { ref } of snapshots.flatMap((snapshot) => snapshot.docs)) {
+	const tombstones = snapshots.flatMap((snapshot) => snapshot.docs)
+	await processJobItems("tombstones", tombstones, async ({ ref }) => {
 		const key = { classId: getOwningClassId(ref), itemCollection: ref.parent.id, itemId: ref.id }
 		await deleteItemFiles(observationKeySchema.parse(key))
-	}
+	})
 }
