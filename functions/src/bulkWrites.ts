@@ -1,18 +1,20 @@
 import { chunk } from "es-toolkit"
-import type { DocumentData, DocumentReference, Query } from "firebase-admin/firestore"
+import type { DocumentData, DocumentReference, Query, QuerySnapshot } from "firebase-admin/firestore"
 import { firestore } from "./admin"
 
 const DELETE_BATCH_SIZE = 400
 const MAX_CONCURRENT_UPDATES = 100
 
-/** Deletes the matching documents, but not their subcollections. */
+/** Deletes the matching documents, but not their subcollections. It holds one batch in memory. */
 export async function deleteMatchingDocuments(query: Query): Promise<void> {
-	const snapshot = await query.select().get()
-	for (const documents of chunk(snapshot.docs, DELETE_BATCH_SIZE)) {
+	let page: QuerySnapshot
+	do {
+		page = await query.select().limit(DELETE_BATCH_SIZE).get()
+		if (page.empty) return
 		const batch = firestore.batch()
-		for (const document of documents) batch.delete(document.ref)
+		for (const document of page.docs) batch.delete(document.ref)
 		await batch.commit()
-	}
+	} while (page.size === DELETE_BATCH_SIZE)
 }
 
 export async function updateMatchingDocuments(query: Query, fields: DocumentData): Promise<void> {
