@@ -29,9 +29,10 @@ export async function readFileContent(file: MediaFile): Promise<Buffer> {
 }
 
 /** Repeats an interrupted write. A complete file is kept, since an item may already refer to it. */
-export async function writeMediaFile(
+async function writeChunkedFile(
 	{ id, item, ownerId, name, mime }: FileDescription,
-	content: Buffer,
+	sizeBytes: number,
+	readChunk: (index: number) => Buffer | Promise<Buffer>,
 ): Promise<void> {
 	const fileRef = mediaFiles.doc(id)
 	const isCreated = await createIfAbsent(fileRef, {
@@ -39,18 +40,25 @@ export async function writeMediaFile(
 		ownerId,
 		name,
 		mime,
-		sizeBytes: content.length,
+		sizeBytes,
 		isComplete: false,
 		createdAt: FieldValue.serverTimestamp(),
 	})
 	if (!isCreated && (await fileRef.get()).get("isComplete")) return
-	for (const index of range(countChunks(content.length))) {
-		const data = content.subarray(index * CHUNK_SIZE_BYTES, (index + 1) * CHUNK_SIZE_BYTES).toString("base64")
+	for (const index of range(countChunks(sizeBytes))) {
+		const data = (await readChunk(index)).toString("base64")
 		await fileRef.collection("chunks").doc(String(index)).set({ data })
 	}
-	await fileRef.update({ sizeBytes: content.length, isComplete: true })
+	await fileRef.update({ sizeBytes, isComplete: true })
 }
 
+export function writeMediaFile(description: FileDescription, content: Buffer): Promise<void> {
+	return writeChunkedFile(description, content.length, (index) =>
+		content.subarray(index * CHUNK_SIZE_BYTES, (index + 1) * CHUNK_SIZE_BYTES),
+	)
+}
+
+/** Holds one chunk in memory, because a function's concurrent requests share 256 MiB. */
 async function copyMediaFile(fileId: string, source: MediaItem, destination: MediaItem): Promise<string> {
 	const file = await readDocument(mediaFileSchema, mediaFiles.doc(fileId))
 	if (getItemPath(file) !== getItemPath(source)) {
@@ -58,7 +66,9 @@ async function copyMediaFile(fileId: string, source: MediaItem, destination: Med
 	}
 	// The derived ID makes the copy idempotent.
 	const id = hash("sha256", `${fileId}/${getItemPath(destination)}`)
-	await writeMediaFile({ ...file, id, item: destination }, await readFileContent(file))
+	await writeChunkedFile({ ...file, id, item: destination }, file.sizeBytes, (index) =>
+		readFileChunk(fileId, index),
+	)
 	return id
 }
 
