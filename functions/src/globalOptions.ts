@@ -4,4 +4,7 @@ import { setGlobalOptions } from "firebase-functions"
 // equal EXPO_PUBLIC_FUNCTIONS_REGION.
 const FUNCTIONS_REGION = "us-central1"
 
-setGlobalOptions({ region: FUNCTIONS_REGION })
+// For each function. Cloud Run rejects a limit that the region's CPU quota cannot serve.
+const MAX_INSTANCE_COUNT = 10
+
+setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: MAX_INSTANCE_COUNT })
