@@ -106,8 +106,9 @@ export class FirestoreMediaStore implements MediaStore {
 			return 0
 		}
 		if (parseDocument(mediaFileSchema, snapshot).isComplete) return null
-		// A window starts only after the previous one is stored, so only the last window can have gaps.
 		const storedCount = (await getCount(collection(fileRef, "chunks"))).data().count
+		if (storedCount === countChunks(sizeBytes)) return storedCount
+		// A window starts only after the previous one is stored, so only the last window can have gaps.
 		return storedCount - (storedCount % WINDOW_SIZE)
 	}
 

@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from "node:crypto"
 import { FakeMediaStore } from "../../dev/fakes/fakeMediaStore"
 import { CHUNK_SIZE_BYTES } from "../../domain/media/mediaFile"
+import { mediaFiles } from "../../functions/src/media/mediaFiles"
 import { THUMBNAIL_DESCRIPTION } from "../../services/media/mediaFiles"
 import { createSignedInDevice } from "../support/device/testDevice"
 import { createTestClass } from "../support/fixtures"
@@ -117,6 +118,18 @@ describe("an interrupted Firestore upload", () => {
 
 		expect(handleProgress.mock.calls).toEqual([[0.5], [1]])
 		expect(device.deviceFiles.getContent(await device.mediaStore.getUrl(file.id)).equals(content)).toBe(true)
+	})
+
+	it("sends no chunk again when all are stored", async () => {
+		const { device, file } = await createUploadFixture(10)
+		await device.mediaStore.upload(file, jest.fn())
+		await mediaFiles.doc(file.id).update({ isComplete: false })
+		const readSpy = jest.spyOn(device.deviceFiles, "readBytes")
+
+		await device.mediaStore.upload(file, jest.fn())
+
+		expect(readSpy).not.toHaveBeenCalled()
+		expect((await mediaFiles.doc(file.id).get()).get("isComplete")).toBe(true)
 	})
 
 	it("has no URL", async () => {
