@@ -1,27 +1,20 @@
-import { httpsCallable } from "firebase/functions"
 import type { z } from "zod"
 import { AppError } from "../domain/failures"
-import type { FirebaseClients } from "../lib/firebase"
+import { invokeCallable, type CallableClients } from "../lib/invokeCallable"
 import { addRequestTime } from "./requestOrder"
 
-type CallableOperation<Input, Output> = (
-	context: Pick<FirebaseClients, "auth" | "functions">,
-	input: Input,
-) => Promise<Output>
+type CallableOperation<Input, Output> = (context: CallableClients, input: Input) => Promise<Output>
 
 /** The client side of a callable that returns nothing. */
 export function defineCommand<Input>(
 	name: string,
 	inputSchema: z.ZodType<unknown, Input>,
 ): CallableOperation<Input, unknown> {
-	return async ({ auth, functions }, input) => {
+	return async (context, input) => {
 		const validation = inputSchema.safeParse(input)
 		if (!validation.success)
 			throw new AppError("invalid-input", `input of ${name}: ${validation.error.message}`)
-		// If the token refresh fails, the Functions SDK sends no token, which hides the network failure.
-		await auth.authStateReady()
-		await auth.currentUser?.getIdToken()
-		return (await httpsCallable(functions, name)(input)).data
+		return invokeCallable(context, name, input)
 	}
 }
 
@@ -39,6 +32,6 @@ export function defineRequest<Input, Output>(
 	inputSchema: z.ZodType<unknown, Input>,
 	outputSchema: z.ZodType<Output>,
 ): CallableOperation<Input, Output> {
-	const invokeCallable = defineCommand(name, inputSchema)
-	return async (context, input) => outputSchema.parse(await invokeCallable(context, input))
+	const sendCommand = defineCommand(name, inputSchema)
+	return async (context, input) => outputSchema.parse(await sendCommand(context, input))
 }

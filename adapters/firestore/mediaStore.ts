@@ -11,7 +11,6 @@ import {
 	updateDoc,
 	type DocumentReference,
 } from "firebase/firestore/lite"
-import { httpsCallable } from "firebase/functions"
 import { z } from "zod"
 import { parseDocument } from "../../domain/documents"
 import { AppError } from "../../domain/failures"
@@ -20,6 +19,7 @@ import { CHUNK_SIZE_BYTES, countChunks, mediaFileSchema } from "../../domain/med
 import { retryAfterRejection } from "../../helpers/retryAfterRejection"
 import { applyRequestTimeout } from "../../helpers/timeout"
 import type { FirebaseClients } from "../../lib/firebase"
+import { invokeCallable } from "../../lib/invokeCallable"
 import type { DeviceFiles } from "../deviceFiles"
 import type { MediaStore, MediaUpload, ProgressHandler } from "../mediaStore"
 
@@ -67,7 +67,7 @@ export class FirestoreMediaStore implements MediaStore {
 	}
 
 	async remove(id: string): Promise<void> {
-		await applyRequestTimeout(httpsCallable(this.firebase.functions, "removeMediaFile")({ fileId: id }))
+		await applyRequestTimeout(invokeCallable(this.firebase, "removeMediaFile", { fileId: id }))
 		await this.deviceFiles.deleteFile({ area: "downloads", id })
 	}
 
