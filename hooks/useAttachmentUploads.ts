@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from "react"
-import { toFailure, type Failure } from "../domain/failures"
+import { type Failure } from "../domain/failures"
 import type { Attachment } from "../domain/media/attachment"
 import type { MediaItem } from "../domain/media/mediaFile"
 import { logError } from "../helpers/logError"
+import { toLoggedFailure } from "../helpers/toLoggedFailure"
 import { releaseAttachment, uploadAttachment } from "../services/media/attachments"
 import type { DraftFiles } from "./useDraftFiles"
 import { useSession } from "./useSession"
@@ -45,7 +46,7 @@ export function useAttachmentUploads(
 				setState({ status: "uploading", progress }),
 			).then(
 				() => setState({ status: "complete" }),
-				(error: unknown) => setState({ status: "failed", failure: toFailure(error) }),
+				(error: unknown) => setState({ status: "failed", failure: toLoggedFailure(error) }),
 			)
 		},
 		[context, stableItem],

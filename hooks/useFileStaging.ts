@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useState } from "react"
-import { toFailure, type Failure } from "../domain/failures"
+import { type Failure } from "../domain/failures"
 import type { PickedFile } from "../domain/media/localFile"
 import type { Original, OriginalTarget } from "../domain/media/original"
 import { logError } from "../helpers/logError"
+import { toLoggedFailure } from "../helpers/toLoggedFailure"
 import { showSkippedFilesToast } from "../lib/toast"
 import { readOriginals, saveOriginals } from "../services/media/originals"
 import {
@@ -45,7 +46,7 @@ export function useFileStaging(
 			const failures = await stageOriginals(context, await originals, deliverAttachment, setProgress)
 			if (failures.length > 0) onFailures(failures)
 		} catch (error) {
-			onFailures([toFailure(error)])
+			onFailures([toLoggedFailure(error)])
 		}
 		await onSettled?.().catch(logError)
 		setProgress(null)

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react"
-import { toFailure, type Failure } from "../domain/failures"
+import { type Failure } from "../domain/failures"
 import type { FileDescription } from "../domain/media/localFile"
+import { toLoggedFailure } from "../helpers/toLoggedFailure"
 import { getMediaUri } from "../services/media/mediaFiles"
 import { useSession } from "./useSession"
 import { useIsOnline } from "./useStore"
@@ -25,7 +26,7 @@ export function useMediaUri(
 		let isCurrent = true
 		getMediaUri(context, fileId, description).then(
 			(uri) => isCurrent && setResult({ fileId, uri, failure: null }),
-			(error: unknown) => isCurrent && setResult({ fileId, uri: null, failure: toFailure(error) }),
+			(error: unknown) => isCurrent && setResult({ fileId, uri: null, failure: toLoggedFailure(error) }),
 		)
 		return () => {
 			isCurrent = false

@@ -1,6 +1,7 @@
 import { useRef, useState } from "react"
-import { getFailureMessage, toFailure } from "../../domain/failures"
+import { getFailureMessage } from "../../domain/failures"
 import type { Attachment } from "../../domain/media/attachment"
+import { toLoggedFailure } from "../../helpers/toLoggedFailure"
 import { usePermissionRequest } from "../../hooks/usePermissionRequest"
 import { useSession } from "../../hooks/useSession"
 import { showErrorToast, showToast } from "../../lib/toast"
@@ -34,7 +35,7 @@ export function useSavePhotos(onSaved?: () => void): PhotoSaver {
 			onSaved?.()
 		} catch (error) {
 			const progress = index === 0 ? "Not saved." : `Saved ${index} of ${photos.length}.`
-			showErrorToast(`${progress} ${getFailureMessage(toFailure(error))}`, {
+			showErrorToast(`${progress} ${getFailureMessage(toLoggedFailure(error))}`, {
 				label: "Retry",
 				onPress: () => void saveFromIndex(photos, index),
 			})

@@ -4,6 +4,7 @@ import { toDateBounds } from "../../domain/reports/dateRange"
 import type { ReportScope } from "../../domain/reports/reportScope"
 import type { DateRange } from "../../domain/time"
 import { formatTotal } from "../../helpers/formatPoints"
+import { logError } from "../../helpers/logError"
 import { formatDateRange } from "../../helpers/reports/formatDateRange"
 import { theme } from "../../helpers/theme"
 import { applyRequestTimeout } from "../../helpers/timeout"
@@ -35,7 +36,10 @@ export function RangeTotalCard({ scope, range, totalLabel }: RangeTotalCardProps
 		setTotal("loading")
 		applyRequestTimeout(fetchRangeTotal(context, parameters)).then(
 			(sum) => isCurrent && setTotal(sum),
-			() => isCurrent && setTotal("failed"),
+			(error: unknown) => {
+				logError(error)
+				if (isCurrent) setTotal("failed")
+			},
 		)
 		return () => {
 			isCurrent = false

@@ -1,9 +1,10 @@
 import { attempt } from "es-toolkit/util/attempt"
 import { useState, type ReactNode } from "react"
 import { StyleSheet } from "react-native"
-import { getFailureMessage, toFailure } from "../../domain/failures"
+import { getFailureMessage } from "../../domain/failures"
 import type { ParsedRoster } from "../../domain/roster/import/parsedRoster"
 import { parseRosterText } from "../../domain/roster/import/parseRosterText"
+import { toLoggedFailure } from "../../helpers/toLoggedFailure"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useFilePicker } from "../../hooks/useFilePicker"
 import { useOperation } from "../../hooks/useOperation"
@@ -39,7 +40,7 @@ export function RosterSourceForm({
 		if (text.trim() === "") return setTextError("Paste or type the names, or choose a file")
 		const [error, roster] = attempt(() => parseRosterText(text))
 		if (roster) onParsed(roster)
-		else setTextError(getFailureMessage(toFailure(error)))
+		else setTextError(getFailureMessage(toLoggedFailure(error)))
 	}
 
 	async function handleChooseFile(): Promise<void> {

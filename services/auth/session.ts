@@ -104,6 +104,7 @@ export function signInWithProvider(provider: AuthProvider): AppThunk<Promise<voi
 			if (credential) await dispatch(startSession(credential))
 		} catch (error) {
 			if (ACTIONABLE_REASONS.includes(toFailure(error).reason)) throw error
+			logError(error)
 			throw new AppError("sign-in-failed", `sign-in with provider ${provider} failed: ${String(error)}`)
 		}
 	}

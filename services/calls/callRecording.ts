@@ -1,9 +1,10 @@
 import { noop } from "es-toolkit/function/noop"
 import { isRecordingStarted, type CallScope, type RecordingRequest } from "../../domain/calls/callLog"
-import { toFailure, type Failure } from "../../domain/failures"
+import { type Failure } from "../../domain/failures"
 import type { Attachment } from "../../domain/media/attachment"
 import { logError } from "../../helpers/logError"
 import { applyRequestTimeout } from "../../helpers/timeout"
+import { toLoggedFailure } from "../../helpers/toLoggedFailure"
 import { createId } from "../../lib/createId"
 import type { ServiceContext } from "../context"
 import type { Outbox } from "../outbox/outbox"
@@ -92,7 +93,7 @@ export class CallRecording {
 	private sendAction(kind: RecordingActionKind, recordingId: string): void {
 		if (!this.scope) return
 		applyRequestTimeout(updateCall(this.context, { ...this.scope, action: { kind, recordingId } })).catch(
-			(error: unknown) => this.onFailure(toFailure(error)),
+			(error: unknown) => this.onFailure(toLoggedFailure(error)),
 		)
 	}
 }

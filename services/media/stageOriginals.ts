@@ -1,8 +1,9 @@
 import { readStoredValue, writeStoredValue } from "../../adapters/storedValues"
-import { AppError, toFailure, type Failure } from "../../domain/failures"
+import { AppError, type Failure } from "../../domain/failures"
 import type { Attachment } from "../../domain/media/attachment"
 import type { PickedFile } from "../../domain/media/localFile"
 import { originalSchema, type Original } from "../../domain/media/original"
+import { toLoggedFailure } from "../../helpers/toLoggedFailure"
 import type { ServiceContext } from "../context"
 import { stageAttachment } from "./attachments"
 import { deleteOriginal, getOriginalKey, isOriginalDeleted } from "./originals"
@@ -61,7 +62,7 @@ async function stageOriginal(
 	} catch (error) {
 		const wasDeleted = await isOriginalDeleted(context, original)
 		await deleteOriginal(context, original)
-		return wasDeleted ? null : { ...toFailure(error), subject: original.file.name }
+		return wasDeleted ? null : { ...toLoggedFailure(error), subject: original.file.name }
 	}
 	await context.storage.removeItem(key)
 	return null
