@@ -19,7 +19,7 @@ import { termCommentSchema } from "../../domain/reports/termComment"
 import type { Student } from "../../domain/roster/student"
 import { applyRequestTimeout } from "../../helpers/timeout"
 import type { ServiceContext } from "../context"
-import { getMediaUri, readDataUri } from "../media/mediaFiles"
+import { getMediaUri, readDataUri, THUMBNAIL_DESCRIPTION } from "../media/mediaFiles"
 import { buildSharedStudentNotesQuery, buildStudentNotesQuery } from "../notes/noteSubscriptions"
 import { buildEntriesQuery, getPointSummaryRef } from "../points/studentPoints"
 import { buildSharedStudentRecordsQuery, buildStudentRecordsQuery } from "../records/recordSubscriptions"
@@ -63,7 +63,8 @@ async function fetchSummary(context: ServiceContext, scope: ExportScope): Promis
 }
 
 async function fetchThumbnailUri(context: ServiceContext, fileId: string): Promise<[string, string]> {
-	return [fileId, await readDataUri(context, await getMediaUri(context, fileId), "image/jpeg")]
+	const uri = await getMediaUri(context, fileId, THUMBNAIL_DESCRIPTION)
+	return [fileId, await readDataUri(context, uri, THUMBNAIL_DESCRIPTION.mime)]
 }
 
 export async function fetchPrintedReport(
