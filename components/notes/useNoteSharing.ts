@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
-import type { ProgressNote } from "../../domain/notes/progressNote"
+import { getNoteKey, type ProgressNote } from "../../domain/notes/progressNote"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useOperation } from "../../hooks/useOperation"
-import { setNoteSharing } from "../../services/notes/noteOperations"
+import { setObservationSharing } from "../../services/observations/observationOperations"
 import { useMentionCheck } from "../observations/useMentionCheck"
 
 interface NoteSharing {
@@ -15,15 +15,15 @@ export function useNoteSharing(): NoteSharing {
 	const navigation = useNavigation()
 	const { classId } = useCurrentClass()
 	const checkMentions = useMentionCheck()
-	const { run, isPending } = useOperation(setNoteSharing, { isConcurrent: true })
+	const { run, isPending } = useOperation(setObservationSharing, { isConcurrent: true })
 
 	function setSharing({ id, studentId, text }: ProgressNote, shared: boolean): void {
 		const scope = { classId, noteId: id }
-		if (!shared) return run({ ...scope, shared })
+		if (!shared) return run({ ...getNoteKey(scope), shared })
 		checkMentions({
 			text,
 			studentIds: [studentId],
-			onConfirm: () => run({ ...scope, shared }),
+			onConfirm: () => run({ ...getNoteKey(scope), shared }),
 			onEditText: () => navigation.navigate("NoteEdit", scope),
 		})
 	}

@@ -28,7 +28,7 @@ export function RecordTimeline({ studentId, header, empty }: RecordTimelineProps
 	const { classId } = useCurrentClass()
 	const students = useStudents().data ?? []
 	const openMenu = useObservationMenu("classRecords")
-	const setSharing = useRecordSharing()
+	const { setSharing } = useRecordSharing()
 	const pageSize = studentId === null ? DEFAULT_PAGE_SIZE : MIN_ROW_COUNT
 	const filtered = usePagedSubscription(recordsSubscription, { classId, studentId }, pageSize)
 	const unfiltered = usePagedSubscription(recordsSubscription, { classId, studentId: null })

@@ -1,24 +1,31 @@
 import { useNavigation } from "@react-navigation/native"
-import type { ClassRecord } from "../../domain/records/classRecord"
+import { getRecordKey, type ClassRecord } from "../../domain/records/classRecord"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useOperation } from "../../hooks/useOperation"
-import { setRecordSharing } from "../../services/records/recordOperations"
+import { setObservationSharing } from "../../services/observations/observationOperations"
 import { useAudienceConfirmation } from "./useAudienceConfirmation"
 
-/** Returns a function that shares or unshares a record. Sharing a group record first names every family. */
-export function useRecordSharing(): (record: ClassRecord, shared: boolean) => void {
+interface RecordSharing {
+	isPending: boolean
+	/** Sharing a group record first names every family. */
+	setSharing: (record: ClassRecord, shared: boolean) => void
+}
+
+export function useRecordSharing(): RecordSharing {
 	const navigation = useNavigation()
 	const { classId } = useCurrentClass()
 	const confirmAudience = useAudienceConfirmation()
-	const sharing = useOperation(setRecordSharing, { isConcurrent: true })
+	const { run, isPending } = useOperation(setObservationSharing, { isConcurrent: true })
 
-	return (record, shared) => {
+	function setSharing(record: ClassRecord, shared: boolean): void {
 		const scope = { classId, recordId: record.id }
-		if (!shared) return sharing.run({ ...scope, shared })
+		if (!shared) return run({ ...getRecordKey(scope), shared })
 		confirmAudience({
 			record,
-			onConfirm: () => sharing.run({ ...scope, shared }),
+			onConfirm: () => run({ ...getRecordKey(scope), shared }),
 			onEditText: () => navigation.navigate("RecordEdit", scope),
 		})
 	}
+
+	return { isPending, setSharing }
 }

@@ -21,12 +21,12 @@ function NoteSharingToggle({ note }: { note: ProgressNote }): ReactNode {
 }
 
 function RecordSharingToggle({ record }: { record: ClassRecord }): ReactNode {
-	const setSharing = useRecordSharing()
+	const { isPending, setSharing } = useRecordSharing()
 	return (
 		<SharingToggle
 			name={`${record.kind} record`}
 			shared={record.shared}
-			isPending={false}
+			isPending={isPending}
 			onChange={(shared) => setSharing(record, shared)}
 		/>
 	)

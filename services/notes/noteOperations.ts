@@ -3,13 +3,6 @@ import { getNoteKey, type NoteContent, type NoteScope } from "../../domain/notes
 import type { ServiceContext } from "../context"
 import { buildSharingFields, getObservationRef } from "../observations/observationOperations"
 
-export function setNoteSharing(
-	context: ServiceContext,
-	{ shared, ...scope }: NoteScope & { shared: boolean },
-): Promise<void> {
-	return updateDoc(getObservationRef(context, getNoteKey(scope)), buildSharingFields(shared))
-}
-
 /** Leaves sharing as it is, so that an edit from a stale form cannot share a note again. */
 export function updateNote(
 	context: ServiceContext,

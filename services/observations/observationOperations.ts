@@ -1,4 +1,10 @@
-import { serverTimestamp, setDoc, type DocumentData, type DocumentReference } from "firebase/firestore"
+import {
+	serverTimestamp,
+	setDoc,
+	updateDoc,
+	type DocumentData,
+	type DocumentReference,
+} from "firebase/firestore"
 import { toNullableDate } from "../../domain/documents"
 import type { Observation, ObservationKey } from "../../domain/observations/observation"
 import type { ServiceContext } from "../context"
@@ -22,6 +28,13 @@ export function toObservationDocument({ id, createdAt, sharedAt, ...fields }: Ob
 		createdAt: new Date(createdAt),
 		sharedAt: toNullableDate(sharedAt),
 	}
+}
+
+export function setObservationSharing(
+	context: ServiceContext,
+	{ shared, ...key }: ObservationKey & { shared: boolean },
+): Promise<void> {
+	return updateDoc(getObservationRef(context, key), buildSharingFields(shared))
 }
 
 /** Leaves a tombstone, so that a replay from an outbox cannot create the observation again. */

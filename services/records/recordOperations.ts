@@ -3,13 +3,6 @@ import { getRecordKey, type RecordEdit, type RecordScope } from "../../domain/re
 import type { ServiceContext } from "../context"
 import { buildSharingFields, getObservationRef } from "../observations/observationOperations"
 
-export function setRecordSharing(
-	context: ServiceContext,
-	{ shared, ...scope }: RecordScope & { shared: boolean },
-): Promise<void> {
-	return updateDoc(getObservationRef(context, getRecordKey(scope)), buildSharingFields(shared))
-}
-
 /** Adding a student unshares the record, because the teacher has not confirmed that student's family. */
 export function updateRecord(
 	context: ServiceContext,

@@ -5,12 +5,14 @@ import { getClassCollection } from "../../../functions/src/admin"
 import { mediaFiles } from "../../../functions/src/media/mediaFiles"
 import { stageAttachment } from "../../../services/media/attachments"
 import { saveNoteList } from "../../../services/notes/noteListOperations"
-import { setNoteSharing, updateNote } from "../../../services/notes/noteOperations"
+import { updateNote } from "../../../services/notes/noteOperations"
 import { enqueueNote } from "../../../services/notes/outboxWrites"
-import { deleteObservation } from "../../../services/observations/observationOperations"
+import {
+	deleteObservation,
+	setObservationSharing,
+} from "../../../services/observations/observationOperations"
 import { deleteQueuedObservation } from "../../../services/observations/observationWrites"
 import { enqueueRecord } from "../../../services/records/outboxWrites"
-import { setRecordSharing } from "../../../services/records/recordOperations"
 import { createSignedInDevice, restartDevice, startServices } from "../../support/device/testDevice"
 import { createLinkedParent, createTestClass, readAll } from "../../support/fixtures"
 import { waitUntil } from "../../support/waitUntil"
@@ -88,9 +90,10 @@ it("does not share a note again in a replay", async () => {
 	await enqueueTestNote({ shared: true })
 	await flushWithLostAcknowledgement()
 	const [note] = await readNotes()
-	await setNoteSharing(await createSignedInDevice(device.account), {
+	await setObservationSharing(await createSignedInDevice(device.account), {
 		classId,
-		noteId: note.id,
+		itemCollection: "progressNotes",
+		itemId: note.id,
 		shared: false,
 	})
 
@@ -128,7 +131,12 @@ it("neither duplicates a record nor shares it again in a replay", async () => {
 	await enqueueRecord(services.outbox, { ...fields, classId, attachment: await stagePhoto() })
 	await flushWithLostAcknowledgement()
 	const [{ id }] = readOutboxItems()
-	await setRecordSharing(await createSignedInDevice(device.account), { classId, recordId: id, shared: false })
+	await setObservationSharing(await createSignedInDevice(device.account), {
+		classId,
+		itemCollection: "classRecords",
+		itemId: id,
+		shared: false,
+	})
 
 	await flushOutbox()
 
