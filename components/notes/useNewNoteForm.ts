@@ -84,9 +84,10 @@ export function useNewNoteForm(students: LabeledStudent[], areas: string[], targ
 				resetForm({ ...values, ...EMPTY_CONTENT, studentIds: nextStudentIds })
 				onSaved(values)
 			})
-		const { shared, studentIds, text } = form.getValues()
-		if (!shared) return submitNotes()
-		checkMentions({ text, studentIds, onConfirm: submitNotes, onEditText: () => form.setFocus("text") })
+		void form.handleSubmit(({ shared, studentIds, text }) => {
+			if (!shared) return submitNotes()
+			checkMentions({ text, studentIds, onConfirm: submitNotes, onEditText: () => form.setFocus("text") })
+		})()
 	}
 
 	return {
