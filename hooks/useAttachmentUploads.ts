@@ -4,7 +4,7 @@ import type { Attachment } from "../domain/media/attachment"
 import type { MediaItem } from "../domain/media/mediaFile"
 import { logError } from "../helpers/logError"
 import { toLoggedFailure } from "../helpers/toLoggedFailure"
-import { releaseAttachment, uploadAttachment } from "../services/media/attachments"
+import { discardAttachment, releaseAttachment, uploadAttachment } from "../services/media/attachments"
 import type { DraftFiles } from "./useDraftFiles"
 import { useSession } from "./useSession"
 import { useStableValue } from "./useSubscription"
@@ -17,8 +17,10 @@ export interface AttachmentUploads extends Pick<DraftFiles, "isStaging" | "addFi
 	retryUpload: (attachment: Attachment) => void
 	/** Why the item cannot be saved yet, in the user's words; null when every upload is complete. */
 	blockingMessage: string | null
-	/** Deletes the staged copies. Call it once the item is saved or discarded. */
+	/** Deletes the staged copies. Call it once the item is saved. */
 	releaseFiles: () => void
+	/** Deletes the staged copies, and their uploads unless an item uses them. */
+	discardFiles: () => void
 }
 
 /** Uploads each staged attachment of a form. `savedAttachments` are those that `item` already has. */
@@ -73,6 +75,10 @@ export function useAttachmentUploads(
 		for (const attachment of attachments) releaseAttachment(context, attachment).catch(logError)
 	}
 
+	function discardFiles(): void {
+		for (const attachment of attachments) discardAttachment(context, attachment).catch(logError)
+	}
+
 	return {
 		getUploadState,
 		retryUpload: startUpload,
@@ -80,5 +86,6 @@ export function useAttachmentUploads(
 		addFiles,
 		blockingMessage: getBlockingMessage(),
 		releaseFiles,
+		discardFiles,
 	}
 }

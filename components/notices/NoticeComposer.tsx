@@ -14,7 +14,6 @@ import { NoticeContentFields } from "./NoticeContentFields"
 import { NoticeScheduleField } from "./NoticeScheduleField"
 import { OtherClassesField } from "./OtherClassesField"
 import { useNoticeForm, type NoticeFormValues } from "./useNoticeForm"
-import { useSentNoticeGuard } from "./useSentNoticeGuard"
 
 function toFormValues(draft: NoticeDraft, timeZone: string): Partial<NoticeFormValues> {
 	return {
@@ -42,7 +41,6 @@ export function NoticeComposer({ draft }: { draft: NoticeDraft | null }): ReactN
 		isFailureInline: true,
 		onSuccess: (_output, input) => finishEditing(getSuccessMessage(input, timeZone)),
 	})
-	useSentNoticeGuard(noticeForm, draft === null)
 
 	function finishEditing(message: string): void {
 		releaseLocalCopy()

@@ -3,15 +3,15 @@ import { useForm, useWatch, type UseFormReturn } from "react-hook-form"
 import { z } from "zod"
 import { appendAttachment } from "../../domain/media/attachment"
 import { getNoticeMediaItem, noticeContentSchema, type NoticeContent } from "../../domain/notices/notice"
-import { hasPostContent } from "../../helpers/hasPostContent"
+import { hasPostContent, hasSamePostText } from "../../helpers/postContent"
 import { logError } from "../../helpers/logError"
 import { useAttachmentUploads, type AttachmentUploads } from "../../hooks/useAttachmentUploads"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useDraftFiles } from "../../hooks/useDraftFiles"
 import { useFormDraft } from "../../hooks/useFormDraft"
-import { useSession } from "../../hooks/useSession"
+import { useSavedItemGuard } from "../../hooks/useSavedItemGuard"
 import { createId } from "../../lib/createId"
-import { discardAttachment } from "../../services/media/attachments"
+import { noticeDraftSubscription, noticeSubscription } from "../../services/notices/noticeSubscriptions"
 
 const formSchema = noticeContentSchema.extend({
 	/** A form value, so that restored values keep the notice that their uploads belong to. */
@@ -36,9 +36,15 @@ export interface NoticeFormState {
 	discardChanges: () => void
 }
 
+function getUnsavedValues(
+	{ title, body }: NoticeFormValues,
+	saved: NoticeContent,
+): Partial<NoticeFormValues> | null {
+	return hasSamePostText({ title, body }, saved) ? null : { title, body }
+}
+
 /** `saved` holds the values of the notice or draft being edited; null starts a new notice. */
 export function useNoticeForm(saved: Partial<NoticeFormValues> | null): NoticeFormState {
-	const { context } = useSession()
 	const { classId } = useCurrentClass()
 	const form = useForm<NoticeFormValues>({
 		resolver: zodResolver(formSchema),
@@ -69,6 +75,15 @@ export function useNoticeForm(saved: Partial<NoticeFormValues> | null): NoticeFo
 		saved?.attachments ?? [],
 		files,
 	)
+	const parameters = !saved && draft.isRestored ? { classId, noticeId } : null
+	const guardOptions = { parameters, discardChanges, getUnsavedValues }
+	useSavedItemGuard(form, { ...guardOptions, subscription: noticeSubscription })
+	useSavedItemGuard(form, { ...guardOptions, subscription: noticeDraftSubscription })
+
+	function discardChanges(): void {
+		uploads.discardFiles()
+		draft.discardDraft()
+	}
 
 	return {
 		form,
@@ -86,9 +101,6 @@ export function useNoticeForm(saved: Partial<NoticeFormValues> | null): NoticeFo
 			draft.clearDraft()
 			uploads.releaseFiles()
 		},
-		discardChanges() {
-			draft.discardDraft()
-			for (const attachment of attachments) discardAttachment(context, attachment).catch(logError)
-		},
+		discardChanges,
 	}
 }

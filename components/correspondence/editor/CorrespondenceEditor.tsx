@@ -3,7 +3,7 @@ import { useRef, useState, type ReactNode } from "react"
 import { FormProvider, useForm, useWatch } from "react-hook-form"
 import { StyleSheet } from "react-native"
 import type { CorrespondenceContent } from "../../../domain/correspondence/correspondence"
-import { normalizeContent } from "../../../domain/correspondence/correspondenceInput"
+import { hasSameContent, normalizeContent } from "../../../domain/correspondence/correspondenceInput"
 import { appendAttachment } from "../../../domain/media/attachment"
 import { useAttachmentUploads } from "../../../hooks/useAttachmentUploads"
 import { useCloseScreen } from "../../../hooks/useCloseScreen"
@@ -11,8 +11,10 @@ import { useCurrentClass } from "../../../hooks/useCurrentClass"
 import { useDraftFiles } from "../../../hooks/useDraftFiles"
 import { useFormDraft } from "../../../hooks/useFormDraft"
 import { useOperation } from "../../../hooks/useOperation"
+import { useSavedItemGuard } from "../../../hooks/useSavedItemGuard"
 import { createId } from "../../../lib/createId"
 import { saveCorrespondence } from "../../../services/correspondence/correspondenceOperations"
+import { formSubscription } from "../../../services/correspondence/correspondenceSubscriptions"
 import { RestoredDraftBanner } from "../../RestoredDraftBanner"
 import { SubmitButtons } from "../../SubmitButtons"
 import { Column, FormBody, SegmentedControl } from "../../ui"
@@ -24,7 +26,6 @@ import {
 	publicationValuesSchema,
 	type EditorValues,
 } from "./editorValues"
-import { useSavedFormGuard } from "./useSavedFormGuard"
 
 const MODES = [
 	{ value: "edit", label: "Edit" },
@@ -80,7 +81,13 @@ export function CorrespondenceEditor({
 			closeScreen(isPublishing ? "Form published" : "Saved in Drafts")
 		},
 	})
-	useSavedFormGuard(form, correspondenceId === null && draft.isRestored, discardChanges)
+	useSavedItemGuard(form, {
+		subscription: formSubscription,
+		parameters: correspondenceId === null && draft.isRestored ? { classId, correspondenceId: itemId } : null,
+		discardChanges,
+		getUnsavedValues: ({ correspondenceId, attachments, ...content }, saved) =>
+			hasSameContent({ ...content, attachments }, saved) ? null : content,
+	})
 
 	function saveForm(isPublishing: boolean): void {
 		isPublishingRef.current = isPublishing
@@ -96,7 +103,7 @@ export function CorrespondenceEditor({
 
 	function discardChanges(): void {
 		setMode("edit")
-		uploads.releaseFiles()
+		uploads.discardFiles()
 		draft.discardDraft()
 	}
 

@@ -14,14 +14,16 @@ import {
 import { toMonth } from "../../../domain/education/articleMonths"
 import { appendAttachment } from "../../../domain/media/attachment"
 import { getDeviceTimeZone } from "../../../helpers/formatDate"
-import { hasPostContent } from "../../../helpers/hasPostContent"
+import { hasPostContent, hasSamePostText } from "../../../helpers/postContent"
 import { theme } from "../../../helpers/theme"
 import { useAttachmentUploads } from "../../../hooks/useAttachmentUploads"
 import { useCloseScreen } from "../../../hooks/useCloseScreen"
 import { useDraftFiles } from "../../../hooks/useDraftFiles"
 import { useFormDraft } from "../../../hooks/useFormDraft"
 import { useOperation } from "../../../hooks/useOperation"
+import { useSavedItemGuard } from "../../../hooks/useSavedItemGuard"
 import { createId } from "../../../lib/createId"
+import { articleSubscription } from "../../../services/education/articleSubscriptions"
 import { saveArticle } from "../../../services/operator/articleOperations"
 import { ArticleView } from "../../education/ArticleView"
 import { RestoredDraftBanner } from "../../RestoredDraftBanner"
@@ -100,6 +102,13 @@ export function ArticleForm({ article }: { article: Article | null }): ReactNode
 			closeScreen(`Article ${status === defaultValues.status ? "saved" : change}`)
 		},
 	})
+	useSavedItemGuard(form, {
+		subscription: articleSubscription,
+		parameters: !article && draft.isRestored ? { articleId } : null,
+		discardChanges,
+		getUnsavedValues: ({ title, body, month, category }, saved) =>
+			hasSamePostText({ title, body }, saved) ? null : { title, body, month, category },
+	})
 
 	function handleSubmit(input: SaveArticleInput): void {
 		if (!uploads.blockingMessage) return save.run(input)
@@ -108,7 +117,7 @@ export function ArticleForm({ article }: { article: Article | null }): ReactNode
 	}
 
 	function discardChanges(): void {
-		uploads.releaseFiles()
+		uploads.discardFiles()
 		draft.discardDraft()
 	}
 

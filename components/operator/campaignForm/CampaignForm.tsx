@@ -7,7 +7,9 @@ import { MAX_CREATIVE_COUNT } from "../../../domain/ads/creative"
 import { useCloseScreen } from "../../../hooks/useCloseScreen"
 import { useFormDraft } from "../../../hooks/useFormDraft"
 import { useOperation } from "../../../hooks/useOperation"
+import { useSavedItemGuard } from "../../../hooks/useSavedItemGuard"
 import { saveCampaign } from "../../../services/operator/campaignOperations"
+import { campaignSubscription } from "../../../services/operator/campaignSubscriptions"
 import { RestoredDraftBanner } from "../../RestoredDraftBanner"
 import { SubmitButtons } from "../../SubmitButtons"
 import { Button, Card, FormBody, FormTextField, type ButtonProps } from "../../ui"
@@ -20,6 +22,7 @@ import {
 	buildEmptyCreative,
 	campaignDraftSchema,
 	campaignFormSchema,
+	getUnsavedCampaignValues,
 	type CampaignFormValues,
 } from "./campaignFormSchema"
 import { CreativeFields } from "./CreativeFields"
@@ -40,6 +43,12 @@ export function CampaignForm({ campaign }: { campaign: AdCampaign | null }): Rea
 	const creatives = useFieldArray({ control, name: "creatives" })
 	const draft = useFormDraft(form, `campaign/${campaign?.id ?? "new"}`, campaignDraftSchema)
 	useStagedImageCleanup(form, getImageFileIds)
+	useSavedItemGuard(form, {
+		subscription: campaignSubscription,
+		parameters: !campaign && draft.isRestored ? { campaignId: form.getValues("campaignId") } : null,
+		discardChanges: draft.discardDraft,
+		getUnsavedValues: getUnsavedCampaignValues,
+	})
 	const save = useOperation(saveCampaign, {
 		isFailureInline: true,
 		onSuccess(_output, { isLaunching }) {

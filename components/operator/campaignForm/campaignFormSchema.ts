@@ -1,3 +1,4 @@
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import type { Control } from "react-hook-form"
 import { z } from "zod"
 import { saveCampaignSchema, type AdCampaign, type SaveCampaignInput } from "../../../domain/ads/campaign"
@@ -85,4 +86,15 @@ export function buildCampaignFormValues(campaign: AdCampaign | null): CampaignFo
 		},
 		creatives: campaign?.creatives ?? [buildEmptyCreative()],
 	}
+}
+
+/** `values` without their campaign ID and images, or null if saving them gives `savedCampaign`. */
+export function getUnsavedCampaignValues(
+	values: CampaignFormValues,
+	savedCampaign: AdCampaign,
+): Partial<CampaignFormValues> | null {
+	const savedInput = toSaveInput(buildCampaignFormValues(savedCampaign))
+	if (isEqual(campaignFormSchema.safeParse(values).data, savedInput)) return null
+	const { campaignId, creatives, ...fields } = values
+	return { ...fields, creatives: creatives.map((creative) => ({ ...creative, imageFileId: "" })) }
 }

@@ -1,5 +1,6 @@
-import { act, screen, waitFor } from "@testing-library/react-native"
+import { act, cleanupAsync, screen, waitFor } from "@testing-library/react-native"
 import { randomUUID } from "node:crypto"
+import { getUserKey } from "../../../adapters/storedValues"
 import { seedAdReport, seedCampaign } from "../../../dev/seed/builders/ads"
 import { buildCreative } from "../../../dev/seed/builders/campaignFields"
 import { seedArticle } from "../../../dev/seed/builders/education"
@@ -9,7 +10,14 @@ import { getArticleSummaryRef } from "../../../functions/src/education/articles"
 import { mediaFiles } from "../../../functions/src/media/mediaFiles"
 import { readUnsentWork } from "../../../services/auth/unsentWork"
 import { createOperator, createTeacher, readAll } from "../../support/fixtures"
-import { fillField, pressButton, pressControl, renderAppAs, restartApp } from "../../support/renderApp"
+import {
+	fillField,
+	pressButton,
+	pressControl,
+	renderAppAs,
+	restartApp,
+	setIsOnline,
+} from "../../support/renderApp"
 import { waitUntil } from "../../support/waitUntil"
 
 async function renderOperatorApp(path) {
@@ -194,6 +202,66 @@ describe("a staged image", () => {
 		await act(async () => finishResize())
 
 		expect(deviceFiles.listUris("uploads")).toEqual([])
+	})
+})
+
+describe("a new item that was committed after its request timed out", () => {
+	/** Reopens the form offline with the draft of the saved item, which a device keeps without a reply. */
+	async function saveWithoutReply(device, kind) {
+		const draftKey = getUserKey(device.userId, `drafts/${kind}/new`)
+		const draftJson = await device.storage.getItem(draftKey)
+		await pressButton("Save draft")
+		await screen.findByText(/ saved$/)
+		await cleanupAsync()
+		await device.storage.setItem(draftKey, draftJson)
+		await setIsOnline(device, false)
+		await restartApp(device, `/operator/${kind}s/new`)
+		await screen.findByText("Picked up where you left off")
+	}
+
+	async function reconnectDevice(device) {
+		await setIsOnline(device, true)
+		await waitFor(() => expect(screen.queryByText("Picked up where you left off")).not.toBeOnTheScreen())
+	}
+
+	it("is not overwritten by the next article", async () => {
+		const body = randomUUID()
+		const device = await renderOperatorApp("/operator/articles/new")
+		await fillField("Title", "First")
+		await fillField("Text", body)
+		await saveWithoutReply(device, "article")
+		await fillField("Title", "Second")
+		await reconnectDevice(device)
+
+		await pressButton("Save draft")
+
+		await screen.findByText("Article saved")
+		const articles = await readAll(firestore.collection("articles").where("body", "==", body))
+		expect(articles.map(({ title }) => title).sort()).toEqual(["First", "Second"])
+	})
+
+	it("is not offered as an unsaved campaign", async () => {
+		const device = await renderOperatorApp("/operator/campaigns/new")
+		await fillCampaign(device, "First")
+		await pressControl("switch", "House campaign")
+		await saveWithoutReply(device, "campaign")
+
+		await reconnectDevice(device)
+
+		expect(screen.getByLabelText("Campaign name")).toHaveDisplayValue("")
+	})
+
+	it("leaves the next campaign its text, without the first one's image", async () => {
+		const device = await renderOperatorApp("/operator/campaigns/new")
+		await fillCampaign(device, "First")
+		await pressControl("switch", "House campaign")
+		await saveWithoutReply(device, "campaign")
+		await fillField("Campaign name", "Second")
+
+		await reconnectDevice(device)
+
+		expect(screen.getByLabelText("Campaign name")).toHaveDisplayValue("Second")
+		expect(screen.getByText("Choose image")).toBeOnTheScreen()
 	})
 })
 
