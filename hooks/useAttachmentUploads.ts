@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from "react"
-import { type Failure } from "../domain/failures"
+import type { Failure } from "../domain/failures"
 import type { Attachment } from "../domain/media/attachment"
 import type { MediaItem } from "../domain/media/mediaFile"
 import { logError } from "../helpers/logError"

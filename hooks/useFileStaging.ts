@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from "react"
-import { type Failure } from "../domain/failures"
+import type { Failure } from "../domain/failures"
 import type { PickedFile } from "../domain/media/localFile"
 import type { Original, OriginalTarget } from "../domain/media/original"
 import { logError } from "../helpers/logError"

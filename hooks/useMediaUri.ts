@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react"
-import { type Failure } from "../domain/failures"
+import type { Failure } from "../domain/failures"
 import type { FileDescription } from "../domain/media/localFile"
 import { toLoggedFailure } from "../helpers/toLoggedFailure"
 import { getMediaUri } from "../services/media/mediaFiles"

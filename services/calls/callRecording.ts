@@ -1,6 +1,6 @@
 import { noop } from "es-toolkit/function/noop"
 import { isRecordingStarted, type CallScope, type RecordingRequest } from "../../domain/calls/callLog"
-import { type Failure } from "../../domain/failures"
+import type { Failure } from "../../domain/failures"
 import type { Attachment } from "../../domain/media/attachment"
 import { logError } from "../../helpers/logError"
 import { applyRequestTimeout } from "../../helpers/timeout"
