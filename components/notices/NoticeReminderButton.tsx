@@ -1,12 +1,11 @@
-import { useState, type ReactNode } from "react"
+import type { ReactNode } from "react"
 import type { Notice } from "../../domain/notices/notice"
 import { formatDateTime } from "../../helpers/formatDate"
 import { formatCount } from "../../helpers/formatText"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useNow } from "../../hooks/useNow"
-import { useOperation } from "../../hooks/useOperation"
+import { useReminder } from "../../hooks/useReminder"
 import { useSheets } from "../../hooks/useSheets"
-import { createId } from "../../lib/createId"
 import { showToast } from "../../lib/toast"
 import { sendNoticeReminder } from "../../services/notices/noticeOperations"
 import { Column, OnlineButton, Text } from "../ui"
@@ -25,14 +24,9 @@ export function NoticeReminderButton({
 	const { classId, timeZone } = useCurrentClass()
 	const { showConfirmation } = useSheets()
 	const nowMs = useNow()
-	// Renewed only after a success, so that a retry reminds nobody twice.
-	const [reminderId, setReminderId] = useState(createId)
-	const reminder = useOperation(sendNoticeReminder, {
-		onSuccess(result) {
-			setReminderId(createId())
-			showToast(`Reminder sent to ${formatCount(result.recipientCount, "parent")}`)
-		},
-	})
+	const reminder = useReminder(sendNoticeReminder, { classId, noticeId: notice.id }, (result) =>
+		showToast(`Reminder sent to ${formatCount(result.recipientCount, "parent")}`),
+	)
 	const label = `Remind ${formatCount(recipientCount, "parent")}`
 
 	function handlePress(): void {
@@ -40,7 +34,7 @@ export function NoticeReminderButton({
 			title: `${label}?`,
 			message: "They get a notification that opens this notice. Families who have read it get nothing.",
 			confirmLabel: "Send reminder",
-			onConfirm: () => reminder.run({ classId, noticeId: notice.id, reminderId }),
+			onConfirm: reminder.sendReminder,
 		})
 	}
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import { compact } from "es-toolkit/array/compact"
 import { uniqBy } from "es-toolkit/array/uniqBy"
-import { useState, type ReactNode } from "react"
+import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { isFormClosed } from "../../../domain/correspondence/correspondence"
 import { findUnansweredLinks } from "../../../domain/correspondence/submissionStatus"
@@ -13,10 +13,9 @@ import { formatCount } from "../../../helpers/formatText"
 import { theme } from "../../../helpers/theme"
 import { useCurrentClass } from "../../../hooks/useCurrentClass"
 import { useNow } from "../../../hooks/useNow"
-import { useOperation } from "../../../hooks/useOperation"
+import { useReminder } from "../../../hooks/useReminder"
 import { useSheets } from "../../../hooks/useSheets"
 import { useSubscription } from "../../../hooks/useSubscription"
-import { createId } from "../../../lib/createId"
 import { showToast } from "../../../lib/toast"
 import { remindUnansweredParents } from "../../../services/correspondence/correspondenceOperations"
 import { submissionSummarySubscription } from "../../../services/correspondence/correspondenceSubscriptions"
@@ -35,14 +34,9 @@ function formatSubtitle(result: StudentResult): string {
 function RemindButton({ form, results }: ResultsProps): ReactNode {
 	const { classId } = useCurrentClass()
 	const { showConfirmation } = useSheets()
-	// Kept until a reminder succeeds, so that sending again after a timeout notifies once.
-	const [reminderId, setReminderId] = useState(createId)
-	const reminder = useOperation(remindUnansweredParents, {
-		onSuccess({ parentCount }) {
-			setReminderId(createId())
-			showToast(`Reminded ${formatCount(parentCount, "parent")}`)
-		},
-	})
+	const reminder = useReminder(remindUnansweredParents, { classId, correspondenceId: form.id }, (result) =>
+		showToast(`Reminded ${formatCount(result.parentCount, "parent")}`),
+	)
 	const parentCount = uniqBy(results.flatMap(listUnansweredLinks), (link) => link.parentId).length
 	if (parentCount === 0) return null
 
@@ -51,7 +45,7 @@ function RemindButton({ form, results }: ResultsProps): ReactNode {
 			title: `Remind ${formatCount(parentCount, "parent")}?`,
 			message: "Only parents who still need to answer get a notification.",
 			confirmLabel: "Send reminder",
-			onConfirm: () => reminder.run({ classId, correspondenceId: form.id, reminderId }),
+			onConfirm: reminder.sendReminder,
 		})
 	}
 
