@@ -1,8 +1,8 @@
-import { Mutex } from "es-toolkit"
 import type { CorrespondenceScope } from "../../../domain/correspondence/correspondence"
+import { createKeyedMutex } from "../../../domain/keyedMutex"
 import { retryOnConflict } from "../writeConflicts"
 
-const mutexByFormPath = new Map<string, Mutex>()
+const formMutex = createKeyedMutex()
 
 /**
  * Runs `readAndCommit` until its preconditions hold. They alone keep bookings correct across instances.
@@ -13,14 +13,5 @@ export async function runFormUpdate(
 	{ classId, correspondenceId }: CorrespondenceScope,
 	readAndCommit: () => Promise<void>,
 ): Promise<void> {
-	const formPath = `${classId}/${correspondenceId}`
-	const mutex = mutexByFormPath.get(formPath) ?? new Mutex()
-	mutexByFormPath.set(formPath, mutex)
-	await mutex.acquire()
-	try {
-		await retryOnConflict(readAndCommit)
-	} finally {
-		mutex.release()
-		if (!mutex.isLocked) mutexByFormPath.delete(formPath)
-	}
+	await formMutex.runExclusive(`${classId}/${correspondenceId}`, () => retryOnConflict(readAndCommit))
 }
