@@ -1,4 +1,4 @@
-import { countDaysBetween, parseWallClock, toCalendarDate, toWallClock } from "../domain/time"
+import { countDaysBetween, parseWallClock, toCalendarDate, toWallClock, type DateRange } from "../domain/time"
 
 const TIME_FORMAT = "h:mm A"
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" }
@@ -16,6 +16,14 @@ export function formatClockTime(clockTime: string): string {
 /** "Jan 19, 2027". */
 export function formatFullDate(calendarDate: string): string {
 	return parseWallClock(calendarDate).format("MMM D, YYYY")
+}
+
+/** "Jan 4 – Feb 2, 2027", with both years when they differ. */
+export function formatDateRange({ startDate, endDate }: DateRange): string {
+	if (startDate === endDate) return formatFullDate(endDate)
+	const start = parseWallClock(startDate)
+	const isSameYear = start.isSame(parseWallClock(endDate), "year")
+	return `${isSameYear ? start.format("MMM D") : formatFullDate(startDate)} – ${formatFullDate(endDate)}`
 }
 
 function formatRelativeDate(calendarDate: string, today: string, pattern: string): string {

@@ -2,7 +2,7 @@ import type { ReactNode } from "react"
 import type { AdCampaign } from "../../domain/ads/campaign"
 import { isBehindPace } from "../../domain/ads/campaignReport"
 import { getCampaignStatus } from "../../domain/ads/campaignStatus"
-import { formatCampaignDates } from "../../helpers/formatCampaign"
+import { formatDateRange } from "../../helpers/formatDate"
 import { formatCount } from "../../helpers/formatText"
 import { Card, Column, Icon, LabeledBar, Row, Tag, Text, Touchable } from "../ui"
 import { CampaignStateButton } from "./CampaignStateButton"
@@ -25,7 +25,7 @@ export function CampaignCard({ campaign, nowMs, onPress }: CampaignCardProps): R
 					<Text variant="heading">{name}</Text>
 					<Text variant="detail">{advertiserName}</Text>
 					<Text variant="detail" color="secondaryText">
-						{formatCampaignDates(campaign)}
+						{formatDateRange(campaign)}
 					</Text>
 				</Column>
 				{onPress && <Icon name="chevron-forward" />}

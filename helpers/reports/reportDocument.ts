@@ -6,12 +6,11 @@ import type { Observation } from "../../domain/observations/observation"
 import { summarizeAreas } from "../../domain/observations/observationSummary"
 import { getSummaryTotal } from "../../domain/points/pointSummary"
 import type { ExportOptions, PrintedReport } from "../../domain/reports/reportContent"
-import { formatDuration, formatFullDate } from "../formatDate"
+import { formatDateRange, formatDuration, formatFullDate } from "../formatDate"
 import { formatTotal } from "../formatPoints"
 import { html, type HtmlContent } from "../html"
 import { buildPrintDocument } from "../printDocument"
 import { theme } from "../theme"
-import { formatDateRange } from "./formatDateRange"
 import { CHART_STYLES, renderPointCharts } from "./reportCharts"
 
 const { colors } = theme

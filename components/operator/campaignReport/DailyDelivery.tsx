@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react"
 import type { AdCampaign } from "../../../domain/ads/campaign"
 import { fillDailyStatistics, listReportPeriods } from "../../../domain/ads/campaignReport"
-import { formatCampaignDates } from "../../../helpers/formatCampaign"
+import { formatDateRange } from "../../../helpers/formatDate"
 import { useSubscription } from "../../../hooks/useSubscription"
 import { dailyStatisticsSubscription } from "../../../services/operator/campaignSubscriptions"
 import { Card, Divider, IconButton, layoutStyles, PendingState, Row, Text } from "../../ui"
@@ -37,7 +37,7 @@ export function DailyDelivery({ campaign, nowMs }: DailyDeliveryProps): ReactNod
 						onPress={() => setPeriodIndex(periodIndex + 1)}
 					/>
 					<Text variant="label" isCentered style={layoutStyles.fill}>
-						{formatCampaignDates(period)}
+						{formatDateRange(period)}
 					</Text>
 					<IconButton
 						icon="chevron-forward"
