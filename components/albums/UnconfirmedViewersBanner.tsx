@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import { uniqBy } from "es-toolkit/array/uniqBy"
 import type { ReactNode } from "react"
+import { isLinkUnconfirmed } from "../../domain/roster/linkChanges"
 import { formatCount, formatNames } from "../../helpers/formatText"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useParentLinks } from "../../hooks/useStudents"
@@ -11,7 +12,7 @@ export function UnconfirmedViewersBanner(): ReactNode {
 	const navigation = useNavigation()
 	const { classId } = useCurrentClass()
 	const { data: allLinks = [], failure } = useParentLinks()
-	const links = allLinks.filter((link) => link.status === "unconfirmed")
+	const links = allLinks.filter(isLinkUnconfirmed)
 	const names = uniqBy(links, (link) => link.parentId).map((link) => link.parentName)
 	if (failure)
 		return <MissingDataBanner title="The list of unconfirmed parents hasn't loaded" failure={failure} />

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import { capitalize } from "es-toolkit/string/capitalize"
 import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
+import { isLinkUnconfirmed } from "../../domain/roster/linkChanges"
 import type { ParentLink } from "../../domain/roster/parentLink"
 import type { LabeledStudent } from "../../domain/roster/student"
 import { theme } from "../../helpers/theme"
@@ -57,7 +58,7 @@ export function LinkedChildCard({ student, link }: { student: LabeledStudent; li
 					>{`No. ${student.number} · ${capitalize(link.relation)}`}</Text>
 				</Column>
 			</Row>
-			{link.status === "unconfirmed" && (
+			{isLinkUnconfirmed(link) && (
 				<Text variant="detail" color="secondaryText">
 					{`Notes, points and records open once ${schoolClass.teacherName} confirms that this is your child.`}
 				</Text>

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react"
 import type { Notice } from "../../domain/notices/notice"
+import { isLinkUnconfirmed } from "../../domain/roster/linkChanges"
 import { formatParentNames } from "../../helpers/formatParentNames"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { Avatar, Card, ListCard, ListRow, PendingState, SegmentedControl, Tag, Text } from "../ui"
@@ -48,7 +49,7 @@ export function NoticeReaderList({ notice }: { notice: Notice }): ReactNode {
 				<ListCard>
 					{students.map((student) => {
 						const links = shownLinks.filter((link) => link.studentId === student.id)
-						const isUnconfirmed = links.length > 0 && links.every((link) => link.status === "unconfirmed")
+						const isUnconfirmed = links.length > 0 && links.every(isLinkUnconfirmed)
 						return (
 							<ListRow
 								key={student.id}
