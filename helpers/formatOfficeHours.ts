@@ -10,6 +10,11 @@ export function formatWeekday(day: number): string {
 	return dayjs().day(day).format("ddd")
 }
 
+function isContiguousRange(days: number[]): boolean {
+	const indexes = days.map((day) => WEEKDAYS.indexOf(day))
+	return Math.max(...indexes) - Math.min(...indexes) + 1 === days.length
+}
+
 /** "Mon–Fri, 8:30 AM–5:00 PM", or null for a class without office hours. */
 export function formatOfficeHours({
 	officeHoursStart,
@@ -19,7 +24,7 @@ export function formatOfficeHours({
 	if (officeHoursStart === null || officeHoursEnd === null) return null
 	const days = WEEKDAYS.filter((day) => officeDays.includes(day))
 	const names = days.map(formatWeekday)
-	const isRange = days.length > 2 && WEEKDAYS.join("").includes(days.join(""))
+	const isRange = days.length > 2 && isContiguousRange(days)
 	const dayText = isRange ? `${names[0]}–${names.at(-1)}` : names.join(", ")
 	return `${dayText}, ${formatClockTime(officeHoursStart)}–${formatClockTime(officeHoursEnd)}`
 }

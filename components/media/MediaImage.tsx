@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from "expo-image"
+import { Image } from "expo-image"
 import type { ReactNode } from "react"
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native"
 import { theme } from "../../helpers/theme"
@@ -9,11 +9,10 @@ import { Icon } from "../ui"
 interface MediaImageProps {
 	fileId: string
 	label: string
-	contentFit?: ImageContentFit
 	style: StyleProp<ViewStyle>
 }
 
-export function MediaImage({ fileId, label, contentFit = "cover", style }: MediaImageProps): ReactNode {
+export function MediaImage({ fileId, label, style }: MediaImageProps): ReactNode {
 	const { uri, failure } = useMediaUri(fileId, THUMBNAIL_DESCRIPTION)
 	return (
 		<View aria-busy={!uri && !failure} style={[styles.frame, style]}>
@@ -24,7 +23,7 @@ export function MediaImage({ fileId, label, contentFit = "cover", style }: Media
 					accessibilityLabel={label}
 					recyclingKey={fileId}
 					cachePolicy="memory"
-					contentFit={contentFit}
+					contentFit="cover"
 					style={StyleSheet.absoluteFill}
 				/>
 			) : (

@@ -69,7 +69,7 @@ export function PendingPage(props: PendingStateProps): ReactNode {
 	)
 }
 
-function DeletedPage(): ReactNode {
+export function DeletedPage(): ReactNode {
 	const navigation = useNavigation()
 	return (
 		<EmptyPage

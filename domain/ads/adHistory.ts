@@ -1,3 +1,4 @@
+import { countBy } from "es-toolkit/array/countBy"
 import { union } from "es-toolkit/array/union"
 import { z } from "zod"
 import { calendarDateSchema, idSchema } from "../schemas"
@@ -30,8 +31,8 @@ export function listExcludedCampaignIds(
 	today: string,
 ): string[] {
 	const shownIds = impressions.filter(({ date }) => date === today).map(({ campaignId }) => campaignId)
-	const cappedIds = shownIds.filter(
-		(id) => shownIds.filter((shownId) => shownId === id).length >= DAILY_IMPRESSION_CAP,
-	)
+	const cappedIds = Object.entries(countBy(shownIds, (id) => id))
+		.filter(([, impressionCount]) => impressionCount >= DAILY_IMPRESSION_CAP)
+		.map(([id]) => id)
 	return union(reportedCampaignIds, cappedIds)
 }

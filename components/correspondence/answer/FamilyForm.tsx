@@ -9,9 +9,8 @@ import type { LabeledStudent } from "../../../domain/roster/student"
 import { useCurrentClass } from "../../../hooks/useCurrentClass"
 import { useNow } from "../../../hooks/useNow"
 import { useStudents } from "../../../hooks/useStudents"
-import { deriveResult } from "../../../hooks/useSubscription"
 import { showToast } from "../../../lib/toast"
-import { Chip, ResultView, Row, Screen } from "../../ui"
+import { Chip, DeletedPage, PendingPage, Row, Screen } from "../../ui"
 import { useCorrespondence, useStudentSubmissions } from "../useCorrespondence"
 import { ChildResponse } from "./ChildResponse"
 
@@ -96,11 +95,10 @@ export function FamilyForm({ correspondenceId, studentId }: FamilyFormProps): Re
 			/>
 		)
 	}
+	const failure = form.failure ?? students.failure ?? submissions.failure
 	return (
 		<Screen title="Form" subtitle={className}>
-			<ResultView result={deriveResult([form, students, submissions], form.data === null ? null : undefined)}>
-				{() => null}
-			</ResultView>
+			{form.data === null ? <DeletedPage /> : <PendingPage failure={failure} />}
 		</Screen>
 	)
 }

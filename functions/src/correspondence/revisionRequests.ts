@@ -60,7 +60,7 @@ export async function authorizeRevisionRequest(
 	const student = parseOptionalDocument(studentSchema, studentSnapshot)
 	const existingRevision = parseOptionalDocument(responseRevisionSchema, revisionSnapshot)
 
-	if (user?.deletionRequestedAt !== null || !membership || (membership.role === "parent" && !link))
+	if (!user || user.deletionRequestedAt !== null || !membership || (membership.role === "parent" && !link))
 		throw new AppError("permission-denied", `user ${userId} cannot answer for student ${studentId}`)
 	if (membership.isClassArchived) throw new AppError("class-archived", `class ${classId} is archived`)
 	if (!student || student.archived)
@@ -73,7 +73,7 @@ export async function authorizeRevisionRequest(
 		throw new AppError("invalid-input", `revisionId ${revisionId} belongs to another request`)
 	if (!isReplay) assertLatestRequest(origin, requestTimes)
 
-	const submitter = { parentId: link && userId, isConfirmed: link?.status !== "unconfirmed" }
+	const submitter = { parentId: link ? userId : null, isConfirmed: link?.status !== "unconfirmed" }
 	const author = { authorId: userId, authorName: user.displayName, relation: link?.relation ?? null }
 	return {
 		form: state.form,
