@@ -1,4 +1,5 @@
 import { uniqBy } from "es-toolkit/array/uniqBy"
+import { attempt } from "es-toolkit/util/attempt"
 import { z } from "zod"
 
 /** Limit for a notice body, text answer, note, record text or chat message. */
@@ -17,6 +18,13 @@ export const calendarDateSchema = z.iso.date("Choose a date")
 
 /** HH:mm on a 24-hour clock. */
 export const clockTimeSchema = z.iso.time({ precision: -1, error: "Choose a time" })
+
+function isTimeZone(timeZone: string): boolean {
+	const [rangeError] = attempt(() => new Intl.DateTimeFormat("en-US", { timeZone }))
+	return rangeError === null
+}
+
+export const timeZoneSchema = z.string().refine(isTimeZone)
 
 export const classScopeSchema = z.object({ classId: idSchema })
 export type ClassScope = z.infer<typeof classScopeSchema>

@@ -1,4 +1,3 @@
-import { encode } from "uqr"
 import { buildJoinUrl, type ClassInvite } from "../domain/classes/inviteCode"
 import { formatClassName, type SchoolClass } from "../domain/classes/schoolClass"
 import { toCalendarDate } from "../domain/time"
@@ -6,6 +5,7 @@ import { BELL_PATH } from "./bellPath"
 import { formatFullDate } from "./formatDate"
 import { html } from "./html"
 import { buildPrintDocument } from "./printDocument"
+import { buildQrPath } from "./qrPath"
 import { theme } from "./theme"
 
 interface Invitation {
@@ -13,9 +13,6 @@ interface Invitation {
 	invite: ClassInvite
 	webAppUrl: string
 }
-
-/** The quiet zone that the QR standard requires, in modules. */
-const QR_BORDER_SIZE = 4
 
 const { colors } = theme
 const INVITATION_STYLES = `
@@ -32,13 +29,6 @@ h1 { font-size: 24pt; color: ${colors.text}; }
 .steps b { display: inline-block; width: 26pt; border-radius: 50%; font-size: 14pt; line-height: 26pt; color: ${colors.inverseText}; background: ${colors.primary}; }
 .steps h2 { margin: 6pt 0 2pt; }
 `
-
-/** A QR code as SVG path data in a `size` × `size` box. */
-export function buildQrPath(text: string): { path: string; size: number } {
-	const { data, size } = encode(text, { ecc: "M", border: QR_BORDER_SIZE })
-	const modules = data.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : "")))
-	return { path: modules.join(""), size }
-}
 
 export function formatExpiryDate({
 	schoolClass,

@@ -7,7 +7,7 @@ import { toLoggedFailure } from "../helpers/toLoggedFailure"
 import { discardAttachment, releaseAttachment, uploadAttachment } from "../services/media/attachments"
 import type { DraftFiles } from "./useDraftFiles"
 import { useSession } from "./useSession"
-import { useStableValue } from "./useSubscription"
+import { useStableValue } from "./useStableValue"
 
 export type UploadState =
 	{ status: "uploading"; progress: number } | { status: "failed"; failure: Failure } | { status: "complete" }

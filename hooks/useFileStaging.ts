@@ -12,7 +12,7 @@ import {
 	type StagingProgress,
 } from "../services/media/stageOriginals"
 import { useSession } from "./useSession"
-import { useStableValue } from "./useSubscription"
+import { useStableValue } from "./useStableValue"
 
 interface FileStagingOptions {
 	deliverAttachment: DeliverAttachment

@@ -1,7 +1,8 @@
 import { useState } from "react"
 import type { PageLimit } from "../services/subscriptions/firestoreSubscriptions"
 import type { Subscription } from "../services/subscriptions/subscription"
-import { useStableValue, useSubscription, type QueryResult } from "./useSubscription"
+import { useStableValue } from "./useStableValue"
+import { useSubscription, type QueryResult } from "./useSubscription"
 
 export const DEFAULT_PAGE_SIZE = 20
 

@@ -4,8 +4,8 @@ import type { OutboxItem } from "../domain/outbox/outboxItem"
 import type { ClassScope } from "../domain/schemas"
 import type { OutboxWrite } from "../services/outbox/outboxWrite"
 import { removeOutboxItems, selectOutboxItems } from "../store/outboxSlice"
+import { useStableValue } from "./useStableValue"
 import { useAppDispatch, useAppSelector } from "./useStore"
-import { useStableValue } from "./useSubscription"
 
 /**
  * The class's outbox items of one kind, oldest first, that are not in `deliveredIds`, the IDs that the

@@ -1,8 +1,8 @@
-import { isEqual } from "es-toolkit/predicate/isEqual"
-import { useEffect, useMemo, useState } from "react"
+import { useEffect, useMemo } from "react"
 import type { Failure } from "../domain/failures"
 import { restartFailedListeners, type Subscription } from "../services/subscriptions/subscription"
 import { useSession } from "./useSession"
+import { useStableValue } from "./useStableValue"
 import { useAppSelector, useAppStore, useIsOnline } from "./useStore"
 
 export interface QueryResult<Data> {
@@ -14,14 +14,6 @@ export interface QueryResult<Data> {
 }
 
 const OFFLINE_FAILURE: Failure = { reason: "offline" }
-
-/** Keeps the same reference for as long as `value` stays deeply equal. */
-export function useStableValue<Value>(value: Value): Value {
-	const [stableValue, setStableValue] = useState(value)
-	if (isEqual(stableValue, value)) return stableValue
-	setStableValue(value)
-	return value
-}
 
 /** Follows a subscription while the component is mounted. Null `parameters` skip it. */
 export function useSubscription<Parameters, Data>(

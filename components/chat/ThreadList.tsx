@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import { useState, type ReactNode } from "react"
 import { formatOfficeHours } from "../../helpers/formatOfficeHours"
-import { isSearchMatch } from "../../helpers/formatText"
+import { isSearchMatch } from "../../helpers/isSearchMatch"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useToday } from "../../hooks/useToday"
 import { Button, EmptyState, Icon, ResultList, Row, Screen, SearchField, Text } from "../ui"

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from "react"
 import { View } from "react-native"
 import Svg, { Path } from "react-native-svg"
-import { buildQrPath } from "../../helpers/invitation"
+import { buildQrPath } from "../../helpers/qrPath"
 import { theme } from "../../helpers/theme"
 
 const SIDE_LENGTH = 220

@@ -1,5 +1,5 @@
 import type { ProgressNote } from "../../domain/notes/progressNote"
-import { isSearchMatch } from "../../helpers/formatText"
+import { isSearchMatch } from "../../helpers/isSearchMatch"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { DEFAULT_PAGE_SIZE, usePagedSubscription, type PagedResult } from "../../hooks/usePagedSubscription"
 import { notesSubscription } from "../../services/notes/noteSubscriptions"

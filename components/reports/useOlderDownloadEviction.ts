@@ -6,8 +6,8 @@ import { idSchema } from "../../domain/schemas"
 import { logError } from "../../helpers/logError"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useDependencies } from "../../hooks/useDependencies"
+import { useStableValue } from "../../hooks/useStableValue"
 import { useStoredValue } from "../../hooks/useStoredValue"
-import { useStableValue } from "../../hooks/useSubscription"
 
 const fileIdsSchema = z.array(idSchema)
 

@@ -1,5 +1,4 @@
 import { z } from "zod"
-import { timeZoneSchema } from "../classes/classDetails"
 import { articleCategorySchema } from "../education/article"
 import type { MediaItem } from "../media/mediaFile"
 import {
@@ -9,6 +8,7 @@ import {
 	idSchema,
 	instantSchema,
 	MAX_NAME_LENGTH,
+	timeZoneSchema,
 } from "../schemas"
 import { addDays, toInstant } from "../time"
 import { adCreativeSchema, MAX_CREATIVE_COUNT } from "./creative"

@@ -1,6 +1,11 @@
-import { attempt } from "es-toolkit/util/attempt"
 import { z } from "zod"
-import { buildRequiredTextSchema, classScopeSchema, MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from "../schemas"
+import {
+	buildRequiredTextSchema,
+	classScopeSchema,
+	MAX_NAME_LENGTH,
+	MAX_TITLE_LENGTH,
+	timeZoneSchema,
+} from "../schemas"
 
 export const KINDERGARTEN_GRADE = 0
 export const MAX_GRADE = 12
@@ -15,13 +20,6 @@ export const classDetailsSchema = z.object({
 	year: z.int().min(MIN_SCHOOL_YEAR).max(MAX_SCHOOL_YEAR),
 })
 export type ClassDetails = z.infer<typeof classDetailsSchema>
-
-function isTimeZone(timeZone: string): boolean {
-	const [rangeError] = attempt(() => new Intl.DateTimeFormat("en-US", { timeZone }))
-	return rangeError === null
-}
-
-export const timeZoneSchema = z.string().refine(isTimeZone)
 
 export const createClassSchema = classScopeSchema.extend({
 	details: classDetailsSchema,

@@ -1,4 +1,5 @@
-import { buildInvitationDocument, buildInvitationText, buildQrPath } from "../../helpers/invitation"
+import { buildInvitationDocument, buildInvitationText } from "../../helpers/invitation"
+import { buildQrPath } from "../../helpers/qrPath"
 
 const INVITATION = {
 	schoolClass: { name: "3-2", school: "<b>Hill</b>", teacherName: "Ms. Park", timeZone: "Asia/Seoul" },

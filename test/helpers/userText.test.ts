@@ -1,7 +1,8 @@
 import Papa from "papaparse"
 import { buildCsv } from "../../helpers/csv"
-import { formatNames, isSearchMatch } from "../../helpers/formatText"
+import { formatNames } from "../../helpers/formatText"
 import { html } from "../../helpers/html"
+import { isSearchMatch } from "../../helpers/isSearchMatch"
 
 describe("buildCsv", () => {
 	it("starts with a byte-order mark", () => {
