@@ -13,7 +13,7 @@ import { useSession } from "../../hooks/useSession"
 import { useStoredValue } from "../../hooks/useStoredValue"
 import { createId } from "../../lib/createId"
 import { showFailureToast } from "../../lib/toast"
-import { termCommentWrite } from "../../services/reports/termComments"
+import { termCommentWrite } from "../../services/reports/outboxWrites"
 import { useTermComments } from "./useTermComments"
 
 const AUTOSAVE_DELAY_MS = 800

@@ -3,7 +3,7 @@ import type { TermComment } from "../../domain/reports/termComment"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useOperation } from "../../hooks/useOperation"
 import { useStudents } from "../../hooks/useStudents"
-import { setCommentSharing } from "../../services/reports/termComments"
+import { setCommentSharing } from "../../services/reports/termCommentOperations"
 import { useMentionCheck } from "../observations/useMentionCheck"
 
 interface CommentSharing {

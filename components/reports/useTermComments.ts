@@ -7,7 +7,8 @@ import {
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { usePendingWrites } from "../../hooks/usePendingWrites"
 import { useSubscription, type QueryResult } from "../../hooks/useSubscription"
-import { termCommentsSubscription, termCommentWrite } from "../../services/reports/termComments"
+import { termCommentWrite } from "../../services/reports/outboxWrites"
+import { termCommentsSubscription } from "../../services/reports/termCommentSubscriptions"
 
 interface TermComments extends QueryResult<TermComment[]> {
 	outboxItems: OutboxItem<TermCommentInput>[]

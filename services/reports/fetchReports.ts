@@ -24,7 +24,7 @@ import { buildSharedStudentNotesQuery, buildStudentNotesQuery } from "../notes/n
 import { buildEntriesQuery, getPointSummaryRef } from "../points/studentPoints"
 import { buildSharedStudentRecordsQuery, buildStudentRecordsQuery } from "../records/recordSubscriptions"
 import type { PageLimit } from "../subscriptions/firestoreSubscriptions"
-import { buildTermCommentQuery } from "./termComments"
+import { buildTermCommentQuery } from "./termCommentSubscriptions"
 
 const EXPORT_PAGE_SIZE = 1000
 

@@ -1,6 +1,6 @@
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc } from "firebase/firestore"
 import { seedTermComment } from "../../dev/seed/builders/reports"
-import { buildTermCommentQuery } from "../../services/reports/termComments"
+import { buildTermCommentQuery } from "../../services/reports/termCommentSubscriptions"
 import { markClassArchived } from "../support/fixtures"
 import { CONFIRMED_PARENTS, defineAccessTable, NOBODY } from "./support/accessTable"
 

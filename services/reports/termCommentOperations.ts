@@ -1,55 +1,21 @@
-import { query, where, type Query } from "firebase/firestore"
 import { doc } from "firebase/firestore/lite"
 import { parseDocument } from "../../domain/documents"
 import { AppError } from "../../domain/failures"
-import type { ReportScope } from "../../domain/reports/reportScope"
 import {
 	getNextEditTime,
-	termCommentInputSchema,
 	termCommentSchema,
 	type TermComment,
 	type TermCommentInput,
 } from "../../domain/reports/termComment"
 import type { ClassScope } from "../../domain/schemas"
 import type { ServiceContext } from "../context"
-import type { OutboxWrite } from "../outbox/outboxWrite"
 import { runRestTransaction } from "../outbox/runRestTransaction"
-import { getClassCollection } from "../references"
-import { defineListSubscription } from "../subscriptions/firestoreSubscriptions"
-
-/** A query, because a parent's listener on the document itself would be denied while it is private. */
-export function buildTermCommentQuery(
-	context: ServiceContext,
-	{ classId, studentId, audience }: ReportScope,
-): Query {
-	if (audience === "teacher") {
-		return query(getClassCollection(context, classId, "termComments"), where("studentId", "==", studentId))
-	}
-	return query(
-		getClassCollection(context, classId, "termComments"),
-		where("studentId", "==", studentId),
-		where("shared", "==", true),
-	)
-}
-
-/** For the teacher. */
-export const termCommentsSubscription = defineListSubscription(
-	"termComments",
-	termCommentSchema,
-	(context, { classId }: ClassScope) => getClassCollection(context, classId, "termComments"),
-)
-
-export const studentTermCommentSubscription = defineListSubscription(
-	"studentTermComment",
-	termCommentSchema,
-	buildTermCommentQuery,
-)
 
 /**
  * Does nothing unless `editedAt` is later than the stored one, so a replay cannot overwrite a later save.
  * Rejects if another text was stored after `textEditedAt`, the time of the version that `text` comes from.
  */
-function saveTermComment(
+export function saveTermComment(
 	context: ServiceContext,
 	{ classId, studentId, text, shared, editedAt }: TermCommentInput,
 	textEditedAt = editedAt,
@@ -82,13 +48,4 @@ export async function setCommentSharing(
 			return saveTermComment(context, { ...comment, classId, shared, editedAt }, comment.editedAt)
 		}),
 	)
-}
-
-export const termCommentWrite: OutboxWrite<TermCommentInput> = {
-	kind: "saveTermComment",
-	noun: "term comment",
-	partition: "termComments",
-	schema: termCommentInputSchema,
-	getContent: ({ text }) => ({ text }),
-	send: saveTermComment,
 }
