@@ -1,6 +1,6 @@
 import { doc, onSnapshot, setDoc, type DocumentSnapshot, type Firestore } from "firebase/firestore"
 import { z } from "zod"
-import { getCallPath } from "../../domain/calls/callLog"
+import { getCallDocumentPath } from "../../domain/calls/callLog"
 import { parseDocument } from "../../domain/documents"
 import { logError } from "../../helpers/logError"
 import type { CallConnection } from "../callTransport"
@@ -30,8 +30,8 @@ export function startSignaling({
 	connection,
 	isCaller,
 }: SignalingOptions): () => void {
-	const ownSignalRef = doc(firestore, getCallPath(connection), "signals", connection.userId)
-	const peerSignalRef = doc(firestore, getCallPath(connection), "signals", connection.peerId)
+	const ownSignalRef = doc(firestore, getCallDocumentPath(connection), "signals", connection.userId)
+	const peerSignalRef = doc(firestore, getCallDocumentPath(connection), "signals", connection.peerId)
 	const candidates: Signal["candidates"] = []
 	let appliedSignal: Signal | null = null
 	let isStopped = false

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
-import { getThreadPath } from "../../domain/chat/thread"
+import { getThreadLinkPath } from "../../domain/chat/thread"
 import { theme } from "../../helpers/theme"
 import { useBottomInset } from "../../hooks/useBottomInset"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
@@ -24,7 +24,7 @@ export function ThreadRoom({ threadId }: { threadId: string }): ReactNode {
 	const thread = threads.data?.find(({ id }) => id === threadId)
 	const scope = { classId, threadId }
 	const canWrite = !membership.isClassArchived
-	useNotificationSuppression(getThreadPath(scope))
+	useNotificationSuppression(getThreadLinkPath(scope))
 
 	if (!thread) {
 		return (

@@ -7,7 +7,7 @@ import { theme } from "../../helpers/theme"
 import { useToday } from "../../hooks/useToday"
 import { EmptyState, PageScroll, PendingState } from "../ui"
 import { TimelineRowView } from "./TimelineRowView"
-import { useTimeline } from "./useTimeline"
+import { useThreadTimeline } from "./useThreadTimeline"
 
 // A new message scrolls into view only for a reader who is within this distance of the newest one.
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 }
@@ -20,7 +20,7 @@ interface TimelineListProps {
 export function TimelineList({ scope, peer }: TimelineListProps): ReactNode {
 	const listRef = useRef<FlatList<TimelineRow>>(null)
 	const today = useToday()
-	const { rows, isLoaded, failure, hasMore, loadMore, peerReadAt } = useTimeline(scope, peer.id)
+	const { rows, isLoaded, failure, hasMore, loadMore, peerReadAt } = useThreadTimeline(scope, peer.id)
 	const newestPendingId = rows[0]?.kind === "pending" ? rows[0].id : null
 
 	useEffect(() => {

@@ -4,7 +4,11 @@ import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { DEFAULT_PAGE_SIZE, usePagedSubscription, type PagedResult } from "../../hooks/usePagedSubscription"
 import { notesSubscription } from "../../services/notes/noteSubscriptions"
 import { noteWrite } from "../../services/notes/outboxWrites"
-import { applyFallback, useTimeline, type TimelineEntry } from "../observations/useTimeline"
+import {
+	applyFallback,
+	useObservationTimeline,
+	type TimelineEntry,
+} from "../observations/useObservationTimeline"
 
 /** Firestore has no text search, so a search loads the notes in one large page and matches them on the device. */
 const SEARCH_PAGE_SIZE = 10_000
@@ -27,7 +31,7 @@ export function useNoteTimeline({
 	const filtered = usePagedSubscription(notesSubscription, { classId, studentId, area }, pageSize)
 	const unfiltered = usePagedSubscription(notesSubscription, { classId, studentId: null, area: null })
 
-	return useTimeline({
+	return useObservationTimeline({
 		write: noteWrite,
 		stored: applyFallback(filtered, unfiltered),
 		isAboutStudent: (note, id) => note.studentId === id,

@@ -3,7 +3,7 @@ import type { Observation } from "../../domain/observations/observation"
 import { formatDayHeading } from "../../helpers/formatDate"
 import type { PagedResult } from "../../hooks/usePagedSubscription"
 import { GroupTitle, ResultList } from "../ui"
-import { isRejected, type TimelineEntry } from "./useTimeline"
+import { isRejected, type TimelineEntry } from "./useObservationTimeline"
 import { useToday } from "../../hooks/useToday"
 
 interface TimelineProps<Item> {

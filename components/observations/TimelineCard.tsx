@@ -5,7 +5,7 @@ import { OutboxStatus } from "../OutboxStatus"
 import { SharingTag } from "../students/SharingTag"
 import { Card, IconButton } from "../ui"
 import { ObservationRow, type ObservationRowProps } from "./ObservationRow"
-import { isRejected, type TimelineEntry } from "./useTimeline"
+import { isRejected, type TimelineEntry } from "./useObservationTimeline"
 
 interface TimelineCardProps extends Pick<
 	ObservationRowProps,

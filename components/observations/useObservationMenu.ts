@@ -6,7 +6,7 @@ import { useSheets, type SheetAction } from "../../hooks/useSheets"
 import { showFailureToast, showToast } from "../../lib/toast"
 import { deleteObservation, restoreObservation } from "../../services/observations/observationOperations"
 import { deleteQueuedObservation } from "../../services/observations/observationWrites"
-import type { TimelineEntry } from "./useTimeline"
+import type { TimelineEntry } from "./useObservationTimeline"
 
 const LABELS = { progressNotes: "Note", classRecords: "Record" }
 

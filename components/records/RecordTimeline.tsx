@@ -10,7 +10,12 @@ import { ROW_BADGE_SIZE } from "../observations/ObservationRow"
 import { Timeline } from "../observations/Timeline"
 import { TimelineCard } from "../observations/TimelineCard"
 import { useObservationMenu } from "../observations/useObservationMenu"
-import { applyFallback, MIN_ROW_COUNT, useTimeline, type TimelineEntry } from "../observations/useTimeline"
+import {
+	applyFallback,
+	MIN_ROW_COUNT,
+	useObservationTimeline,
+	type TimelineEntry,
+} from "../observations/useObservationTimeline"
 import { formatRecipients } from "../points/formatRecipients"
 import { IconBadge } from "../ui"
 import { RECORD_KINDS } from "./recordKinds"
@@ -32,7 +37,7 @@ export function RecordTimeline({ studentId, header, empty }: RecordTimelineProps
 	const pageSize = studentId === null ? DEFAULT_PAGE_SIZE : MIN_ROW_COUNT
 	const filtered = usePagedSubscription(recordsSubscription, { classId, studentId }, pageSize)
 	const unfiltered = usePagedSubscription(recordsSubscription, { classId, studentId: null })
-	const timeline = useTimeline({
+	const timeline = useObservationTimeline({
 		write: recordWrite,
 		stored: applyFallback(filtered, unfiltered),
 		isAboutStudent: (record, id) => record.studentIds.includes(id),

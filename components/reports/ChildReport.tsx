@@ -4,7 +4,7 @@ import type { LabeledStudent } from "../../domain/roster/student"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { EmptyState, PageScroll, Screen } from "../ui"
 import { ChildSwitcher } from "./ChildSwitcher"
-import { ExportButton } from "./ExportButton"
+import { ReportExportButton } from "./ReportExportButton"
 import { ParentShortcuts } from "./ParentShortcuts"
 import { ReportBody } from "./ReportBody"
 
@@ -23,7 +23,7 @@ export function ChildReport({ student }: { student: LabeledStudent }): ReactNode
 		<Screen
 			title={student.name}
 			subtitle={className}
-			action={isConfirmed && <ExportButton students={[student]} initialRange={filter.range} />}
+			action={isConfirmed && <ReportExportButton students={[student]} initialRange={filter.range} />}
 		>
 			{isConfirmed ? (
 				<ReportBody

@@ -7,7 +7,7 @@ import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { usePagedSubscription } from "../../hooks/usePagedSubscription"
 import { studentNotesSubscription } from "../../services/notes/noteSubscriptions"
 import { noteWrite } from "../../services/notes/outboxWrites"
-import { isRejected, useTimeline } from "../observations/useTimeline"
+import { isRejected, useObservationTimeline } from "../observations/useObservationTimeline"
 import { Button, Card, Column, EmptyState, ResultList, Row, Text } from "../ui"
 
 const NOTE_PAGE_SIZE = 12
@@ -21,7 +21,7 @@ interface InsertableNoteListProps {
 export function InsertableNoteList({ student, commentText, onInsert }: InsertableNoteListProps): ReactNode {
 	const { classId, canEdit } = useCurrentClass()
 	const parameters = { classId, studentId: student.id, startDate: null, endDate: null }
-	const timeline = useTimeline({
+	const timeline = useObservationTimeline({
 		write: noteWrite,
 		stored: usePagedSubscription(studentNotesSubscription, parameters, NOTE_PAGE_SIZE),
 		isAboutStudent: (note, studentId) => note.studentId === studentId,

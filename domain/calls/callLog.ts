@@ -59,7 +59,7 @@ export function getCallScope({ classId, threadId, id }: CallLog): CallScope {
 	return { classId, threadId, callId: id }
 }
 
-export function getCallPath({ classId, threadId, callId }: CallScope): string {
+export function getCallDocumentPath({ classId, threadId, callId }: CallScope): string {
 	return `classes/${classId}/threads/${threadId}/callLogs/${callId}`
 }
 

@@ -35,7 +35,7 @@ export const threadSchema = z.object({
 })
 export type Thread = z.infer<typeof threadSchema>
 
-export function getThreadPath({ classId, threadId }: ThreadScope): string {
+export function getThreadLinkPath({ classId, threadId }: ThreadScope): string {
 	return `/classes/${classId}/threads/${threadId}`
 }
 

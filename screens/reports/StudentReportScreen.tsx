@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { useState, type ReactNode } from "react"
-import { ExportButton } from "../../components/reports/ExportButton"
+import { ReportExportButton } from "../../components/reports/ReportExportButton"
 import { ReportBody } from "../../components/reports/ReportBody"
 import { StudentPager } from "../../components/reports/StudentPager"
 import { useRosterStudent } from "../../components/reports/useRosterStudent"
@@ -32,7 +32,7 @@ export function StudentReportScreen({ route }: StaticScreenProps<StudentScope>):
 		<Screen
 			title="Student report"
 			subtitle={student.data ? `${student.data.label} · ${className}` : className}
-			action={student.data && <ExportButton students={[student.data]} initialRange={filter.range} />}
+			action={student.data && <ReportExportButton students={[student.data]} initialRange={filter.range} />}
 		>
 			<ResultView result={student}>
 				{(data) => (

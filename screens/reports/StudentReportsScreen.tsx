@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { CommentProgressCard } from "../../components/reports/CommentProgressCard"
-import { ExportButton } from "../../components/reports/ExportButton"
+import { ReportExportButton } from "../../components/reports/ReportExportButton"
 import { useTermComments } from "../../components/reports/useTermComments"
 import { EmptyRoster } from "../../components/students/EmptyRoster"
 import {
@@ -57,7 +57,7 @@ export function StudentReportsScreen(_props: StaticScreenProps<ClassScope>): Rea
 		<Screen
 			title="Student reports"
 			subtitle={className}
-			action={roster.data?.[0] && <ExportButton students={roster.data} initialRange={null} />}
+			action={roster.data?.[0] && <ReportExportButton students={roster.data} initialRange={null} />}
 		>
 			<ResultView result={roster}>
 				{(students) =>

@@ -3,7 +3,7 @@ import { activeCallSchema } from "../../domain/calls/activeCall"
 import {
 	callLogSchema,
 	callScopeSchema,
-	getCallPath,
+	getCallDocumentPath,
 	type CallLog,
 	type CallScope,
 } from "../../domain/calls/callLog"
@@ -43,7 +43,7 @@ export function subscribeToCallLog(
 	onLost: () => void,
 ): () => void {
 	return onSnapshot(
-		doc(firestore, getCallPath(scope)),
+		doc(firestore, getCallDocumentPath(scope)),
 		(snapshot) => {
 			if (snapshot.exists()) onChange(parseDocument(callLogSchema, snapshot))
 			else if (!snapshot.metadata.fromCache) onLost()

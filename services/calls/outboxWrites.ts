@@ -1,5 +1,5 @@
 import { doc, getDoc } from "firebase/firestore/lite"
-import { getCallPath } from "../../domain/calls/callLog"
+import { getCallDocumentPath } from "../../domain/calls/callLog"
 import { callUpdateSchema, type CallUpdate } from "../../domain/calls/callRequests"
 import { getRecordingTrackId, trackUploadSchema, type TrackUpload } from "../../domain/calls/recordingTrack"
 import { getThreadMediaItem } from "../../domain/chat/thread"
@@ -20,7 +20,7 @@ export const endCallWrite: OutboxWrite<CallUpdate> = {
 }
 
 function getTrackPath({ userId }: ServiceContext, upload: TrackUpload): string {
-	return `${getCallPath(upload)}/recordingTracks/${getRecordingTrackId(upload.recordingId, userId)}`
+	return `${getCallDocumentPath(upload)}/recordingTracks/${getRecordingTrackId(upload.recordingId, userId)}`
 }
 
 export const uploadTrackWrite: OutboxWrite<TrackUpload> = {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { seedThread } from "../../dev/seed/builders/chat"
-import { callLogSchema, getCallPath, getCallScope } from "../../domain/calls/callLog"
-import { getThreadPath, threadSchema } from "../../domain/chat/thread"
+import { callLogSchema, getCallDocumentPath, getCallScope } from "../../domain/calls/callLog"
+import { getThreadLinkPath, threadSchema } from "../../domain/chat/thread"
 import { toWallClock } from "../../domain/time"
 import { firestore } from "../../functions/src/admin"
 import { getThreadRef } from "../../functions/src/chat/threads"
@@ -24,7 +24,7 @@ export async function createTestThread(classFields) {
 		parentId: parent.id,
 		studentId: student.id,
 	})
-	return { ...fixture, scope, path: getThreadPath(scope) }
+	return { ...fixture, scope, path: getThreadLinkPath(scope) }
 }
 
 /** Links Minjun's father. */
@@ -48,7 +48,7 @@ export async function readMessageTexts(scope) {
 }
 
 export function readCall(call) {
-	return findDocument(callLogSchema, firestore.doc(getCallPath(getCallScope(call))))
+	return findDocument(callLogSchema, firestore.doc(getCallDocumentPath(getCallScope(call))))
 }
 
 export function readCalls(scope) {
@@ -73,5 +73,7 @@ export async function createConnectedCall({ teacher, parent, scope }) {
 
 /** Moves a call's deadline into the past. */
 export function backdateCallExpiry(call) {
-	return firestore.doc(getCallPath(getCallScope(call))).update({ expiresAt: new Date(Date.now() - 1) })
+	return firestore
+		.doc(getCallDocumentPath(getCallScope(call)))
+		.update({ expiresAt: new Date(Date.now() - 1) })
 }

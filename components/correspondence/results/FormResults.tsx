@@ -5,7 +5,7 @@ import { useCurrentClass } from "../../../hooks/useCurrentClass"
 import { Banner, PageScroll, PendingState, ResultView, Row, Screen, SegmentedControl } from "../../ui"
 import { useCorrespondence, useStudentResults } from "../useCorrespondence"
 import { AnswerSummary, TextAnswers } from "./AnswerSummary"
-import { ExportButton } from "./ExportButton"
+import { ResultsExportButton } from "./ResultsExportButton"
 import { FormMenuButton } from "./FormMenuButton"
 import { NotSubmittedCard } from "./NotSubmittedCard"
 import { ProgressCard } from "./ProgressCard"
@@ -71,7 +71,7 @@ export function FormResults({ correspondenceId }: { correspondenceId: string }):
 							form={form.data}
 							canDelete={results.data.every(({ response, removalLabel }) => !response && !removalLabel)}
 						/>
-						<ExportButton form={form.data} results={results.data} />
+						<ResultsExportButton form={form.data} results={results.data} />
 					</Row>
 				)
 			}

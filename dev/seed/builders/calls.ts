@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import {
-	getCallPath,
+	getCallDocumentPath,
 	type CallLog,
 	type CallScope,
 	type EndReason,
@@ -63,7 +63,7 @@ export async function seedFinishedCall(
 		endReason,
 		startedAt + durationSec * 1000,
 	)
-	await firestore.doc(getCallPath(scope)).set(toCallDocument(call))
+	await firestore.doc(getCallDocumentPath(scope)).set(toCallDocument(call))
 	await refreshThreadSummary(scope)
 	return call
 }

@@ -2,7 +2,7 @@ import type { DocumentData, Transaction } from "firebase-admin/firestore"
 import { activeCallSchema, type Peer } from "../../../domain/calls/activeCall"
 import {
 	callLogSchema,
-	getCallPath,
+	getCallDocumentPath,
 	getCallScope,
 	isCallActive,
 	type CallLog,
@@ -30,7 +30,10 @@ export function toCallDocument({ id, ...call }: CallLog): DocumentData {
 }
 
 export async function findCall(transaction: Transaction, scope: CallScope): Promise<CallLog | null> {
-	return parseOptionalDocument(callLogSchema, await transaction.get(firestore.doc(getCallPath(scope))))
+	return parseOptionalDocument(
+		callLogSchema,
+		await transaction.get(firestore.doc(getCallDocumentPath(scope))),
+	)
 }
 
 export async function findUserCall(transaction: Transaction, userId: string): Promise<CallLog | null> {
@@ -41,7 +44,7 @@ export async function findUserCall(transaction: Transaction, userId: string): Pr
 /** Writes a new call. A ringing one makes both participants busy and rings the callee. */
 export function insertCall(transaction: Transaction, call: CallLog, caller: Peer): void {
 	const scope = getCallScope(call)
-	transaction.create(firestore.doc(getCallPath(scope)), toCallDocument(call))
+	transaction.create(firestore.doc(getCallDocumentPath(scope)), toCallDocument(call))
 	if (!isCallActive(call)) return
 	transaction.set(activeCalls.doc(call.callerId), { ...scope, incomingCaller: null })
 	transaction.set(activeCalls.doc(call.calleeId), { ...scope, incomingCaller: caller })
@@ -51,7 +54,7 @@ export function insertCall(transaction: Transaction, call: CallLog, caller: Peer
 export function saveCall(transaction: Transaction, previous: CallLog, call: CallLog): void {
 	if (call === previous) return
 	const scope = getCallScope(call)
-	const callRef = firestore.doc(getCallPath(scope))
+	const callRef = firestore.doc(getCallDocumentPath(scope))
 	transaction.set(callRef, toCallDocument(call))
 	if (call.status === previous.status) return
 	if (call.status === "connected") {

@@ -1,6 +1,6 @@
 import {
 	callLogSchema,
-	getCallPath,
+	getCallDocumentPath,
 	type CallLog,
 	type CallScope,
 	type Recording,
@@ -34,7 +34,7 @@ function attachMix(call: CallLog, mix: Mix): CallLog {
 
 /** Mixes the tracks that have arrived into the recording's file. Idempotent. */
 export async function mixRecording(scope: CallScope, recordingId: string): Promise<void> {
-	const callRef = firestore.doc(getCallPath(scope))
+	const callRef = firestore.doc(getCallDocumentPath(scope))
 	const tracks = parseDocuments(
 		recordingTrackSchema,
 		await callRef.collection("recordingTracks").where("recordingId", "==", recordingId).get(),

@@ -1,6 +1,6 @@
 import { hash } from "node:crypto"
 import { WaveFile } from "wavefile"
-import { getCallPath, type CallScope } from "../../../domain/calls/callLog"
+import { getCallDocumentPath, type CallScope } from "../../../domain/calls/callLog"
 import {
 	MAX_TRACK_SAMPLE_COUNT,
 	TRACK_SAMPLE_RATE_HZ,
@@ -14,7 +14,7 @@ import { mediaFiles } from "../media/mediaFiles"
 
 /** Each mix has its own ID, because a device caches a file by ID. */
 export function getMixFileId(scope: CallScope, recordingId: string, trackCount: number): string {
-	return hash("sha256", `${getCallPath(scope)}/${recordingId}/${trackCount}`)
+	return hash("sha256", `${getCallDocumentPath(scope)}/${recordingId}/${trackCount}`)
 }
 
 /** Resolves with no samples unless the file is its uploader's, in this thread and within the length limit. */

@@ -2,7 +2,7 @@ import { isWithinOfficeHours } from "../../../domain/chat/officeHours"
 import {
 	canAccessThread,
 	getPeerId,
-	getThreadPath,
+	getThreadLinkPath,
 	threadSchema,
 	type ThreadScope,
 } from "../../../domain/chat/thread"
@@ -42,7 +42,7 @@ export async function notifyPeer(
 		...content,
 		classId,
 		title: `${isForTeacher ? thread.parentName : schoolClass.teacherName} · ${formatClassName(schoolClass.name)}`,
-		path: getThreadPath(scope),
+		path: getThreadLinkPath(scope),
 		isSilent: isSilent || (isForTeacher && !isWithinOfficeHours(schoolClass, sentAt)),
 	})
 }

@@ -2,14 +2,14 @@ import { invariant } from "es-toolkit"
 import type { Page } from "playwright-core"
 import { demoAccounts, type Account } from "../../../dev/accounts/demoAccounts"
 import { getDemoThreadScope } from "../../../dev/seed/demo/chat"
-import { getThreadPath } from "../../../domain/chat/thread"
+import { getThreadLinkPath } from "../../../domain/chat/thread"
 import { DAY_MS } from "../../../domain/time"
 import { expireCalls } from "../../../functions/src/calls/expireCalls"
 import { openAppPage } from "../../browser/appPage"
 import type { Scene } from "../scene"
 
 const { teacher, secondParent: parent } = demoAccounts
-const ROOM_PATH = getThreadPath(getDemoThreadScope(parent.id, "minjun"))
+const ROOM_PATH = getThreadLinkPath(getDemoThreadScope(parent.id, "minjun"))
 
 /** Opens the room as the other participant, for as long as `page` is open. */
 async function openPeerPage(page: Page, account: Account): Promise<Page> {

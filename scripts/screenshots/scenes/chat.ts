@@ -1,14 +1,14 @@
 import type { Page } from "playwright-core"
 import { demoAccounts, type Account } from "../../../dev/accounts/demoAccounts"
 import { getDemoThreadScope } from "../../../dev/seed/demo/chat"
-import { getThreadPath } from "../../../domain/chat/thread"
+import { getThreadLinkPath } from "../../../domain/chat/thread"
 import type { Scene } from "../scene"
 
 const { teacher, parent, secondParent, unconfirmedParent } = demoAccounts
 const LIST_PATH = "/classes/class-3-2/threads"
 
 function getRoomPath(account: Account, studentId: string): string {
-	return getThreadPath(getDemoThreadScope(account.id, studentId))
+	return getThreadLinkPath(getDemoThreadScope(account.id, studentId))
 }
 
 async function queueMessageOffline(page: Page): Promise<void> {

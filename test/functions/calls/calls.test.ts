@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import { getCallPath, getCallScope } from "../../../domain/calls/callLog"
+import { getCallDocumentPath, getCallScope } from "../../../domain/calls/callLog"
 import { firestore, getMembershipRef } from "../../../functions/src/admin"
 import { activeCalls } from "../../../functions/src/calls/callStore"
 import { expireCalls } from "../../../functions/src/calls/expireCalls"
@@ -168,7 +168,7 @@ describe("updateCall", () => {
 	it("frees both users and deletes their signals on hang-up", async () => {
 		const { teacher, parent, scope } = await createTestThread()
 		const call = await createConnectedCall({ teacher, parent, scope })
-		const signalRef = firestore.doc(`${getCallPath(getCallScope(call))}/signals/${teacher.id}`)
+		const signalRef = firestore.doc(`${getCallDocumentPath(getCallScope(call))}/signals/${teacher.id}`)
 		await signalRef.set({ sdp: "v=0", candidates: [] })
 
 		await updateCallAs(parent, call, { kind: "hangUp" })
@@ -203,7 +203,7 @@ describe("the notification of a ringing call", () => {
 	it("is not restored by an event that arrives after the call has ended", async () => {
 		const { teacher, parent, scope } = await createTestThread()
 		const params = { ...scope, callId: "call-1" }
-		const callRef = firestore.doc(getCallPath(params))
+		const callRef = firestore.doc(getCallDocumentPath(params))
 		const before = await callRef.get()
 		const call = await startCallAs(teacher, scope, params.callId)
 		const after = await callRef.get()
@@ -231,7 +231,7 @@ describe("expireCalls", () => {
 	it("frees the users of a call that was deleted with its thread", async () => {
 		const { teacher, parent, scope } = await createTestThread()
 		const call = await startCallAs(teacher, scope)
-		await firestore.doc(getCallPath(getCallScope(call))).delete()
+		await firestore.doc(getCallDocumentPath(getCallScope(call))).delete()
 
 		await expireCalls(Date.now())
 

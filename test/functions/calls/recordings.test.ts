@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { WaveFile } from "wavefile"
 import { seedFinishedCall } from "../../../dev/seed/builders/calls"
-import { getCallPath, getCallScope } from "../../../domain/calls/callLog"
+import { getCallDocumentPath, getCallScope } from "../../../domain/calls/callLog"
 import { getThreadMediaItem } from "../../../domain/chat/thread"
 import { firestore } from "../../../functions/src/admin"
 import { modifyCall } from "../../../functions/src/calls/callStore"
@@ -28,7 +28,7 @@ async function uploadTrack(call, { id: userId }, samples, item = getThreadMediaI
 		Buffer.from(Int16Array.from(samples).buffer),
 	)
 	await firestore
-		.doc(`${getCallPath(getCallScope(call))}/recordingTracks/r1_${userId}`)
+		.doc(`${getCallDocumentPath(getCallScope(call))}/recordingTracks/r1_${userId}`)
 		.set({ recordingId: "r1", userId, fileId })
 }
 

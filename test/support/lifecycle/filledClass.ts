@@ -10,7 +10,7 @@ import { seedNotice, seedNoticeDraft, seedNoticeReads } from "../../../dev/seed/
 import { seedPointAwards, seedPointPreset, seedStudentGroup } from "../../../dev/seed/builders/points"
 import { seedRecords } from "../../../dev/seed/builders/records"
 import { seedTermComment } from "../../../dev/seed/builders/reports"
-import { getCallPath, getCallScope } from "../../../domain/calls/callLog"
+import { getCallDocumentPath, getCallScope } from "../../../domain/calls/callLog"
 import { buildNewPreset } from "../../../domain/points/pointPreset"
 import { DAY_MS } from "../../../domain/time"
 import { firestore, getClassCollection } from "../../../functions/src/admin"
@@ -102,7 +102,7 @@ async function seedConversation({ classId, teacher }, parent, studentId) {
 		durationSec: 1,
 		samples: new Int16Array(8),
 	})
-	const callRef = firestore.doc(getCallPath(getCallScope(call)))
+	const callRef = firestore.doc(getCallDocumentPath(getCallScope(call)))
 	await callRef.collection("signals").doc(parent.id).set({ sdp: "v=0", candidates: [] })
 	await callRef
 		.collection("recordingTracks")

@@ -34,7 +34,7 @@ interface Timeline {
 }
 
 /** A thread's messages, calls and unsent messages. It marks the thread read while the user can see it. */
-export function useTimeline({ classId, threadId }: ThreadScope, peerId: string): Timeline {
+export function useThreadTimeline({ classId, threadId }: ThreadScope, peerId: string): Timeline {
 	const { context, userId } = useSession()
 	const { timeZone } = useCurrentClass()
 	const isScreenActive = useIsScreenActive()

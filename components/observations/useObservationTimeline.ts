@@ -35,7 +35,7 @@ export function isRejected({ pendingWrite }: TimelineEntry<unknown>): boolean {
 }
 
 /** Stored and unsent observations, newest first after the rejected ones. Those of archived students are left out. */
-export function useTimeline<Item extends Observation>({
+export function useObservationTimeline<Item extends Observation>({
 	write,
 	stored,
 	isAboutStudent,

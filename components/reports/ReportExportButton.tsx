@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react"
 import { Button } from "../ui"
 import { ExportSheet, type ExportSheetProps } from "./ExportSheet"
 
-export function ExportButton(props: Omit<ExportSheetProps, "onHidden">): ReactNode {
+export function ReportExportButton(props: Omit<ExportSheetProps, "onHidden">): ReactNode {
 	const [isOpen, setIsOpen] = useState(false)
 	return (
 		<>

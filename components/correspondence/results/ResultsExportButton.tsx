@@ -15,7 +15,7 @@ import { shareTextFile } from "../../../services/media/mediaFiles"
 import { Button } from "../../ui"
 import type { ResultsProps } from "./resultsProps"
 
-export function ExportButton({ form, results }: ResultsProps): ReactNode {
+export function ResultsExportButton({ form, results }: ResultsProps): ReactNode {
 	const { context } = useSession()
 	const { classId, schoolClass, timeZone } = useCurrentClass()
 	const { showMenu } = useSheets()
