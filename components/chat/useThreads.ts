@@ -1,6 +1,6 @@
 import { useMemo } from "react"
 import type { Peer } from "../../domain/calls/activeCall"
-import { describePeer } from "../../domain/chat/peer"
+import { buildPeer } from "../../domain/chat/peer"
 import type { Thread } from "../../domain/chat/thread"
 import { useCurrentClass } from "../../hooks/useCurrentClass"
 import { useStudents } from "../../hooks/useStudents"
@@ -27,7 +27,7 @@ export function useThreads(): QueryResult<ListedThread[]> {
 			?.flatMap((student) =>
 				allThreads
 					.filter((thread) => thread.studentId === student.id)
-					.map((thread) => ({ ...thread, peer: describePeer(thread, userId, schoolClass, student.label) })),
+					.map((thread) => ({ ...thread, peer: buildPeer(thread, userId, schoolClass, student.label) })),
 			)
 			.sort((first, second) => (second.lastMessage?.sentAt ?? 0) - (first.lastMessage?.sentAt ?? 0))
 	}, [threads.data, students.data, userId, schoolClass])

@@ -3,7 +3,7 @@ import { useController, useWatch } from "react-hook-form"
 import type { LabeledStudent } from "../../domain/roster/student"
 import { SwitchRow } from "../ui"
 
-function describeReaders([firstStudent, ...otherStudents]: LabeledStudent[]): string {
+function formatReaders([firstStudent, ...otherStudents]: LabeledStudent[]): string {
 	if (!firstStudent) return "The student's parents will see it."
 	if (otherStudents.length === 0) return `${firstStudent.label}'s parents will see it.`
 	return `The parents of ${otherStudents.length + 1} students will see it.`
@@ -19,7 +19,7 @@ export function SharingField({ students }: { students: LabeledStudent[] }): Reac
 			icon={field.value ? "eye-outline" : "lock-closed-outline"}
 			description={
 				field.value
-					? describeReaders(students.filter(({ id }) => studentIds.includes(id)))
+					? formatReaders(students.filter(({ id }) => studentIds.includes(id)))
 					: "Only you will see it."
 			}
 			isOn={field.value}

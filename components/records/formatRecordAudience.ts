@@ -2,7 +2,7 @@ import type { ParentLink } from "../../domain/roster/parentLink"
 import type { LabeledStudent } from "../../domain/roster/student"
 import { formatCount, formatList } from "../../helpers/formatText"
 
-function describeFamily({ id, label }: LabeledStudent, links: ParentLink[] | undefined): string {
+function formatFamily({ id, label }: LabeledStudent, links: ParentLink[] | undefined): string {
 	if (!links) return `${label}'s family`
 	const parentNames = links
 		.filter((link) => link.studentId === id && link.status === "confirmed")
@@ -11,14 +11,14 @@ function describeFamily({ id, label }: LabeledStudent, links: ParentLink[] | und
 }
 
 /** Names every family that sharing opens a record to. `links` is undefined when they cannot be loaded. */
-export function describeRecordAudience(
+export function formatRecordAudience(
 	studentIds: string[],
 	students: LabeledStudent[],
 	links: ParentLink[] | undefined,
 ): string {
 	const families = students
 		.filter(({ id }) => studentIds.includes(id))
-		.map((student) => describeFamily(student, links))
+		.map((student) => formatFamily(student, links))
 	const archivedCount = studentIds.length - families.length
 	if (archivedCount > 0)
 		families.push(`The parents of ${formatCount(archivedCount, "deleted student")}, if restored`)

@@ -6,7 +6,7 @@ import { useStudents } from "../../hooks/useStudents"
 import { useSubscription } from "../../hooks/useSubscription"
 import { parentLinksSubscription } from "../../services/roster/rosterSubscriptions"
 import { useMentionCheck } from "../observations/useMentionCheck"
-import { describeRecordAudience } from "./describeRecordAudience"
+import { formatRecordAudience } from "./formatRecordAudience"
 
 interface SharingRequest {
 	record: Pick<ClassRecord, "studentIds" | "text">
@@ -30,7 +30,7 @@ export function useAudienceConfirmation(): (request: SharingRequest) => void {
 		setRequest(null)
 		showConfirmation({
 			title: "Share with these families?",
-			message: describeRecordAudience(request.record.studentIds, students, links.data),
+			message: formatRecordAudience(request.record.studentIds, students, links.data),
 			confirmLabel: "Share record",
 			onConfirm: request.onConfirm,
 		})

@@ -7,7 +7,7 @@ import { useAppDispatch } from "../../hooks/useStore"
 import { showFailureToast } from "../../lib/toast"
 import { endSession } from "../../services/auth/session"
 import { Icon, ListRow } from "../ui"
-import { describeUnsentWork, type UnsentWorkSummary } from "./describeUnsentWork"
+import { readUnsentWorkSummary, type UnsentWorkSummary } from "./readUnsentWorkSummary"
 
 const CONFIRMATION = {
 	title: "Sign out?",
@@ -32,7 +32,7 @@ export function SignOutRow(): ReactNode {
 
 	async function confirmSignOut(): Promise<void> {
 		// Unreadable storage must not prevent a sign-out.
-		const unsentWork = await describeUnsentWork(context).catch(logError)
+		const unsentWork = await readUnsentWorkSummary(context).catch(logError)
 		showConfirmation({
 			...(unsentWork?.itemCount ? buildWarning(unsentWork) : CONFIRMATION),
 			onConfirm: () => void dispatch(endSession()).catch(showFailureToast),

@@ -16,7 +16,7 @@ export interface UnsentWorkSummary {
 }
 
 /** Everything that a sign-out would delete. It reads the storage, which also holds what other tabs queued. */
-export async function describeUnsentWork(context: ServiceContext): Promise<UnsentWorkSummary> {
+export async function readUnsentWorkSummary(context: ServiceContext): Promise<UnsentWorkSummary> {
 	const [outboxItems, originals, drafts] = await Promise.all([
 		readStoredItems(context, outboxWrites),
 		readOriginals(context),

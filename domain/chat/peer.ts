@@ -4,7 +4,7 @@ import { formatRelationToStudent } from "../roster/parentLink"
 import type { Thread } from "./thread"
 
 /** The other participant of `thread`, as `userId` sees them. */
-export function describePeer(
+export function buildPeer(
 	thread: Thread,
 	userId: string,
 	schoolClass: SchoolClass,

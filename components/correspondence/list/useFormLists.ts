@@ -18,12 +18,12 @@ interface FormLists {
 }
 
 /** The class's forms by status. An overdue form is listed as closed before the server marks it so. */
-export function useFormLists(includesClosed: boolean): FormLists {
+export function useFormLists(isIncludingClosed: boolean): FormLists {
 	const { classId, canEdit } = useCurrentClass()
 	const nowMs = useNow()
 	const open = useSubscription(currentFormsSubscription, { classId, status: "open" })
 	const draft = useSubscription(currentFormsSubscription, canEdit ? { classId, status: "draft" } : null)
-	const closed = usePagedSubscription(closedFormsSubscription, includesClosed ? { classId } : null)
+	const closed = usePagedSubscription(closedFormsSubscription, isIncludingClosed ? { classId } : null)
 	const [overdueForms, openForms] = partition(open.data ?? [], (form) => isFormClosed(form, nowMs))
 	return {
 		open: { ...open, data: open.data && sortBy(openForms, ["dueAt"]) },

@@ -15,7 +15,7 @@ import {
 	finishCall,
 } from "../../../domain/calls/callTransitions"
 import { isWithinOfficeHours } from "../../../domain/chat/officeHours"
-import { describePeer } from "../../../domain/chat/peer"
+import { buildPeer } from "../../../domain/chat/peer"
 import { getPeerId } from "../../../domain/chat/thread"
 import { schoolClassSchema } from "../../../domain/classes/schoolClass"
 import { AppError } from "../../../domain/failures"
@@ -81,7 +81,7 @@ export async function placeCall(
 	const ringingCall = createRingingCall(scope, { callerId, calleeId }, nowMs)
 	const canRing = callerId === thread.teacherId || isWithinOfficeHours(schoolClass, nowMs)
 	const call = canRing ? ringingCall : finishCall(ringingCall, "outsideOfficeHours", nowMs)
-	const caller = describePeer(thread, calleeId, schoolClass, student.name)
+	const caller = buildPeer(thread, calleeId, schoolClass, student.name)
 	return runOrderedTransaction(
 		{ userId: callerId, requestedAt },
 		[activeCalls.doc(callerId)],

@@ -46,14 +46,14 @@ interface ParentNotification {
 	id: string
 	heading: string
 	/** Also notifies the families who answered that they take no slot or course. */
-	includesDeclined?: boolean
+	isIncludingDeclined?: boolean
 }
 
 /** Addresses a notification to each parent who has yet to answer for an active student. */
 export async function prepareParentNotification(
 	classId: string,
 	form: Correspondence,
-	{ id, heading, includesDeclined = false }: ParentNotification,
+	{ id, heading, isIncludingDeclined = false }: ParentNotification,
 ): Promise<{ parentIds: string[]; content: NotificationContent }> {
 	const [schoolClass, students, links, responses] = await Promise.all([
 		readDocument(schoolClassSchema, getClassRef(classId)),
@@ -67,7 +67,7 @@ export async function prepareParentNotification(
 	const unansweredLinks = findUnansweredLinks(
 		activeLinks,
 		parseDocuments(correspondenceResponseSchema, responses).filter(
-			({ isDeclined }) => !(includesDeclined && isDeclined),
+			({ isDeclined }) => !(isIncludingDeclined && isDeclined),
 		),
 	)
 	const parentIds = uniq(unansweredLinks.map((link) => link.parentId))

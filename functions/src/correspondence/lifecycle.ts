@@ -58,9 +58,9 @@ function commitVoid(state: ResponseState, response: CorrespondenceResponse): Pro
 }
 
 /** Voids an unlinked parent's answers and releases their bookings. No earlier answer is restored. */
-export function voidParentResponses(scope: LinkScope & { includesClosedForms: boolean }): Promise<void> {
+export function voidParentResponses(scope: LinkScope & { isIncludingClosedForms: boolean }): Promise<void> {
 	return updateResponses(scope.classId, buildParentResponsesQuery(scope), async (state, response) => {
-		if (!scope.includesClosedForms && isFormClosed(state.form, Date.now())) return
+		if (!scope.isIncludingClosedForms && isFormClosed(state.form, Date.now())) return
 		const otherChoices = omitParentChoices(response, scope.parentId)
 		const { ref, updateTime } = state.responseSnapshot
 		if (response.parentId === scope.parentId) await commitVoid(state, { ...response, ...otherChoices })

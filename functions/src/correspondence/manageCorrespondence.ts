@@ -63,7 +63,7 @@ export const amendCorrespondence = defineCallable(amendCorrespondenceSchema, asy
 			const { parentIds, content } = await prepareParentNotification(input.classId, form, {
 				id: `form-amended_${form.id}_${nowMs}`,
 				heading: isReopened ? "Form reopened" : "Form updated",
-				includesDeclined: hasMoreUnits,
+				isIncludingDeclined: hasMoreUnits,
 			})
 			addNotifications(batch, parentIds, content)
 		}

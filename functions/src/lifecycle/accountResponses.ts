@@ -61,7 +61,7 @@ export async function voidAccountResponses(parentId: string, requestedAt: number
 	)
 	await Promise.all(
 		uniqBy(responses, getStudentKey).map(({ classId, studentId }) =>
-			voidParentResponses({ classId, studentId, parentId, includesClosedForms: true }),
+			voidParentResponses({ classId, studentId, parentId, isIncludingClosedForms: true }),
 		),
 	)
 }

@@ -24,8 +24,8 @@ import { applyLinkChanges, getBlockedAccountRef, getLinkRef, readLinks } from ".
 async function voidResponses(links: ParentLink[], cause: "wrong-child" | "blocked"): Promise<void> {
 	for (const link of links) {
 		const { classId, parentId, studentId } = link
-		const includesClosedForms = cause === "wrong-child" || isLinkUnconfirmed(link)
-		await voidParentResponses({ classId, parentId, studentId, includesClosedForms })
+		const isIncludingClosedForms = cause === "wrong-child" || isLinkUnconfirmed(link)
+		await voidParentResponses({ classId, parentId, studentId, isIncludingClosedForms })
 	}
 }
 

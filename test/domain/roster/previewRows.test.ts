@@ -17,7 +17,7 @@ it.each([
 	["a new student", [3, "Luz"], true, {}],
 	["a student on the roster", [1, "MINJUN"], false, { warning: "Already on the roster" }],
 	["a repeated line", [2, "Ben"], false, { warning: "Duplicate name" }],
-	["a namesake with another number", [3, "Ben"], true, { warning: "Duplicate name" }],
+	["a duplicate name with another number", [3, "Ben"], true, { warning: "Duplicate name" }],
 	["a number on the roster", [1, "Luz"], true, { error: "Minjun already has this number" }],
 	["the number of an earlier row", [2, "Luz"], true, { error: "Ben already has this number" }],
 	["number 0", [0, "Luz"], true, { error: "Enter a number from 1 to 999" }],

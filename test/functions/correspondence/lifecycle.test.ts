@@ -9,8 +9,8 @@ import {
 import { AFTERSCHOOL, CONSULTATION, createFormFixture } from "../../support/correspondenceFixtures"
 import { readAll } from "../../support/fixtures"
 
-function voidResponses(classId, { parent, studentId }, includesClosedForms = false) {
-	return voidParentResponses({ classId, parentId: parent.id, studentId, includesClosedForms })
+function voidResponses(classId, { parent, studentId }, isIncludingClosedForms = false) {
+	return voidParentResponses({ classId, parentId: parent.id, studentId, isIncludingClosedForms })
 }
 
 describe("voidParentResponses", () => {
@@ -55,13 +55,13 @@ describe("voidParentResponses", () => {
 		["submission", false],
 		["void", true],
 	])(
-		"leaves a closed form's response as a %s when includesClosedForms is %s",
-		async (kind, includesClosedForms) => {
+		"leaves a closed form's response as a %s when isIncludingClosedForms is %s",
+		async (kind, isIncludingClosedForms) => {
 			const { classId, family, submit, readResponse } = await createFormFixture()
 			await submit(family, { values: ["Yes"] })
 			await closeOpenCorrespondence(classId)
 
-			await voidResponses(classId, family, includesClosedForms)
+			await voidResponses(classId, family, isIncludingClosedForms)
 
 			expect((await readResponse(family)).kind).toBe(kind)
 		},

@@ -23,11 +23,11 @@ describe.each([
 		return readForm()
 	}
 
-	it(`can number ${maxCount}`, async () => {
+	it(`accepts ${maxCount}`, async () => {
 		expect(await publishForm(buildFields(buildIds(maxCount)))).toMatchObject({ status: "open" })
 	})
 
-	it(`cannot number ${maxCount + 1}`, () =>
+	it(`rejects ${maxCount + 1}`, () =>
 		expectFailure(publishForm(buildFields(buildIds(maxCount + 1))), "invalid-input"))
 })
 
@@ -45,7 +45,7 @@ describe.each([
 		"signature-required",
 	],
 ])("%s", (_name, formFields, buildFields, reason) => {
-	it("can number 5,000", async () => {
+	it("accepts 5,000", async () => {
 		const { family, submit, readRevisions } = await createFormFixture(formFields)
 
 		await submit(family, buildFields(5000))
@@ -53,7 +53,7 @@ describe.each([
 		expect(await readRevisions()).toHaveLength(1)
 	})
 
-	it("cannot number 5,001", async () => {
+	it("rejects 5,001", async () => {
 		const { family, submit } = await createFormFixture(formFields)
 
 		await expectFailure(submit(family, buildFields(5001)), reason)

@@ -69,12 +69,12 @@ it("offers notifications on a device that did not join the class", async () => {
 
 it("tells students with the same name apart by number", async () => {
 	const { classId } = await createTestClass()
-	const namesake = await seedStudent(classId, { name: "Minjun", number: 14 })
+	const duplicateNameStudent = await seedStudent(classId, { name: "Minjun", number: 14 })
 	const parent = await createParent()
 
 	await joinFromLink(parent, classId, "Minjun (No. 14)")
 
-	expect((await readMembership(classId, parent)).studentIds).toEqual([namesake.id])
+	expect((await readMembership(classId, parent)).studentIds).toEqual([duplicateNameStudent.id])
 })
 
 it("adds a sibling without a code", async () => {

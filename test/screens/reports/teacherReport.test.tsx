@@ -290,7 +290,7 @@ describe("export", () => {
 		expect(html).not.toMatch(/Off task|Mixes up|Needs more sleep/)
 	})
 
-	it("adds the number to the file name of a student who has a namesake", async () => {
+	it("adds the number to the file name of a student with a duplicate name", async () => {
 		await seedStudent(classId, { name: "Minjun", number: 14 })
 		const device = await renderAppAs(teacher, reportPath)
 		await pressButton("Export PDF or CSV")

@@ -79,7 +79,7 @@ describe("profile", () => {
 		expect(await screen.findByText("Scan.png: Photos can be up to 20 MB.")).toBeOnTheScreen()
 	})
 
-	it("takes a photo from the gallery after the camera is refused", async () => {
+	it("takes a photo from the gallery after camera access is denied", async () => {
 		const device = await renderAppAs(await createParent(), "/settings/profile")
 		device.permissions.deniedNames.add("camera")
 		await pressButton("Add photo")
