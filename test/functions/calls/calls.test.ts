@@ -235,6 +235,7 @@ describe("expireCalls", () => {
 
 		await expireCalls(Date.now())
 
+		expect(await readActiveCall(teacher)).toBeUndefined()
 		expect(await readActiveCall(parent)).toBeUndefined()
 	})
 })

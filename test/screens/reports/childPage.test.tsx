@@ -196,7 +196,9 @@ it("marks only what was shared since the previous visit", async () => {
 	await restartApp(device, pagePath)
 
 	await screen.findByText("Second note.")
-	expect(screen.getAllByText("New")).toHaveLength(1)
+	// A note's tag precedes its text.
+	const elements = screen.getAllByText(/^(New|First note\.|Second note\.)$/)
+	expect(elements[elements.indexOf(screen.getByText("New")) + 1]).toHaveTextContent("Second note.")
 })
 
 it("counts newly shared items that the timeline has not loaded", async () => {
