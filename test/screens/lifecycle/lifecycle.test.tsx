@@ -38,19 +38,26 @@ it("purges an archived student after a confirmation", async () => {
 	expect(await readStudents(classId)).toMatchObject([{ name: "Minjun" }])
 })
 
-it("lists an archived class under Past classes and restores it", async () => {
+it("lists an archived class under Past classes", async () => {
 	const { classId, teacher } = await createTestClass()
-	const device = await renderAppAs(teacher, `/classes/${classId}/settings`)
+	await renderAppAs(teacher, `/classes/${classId}/settings`)
 
 	await pressButton(/Archive class/)
 	await screen.findByText("Archive Class 3-2?")
 	await pressButton("Archive class")
 	await screen.findByText("Read-only for everyone")
 	await pressButton("Back")
-	await screen.findByText("Past classes")
 
-	await renderApp(device, `/classes/${classId}/settings`)
+	expect(await screen.findByText("Past classes")).toBeOnTheScreen()
+})
+
+it("restores an archived class", async () => {
+	const { classId, teacher } = await createTestClass()
+	await invokeCallable(teacher, "archiveClass", { classId })
+	await renderAppAs(teacher, `/classes/${classId}/settings`)
+
 	await pressButton("Restore class")
+
 	await screen.findByText("Class restored")
 	expect(await screen.findByText("Edit class")).toBeOnTheScreen()
 })

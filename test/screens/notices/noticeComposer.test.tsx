@@ -75,7 +75,17 @@ it("disables publishing offline", async () => {
 	expect(screen.getByText("You're offline. Connect to the internet to publish.")).toBeOnTheScreen()
 })
 
-it("restores unsaved work after a restart, and discards it with its files on request", async () => {
+it("restores unsaved work after a restart", async () => {
+	const { device, path } = await startNotice("Half-written")
+	await attachDocument(device)
+
+	await restartApp(device, path)
+
+	expect(await screen.findByDisplayValue("Half-written")).toBeOnTheScreen()
+	expect(await screen.findByText("Plan.pdf")).toBeOnTheScreen()
+})
+
+it("discards restored work with its files", async () => {
 	const { device, path } = await startNotice("Half-written")
 	await attachDocument(device)
 	await restartApp(device, path)
@@ -151,14 +161,21 @@ it("keeps the changes to a draft that was published meanwhile for the notice's e
 	expect(await screen.findByDisplayValue("Late change")).toBeOnTheScreen()
 })
 
-it("schedules a notice in the class's time zone, and rejects a past time", async () => {
-	const { classId } = await startNotice("Picture day")
+it("rejects a scheduled time in the past", async () => {
+	await startNotice("Picture day")
 	await pressControl("switch", "Schedule for later")
 	await pickDateTime("Send on", "2020-03-02T08:00")
-	await pressButton("Schedule")
-	await screen.findByText("Choose a time in the future")
 
+	await pressButton("Schedule")
+
+	expect(await screen.findByText("Choose a time in the future")).toBeOnTheScreen()
+})
+
+it("schedules a notice in the class's time zone", async () => {
+	const { classId } = await startNotice("Picture day")
+	await pressControl("switch", "Schedule for later")
 	await pickDateTime("Send on", "2099-03-02T08:00")
+
 	await pressButton("Schedule")
 
 	await screen.findByText("Scheduled: Mar 2, 2099, 8:00 AM")

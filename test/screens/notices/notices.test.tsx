@@ -48,15 +48,23 @@ it("lowers the unread badge and removes the dot after the parent opens a notice"
 	).toBeOnTheScreen()
 })
 
-it("keeps the line breaks of the body and opens its link", async () => {
+it("keeps the line breaks of the body", async () => {
 	const { classId, parent } = await createTestClass()
 	const body = "Bring lunch.\n\nMap: https://example.org/map."
+
+	await renderAppAs(parent, `/classes/${classId}/notices/${await seedNotice(classId, { body })}`)
+
+	expect(await screen.findByText(body, { normalizer: (text) => text })).toBeOnTheScreen()
+})
+
+it("opens a link in the body", async () => {
+	const { classId, parent } = await createTestClass()
+	const body = "Map: https://example.org/map."
 	await renderAppAs(parent, `/classes/${classId}/notices/${await seedNotice(classId, { body })}`)
 
 	await pressControl("link", "https://example.org/map")
 
 	expect(Linking.openURL).toHaveBeenCalledWith("https://example.org/map")
-	expect(screen.getByText(body, { normalizer: (text) => text })).toBeOnTheScreen()
 })
 
 it("lists who has and has not read a notice", async () => {
