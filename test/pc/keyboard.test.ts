@@ -1,21 +1,12 @@
-import { openAppPage } from "../../scripts/browser/appPage"
-import { launchChromium } from "../../scripts/browser/chromium"
-import { serveWebApp } from "../../scripts/browser/webApp"
 import { createTestClass } from "../support/fixtures"
+import { openPageAs } from "./support/appPages"
 
-let browser, server, page, classId
+let page, classId
 
-beforeAll(async () => {
-	server = await serveWebApp()
-	browser = await launchChromium()
+beforeEach(async () => {
 	const testClass = await createTestClass()
 	classId = testClass.classId
-	page = await openAppPage(browser, server.url, testClass.teacher)
-})
-
-afterAll(async () => {
-	await browser.close()
-	server.close()
+	page = await openPageAs(testClass.teacher)
 })
 
 it.each([

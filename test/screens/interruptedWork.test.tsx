@@ -5,7 +5,7 @@ import { getClassCollection } from "../../functions/src/admin"
 import { getThreadRef } from "../../functions/src/chat/threads"
 import { readUnsentWork } from "../../services/auth/unsentWork"
 import { seedTestAlbum } from "../support/albumFixtures"
-import { readAll } from "../support/fixtures"
+import { expectDocuments } from "../support/expectDocuments"
 import { fillField, pressButton, pressControl, renderAppAs, restartApp } from "../support/renderApp"
 import { signInThroughScreens } from "../support/signInThroughScreens"
 import { createTestThread, readCall, startCallAs, updateCallAs } from "../support/threadFixtures"
@@ -17,10 +17,6 @@ beforeEach(async () => {
 	fixture = await createTestThread()
 	classPath = `/classes/${fixture.classId}`
 })
-
-function expectDocuments(query, expectedDocuments) {
-	return waitUntil(async () => expect(await readAll(query)).toMatchObject(expectedDocuments))
-}
 
 /** Picks `files` through the buttons in `labels`, and resolves during a compression that never ends. */
 async function pickWithStalledCompression(device, files, labels) {

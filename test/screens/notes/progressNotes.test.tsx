@@ -4,7 +4,8 @@ import { disableNetwork, enableNetwork } from "firebase/firestore"
 import { seedStudent } from "../../../dev/seed/builders/classes"
 import { seedNote, seedNotes } from "../../../dev/seed/builders/notes"
 import { getClassCollection } from "../../../functions/src/admin"
-import { createTestClass, markClassArchived, readAll } from "../../support/fixtures"
+import { expectDocuments } from "../../support/expectDocuments"
+import { createTestClass, markClassArchived } from "../../support/fixtures"
 import {
 	fillField,
 	pickDateTime,
@@ -14,9 +15,8 @@ import {
 	restartApp,
 	setIsOnline,
 } from "../../support/renderApp"
-import { waitUntil } from "../../support/waitUntil"
 
-let classId, teacher, minjun, ben, listPath
+let classId, teacher, minjun, ben, listPath, notesQuery
 
 beforeEach(async () => {
 	const fixture = await createTestClass()
@@ -25,15 +25,11 @@ beforeEach(async () => {
 	minjun = fixture.student
 	ben = await seedStudent(classId, { name: "Ben", number: 2 })
 	listPath = `/classes/${classId}/notes`
+	notesQuery = getClassCollection(classId, "progressNotes").orderBy("createdAt")
 })
 
 const openList = () => renderAppAs(teacher, listPath)
 const openNewNote = () => renderAppAs(teacher, `${listPath}/new?studentId=${minjun.id}`)
-
-function expectStoredNotes(expectedNotes) {
-	const notesQuery = getClassCollection(classId, "progressNotes").orderBy("createdAt")
-	return waitUntil(async () => expect(await readAll(notesQuery)).toMatchObject(expectedNotes))
-}
 
 async function chooseNoteAction(label) {
 	await pressButton("Options for the note about Minjun")
@@ -52,7 +48,9 @@ it("queues a private note offline in three taps and sends it on reconnect", asyn
 	await screen.findByText("Queued")
 	await setIsOnline(device, true)
 
-	await expectStoredNotes([{ studentId: ben.id, area: "Reading", text: "Counts to 100.", shared: false }])
+	await expectDocuments(notesQuery, [
+		{ studentId: ben.id, area: "Reading", text: "Counts to 100.", shared: false },
+	])
 })
 
 it("keeps the subject and resets sharing for the next student", async () => {
@@ -66,7 +64,7 @@ it("keeps the subject and resets sharing for the next student", async () => {
 	await pressButton("Needed some support.")
 	await pressButton("Save note")
 
-	await expectStoredNotes([
+	await expectDocuments(notesQuery, [
 		{ studentId: minjun.id, area: "Math", text: "Minjun counts to 100.", shared: true },
 		{ studentId: ben.id, area: "Math", text: "Needed some support.", shared: false },
 	])
@@ -104,7 +102,7 @@ it("shares a note for several students only once it names none of them", async (
 	await fillField("Note", "Needs support.")
 	await pressButton("Save 2 notes")
 
-	await expectStoredNotes([{ text: "Needs support." }, { text: "Needs support." }])
+	await expectDocuments(notesQuery, [{ text: "Needs support." }, { text: "Needs support." }])
 })
 
 describe("a classmate's name in one student's note", () => {
@@ -136,7 +134,7 @@ describe("a classmate's name in one student's note", () => {
 
 		await pressButton(/It doesn't name a student/)
 
-		await expectStoredNotes([{ shared: true }])
+		await expectDocuments(notesQuery, [{ shared: true }])
 	})
 })
 
@@ -173,7 +171,7 @@ it("saves an edited text, date and photo and leaves the note shared", async () =
 	await screen.findByText("Remove photo")
 	await pressButton("Save changes")
 
-	await expectStoredNotes([
+	await expectDocuments(notesQuery, [
 		{ text: "Read two pages.", date: "2024-03-04", photo: { kind: "photo" }, shared: true },
 	])
 })
@@ -186,7 +184,7 @@ it("restores a deleted note on Undo", async () => {
 
 	await pressButton("Undo")
 
-	await expectStoredNotes([{ id, text, shared: true }])
+	await expectDocuments(notesQuery, [{ id, text, shared: true }])
 })
 
 it("restores a shared note that was deleted before a listener delivered it", async () => {
@@ -205,7 +203,7 @@ it("restores a shared note that was deleted before a listener delivered it", asy
 	await pressButton("Undo")
 
 	await screen.findByText("Note restored")
-	await expectStoredNotes([{ text: "Counts to 100.", shared: true }])
+	await expectDocuments(notesQuery, [{ text: "Counts to 100.", shared: true }])
 })
 
 it("unshares a note that moves to another student", async () => {
@@ -216,7 +214,7 @@ it("unshares a note that moves to another student", async () => {
 	await pressControl("radio", "Ben")
 	await pressButton("Move to Ben")
 
-	await expectStoredNotes([{ studentId: ben.id, shared: false }])
+	await expectDocuments(notesQuery, [{ studentId: ben.id, shared: false }])
 })
 
 it("finds a note beyond the first page, ignoring case and accents", async () => {
@@ -288,7 +286,7 @@ it("offers a subject that the teacher adds while writing", async () => {
 	await pressControl("radio", "Music")
 	await pressButton("Save note")
 
-	await expectStoredNotes([{ area: "Music", text: "Kept the beat." }])
+	await expectDocuments(notesQuery, [{ area: "Music", text: "Kept the beat." }])
 })
 
 it("removes a second subject while the first removal is pending", async () => {

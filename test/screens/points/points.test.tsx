@@ -5,6 +5,7 @@ import { resolvePresets } from "../../../domain/points/pointPreset"
 import { DAY_MS } from "../../../domain/time"
 import { getClassCollection } from "../../../functions/src/admin"
 import { formatPoints } from "../../../helpers/formatPoints"
+import { expectDocuments } from "../../support/expectDocuments"
 import { createTestClass, markClassArchived, readAll } from "../../support/fixtures"
 import {
 	fillField,
@@ -18,21 +19,14 @@ import { waitUntil } from "../../support/waitUntil"
 
 jest.mock("../../../helpers/formatPoints", () => require("../../support/formatPointsSpy"))
 
-let classId, teacher, student, classmate, gridPath
+let classId, teacher, student, classmate, gridPath, entriesQuery
 
 beforeEach(async () => {
 	;({ classId, teacher, student } = await createTestClass())
 	classmate = await seedStudent(classId, { name: "Ben", number: 2 })
 	gridPath = `/classes/${classId}/points`
+	entriesQuery = getClassCollection(classId, "pointEntries").orderBy("amount")
 })
-
-function waitForEntries(expectedEntries) {
-	return waitUntil(async () =>
-		expect(await readAll(getClassCollection(classId, "pointEntries").orderBy("amount"))).toMatchObject(
-			expectedEntries,
-		),
-	)
-}
 
 async function openGrid() {
 	const device = await renderAppAs(teacher, gridPath)
@@ -66,21 +60,21 @@ describe("grid", () => {
 		expect(screen.getByLabelText("Ben, 2 points")).toBeOnTheScreen()
 		await restartApp(device, gridPath)
 		expect(await screen.findByLabelText("Ben, 2 points")).toBeOnTheScreen()
-		await waitForEntries([])
+		await expectDocuments(entriesQuery, [])
 	})
 
 	it("undoes a sent class award with one tap, offline too", async () => {
 		const device = await openGrid()
 		await pressButton("Select all")
 		await pressButton("Give +2 for Teamwork")
-		await waitForEntries([{ shared: false }, { shared: false }])
+		await expectDocuments(entriesQuery, [{ shared: false }, { shared: false }])
 		await setIsOnline(device, false)
 
 		await pressButton("Undo")
 
 		expect(screen.getAllByLabelText(/, 0 points$/)).toHaveLength(2)
 		await setIsOnline(device, true)
-		await waitForEntries([])
+		await expectDocuments(entriesQuery, [])
 	})
 
 	it("awards once for a double tap", async () => {
@@ -107,7 +101,7 @@ describe("grid", () => {
 		await fillField("Reason", "Running indoors")
 		await pressButton("Give −1")
 
-		await waitForEntries([{ amount: -1, reason: "Running indoors", shared: false }])
+		await expectDocuments(entriesQuery, [{ amount: -1, reason: "Running indoors", shared: false }])
 	})
 
 	async function typeCustomDeduction() {
@@ -125,7 +119,7 @@ describe("grid", () => {
 		await pressControl("checkbox", "Ben, 0 points")
 		await pressButton("Give −1")
 
-		await waitForEntries([{ amount: -1, reason: "Running indoors" }])
+		await expectDocuments(entriesQuery, [{ amount: -1, reason: "Running indoors" }])
 	})
 
 	it("offers the first preset again after a custom award", async () => {
@@ -230,7 +224,7 @@ describe("history", () => {
 
 		await pressButton("Save")
 
-		await waitForEntries([
+		await expectDocuments(entriesQuery, [
 			{ studentId: student.id, amount: 2 },
 			{ studentId: classmate.id, amount: 3 },
 		])

@@ -4,6 +4,7 @@ import { seedRecord } from "../../../dev/seed/builders/records"
 import { AppError } from "../../../domain/failures"
 import { getClassCollection } from "../../../functions/src/admin"
 import { mediaFiles } from "../../../functions/src/media/mediaFiles"
+import { expectDocuments } from "../../support/expectDocuments"
 import { createLinkedParent, createTestClass, readAll } from "../../support/fixtures"
 import {
 	fillField,
@@ -13,9 +14,8 @@ import {
 	restartApp,
 	setIsOnline,
 } from "../../support/renderApp"
-import { waitUntil } from "../../support/waitUntil"
 
-let classId, teacher, minjun, ben, listPath
+let classId, teacher, minjun, ben, listPath, recordsQuery
 
 beforeEach(async () => {
 	const fixture = await createTestClass()
@@ -24,11 +24,8 @@ beforeEach(async () => {
 	minjun = fixture.student
 	ben = await seedStudent(classId, { name: "Ben", number: 2 })
 	listPath = `/classes/${classId}/records`
+	recordsQuery = getClassCollection(classId, "classRecords")
 })
-
-const readRecords = () => readAll(getClassCollection(classId, "classRecords"))
-const expectStoredRecords = (expectedRecords) =>
-	waitUntil(async () => expect(await readRecords()).toMatchObject(expectedRecords))
 
 /** Starts a record about Minjun from his timeline. */
 async function openNewRecord(kind) {
@@ -65,7 +62,7 @@ it("uploads a video that was captured offline before a restart, and plays it on 
 	await restartApp(device, listPath)
 	await screen.findByText("Queued")
 	await setIsOnline(device, true)
-	await expectStoredRecords([{ kind: "video", studentIds: [minjun.id], shared: false }])
+	await expectDocuments(recordsQuery, [{ kind: "video", studentIds: [minjun.id], shared: false }])
 
 	const { deviceFiles } = await renderAppAs(teacher, listPath)
 	await pressButton(/^Play video/)
@@ -82,7 +79,9 @@ it("keeps an unsaved capture across a restart", async () => {
 	await screen.findByText("Your unfinished record")
 	await pressButton("Save record")
 
-	await expectStoredRecords([{ kind: "photo", studentIds: [minjun.id], attachment: { sizeBytes: 6 } }])
+	await expectDocuments(recordsQuery, [
+		{ kind: "photo", studentIds: [minjun.id], attachment: { sizeBytes: 6 } },
+	])
 })
 
 it("rejects a video over five minutes before any upload", async () => {
@@ -111,7 +110,7 @@ it("shows an upload's progress and completes a failed one on Retry", async () =>
 	rejectUpload(new AppError("permission-denied", "upload rejected by the test"))
 	await pressButton("Retry")
 
-	await expectStoredRecords([{ kind: "photo" }])
+	await expectDocuments(recordsQuery, [{ kind: "photo" }])
 })
 
 it.each([
@@ -133,7 +132,7 @@ it.each([
 		await pressControl("tab", "Photo")
 		await pressButton(allowedSource)
 		await pressButton("Save record")
-		await expectStoredRecords([{ kind: "photo" }])
+		await expectDocuments(recordsQuery, [{ kind: "photo" }])
 	},
 )
 
@@ -172,9 +171,9 @@ describe("group records", () => {
 		await chooseRecordAction("Share with parents")
 
 		await screen.findByText(/Minjun's family: Sora Kim\s+• Ben's family: once a parent is confirmed/)
-		expect(await readRecords()).toMatchObject([{ shared: false }])
+		expect(await readAll(recordsQuery)).toMatchObject([{ shared: false }])
 		await pressButton("Share record")
-		await expectStoredRecords([{ shared: true }])
+		await expectDocuments(recordsQuery, [{ shared: true }])
 	})
 
 	it("stores no student's name, not even from a file name", async () => {
@@ -186,9 +185,9 @@ describe("group records", () => {
 		await pressButton("Save record")
 		await pressButton("Share record")
 
-		await expectStoredRecords([{ shared: true, attachment: { name: "Photo.jpg" } }])
+		await expectDocuments(recordsQuery, [{ shared: true, attachment: { name: "Photo.jpg" } }])
 		const files = await readAll(mediaFiles.where("classId", "==", classId))
-		expect(JSON.stringify([await readRecords(), files])).not.toMatch(/Ben|Minjun/)
+		expect(JSON.stringify([await readAll(recordsQuery), files])).not.toMatch(/Ben|Minjun/)
 	})
 
 	it("opens the editor in place of sharing a text that names a student", async () => {
@@ -199,7 +198,7 @@ describe("group records", () => {
 		await pressButton("Edit the text")
 
 		expect(await screen.findByDisplayValue("Ben held the ruler.")).toBeOnTheScreen()
-		expect(await readRecords()).toMatchObject([{ shared: false }])
+		expect(await readAll(recordsQuery)).toMatchObject([{ shared: false }])
 	})
 
 	it("unshares a record that gains a student, and keeps its archived student", async () => {
@@ -211,7 +210,7 @@ describe("group records", () => {
 		await pressControl("checkbox", "Ben")
 		await pressButton("Save changes")
 
-		await expectStoredRecords([{ studentIds: [minjun.id, ben.id, leo.id], shared: false }])
+		await expectDocuments(recordsQuery, [{ studentIds: [minjun.id, ben.id, leo.id], shared: false }])
 	})
 
 	it("lists a record only while one of its students is on the roster", async () => {

@@ -6,7 +6,8 @@ import { seedPointAwards } from "../../../dev/seed/builders/points"
 import { seedRecord } from "../../../dev/seed/builders/records"
 import { seedTermComment } from "../../../dev/seed/builders/reports"
 import { getClassCollection } from "../../../functions/src/admin"
-import { createTestClass, readAll } from "../../support/fixtures"
+import { expectDocuments } from "../../support/expectDocuments"
+import { createTestClass } from "../../support/fixtures"
 import {
 	fillField,
 	pickDateTime,
@@ -16,15 +17,15 @@ import {
 	restartApp,
 	setIsOnline,
 } from "../../support/renderApp"
-import { waitUntil } from "../../support/waitUntil"
 
-let classId, teacher, student, listPath, reportPath
+let classId, teacher, student, listPath, reportPath, commentsQuery
 
 beforeEach(async () => {
 	;({ classId, teacher, student } = await createTestClass())
 	const studentIds = [student.id]
 	listPath = `/classes/${classId}/reports`
 	reportPath = `${listPath}/${student.id}`
+	commentsQuery = getClassCollection(classId, "termComments")
 	await seedStudent(classId, { name: "이서연", number: 2 })
 	await seedPointAwards(classId, [
 		{ studentIds, amount: 4, reason: "Homework", awardedAt: Date.parse("2024-03-03T23:59+09:00") },
@@ -42,12 +43,6 @@ beforeEach(async () => {
 		{ studentId: student.id, area: "Math", text: "Mixes up thirds.", shared: false },
 	])
 })
-
-function waitForComment(expectedFields) {
-	return waitUntil(async () =>
-		expect(await readAll(getClassCollection(classId, "termComments"))).toMatchObject([expectedFields]),
-	)
-}
 
 describe("report", () => {
 	async function openReport() {
@@ -172,7 +167,7 @@ describe("term comment", () => {
 
 		await pressButton(/Insert the Reading note/)
 
-		await waitForComment({ text: "A good term. Reads aloud well.", shared: false })
+		await expectDocuments(commentsQuery, [{ text: "A good term. Reads aloud well.", shared: false }])
 		expect(await screen.findByText("Class 3-2 · 1/2 written")).toBeOnTheScreen()
 	})
 
@@ -201,7 +196,7 @@ describe("term comment", () => {
 		await pressButton("Edit the text")
 
 		expect(await screen.findByLabelText("Comment for Minjun")).toBeOnTheScreen()
-		await waitForComment({ shared: false })
+		await expectDocuments(commentsQuery, [{ shared: false }])
 	})
 
 	it("saves under the right student when the teacher moves on at once", async () => {
@@ -211,7 +206,7 @@ describe("term comment", () => {
 		await pressButton("Next student: 이서연")
 
 		expect(await screen.findByLabelText("Comment for 이서연")).toHaveDisplayValue("")
-		await waitForComment({ studentId: student.id, text: "A good term." })
+		await expectDocuments(commentsQuery, [{ studentId: student.id, text: "A good term." }])
 	})
 
 	it("shares the text on screen before its autosave", async () => {
@@ -220,7 +215,7 @@ describe("term comment", () => {
 
 		await pressControl("switch", "Share with parents")
 
-		await waitForComment({ text: "A good term.", shared: true })
+		await expectDocuments(commentsQuery, [{ text: "A good term.", shared: true }])
 	})
 
 	it("unshares a shared comment when a private note is inserted", async () => {
@@ -229,7 +224,7 @@ describe("term comment", () => {
 
 		await pressButton(/Insert the Math note/)
 
-		await waitForComment({ text: "A good term. Mixes up thirds.", shared: false })
+		await expectDocuments(commentsQuery, [{ text: "A good term. Mixes up thirds.", shared: false }])
 	})
 
 	it("does not share an outdated text over another device's edit", async () => {
@@ -242,7 +237,7 @@ describe("term comment", () => {
 		await pressButton("Share with parents")
 
 		await screen.findByText(/You have changed this since/)
-		await waitForComment({ text: "Final text.", shared: false })
+		await expectDocuments(commentsQuery, [{ text: "Final text.", shared: false }])
 	})
 
 	it("sends text typed offline after a restart on another screen", async () => {
@@ -254,7 +249,7 @@ describe("term comment", () => {
 		await restartApp(device, listPath)
 		await setIsOnline(device, true)
 
-		await waitForComment({ text: "Typed on the bus." })
+		await expectDocuments(commentsQuery, [{ text: "Typed on the bus." }])
 	})
 
 	it("names the limit and keeps a comment that is too long", async () => {
