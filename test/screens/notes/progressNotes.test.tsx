@@ -289,6 +289,24 @@ it("offers a subject that the teacher adds while writing", async () => {
 	await expectDocuments(notesQuery, [{ area: "Music", text: "Kept the beat." }])
 })
 
+it("renames a subject in its notes and in no others", async () => {
+	await seedNotes(
+		classId,
+		["Art", "Math"].map((area) => ({ studentId: minjun.id, area, text: area })),
+	)
+	await renderAppAs(teacher, `${listPath}/lists`)
+	await pressButton("Math")
+	await pressButton("Edit")
+	await fillField("Subject", "수학")
+
+	await pressButton("Save subject")
+
+	await expectDocuments(getClassCollection(classId, "progressNotes").orderBy("text"), [
+		{ area: "Art" },
+		{ area: "수학" },
+	])
+})
+
 it("removes a second subject while the first removal is pending", async () => {
 	const device = await renderAppAs(teacher, `${listPath}/lists`)
 	await screen.findByText("Math")

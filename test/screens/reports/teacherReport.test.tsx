@@ -6,8 +6,10 @@ import { seedPointAwards } from "../../../dev/seed/builders/points"
 import { seedRecord } from "../../../dev/seed/builders/records"
 import { seedTermComment } from "../../../dev/seed/builders/reports"
 import { getClassCollection } from "../../../functions/src/admin"
+import { termCommentWrite } from "../../../services/reports/outboxWrites"
+import { createSignedInDevice } from "../../support/device/testDevice"
 import { expectDocuments } from "../../support/expectDocuments"
-import { createTestClass } from "../../support/fixtures"
+import { createTestClass, readAll } from "../../support/fixtures"
 import {
 	fillField,
 	pickDateTime,
@@ -238,6 +240,26 @@ describe("term comment", () => {
 
 		await screen.findByText(/You have changed this since/)
 		await expectDocuments(commentsQuery, [{ text: "Final text.", shared: false }])
+	})
+
+	it("keeps a shared term comment when an earlier autosave is replayed", async () => {
+		await seedTermComment(classId, {
+			studentId: student.id,
+			text: "Final text.",
+			shared: true,
+			editedAt: 2000,
+		})
+		const device = await createSignedInDevice(teacher)
+
+		await termCommentWrite.send(device, {
+			classId,
+			studentId: student.id,
+			text: "Fin",
+			shared: false,
+			editedAt: 1000,
+		})
+
+		expect(await readAll(commentsQuery)).toMatchObject([{ text: "Final text.", shared: true }])
 	})
 
 	it("sends text typed offline after a restart on another screen", async () => {

@@ -1,10 +1,8 @@
 import { seedStudent } from "../../../dev/seed/builders/classes"
-import { seedNotes } from "../../../dev/seed/builders/notes"
 import { getNoteKey } from "../../../domain/notes/progressNote"
 import { getClassCollection } from "../../../functions/src/admin"
 import { mediaFiles } from "../../../functions/src/media/mediaFiles"
 import { stageAttachment } from "../../../services/media/attachments"
-import { saveNoteList } from "../../../services/notes/noteListOperations"
 import { updateNote } from "../../../services/notes/noteOperations"
 import { enqueueNote } from "../../../services/notes/outboxWrites"
 import {
@@ -179,21 +177,4 @@ it("gives each student's note its own copy of one photo", async () => {
 	await expect(parentDevice.mediaStore.getUrl(otherNote.photo.fileId)).rejects.toMatchObject({
 		code: "permission-denied",
 	})
-})
-
-it("renames a subject in its notes and in no others", async () => {
-	await seedNotes(
-		classId,
-		["Art", "Math"].map((area) => ({ studentId: student.id, area, text: area })),
-	)
-	device.connectivity.setIsOnline(true)
-
-	await saveNoteList(device, {
-		classId,
-		listName: "areas",
-		entries: ["Art", "수학"],
-		rename: { previousEntry: "Math", nextEntry: "수학" },
-	})
-
-	expect(await readNotes()).toMatchObject([{ area: "Art" }, { area: "수학" }])
 })

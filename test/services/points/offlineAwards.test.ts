@@ -1,9 +1,7 @@
 import { buildAwardRequest } from "../../../dev/seed/builders/points"
-import { seedTermComment } from "../../../dev/seed/builders/reports"
 import { AppError } from "../../../domain/failures"
 import { getClassCollection } from "../../../functions/src/admin"
 import { awardPointsWrite, undoAward } from "../../../services/points/outboxWrites"
-import { termCommentWrite } from "../../../services/reports/outboxWrites"
 import { selectOutboxItems } from "../../../store/outboxSlice"
 import { createSignedInDevice, restartDevice, startServices } from "../../support/device/testDevice"
 import { createTestClass, readAll, readNotifications } from "../../support/fixtures"
@@ -83,20 +81,4 @@ it("does not notify the parent of an award that was undone offline", async () =>
 
 	await waitForOutbox(services, [{ kind: "revokeAward", status: "sent" }])
 	expect(await readNotifications(parent)).toEqual([])
-})
-
-it("keeps a shared term comment when an earlier autosave is replayed", async () => {
-	await seedTermComment(classId, { studentId: student.id, text: "Final text.", shared: true, editedAt: 2000 })
-
-	await termCommentWrite.send(device, {
-		classId,
-		studentId: student.id,
-		text: "Fin",
-		shared: false,
-		editedAt: 1000,
-	})
-
-	expect(await readAll(getClassCollection(classId, "termComments"))).toMatchObject([
-		{ text: "Final text.", shared: true },
-	])
 })
