@@ -1,3 +1,4 @@
+import { FlashList } from "@shopify/flash-list"
 import { screen, waitFor, within } from "@testing-library/react-native"
 import { range } from "es-toolkit"
 import { Linking } from "react-native"
@@ -138,9 +139,9 @@ it("shows a pinned notice first although it is older than the first page", async
 
 	await screen.findByText("Pinned")
 	await screen.findAllByText(/^Newer \d+$/)
-	const [firstTitle] = screen.getAllByText(/^(Library day moves|Newer \d+)$/)
-	expect(firstTitle).toHaveTextContent("Library day moves")
-	expect(screen.getAllByText("Library day moves")).toHaveLength(1)
+	expect(screen.getByText("Library day moves")).toBeOnTheScreen()
+	// FlashList recycles its rows, so their order in the tree is not the display order.
+	expect(screen.UNSAFE_getByType(FlashList).props.data[0].title).toBe("Library day moves")
 })
 
 it("reminds the parents who have not read", async () => {
