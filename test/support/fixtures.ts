@@ -57,3 +57,9 @@ export function readNotifications(account) {
 export async function readNotificationTitles(account) {
 	return (await readNotifications(account)).map((notification) => notification.title)
 }
+
+/** The commit time of each of the account's notification requests. */
+export async function readNotificationTimes(account) {
+	const { docs } = await getUserRef(account.id).collection("notificationRequests").get()
+	return docs.map((request) => request.createTime)
+}

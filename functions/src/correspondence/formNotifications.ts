@@ -32,14 +32,19 @@ export function sendFormNotification(
 	return sendNotifications(recipientIds, buildFormNotification(scope, content))
 }
 
-/** Notifies a response's signer only while linked: a blocked parent's answer to a closed form is retained. */
-export async function notifySigner(
+interface PreparedNotification {
+	parentIds: string[]
+	content: NotificationContent
+}
+
+/** Addresses a response's signer only while linked: a blocked parent's answer to a closed form is retained. */
+export async function prepareSignerNotification(
 	parentId: string,
 	scope: ResponseScope,
 	content: FormNotificationContent,
-): Promise<void> {
+): Promise<PreparedNotification> {
 	const link = await getLinkRef(scope.classId, getParentLinkId(parentId, scope.studentId)).get()
-	if (link.exists) await sendFormNotification([parentId], scope, content)
+	return { parentIds: link.exists ? [parentId] : [], content: buildFormNotification(scope, content) }
 }
 
 interface ParentNotification {
@@ -54,7 +59,7 @@ export async function prepareParentNotification(
 	classId: string,
 	form: Correspondence,
 	{ id, heading, isIncludingDeclined = false }: ParentNotification,
-): Promise<{ parentIds: string[]; content: NotificationContent }> {
+): Promise<PreparedNotification> {
 	const [schoolClass, students, links, responses] = await Promise.all([
 		readDocument(schoolClassSchema, getClassRef(classId)),
 		getClassCollection(classId, "students").where("archived", "==", false).select().get(),

@@ -6,9 +6,10 @@ import { formatSlot } from "../../../domain/correspondence/slots"
 import { parseDocument } from "../../../domain/documents"
 import { firestore, getClassRef, getOwningClassId } from "../admin"
 import { readDocument } from "../documents"
+import { sendNotifications } from "../notifications/sendNotifications"
 import { processJobItems } from "../scheduledJob"
 import { isWriteConflict } from "../writeConflicts"
-import { notifySigner, notifyUnansweredParents } from "./formNotifications"
+import { notifyUnansweredParents, prepareSignerNotification } from "./formNotifications"
 import { CLOSED_FORM_FIELDS } from "./lifecycle"
 import { getCorrespondenceRef } from "./references"
 
@@ -70,10 +71,11 @@ export function sendConsultationReminders(nowMs: number): Promise<void> {
 		])
 		const slot = form.slots.find(({ id }) => id === slotId)
 		if (!slot || slot.startAt <= nowMs || schoolClass.archived) return
-		await notifySigner(parentId, scope, {
+		const { parentIds, content } = await prepareSignerNotification(parentId, scope, {
 			id: `consultation_${revisionId}`,
 			title: `Consultation on ${formatSlot(slot, schoolClass.timeZone)}`,
 			body: form.title,
 		})
+		await sendNotifications(parentIds, content)
 	})
 }

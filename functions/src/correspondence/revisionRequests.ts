@@ -1,4 +1,5 @@
 import { invariant } from "es-toolkit"
+import type { WriteBatch } from "firebase-admin/firestore"
 import { membershipSchema } from "../../../domain/classes/membership"
 import {
 	responseRevisionSchema,
@@ -33,7 +34,7 @@ interface AuthorizedRequest extends Pick<ResponseState, "form" | "response"> {
 	submitter: Submitter
 	/** True when an earlier request with this `revisionId` was committed. */
 	isReplay: boolean
-	commitRevision: (content: RevisionContent) => Promise<unknown>
+	buildBatch: (content: RevisionContent) => WriteBatch
 }
 
 /** Authorizes the class's teacher or a parent of the student, in the same round trip that reads the state. */
@@ -81,7 +82,7 @@ export async function authorizeRevisionRequest(
 		student,
 		submitter,
 		isReplay,
-		commitRevision(content) {
+		buildBatch(content) {
 			const revision = { ...content, ...author, id: revisionId, correspondenceId, studentId }
 			const batch = buildRevisionBatch(state, revision, submitter.isConfirmed)
 			// These writes change nothing. They fail the batch after a concurrent archive, unlink or confirmation.
@@ -89,7 +90,7 @@ export async function authorizeRevisionRequest(
 			if (link)
 				batch.update(linkSnapshot.ref, { status: link.status }, { lastUpdateTime: linkSnapshot.updateTime })
 			writeRequestTimes(batch, origin, requestTimes)
-			return batch.commit()
+			return batch
 		},
 	}
 }

@@ -5,8 +5,9 @@ import {
 } from "../../../domain/correspondence/response"
 import { assertSubmittable } from "../../../domain/correspondence/submissionValidation"
 import { assertAuthenticated, definePublicCallable, getRequestOrigin } from "../callable"
+import { addNotifications } from "../notifications/sendNotifications"
 import type { RequestOrigin } from "../requestOrder/requestOrder"
-import { notifySigner } from "./formNotifications"
+import { prepareSignerNotification } from "./formNotifications"
 import { runFormUpdate } from "./formUpdates"
 import { authorizeRevisionRequest } from "./revisionRequests"
 import { hashSignedContent } from "./storedDocuments"
@@ -15,7 +16,7 @@ import { hashSignedContent } from "./storedDocuments"
 export function handleSubmitResponse(input: SubmitResponseInput, origin: RequestOrigin): Promise<void> {
 	const submission = submissionSchema.parse(input)
 	return runFormUpdate(input, async () => {
-		const { form, response, student, submitter, isReplay, commitRevision } = await authorizeRevisionRequest(
+		const { form, response, student, submitter, isReplay, buildBatch } = await authorizeRevisionRequest(
 			input,
 			origin,
 		)
@@ -24,20 +25,22 @@ export function handleSubmitResponse(input: SubmitResponseInput, origin: Request
 		assertSubmittable({ form, previous: response, submission, submitter, nowMs })
 
 		const isPaper = submitter.parentId === null
-		await commitRevision({
+		const batch = buildBatch({
 			...submission,
 			kind: isPaper ? "paper" : "submission",
 			signature: form.signatureRequired && !isPaper ? submission.signature : null,
 			contentHash: hashSignedContent(form, student.id, submission),
 			createdAt: nowMs,
 		})
-
-		if (!response?.parentId || response.parentId === origin.userId) return
-		await notifySigner(response.parentId, input, {
-			id: `form-replaced_${input.revisionId}`,
-			title: `Your answer for ${student.name} was replaced`,
-			body: `${form.title}: ${isPaper ? "the teacher recorded a paper answer" : "another parent answered after you"}.`,
-		})
+		if (response?.parentId && response.parentId !== origin.userId) {
+			const { parentIds, content } = await prepareSignerNotification(response.parentId, input, {
+				id: `form-replaced_${input.revisionId}`,
+				title: `Your answer for ${student.name} was replaced`,
+				body: `${form.title}: ${isPaper ? "the teacher recorded a paper answer" : "another parent answered after you"}.`,
+			})
+			addNotifications(batch, parentIds, content)
+		}
+		await batch.commit()
 	})
 }
 

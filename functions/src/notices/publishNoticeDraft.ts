@@ -56,7 +56,7 @@ async function cancelSchedule(
 	{ id: classId, name, teacherId }: SchoolClass,
 	draft: NoticeDraft,
 ): Promise<void> {
-	await getNoticeDraftRef(classId, draft.id).update({ scheduledAt: null })
+	// Sent first, because a retry skips a draft that has no schedule.
 	await sendNotifications([teacherId], {
 		id: `noticeUnsent_${draft.id}_${draft.updatedAt}`,
 		classId,
@@ -66,6 +66,7 @@ async function cancelSchedule(
 		body: `“${draft.title}” is back in your drafts.`,
 		path: `/classes/${classId}/notice-drafts`,
 	})
+	await getNoticeDraftRef(classId, draft.id).update({ scheduledAt: null })
 }
 
 /** Publishes a draft that is due at `nowMs`. One that no retry could publish becomes a plain draft again. */

@@ -3,11 +3,10 @@ import { seedAttachment } from "../../../dev/seed/builders/media"
 import { getCorrespondenceMediaItem } from "../../../domain/correspondence/correspondence"
 import { buildTextQuestion } from "../../../domain/correspondence/templates"
 import { DAY_MS } from "../../../domain/time"
-import { getUserRef } from "../../../functions/src/admin"
 import { getCorrespondenceRef } from "../../../functions/src/correspondence/references"
 import { mediaFiles } from "../../../functions/src/media/mediaFiles"
 import { AFTERSCHOOL, CONSULTATION, createFormFixture, SLOTS } from "../../support/correspondenceFixtures"
-import { readNotificationTitles } from "../../support/fixtures"
+import { readNotificationTimes, readNotificationTitles } from "../../support/fixtures"
 import { expectFailure, invokeCallable } from "../../support/invokeCallable"
 
 function saveForm({ teacher, scope, form }, changes, isPublishing = true) {
@@ -185,8 +184,7 @@ describe("amendCorrespondence", () => {
 		await amendForm(fixture, {}, true)
 
 		const form = await getCorrespondenceRef(fixture.scope).get()
-		const requests = await getUserRef(fixture.family.parent.id).collection("notificationRequests").get()
-		expect(requests.docs.map((request) => request.createTime)).toEqual([form.updateTime])
+		expect(await readNotificationTimes(fixture.family.parent)).toEqual([form.updateTime])
 	})
 
 	it("notifies of a reopening that keeps an amended due date", async () => {

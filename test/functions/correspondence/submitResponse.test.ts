@@ -2,8 +2,14 @@ import { hash } from "node:crypto"
 import { seedParentLink } from "../../../dev/seed/builders/classes"
 import { HOUR_MS } from "../../../domain/time"
 import { getClassCollection, getUserRef } from "../../../functions/src/admin"
+import { getResponseRef } from "../../../functions/src/correspondence/references"
 import { AFTERSCHOOL, createFormFixture } from "../../support/correspondenceFixtures"
-import { createTeacher, markClassArchived, readNotificationTitles } from "../../support/fixtures"
+import {
+	createTeacher,
+	markClassArchived,
+	readNotificationTimes,
+	readNotificationTitles,
+} from "../../support/fixtures"
 import { expectFailure, invokeCallable } from "../../support/invokeCallable"
 
 const YES = { values: ["Yes"] }
@@ -127,6 +133,16 @@ describe("two parents", () => {
 		})
 		expect(await readNotificationTitles(family.parent)).toEqual(["Your answer for Minjun was replaced"])
 		expect(await readNotificationTitles(father.parent)).toEqual([])
+	})
+
+	it("writes a replacement and its notification in one commit", async () => {
+		const { scope, family, addSecondParent, submit } = await createFormFixture()
+		await submit(family, YES)
+
+		await submit(await addSecondParent(), NO)
+
+		const response = await getResponseRef({ ...scope, studentId: family.studentId }).get()
+		expect(await readNotificationTimes(family.parent)).toEqual([response.updateTime])
 	})
 
 	it("rejects an unconfirmed parent's replacement of another parent's answer", async () => {
