@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import type { ReactNode } from "react"
+import { useState, type ReactNode } from "react"
 import { FormProvider, useController, useForm } from "react-hook-form"
 import { isFormClosed, type Correspondence, type Course } from "../../../domain/correspondence/correspondence"
 import {
@@ -59,7 +59,11 @@ export function AmendmentForm({ form }: { form: Correspondence }): ReactNode {
 			capacities: form.courses.map(({ id, capacity }) => ({ courseId: id, capacity })),
 		},
 	})
-	const draft = useFormDraft(fields, `amendment/${classId}/${form.id}`, amendmentSchema)
+	// After another amendment, a draft would revert its dates or list its slots as removable.
+	const [draftName] = useState(
+		`amendment/${classId}/${form.id}/${form.opensAt}_${form.dueAt}_${form.slots.length}`,
+	)
+	const draft = useFormDraft(fields, draftName, amendmentSchema)
 	const save = useOperation(amendCorrespondence, {
 		isFailureInline: true,
 		onSuccess() {

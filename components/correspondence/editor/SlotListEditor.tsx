@@ -1,5 +1,4 @@
 import { difference } from "es-toolkit/array/difference"
-import { unionBy } from "es-toolkit/array/unionBy"
 import { useState, type ReactNode } from "react"
 import { useController } from "react-hook-form"
 import type { Slot } from "../../../domain/correspondence/correspondence"
@@ -24,8 +23,7 @@ export function SlotListEditor({ name, publishedSlots }: SlotListEditorProps): R
 	const studentCount = useStudents().data?.length
 	const { field, fieldState } = useController<Record<typeof name, Slot[]>, typeof name>({ name })
 	const [isGeneratorVisible, setIsGeneratorVisible] = useState(false)
-	// A restored draft holds published slots if its save was committed after a timeout.
-	const allSlots = unionBy(publishedSlots, field.value, ({ id }) => id)
+	const allSlots = [...publishedSlots, ...field.value]
 	const removeSlots = (slots: Slot[]): void => field.onChange(difference(field.value, slots))
 
 	function handleAdd(slots: Slot[]): void {

@@ -1,6 +1,7 @@
 import { cleanupAsync, screen, waitFor } from "@testing-library/react-native"
 import { buildTextQuestion } from "../../../domain/correspondence/templates"
 import { getClassCollection } from "../../../functions/src/admin"
+import { getCorrespondenceRef } from "../../../functions/src/correspondence/references"
 import { AFTERSCHOOL, CONSULTATION, createFormFixture } from "../../support/correspondenceFixtures"
 import { createTestClass, readAll } from "../../support/fixtures"
 import {
@@ -146,6 +147,20 @@ describe("editor", () => {
 
 		await screen.findByText("Form updated")
 		expect((await readForm()).courses[0].capacity).toBe(2)
+	})
+
+	it("keeps a due date that another device moved after an unsaved change", async () => {
+		const { teacher, scope, path, readForm } = await createFormFixture(AFTERSCHOOL)
+		const device = await renderAppAs(teacher, `${path}/amend`)
+		await pressButton("Increase seats in Robotics")
+		await getCorrespondenceRef(scope).update({ dueAt: new Date(Date.UTC(2099, 0, 10)) })
+		await restartApp(device, `${path}/amend`)
+		await pressButton("Increase seats in Robotics")
+
+		await pressButton("Save changes")
+
+		await screen.findByText("Form updated")
+		expect((await readForm()).dueAt.toMillis()).toBe(Date.UTC(2099, 0, 10))
 	})
 
 	it("opens a duplicate in the editor", async () => {
