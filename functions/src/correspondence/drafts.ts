@@ -78,7 +78,6 @@ export const duplicateCorrespondence = defineCallable(duplicateCorrespondenceSch
 		status: "draft",
 		remindAt: null,
 	}
-	// One at a time, because each file is held in memory.
 	for (const attachment of source.attachments) {
 		copy.attachments.push(
 			await copyAttachment(
