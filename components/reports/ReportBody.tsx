@@ -72,7 +72,7 @@ export function ReportBody({
 	const commentFailure = isParentView ? sharedComments.failure : classComments.failure
 	const partialFailure = points.summary.failure ?? observations.failure ?? commentFailure
 	const items = timeline.data?.flatMap((day) => day.items) ?? []
-	const { isNew, ...newItems } = useNewItems(scope, items, sharedComment)
+	const { isNew, ...newItems } = useNewItems(scope, timeline.data && items, sharedComment)
 	useOlderDownloadEviction(student.id, timeline.isLive ? items.flatMap(getItemFileIds) : null)
 
 	function renderTrailing(item: TimelineItem): ReactNode {

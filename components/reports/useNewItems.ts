@@ -32,7 +32,7 @@ export interface NewItems {
  */
 export function useNewItems(
 	{ classId, studentId }: StudentScope,
-	loadedItems: TimelineItem[],
+	loadedItems: TimelineItem[] | undefined,
 	sharedComment: TermComment | undefined,
 ): NewItems {
 	const { isTeacher } = useCurrentClass()
@@ -46,11 +46,13 @@ export function useNewItems(
 	const isNew = (sharedAt: number | null): boolean =>
 		threshold !== null && sharedAt !== null && sharedAt > threshold
 
-	const parameters = threshold === null ? null : { classId, studentId, sharedAfter: threshold }
+	// These queries follow the timeline's, so that they do not delay its first page.
+	const parameters =
+		threshold === null || !loadedItems ? null : { classId, studentId, sharedAfter: threshold }
 	const notes = useSubscription(newNotesSubscription, parameters).data ?? []
 	const records = useSubscription(newRecordsSubscription, parameters).data ?? []
 	const entries = useSubscription(newPointEntriesSubscription, parameters).data ?? []
-	const items = uniqBy([...loadedItems, ...notes, ...records, ...entries], ({ id }) => id)
+	const items = uniqBy([...(loadedItems ?? []), ...notes, ...records, ...entries], ({ id }) => id)
 	const sharingTimes = [sharedComment?.editedAt ?? 0, ...items.map((item) => item.sharedAt ?? 0)]
 	const latestSharedAt = Math.max(...sharingTimes)
 
