@@ -41,7 +41,7 @@ describe("slots", () => {
 		)
 		await submit(otherFamily, { slotId: "slot-1" })
 
-		const commit = staleRequest.commitRevision({
+		const batch = staleRequest.buildBatch({
 			...EMPTY_SUBMISSION,
 			slotId: "slot-1",
 			kind: "submission",
@@ -49,7 +49,7 @@ describe("slots", () => {
 			createdAt: Date.now(),
 		})
 
-		expect(await commit.catch(isWriteConflict)).toBe(true)
+		expect(await batch.commit().catch(isWriteConflict)).toBe(true)
 	})
 
 	it("releases the previous slot when a parent moves", async () => {
