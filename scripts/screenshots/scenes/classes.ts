@@ -22,6 +22,12 @@ export const classScenes: Scene[] = [
 	{ name: "classes-teacher-edit", account: teacher, path: `${CLASS_PATH}/settings/edit` },
 	{ name: "classes-operator-list", account: operator, path: "/" },
 	{ name: "classes-parent-list", account: parent, path: "/" },
+	{
+		name: "classes-parent-notifications-off",
+		account: parent,
+		path: "/",
+		setUp: (page) => page.context().clearPermissions(),
+	},
 	{ name: "classes-parent-no-classes", account: newParent, path: "/", setUp: () => seedUser(newParent) },
 	{
 		name: "classes-parent-to-do-failed",
