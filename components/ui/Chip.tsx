@@ -45,7 +45,8 @@ export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
 	return (
 		<ScrollView
 			horizontal
-			showsHorizontalScrollIndicator={false}
+			// A wide window is usually on a PC, where a mouse needs the scroll bar.
+			showsHorizontalScrollIndicator={width > theme.maxColumnWidth}
 			keyboardShouldPersistTaps="handled"
 			style={styles.scroller}
 			contentContainerStyle={styles.scrollerContent}
