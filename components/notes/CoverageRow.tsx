@@ -57,8 +57,11 @@ export function CoverageRow({
 				style={styles.student}
 			>
 				<Text variant="label" numberOfLines={2}>
-					{label}
+					{student.name}
 				</Text>
+				{label !== student.name && (
+					<Text variant="caption" color="secondaryText">{`No. ${student.number}`}</Text>
+				)}
 				<Text variant="caption" color={isUncovered(student) ? "warning" : "secondaryText"}>
 					{latestText}
 				</Text>

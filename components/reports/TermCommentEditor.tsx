@@ -34,7 +34,7 @@ export function TermCommentEditor({ student }: { student: LabeledStudent }): Rea
 			<Column style={[layoutStyles.column, styles.editor]}>
 				<Card style={styles.card}>
 					<Row gap="sm">
-						<Text variant="strong" numberOfLines={1} style={layoutStyles.fill}>
+						<Text variant="strong" numberOfLines={1} ellipsizeMode="middle" style={layoutStyles.fill}>
 							{student.label}
 						</Text>
 						<Text variant="caption" color="secondaryText">

@@ -32,7 +32,8 @@ export function Chip({ label, icon, role = "radio", isSelected = false, onPress 
 			style={[styles.chip, { maxWidth }, isSelected && styles.selected]}
 		>
 			{icon && <Icon name={icon} size={16} color={color} />}
-			<Text variant="label" color={color} numberOfLines={1}>
+			{/* The end of a label can be the number that tells two students apart. */}
+			<Text variant="label" color={color} numberOfLines={1} ellipsizeMode="middle">
 				{label}
 			</Text>
 		</Touchable>
