@@ -5,6 +5,7 @@ import { AppError, getFailureMessage, isTransientFailure, type Failure } from ".
 import { applyRequestTimeout } from "../helpers/timeout"
 import { toLoggedFailure } from "../helpers/toLoggedFailure"
 import { showErrorToast } from "../lib/toast"
+import { reconnectFirestore } from "../services/connectivity"
 import type { Operation } from "../services/context"
 import { selectIsOnline } from "../store/connectivitySlice"
 import { useSession } from "./useSession"
@@ -44,6 +45,7 @@ export function useOperation<Input, Output>(
 
 	function handleError(error: unknown, input: Input): void {
 		const nextFailure = toLoggedFailure(error)
+		if (nextFailure.reason === "timeout") store.dispatch(reconnectFirestore())
 		setFailure(nextFailure)
 		onFailure?.(nextFailure)
 		if (isFailureInline) return

@@ -3,6 +3,9 @@ import { logError } from "../helpers/logError"
 import { selectIsOnline, setIsOnline } from "../store/connectivitySlice"
 import type { AppThunk } from "../store/createAppStore"
 
+/** The listeners of one screen time out together, and need one reconnection. */
+const MIN_RECONNECT_INTERVAL_MS = 3000
+
 /** Mirrors the device's connectivity in the store. Returns the unsubscribe function. */
 export function subscribeToConnectivity(): AppThunk<() => void> {
 	return (dispatch, getState, { dependencies: { connectivity, firestore } }) =>
@@ -13,4 +16,22 @@ export function subscribeToConnectivity(): AppThunk<() => void> {
 			networkChange.catch(logError)
 			dispatch(setIsOnline(isOnline))
 		})
+}
+
+/**
+ * Replaces the realtime client's channels. Each sends one request at a time and waits ten minutes for a stalled
+ * one, which blocks every later listener, read or write, and so every retry.
+ */
+export function reconnectFirestore(): AppThunk {
+	return (_dispatch, getState, services) => {
+		const { firestore } = services.dependencies
+		async function reopenChannels(): Promise<void> {
+			await disableNetwork(firestore)
+			if (selectIsOnline(getState())) await enableNetwork(firestore)
+		}
+
+		if (!selectIsOnline(getState()) || Date.now() - services.reconnectedAt < MIN_RECONNECT_INTERVAL_MS) return
+		services.reconnectedAt = Date.now()
+		reopenChannels().catch(logError)
+	}
 }

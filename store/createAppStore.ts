@@ -30,6 +30,8 @@ export class StoreServices {
 	readonly failedListeners = new Set<() => void>()
 	/** Paths of the items on screen, for which no notification is raised. */
 	readonly suppressedPaths: string[] = []
+	/** The time of the last `reconnectFirestore`. */
+	reconnectedAt = 0
 
 	constructor(readonly dependencies: AppDependencies) {
 		this.queryCache = new QueryCache(dependencies.storage)

@@ -2,7 +2,9 @@ import { useRef, useState } from "react"
 import { toFailure, type Failure } from "../../domain/failures"
 import { logError } from "../../helpers/logError"
 import { useSession } from "../../hooks/useSession"
+import { useAppDispatch } from "../../hooks/useStore"
 import { showFailureToast } from "../../lib/toast"
+import { reconnectFirestore } from "../../services/connectivity"
 import {
 	createReportFile,
 	shareReportFile,
@@ -24,6 +26,7 @@ interface ReportExport {
 /** Unlike `useOperation`, this reports progress and applies the timeout to each request, not to the whole export. */
 export function useReportExport(onFinished: () => void): ReportExport {
 	const { context } = useSession()
+	const dispatch = useAppDispatch()
 	const activeRequestRef = useRef<ExportRequest | null>(null)
 	const fileRef = useRef<ReportFile | null>(null)
 	const [progress, setProgress] = useState<number | null>(null)
@@ -33,6 +36,7 @@ export function useReportExport(onFinished: () => void): ReportExport {
 		activeRequestRef.current = null
 		setProgress(null)
 		setFailure(nextFailure)
+		if (nextFailure?.reason === "timeout") dispatch(reconnectFirestore())
 	}
 
 	function startExport(request: ExportRequest): void {

@@ -28,6 +28,8 @@ interface EntryListenerOptions<Data> {
 	getFileIds: (data: Data) => string[]
 	getEntry: () => SubscriptionEntry<Data> | undefined
 	setEntry: (entry: SubscriptionEntry<Data>) => void
+	/** Called when the server has not confirmed the data within the timeout, and on the retry after that. */
+	onStall: () => void
 	/** Returns the unsubscribe function. */
 	subscribe: (observer: SnapshotObserver<Data>) => () => void
 }
@@ -60,13 +62,15 @@ export class EntryListener<Data> {
 	// A property, because `failedListeners` holds it by identity.
 	private readonly restartListener = (): void => {
 		this.stop()
+		if (this.options.getEntry()?.failure?.reason === "timeout") this.options.onStall()
 		this.updateEntry({ failure: null })
 		this.start()
 	}
 
 	private handleData(data: Data, isConfirmed: boolean): void {
-		const { cacheKey, isPersisted, getFileIds } = this.options
+		const { cacheKey, isPersisted, getFileIds, onStall } = this.options
 		clearTimeout(this.timer)
+		if (!isConfirmed) this.timer = setTimeout(onStall, REQUEST_TIMEOUT_MS)
 		this.services.failedListeners.delete(this.restartListener)
 		this.deleteRemovedDownloads(getFileIds(data))
 		this.updateEntry({ data, isLive: true, failure: null })
@@ -76,6 +80,7 @@ export class EntryListener<Data> {
 	private handleTimeout(): void {
 		if (this.options.getEntry()?.data === undefined) this.updateEntry({ failure: { reason: "timeout" } })
 		this.services.failedListeners.add(this.restartListener)
+		this.options.onStall()
 	}
 
 	private handleError(error: unknown): void {

@@ -3,6 +3,7 @@ import type { z } from "zod"
 import { api } from "../../store/api"
 import { StoreServices, type AppThunk, type RootState } from "../../store/createAppStore"
 import { CACHE_KEY_PREFIX } from "../../store/queryCache"
+import { reconnectFirestore } from "../connectivity"
 import type { ServiceContext } from "../context"
 import { EntryListener, type SnapshotObserver, type SubscriptionEntry } from "./entryListener"
 
@@ -59,7 +60,7 @@ export function defineSubscription<Parameters, Data>(
 				},
 				async onCacheEntryAdded(
 					key,
-					{ extra, cacheDataLoaded, cacheEntryRemoved, getCacheEntry, updateCachedData },
+					{ extra, dispatch, cacheDataLoaded, cacheEntryRemoved, getCacheEntry, updateCachedData },
 				) {
 					const services = getStoreServices(extra)
 					const context = { ...services.dependencies, userId: key.userId }
@@ -69,6 +70,7 @@ export function defineSubscription<Parameters, Data>(
 						getFileIds,
 						getEntry: () => getCacheEntry().data,
 						setEntry: (entry) => updateCachedData(() => entry),
+						onStall: () => dispatch(reconnectFirestore()),
 						subscribe: (observer) => openListener(context, key.parameters, observer),
 					})
 					await cacheDataLoaded

@@ -1,6 +1,8 @@
 import { isEqual } from "es-toolkit"
 import fc from "fast-check"
 import { deleteDoc, doc, serverTimestamp, setDoc, updateDoc } from "firebase/firestore/lite"
+import { REQUEST_TIMEOUT_MS } from "../../helpers/timeout"
+import { createAlbum } from "../../services/albums/albumOperations"
 import { albumsSubscription } from "../../services/albums/albumSubscriptions"
 import { messagesSubscription } from "../../services/chat/chatSubscriptions"
 import { sendMessageWrite } from "../../services/chat/outboxWrites"
@@ -88,5 +90,49 @@ it.each(["drop", "stall"])("converges after each %s of the Listen channel", asyn
 	reader.history.forEach(({ texts }, index) => {
 		expect(texts).toEqual(writer.state.texts.slice(0, texts.length))
 		expect(texts.length).toBeGreaterThanOrEqual(reader.history[index - 1]?.texts.length ?? 0)
+	})
+})
+
+describe("one stalled request on an open channel", () => {
+	/** Resolves once the teacher's device follows the albums. */
+	async function openChannel() {
+		const { teacher, scope } = await createTestThread()
+		const device = await createSignedInDevice(teacher)
+		const channel = new FaultyListenChannel()
+		globalThis.XMLHttpRequest = channel.createRequestClass()
+		jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] })
+		const { openSubscription } = startServices(device)
+		const getAlbums = openSubscription(albumsSubscription, { classId: scope.classId, limitCount: 30 })
+		await channel.runClockUntil(() => getAlbums()?.isLive)
+		return { scope, device, channel, openSubscription }
+	}
+
+	async function advancePastTimeout(channel) {
+		await channel.runClockUntil(() => channel.stalledText === null)
+		await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS)
+	}
+
+	it("delays a new listener only until the timeout", async () => {
+		const { scope, channel, openSubscription } = await openChannel()
+		channel.stalledText = "messages"
+		const getMessages = openSubscription(messagesSubscription, { ...scope, limitCount: 30 })
+
+		await advancePastTimeout(channel)
+		await channel.runClockUntil(() => getMessages().isLive)
+
+		expect(getMessages()).toEqual({ data: [], isLive: true, failure: null })
+	})
+
+	it("delays a write only until the timeout", async () => {
+		const { scope, device, channel } = await openChannel()
+		channel.stalledText = "Picnic"
+		const handleAcknowledgement = jest.fn()
+		const album = { classId: scope.classId, albumId: "a", details: { title: "Picnic", date: "2026-10-09" } }
+		void createAlbum(device, album).then(handleAcknowledgement)
+
+		await advancePastTimeout(channel)
+		await channel.runClockUntil(() => handleAcknowledgement.mock.calls.length > 0)
+
+		expect(handleAcknowledgement).toHaveBeenCalled()
 	})
 })

@@ -14,9 +14,11 @@ export class FaultyListenChannel {
 	/** Grows each time the SDK gives up a channel and subscribes again on a new one. */
 	sessionIds = new Set()
 	activeRequests = new Set()
+	/** The next request whose body holds this text is left unanswered, on the Write channel too. */
+	stalledText = null
 
 	createRequestClass() {
-		const interceptRequest = (request) => this.interceptRequest(request)
+		const interceptRequest = (request, body) => this.interceptRequest(request, body)
 		return class extends globalThis.nodeNetworking.XMLHttpRequest {
 			open(method, url, ...options) {
 				this.requestUrl = new URL(url)
@@ -24,7 +26,7 @@ export class FaultyListenChannel {
 			}
 
 			send(body) {
-				if (!interceptRequest(this)) super.send(body)
+				if (!interceptRequest(this, body)) super.send(body)
 			}
 		}
 	}
@@ -53,7 +55,11 @@ export class FaultyListenChannel {
 	}
 
 	/** Returns whether the request must not reach the server. */
-	interceptRequest(request) {
+	interceptRequest(request, body) {
+		if (this.stalledText && body?.includes(this.stalledText)) {
+			this.stalledText = null
+			return true
+		}
 		const { pathname, searchParams } = request.requestUrl
 		if (!pathname.endsWith("/Listen/channel")) return false
 		if (searchParams.has("SID")) this.sessionIds.add(searchParams.get("SID"))
