@@ -26,8 +26,8 @@ export function reconnectFirestore(): AppThunk {
 	return (_dispatch, getState, services) => {
 		const { firestore } = services.dependencies
 		async function reopenChannels(): Promise<void> {
-			await disableNetwork(firestore)
-			if (selectIsOnline(getState())) await enableNetwork(firestore)
+			// The SDK runs these in order. Queued together, no other network change can come between them.
+			await Promise.all([disableNetwork(firestore), enableNetwork(firestore)])
 		}
 
 		if (!selectIsOnline(getState()) || Date.now() - services.reconnectedAt < MIN_RECONNECT_INTERVAL_MS) return

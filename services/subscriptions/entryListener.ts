@@ -38,6 +38,7 @@ interface EntryListenerOptions<Data> {
 export class EntryListener<Data> {
 	private timer: ReturnType<typeof setTimeout> | undefined
 	private unsubscribe = noop
+	private isAwaitingConfirmation = false
 
 	constructor(
 		private readonly context: ServiceContext,
@@ -46,6 +47,7 @@ export class EntryListener<Data> {
 	) {}
 
 	start(): void {
+		this.isAwaitingConfirmation = false
 		this.timer = setTimeout(() => this.handleTimeout(), REQUEST_TIMEOUT_MS)
 		this.unsubscribe = this.options.subscribe({
 			onData: (data, isConfirmed) => this.handleData(data, isConfirmed),
@@ -68,13 +70,20 @@ export class EntryListener<Data> {
 	}
 
 	private handleData(data: Data, isConfirmed: boolean): void {
-		const { cacheKey, isPersisted, getFileIds, onStall } = this.options
-		clearTimeout(this.timer)
-		if (!isConfirmed) this.timer = setTimeout(onStall, REQUEST_TIMEOUT_MS)
+		const { cacheKey, isPersisted, getFileIds } = this.options
+		this.trackConfirmation(isConfirmed)
 		this.services.failedListeners.delete(this.restartListener)
 		this.deleteRemovedDownloads(getFileIds(data))
 		this.updateEntry({ data, isLive: true, failure: null })
 		if (isConfirmed && isPersisted) this.services.queryCache.writeEntry(cacheKey, data).catch(logError)
+	}
+
+	/** Reports one stall for each unconfirmed period, because a reconnection causes further unconfirmed results. */
+	private trackConfirmation(isConfirmed: boolean): void {
+		if (!isConfirmed && this.isAwaitingConfirmation) return
+		this.isAwaitingConfirmation = !isConfirmed
+		clearTimeout(this.timer)
+		if (!isConfirmed) this.timer = setTimeout(this.options.onStall, REQUEST_TIMEOUT_MS)
 	}
 
 	private handleTimeout(): void {
