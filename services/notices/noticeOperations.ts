@@ -36,7 +36,9 @@ export async function publishNotice(
 	} catch (error) {
 		if (toFailure(error).reason !== "permission-denied") throw error
 		// publishedAt is immutable, so a retry is denied when the attempt that timed out was committed.
-		await updateDoc(noticeRef, content)
+		const notice = await getDocFromServer(noticeRef)
+		// An edit, also one that is still pending, is later than this request.
+		if (!notice.get("editedAt", { serverTimestamps: "estimate" })) await updateDoc(noticeRef, content)
 	}
 }
 
